@@ -1,0 +1,51 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const nonProductionImports = {
+  group: ['**/dev/**', '**/test/**', '**/e2e/**'],
+  message: 'Production code must not import dev or test code.',
+};
+
+/** Restricts the imports of the source files under `directories`; tests are exempt. */
+function restrictImports(directories, forbiddenLayers) {
+  const layerImports = forbiddenLayers.map((layer) => ({
+    group: [`**/${layer}/**`],
+    message: 'Imports point one way: views, hooks, then api and offline.',
+  }));
+  return {
+    files: directories.map((directory) => `${directory}/**/*.{ts,tsx}`),
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [nonProductionImports, ...layerImports] }],
+    },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['**/*.gen.*', '**/dist/', '**/.expo/', '.cache/', 'android/', 'ios/', 'server/']),
+  expoConfig,
+  { linterOptions: { reportUnusedDisableDirectives: 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // TypeScript checks these, and the import plugin parses every dependency to do so.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['test/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  // Playwright fixtures call a parameter named `use`, which is not a React hook.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['index.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [nonProductionImports] }] },
+  },
+  restrictImports(['src', 'editor'], []),
+  restrictImports(['src/hooks'], ['views']),
+  restrictImports(['src/api', 'src/offline', 'src/utils'], ['views', 'components', 'hooks']),
+]);
