@@ -1,0 +1,5 @@
+export * from './dateLocale';
+export * from './dayKeys';
+export * from './labels';
+export * from './schedule';
+export * from './zonedTime';
