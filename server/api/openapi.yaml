@@ -154,6 +154,308 @@ paths:
           description: The account is deleted.
         default:
           $ref: "#/components/responses/Problem"
+  /items/{id}/attachments:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listAttachments
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Attachments, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AttachmentPage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: uploadAttachment
+      description: A file over 52,428,800 bytes is refused with `file_too_large`, and
+        an executable, installer or script with `unsupported_file`.
+      parameters:
+        - name: attachmentId
+          in: query
+          description: The client-generated ID of the attachment.
+          schema:
+            type: string
+            format: uuid
+        - name: fileName
+          in: query
+          description: Overrides the file name of the multipart part.
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 255
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "201":
+          description: The created attachment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Attachment"
+        default:
+          $ref: "#/components/responses/Problem"
+  /attachments/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    delete:
+      operationId: deleteAttachment
+      description: Allowed for the uploader, the item's creator and the project owner.
+      responses:
+        "204":
+          description: The attachment is deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+  /attachments/{id}/content:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: downloadAttachment
+      description: Supports `Range` and conditional requests.
+      responses:
+        "200":
+          description: The file.
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        "206":
+          description: The requested range.
+        "304":
+          description: The cached copy is current.
+        "416":
+          description: The range lies outside the file.
+        default:
+          $ref: "#/components/responses/Problem"
+  /attachments/{id}/thumbnail:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: downloadThumbnail
+      responses:
+        "200":
+          description: A JPEG of at most 480 pixels a side, when `hasThumbnail` is true.
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+        "304":
+          description: The cached copy is current.
+        default:
+          $ref: "#/components/responses/Problem"
+  /items/{id}/comments:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listComments
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Comments and activity entries, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CommentPage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createComment
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateCommentRequest"
+      responses:
+        "201":
+          description: The created comment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Comment"
+        default:
+          $ref: "#/components/responses/Problem"
+  /comments/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    patch:
+      operationId: updateComment
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateCommentRequest"
+      responses:
+        "200":
+          description: The updated comment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Comment"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteComment
+      responses:
+        "204":
+          description: The comment is deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+  /filters:
+    get:
+      operationId: listFilters
+      parameters:
+        - name: projectId
+          in: query
+          description: Limits the list to one project. Absent means every filter that the
+            user sees.
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Filters, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FilterPage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createFilter
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateFilterRequest"
+      responses:
+        "201":
+          description: The created filter.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Filter"
+        default:
+          $ref: "#/components/responses/Problem"
+  /filters/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    patch:
+      operationId: updateFilter
+      description: Anyone who sees a filter can change `isDefault`, which is their own
+        choice.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateFilterRequest"
+      responses:
+        "200":
+          description: The updated filter.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Filter"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteFilter
+      responses:
+        "204":
+          description: The filter is deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+  /item-count:
+    get:
+      operationId: countItems
+      description: The length of the item list with the same parameters.
+      parameters:
+        - name: projectId
+          in: query
+          description: Absent means all of the user's projects, where tags match by name.
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/ItemStateQuery"
+        - $ref: "#/components/parameters/ItemTypeQuery"
+        - $ref: "#/components/parameters/ItemStatusQuery"
+        - $ref: "#/components/parameters/TagIdQuery"
+        - $ref: "#/components/parameters/AssigneeIdQuery"
+      responses:
+        "200":
+          description: The number of matching items.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ItemCount"
+        default:
+          $ref: "#/components/responses/Problem"
+  /focus:
+    get:
+      operationId: getFocus
+      responses:
+        "200":
+          description: The first page and the size of each section.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Focus"
+        default:
+          $ref: "#/components/responses/Problem"
+  /focus/items:
+    get:
+      operationId: listFocusItems
+      parameters:
+        - name: section
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/FocusSection"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page of one section.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ItemPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /focus/move-overdue:
+    post:
+      operationId: moveOverdueItems
+      description: Moves the overdue Focus items that are assigned to the user, or
+        unassigned and created by the user, to today. Each keeps its local time.
+      responses:
+        "200":
+          description: The number of moved items.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ItemCount"
+        default:
+          $ref: "#/components/responses/Problem"
   /projects/{id}/invitations:
     parameters:
       - $ref: "#/components/parameters/Id"
@@ -283,6 +585,137 @@ paths:
                 $ref: "#/components/schemas/Invitation"
         default:
           $ref: "#/components/responses/Problem"
+  /projects/{id}/items:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listItems
+      description: Values of one parameter combine by OR, and parameters by AND. Items
+        that are not done for the viewer come first, by date (`startAt` for
+        events, else `dueAt`; undated pinned items first, other undated items
+        last), then `sortKey`, then `id`. Done items follow, by `actionedAt` and
+        `id`, both descending.
+      parameters:
+        - $ref: "#/components/parameters/ItemStateQuery"
+        - $ref: "#/components/parameters/ItemTypeQuery"
+        - $ref: "#/components/parameters/ItemStatusQuery"
+        - $ref: "#/components/parameters/TagIdQuery"
+        - $ref: "#/components/parameters/AssigneeIdQuery"
+        - name: from
+          in: query
+          description: With `to`, selects items that touch these days in the viewer's time
+            zone.
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          description: The last day of the range, inclusive.
+          schema:
+            type: string
+            format: date
+        - name: limit
+          in: query
+          description: The page size; 50 when absent.
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 500
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page of visible items.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ItemPage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createItem
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateItemRequest"
+      responses:
+        "201":
+          description: The created item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Item"
+        default:
+          $ref: "#/components/responses/Problem"
+  /projects/{id}/deleted-items:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listDeletedItems
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Items that the user can restore, most recently deleted first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ItemPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /items/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: getItem
+      responses:
+        "200":
+          description: The item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Item"
+        default:
+          $ref: "#/components/responses/Problem"
+    patch:
+      operationId: updateItem
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateItemRequest"
+      responses:
+        "200":
+          description: The updated item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Item"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteItem
+      responses:
+        "204":
+          description: The item is deleted and can be restored for 30 days.
+        default:
+          $ref: "#/components/responses/Problem"
+  /items/{id}/restore:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: restoreItem
+      responses:
+        "200":
+          description: The restored item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Item"
+        default:
+          $ref: "#/components/responses/Problem"
   /projects/{id}/members:
     parameters:
       - $ref: "#/components/parameters/Id"
@@ -355,6 +788,136 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/RemovalPreview"
+        default:
+          $ref: "#/components/responses/Problem"
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The inbox, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadNotificationCount
+      responses:
+        "200":
+          description: The number of unread inbox entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnreadCount"
+        default:
+          $ref: "#/components/responses/Problem"
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MarkNotificationsReadRequest"
+      responses:
+        "200":
+          description: The number of entries that remain unread.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnreadCount"
+        default:
+          $ref: "#/components/responses/Problem"
+  /notification-settings:
+    get:
+      operationId: getNotificationSettings
+      responses:
+        "200":
+          description: The user's push preferences.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationSettings"
+        default:
+          $ref: "#/components/responses/Problem"
+    patch:
+      operationId: updateNotificationSettings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateNotificationSettingsRequest"
+      responses:
+        "200":
+          description: The updated preferences.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationSettings"
+        default:
+          $ref: "#/components/responses/Problem"
+  /device:
+    put:
+      operationId: registerDevice
+      description: Registers the device of the current session; the registration ends
+        with the session. A token belongs to the last account that registered
+        it.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RegisterDeviceRequest"
+      responses:
+        "204":
+          description: The device is registered.
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: unregisterDevice
+      responses:
+        "204":
+          description: The session has no device registration.
+        default:
+          $ref: "#/components/responses/Problem"
+  /projects/{id}/workloads:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listWorkloads
+      description: Counts the assigned items that the viewer can see, per active member.
+      parameters:
+        - name: weekStart
+          in: query
+          description: The first day of the week grid. Absent means this week's Monday.
+          schema:
+            type: string
+            format: date
+        - name: userId
+          in: query
+          description: Limits the list to these members, such as one page of the member
+            list.
+          schema:
+            type: array
+            items:
+              type: string
+              format: uuid
+            maxItems: 50
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Workloads, by `userId`.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WorkloadPage"
         default:
           $ref: "#/components/responses/Problem"
   /projects:
@@ -660,6 +1223,98 @@ paths:
                 $ref: "#/components/schemas/SharedNoteStatus"
         default:
           $ref: "#/components/responses/Problem"
+  /items/{id}/reminders:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listReminders
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The user's own reminders and those for the assignees, by `fireAt`.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReminderPage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createReminder
+      description: A snooze is a new reminder with the audience `me` and a `fireAt`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateReminderRequest"
+      responses:
+        "201":
+          description: The created reminder.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Reminder"
+        default:
+          $ref: "#/components/responses/Problem"
+  /reminders:
+    get:
+      operationId: listUpcomingReminders
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Unsent reminders that will alert the user, soonest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReminderPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /reminders/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    delete:
+      operationId: deleteReminder
+      responses:
+        "204":
+          description: The reminder is deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+  /search:
+    get:
+      operationId: searchContent
+      description: Every word of `query` must occur as a substring, ignoring case and
+        accents. Each section holds up to 20 results, newest first.
+      parameters:
+        - name: query
+          in: query
+          required: true
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 200
+        - name: projectId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: section
+          in: query
+          description: Searches one section and leaves the others empty. Required with
+            `cursor`.
+          schema:
+            $ref: "#/components/schemas/SearchSection"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The matches that the user can see.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SearchResults"
+        default:
+          $ref: "#/components/responses/Problem"
   /projects/{id}/tags:
     parameters:
       - $ref: "#/components/parameters/Id"
@@ -747,6 +1402,42 @@ components:
       schema:
         type: string
         maxLength: 512
+    ItemStateQuery:
+      name: state
+      in: query
+      schema:
+        $ref: "#/components/schemas/ItemState"
+    ItemTypeQuery:
+      name: type
+      in: query
+      schema:
+        type: array
+        maxItems: 3
+        items:
+          $ref: "#/components/schemas/ItemType"
+    ItemStatusQuery:
+      name: status
+      in: query
+      schema:
+        type: array
+        maxItems: 4
+        items:
+          $ref: "#/components/schemas/ItemStatus"
+    TagIdQuery:
+      name: tagId
+      in: query
+      schema:
+        type: array
+        items:
+          type: string
+          format: uuid
+        maxItems: 100
+    AssigneeIdQuery:
+      name: assigneeId
+      in: query
+      schema:
+        type: string
+        format: uuid
     MemberUserId:
       name: userId
       in: path
@@ -945,6 +1636,424 @@ components:
         currentPassword:
           type: string
           maxLength: 1024
+    Attachment:
+      type: object
+      required:
+        - id
+        - itemId
+        - storageKey
+        - fileName
+        - mimeType
+        - sizeBytes
+        - hasThumbnail
+        - dropboxPath
+        - uploadedBy
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+        storageKey:
+          type: string
+        fileName:
+          type: string
+        mimeType:
+          type: string
+          description: Detected from the content.
+        sizeBytes:
+          type: integer
+          format: int64
+        hasThumbnail:
+          type: boolean
+        dropboxPath:
+          type: string
+          nullable: true
+        uploadedBy:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+    AttachmentPage:
+      type: object
+      required:
+        - data
+        - nextCursor
+      properties:
+        data:
+          type: array
+          items:
+            $ref: "#/components/schemas/Attachment"
+        nextCursor:
+          type: string
+          nullable: true
+    CommentKind:
+      type: string
+      description: "`conflict` holds text that a concurrent edit overwrote. `system`
+        is a message from an integration. `activity` has an empty text and
+        describes a change in `activity`."
+      enum:
+        - comment
+        - conflict
+        - system
+        - activity
+    ConflictField:
+      type: string
+      description: What a conflict comment preserves; `event` is a whole calendar version.
+      enum:
+        - title
+        - body
+        - event
+    Comment:
+      type: object
+      required:
+        - id
+        - itemId
+        - kind
+        - authorId
+        - authorName
+        - text
+        - mentions
+        - createdAt
+        - editedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/CommentKind"
+        authorId:
+          type: string
+          format: uuid
+          description: For a conflict, the user who overwrote the text.
+        authorName:
+          type: string
+        text:
+          type: string
+        mentions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Mention"
+        conflictField:
+          $ref: "#/components/schemas/ConflictField"
+        activity:
+          $ref: "#/components/schemas/Activity"
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+        skippedMentionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: In a write response, mentioned users who cannot see the item.
+    CommentPage:
+      type: object
+      required:
+        - data
+        - nextCursor
+      properties:
+        data:
+          type: array
+          items:
+            $ref: "#/components/schemas/Comment"
+        nextCursor:
+          type: string
+          nullable: true
+    Mention:
+      type: object
+      description: A mentioned user, whose name appears in the text as `@displayName`.
+      required:
+        - id
+        - displayName
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+    Activity:
+      type: object
+      description: One update of an item. Only the parts that it changed are present.
+      properties:
+        status:
+          $ref: "#/components/schemas/ItemStatus"
+        schedule:
+          $ref: "#/components/schemas/ItemSchedule"
+        previousSchedule:
+          $ref: "#/components/schemas/ItemSchedule"
+        addedAssigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        removedAssigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+    ItemSchedule:
+      type: object
+      required:
+        - allDay
+      properties:
+        dueAt:
+          type: string
+          format: date-time
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
+    CreateCommentRequest:
+      type: object
+      required:
+        - text
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        mentionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+    UpdateCommentRequest:
+      type: object
+      required:
+        - text
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        mentionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+          description: Replaces the mentions when present. Only newly mentioned users are
+            alerted.
+    FilterScope:
+      type: string
+      enum:
+        - personal
+        - project
+    Filter:
+      type: object
+      required:
+        - id
+        - projectId
+        - ownerId
+        - scope
+        - name
+        - types
+        - statuses
+        - tagIds
+        - tagNames
+        - assignedToMe
+        - isDefault
+        - canEdit
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a personal filter across projects.
+        ownerId:
+          type: string
+          format: uuid
+        scope:
+          $ref: "#/components/schemas/FilterScope"
+        name:
+          type: string
+        types:
+          type: array
+          items:
+            $ref: "#/components/schemas/ItemType"
+        statuses:
+          type: array
+          items:
+            $ref: "#/components/schemas/ItemStatus"
+        tagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Keeps the IDs of deleted tags, so that deleting a tag never widens
+            the filter.
+        tagNames:
+          type: array
+          items:
+            type: string
+          description: The names of the tags that still exist, for matching across projects.
+        assignedToMe:
+          type: boolean
+        isDefault:
+          type: boolean
+        canEdit:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+    FilterPage:
+      type: object
+      required:
+        - data
+        - nextCursor
+      properties:
+        data:
+          type: array
+          items:
+            $ref: "#/components/schemas/Filter"
+        nextCursor:
+          type: string
+          nullable: true
+    CreateFilterRequest:
+      type: object
+      required:
+        - scope
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        scope:
+          $ref: "#/components/schemas/FilterScope"
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        types:
+          type: array
+          maxItems: 3
+          items:
+            $ref: "#/components/schemas/ItemType"
+        statuses:
+          type: array
+          maxItems: 4
+          items:
+            $ref: "#/components/schemas/ItemStatus"
+        tagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        assignedToMe:
+          type: boolean
+        isDefault:
+          type: boolean
+    UpdateFilterRequest:
+      type: object
+      properties:
+        scope:
+          $ref: "#/components/schemas/FilterScope"
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        types:
+          type: array
+          maxItems: 3
+          items:
+            $ref: "#/components/schemas/ItemType"
+        statuses:
+          type: array
+          maxItems: 4
+          items:
+            $ref: "#/components/schemas/ItemStatus"
+        tagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        assignedToMe:
+          type: boolean
+        isDefault:
+          type: boolean
+    ItemCount:
+      type: object
+      required:
+        - count
+      properties:
+        count:
+          type: integer
+    FocusSection:
+      type: string
+      enum:
+        - overdue
+        - today
+        - doneToday
+    Focus:
+      type: object
+      required:
+        - date
+        - filter
+        - overdue
+        - today
+        - doneToday
+        - overdueCount
+        - todayCount
+        - doneTodayCount
+        - ownOverdueCount
+        - hiddenCount
+      properties:
+        date:
+          type: string
+          format: date
+          description: Today in the user's time zone.
+        filter:
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/Filter"
+        overdue:
+          $ref: "#/components/schemas/ItemPage"
+        today:
+          $ref: "#/components/schemas/ItemPage"
+        doneToday:
+          $ref: "#/components/schemas/ItemPage"
+        overdueCount:
+          type: integer
+        todayCount:
+          type: integer
+        doneTodayCount:
+          type: integer
+        ownOverdueCount:
+          type: integer
+          description: The items that `moveOverdueItems` would move.
+        hiddenCount:
+          type: integer
+          description: Overdue and today's items that the default filter excludes; 0
+            without one.
     Invitation:
       type: object
       required:
@@ -1022,6 +2131,415 @@ components:
           description: The emails that already belong to members.
           items:
             type: string
+    ItemType:
+      type: string
+      enum:
+        - task
+        - event
+        - note
+    ItemStatus:
+      type: string
+      description: Tasks and events are `open` or `completed`. Notes are `unread` or
+        `read`, per viewer.
+      enum:
+        - open
+        - completed
+        - read
+        - unread
+    ItemState:
+      type: string
+      description: "`done` is completed or read. `open` is an open task, an unread
+        note, or an open event that has not ended."
+      enum:
+        - open
+        - done
+    Item:
+      type: object
+      required:
+        - id
+        - projectId
+        - version
+        - type
+        - title
+        - body
+        - status
+        - dueAt
+        - startAt
+        - endAt
+        - allDay
+        - sortKey
+        - pinned
+        - assigneeIds
+        - tagIds
+        - readByIds
+        - checklist
+        - recurrence
+        - nextOccurrenceId
+        - commentCount
+        - attachmentCount
+        - externalRefs
+        - createdBy
+        - createdAt
+        - updatedAt
+        - actionedAt
+        - deletedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          format: int64
+          description: Increases with every change to the item, its comments, attachments
+            or reminders.
+        type:
+          $ref: "#/components/schemas/ItemType"
+        title:
+          type: string
+        body:
+          type: string
+        status:
+          $ref: "#/components/schemas/ItemStatus"
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        startAt:
+          type: string
+          format: date-time
+          nullable: true
+        endAt:
+          type: string
+          format: date-time
+          nullable: true
+        allDay:
+          type: boolean
+          description: The dates are calendar dates, carried as 00:00 UTC, with an
+            inclusive end.
+        sortKey:
+          type: integer
+          format: int64
+          description: The negated `createdAt` in Unix milliseconds, so newer items sort
+            first.
+        pinned:
+          type: boolean
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        tagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        readByIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        checklist:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChecklistEntry"
+        recurrence:
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/Recurrence"
+        nextOccurrenceId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The task that completing this repeating task created.
+        commentCount:
+          type: integer
+          description: Excludes activity entries.
+        attachmentCount:
+          type: integer
+        externalRefs:
+          type: array
+          items:
+            $ref: "#/components/schemas/ExternalRef"
+        createdBy:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        actionedAt:
+          type: string
+          format: date-time
+          nullable: true
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        skippedAssigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: In a write response, requested assignees who are no longer members.
+        skippedTagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: In a write response, requested tags that no longer exist.
+        accessLost:
+          type: boolean
+          description: In a write response, true when the write made the item invisible to
+            its author.
+    ItemPage:
+      type: object
+      required:
+        - data
+        - nextCursor
+      properties:
+        data:
+          type: array
+          items:
+            $ref: "#/components/schemas/Item"
+        nextCursor:
+          type: string
+          nullable: true
+    ExternalRef:
+      type: object
+      description: A calendar, channel or folder that the item is synced with.
+      required:
+        - kind
+        - integrationId
+        - name
+      properties:
+        kind:
+          type: string
+          description: The integration kind, such as `google_calendar`.
+        integrationId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          description: The name of the calendar, channel or folder.
+    ChecklistEntry:
+      type: object
+      required:
+        - id
+        - text
+        - done
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        done:
+          type: boolean
+    ChecklistOperationKind:
+      type: string
+      enum:
+        - add
+        - update
+        - move
+        - remove
+    ChecklistOperation:
+      type: object
+      description: An `add` of an existing entry, or another operation on a missing
+        one, is ignored.
+      required:
+        - kind
+        - id
+      properties:
+        kind:
+          $ref: "#/components/schemas/ChecklistOperationKind"
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+          description: Required for `add`.
+        done:
+          type: boolean
+        beforeId:
+          type: string
+          format: uuid
+          description: For `add` and `move`, the entry to precede. Absent or missing means
+            the end.
+    RecurrenceFrequency:
+      type: string
+      enum:
+        - daily
+        - weekly
+        - monthly
+        - yearly
+    Recurrence:
+      type: object
+      description: Only a task with a `dueAt` can repeat.
+      required:
+        - frequency
+        - interval
+      properties:
+        frequency:
+          $ref: "#/components/schemas/RecurrenceFrequency"
+        interval:
+          type: integer
+          minimum: 1
+          maximum: 365
+        weekdays:
+          type: array
+          description: For `weekly`, ISO weekdays (1 is Monday). Absent means the weekday
+            of `dueAt`.
+          maxItems: 7
+          items:
+            type: integer
+            minimum: 1
+            maximum: 7
+        lastDayOfMonth:
+          type: boolean
+          description: For `monthly`. Otherwise the day of `dueAt` repeats, clamped in
+            shorter months.
+        timeZone:
+          type: string
+          maxLength: 64
+          description: The zone whose local time is kept. Absent means the user's saved
+            zone.
+    CreateItemRequest:
+      type: object
+      required:
+        - type
+        - title
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/ItemType"
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 20000
+        status:
+          $ref: "#/components/schemas/ItemStatus"
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        startAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Events only, and required for them.
+        endAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Events only; defaults to `startAt`.
+        allDay:
+          type: boolean
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        tagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        checklist:
+          type: array
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/ChecklistEntry"
+        recurrence:
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/Recurrence"
+    UpdateItemRequest:
+      type: object
+      description: Carries only the changed fields. A null clears a field.
+      properties:
+        type:
+          $ref: "#/components/schemas/ItemType"
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 20000
+        baseTitle:
+          type: string
+          maxLength: 200
+          description: The title that the editor started from. A different stored title is
+            saved as a comment.
+        baseBody:
+          type: string
+          maxLength: 20000
+          description: Like `baseTitle`, for the body.
+        status:
+          $ref: "#/components/schemas/ItemStatus"
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        startAt:
+          type: string
+          format: date-time
+          nullable: true
+        endAt:
+          type: string
+          format: date-time
+          nullable: true
+        allDay:
+          type: boolean
+        addAssigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        removeAssigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        addTagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        removeTagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        checklistOperations:
+          type: array
+          maxItems: 600
+          items:
+            $ref: "#/components/schemas/ChecklistOperation"
+        recurrence:
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/Recurrence"
     LiveClientMessage:
       type: object
       description: "A JSON text frame to the WebSocket at `/api/v1/live`. The URL
@@ -1199,6 +2717,249 @@ components:
         noteLinkCount:
           type: integer
           description: Links that `resetNoteLinks` replaces.
+    NotificationKind:
+      type: string
+      enum:
+        - assigned
+        - reminder
+        - actioned
+        - commented
+        - rescheduled
+        - mentioned
+        - invited
+    Notification:
+      type: object
+      required:
+        - id
+        - alertId
+        - kind
+        - read
+        - projectId
+        - projectName
+        - itemId
+        - actorId
+        - actorName
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        alertId:
+          type: string
+          description: See `PushAlert`.
+        kind:
+          $ref: "#/components/schemas/NotificationKind"
+        read:
+          type: boolean
+        projectId:
+          type: string
+          format: uuid
+        projectName:
+          type: string
+        itemId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for `invited`.
+        itemTitle:
+          type: string
+        itemType:
+          $ref: "#/components/schemas/ItemType"
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+        actorName:
+          type: string
+          nullable: true
+          description: Null for a reminder.
+        status:
+          $ref: "#/components/schemas/ItemStatus"
+        excerpt:
+          type: string
+          description: The start of the comment, for `commented` and `mentioned`.
+        createdAt:
+          type: string
+          format: date-time
+    NotificationPage:
+      type: object
+      required:
+        - data
+        - nextCursor
+        - unreadCount
+      properties:
+        unreadCount:
+          type: integer
+        data:
+          type: array
+          items:
+            $ref: "#/components/schemas/Notification"
+        nextCursor:
+          type: string
+          nullable: true
+    UnreadCount:
+      type: object
+      required:
+        - unreadCount
+      properties:
+        unreadCount:
+          type: integer
+    MarkNotificationsReadRequest:
+      type: object
+      description: Marks the entries that match every given property; an empty object
+        marks all.
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        itemId:
+          type: string
+          format: uuid
+        createdUntil:
+          type: string
+          format: date-time
+          description: Leaves entries created after this time unread.
+    NotificationSettings:
+      type: object
+      required:
+        - pushEnabled
+        - mutedKinds
+        - gatewayConfigured
+      properties:
+        pushEnabled:
+          type: boolean
+        mutedKinds:
+          type: array
+          items:
+            $ref: "#/components/schemas/NotificationKind"
+        gatewayConfigured:
+          type: boolean
+          description: False when the server can push only to an app that is open.
+    UpdateNotificationSettingsRequest:
+      type: object
+      properties:
+        pushEnabled:
+          type: boolean
+        mutedKinds:
+          type: array
+          maxItems: 7
+          items:
+            $ref: "#/components/schemas/NotificationKind"
+    DevicePlatform:
+      type: string
+      enum:
+        - ios
+        - android
+    RegisterDeviceRequest:
+      type: object
+      required:
+        - token
+        - platform
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+        platform:
+          $ref: "#/components/schemas/DevicePlatform"
+        scheduledAlertIds:
+          type: array
+          description: Reminders that the device has scheduled locally. The gateway skips
+            them.
+          maxItems: 100
+          items:
+            type: string
+            maxLength: 80
+    PushAlert:
+      type: object
+      description: A push, as sent over the WebSocket and in the data of a gateway
+        notification.
+      required:
+        - alertId
+        - notificationId
+        - kind
+        - projectId
+        - title
+        - body
+      properties:
+        alertId:
+          type: string
+          description: Equal on every channel and in `Reminder`, so a device can show an
+            alert once.
+        notificationId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/NotificationKind"
+        projectId:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+    Workload:
+      type: object
+      required:
+        - userId
+        - taskCount
+        - eventCount
+        - noteCount
+        - days
+      properties:
+        userId:
+          type: string
+          format: uuid
+        taskCount:
+          type: integer
+        eventCount:
+          type: integer
+        noteCount:
+          type: integer
+        days:
+          type: array
+          description: Seven days from `weekStart`.
+          items:
+            $ref: "#/components/schemas/WorkloadDay"
+    WorkloadDay:
+      type: object
+      description: The three counts add up to the assigned items that touch the day.
+      required:
+        - date
+        - doneCount
+        - openCount
+        - scheduledCount
+      properties:
+        date:
+          type: string
+          format: date
+        doneCount:
+          type: integer
+        openCount:
+          type: integer
+          description: Open tasks and unread notes.
+        scheduledCount:
+          type: integer
+          description: Events that are not completed.
+    WorkloadPage:
+      type: object
+      required:
+        - data
+        - nextCursor
+      properties:
+        data:
+          type: array
+          items:
+            $ref: "#/components/schemas/Workload"
+        nextCursor:
+          type: string
+          nullable: true
     ProjectRole:
       type: string
       enum:
@@ -1649,6 +3410,156 @@ components:
           $ref: "#/components/schemas/QuickNoteTitle"
         contentHtml:
           $ref: "#/components/schemas/QuickNoteHtml"
+    ReminderAudience:
+      type: string
+      description: "`assignees` alerts the assignees at firing time, or its author if
+        there are none."
+      enum:
+        - me
+        - assignees
+    Reminder:
+      type: object
+      required:
+        - id
+        - itemId
+        - projectId
+        - itemTitle
+        - itemType
+        - userId
+        - audience
+        - recipientIds
+        - fireAt
+        - offsetMinutes
+        - sent
+        - alertId
+      properties:
+        id:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        itemTitle:
+          type: string
+        itemType:
+          $ref: "#/components/schemas/ItemType"
+        userId:
+          type: string
+          format: uuid
+          description: The author.
+        audience:
+          $ref: "#/components/schemas/ReminderAudience"
+        recipientIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        fireAt:
+          type: string
+          format: date-time
+        offsetMinutes:
+          type: integer
+          nullable: true
+        sent:
+          type: boolean
+        alertId:
+          type: string
+          description: "`reminder:<id>:<fireAt in Unix milliseconds>`."
+    ReminderPage:
+      type: object
+      required:
+        - data
+        - nextCursor
+      properties:
+        data:
+          type: array
+          items:
+            $ref: "#/components/schemas/Reminder"
+        nextCursor:
+          type: string
+          nullable: true
+    CreateReminderRequest:
+      type: object
+      description: Needs `fireAt` or `offsetMinutes`. With both, `offsetMinutes` decides.
+      properties:
+        id:
+          type: string
+          format: uuid
+        audience:
+          $ref: "#/components/schemas/ReminderAudience"
+        fireAt:
+          type: string
+          format: date-time
+        offsetMinutes:
+          type: integer
+          minimum: 0
+          maximum: 525600
+          description: Minutes before the item's date; the reminder moves with that date.
+            An all-day date counts as 09:00 in the author's time zone.
+    SearchSection:
+      type: string
+      enum:
+        - projects
+        - items
+        - comments
+        - quickNotes
+    SearchResults:
+      type: object
+      required:
+        - projects
+        - items
+        - comments
+        - quickNotes
+      properties:
+        projects:
+          $ref: "#/components/schemas/SearchHitPage"
+        items:
+          $ref: "#/components/schemas/ItemPage"
+        comments:
+          $ref: "#/components/schemas/SearchHitPage"
+        quickNotes:
+          $ref: "#/components/schemas/SearchHitPage"
+    SearchHit:
+      type: object
+      required:
+        - id
+        - projectId
+        - title
+        - excerpt
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The ID of the project, comment or quick note.
+        projectId:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+          description: The item of a comment.
+        title:
+          type: string
+          description: The project's name, the item's title or the note's title.
+        excerpt:
+          type: string
+          description: The text around the first match.
+    SearchHitPage:
+      type: object
+      required:
+        - data
+        - nextCursor
+      properties:
+        data:
+          type: array
+          items:
+            $ref: "#/components/schemas/SearchHit"
+        nextCursor:
+          type: string
+          nullable: true
     TagName:
       type: string
       minLength: 1
