@@ -144,6 +144,8 @@ components:
           totalItemCount,
           memberCount,
           members,
+          version,
+          changeCursor,
           createdAt,
         ]
       properties:
@@ -157,7 +159,7 @@ components:
         role: { $ref: '#/components/schemas/ProjectRole' }
         permissions: { $ref: '#/components/schemas/ProjectPermissions' }
         openItemCount: { type: integer, description: The length of the Open list. }
-        overdueItemCount: { type: integer, description: Open tasks and notes past their due date. }
+        overdueItemCount: { type: integer, description: Open tasks and notes due before today. }
         doneItemCount: { type: integer, description: The length of the Done list. }
         totalItemCount:
           { type: integer, description: 'The length of the All list, ended events included.' }
@@ -166,6 +168,10 @@ components:
           type: array
           description: The first five members to join, for avatars.
           items: { $ref: '#/components/schemas/UserSummary' }
+        version: { type: integer, format: int64, description: Rises with every write to the project. }
+        changeCursor:
+          type: string
+          description: The change feed's current cursor, read before the counts.
         createdAt: { type: string, format: date-time }
     ProjectList:
       type: object
