@@ -3040,6 +3040,8 @@ components:
         - totalItemCount
         - memberCount
         - members
+        - version
+        - changeCursor
         - createdAt
       properties:
         id:
@@ -3067,7 +3069,7 @@ components:
           description: The length of the Open list.
         overdueItemCount:
           type: integer
-          description: Open tasks and notes past their due date.
+          description: Open tasks and notes due before today.
         doneItemCount:
           type: integer
           description: The length of the Done list.
@@ -3081,6 +3083,13 @@ components:
           description: The first five members to join, for avatars.
           items:
             $ref: "#/components/schemas/UserSummary"
+        version:
+          type: integer
+          format: int64
+          description: Rises with every write to the project.
+        changeCursor:
+          type: string
+          description: The change feed's current cursor, read before the counts.
         createdAt:
           type: string
           format: date-time
