@@ -259,6 +259,31 @@ paths:
           description: The cached copy is current.
         default:
           $ref: "#/components/responses/Problem"
+  /projects/{id}/changes:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listChanges
+      summary: Read what changed in a project since a cursor
+      description: Without a cursor it returns only the current one, which a client
+        takes before its first list. 404 means that the user has lost the
+        project, and that its cached data must go.
+      parameters:
+        - name: cursor
+          in: query
+          description: The `cursor` of the previous response.
+          schema:
+            type: string
+            maxLength: 512
+      responses:
+        "200":
+          description: The changes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Changes"
+        default:
+          $ref: "#/components/responses/Problem"
   /items/{id}/comments:
     parameters:
       - $ref: "#/components/parameters/Id"
@@ -1690,6 +1715,53 @@ components:
         nextCursor:
           type: string
           nullable: true
+    ProjectResource:
+      type: string
+      enum:
+        - project
+        - members
+        - invitations
+        - tags
+        - filters
+        - quickNotes
+        - integrations
+    Changes:
+      type: object
+      required:
+        - cursor
+        - hasMore
+        - reset
+        - items
+        - removedItemIds
+        - changedResources
+      properties:
+        cursor:
+          type: string
+          description: The cursor of the next request.
+        hasMore:
+          type: boolean
+          description: Whether another page is waiting.
+        reset:
+          type: boolean
+          description: The changes cannot be listed (a visibility switch, an unknown
+            cursor, or more than 1,000). Discard the project's cached server
+            data, and refetch it.
+        items:
+          type: array
+          description: Changed items, including those whose comments or attachments changed.
+          items:
+            $ref: "#/components/schemas/Item"
+        removedItemIds:
+          type: array
+          description: Items that were deleted, or that the user can no longer see.
+          items:
+            type: string
+            format: uuid
+        changedResources:
+          type: array
+          description: The other resources to refetch.
+          items:
+            $ref: "#/components/schemas/ProjectResource"
     CommentKind:
       type: string
       description: "`conflict` holds text that a concurrent edit overwrote. `system`
