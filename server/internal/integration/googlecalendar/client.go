@@ -1,0 +1,127 @@
+package googlecalendar
+
+import (
+	"context"
+	"encoding/hex"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/google/uuid"
+	calendarapi "google.golang.org/api/calendar/v3"
+
+	"tercet/server/internal/integration/calendar"
+	"tercet/server/internal/integration/provider"
+)
+
+const pageSize = 1000
+
+type calendarClient struct {
+	service    *calendarapi.Service
+	calendarID string
+}
+
+func (c *calendarClient) ListChanges(ctx context.Context, cursor string, window calendar.Window) (calendar.Changes, error) {
+	call := c.service.Events.List(c.calendarID).SingleEvents(true).MaxResults(pageSize)
+	if cursor == "" {
+		call.TimeMin(window.Start.Format(time.RFC3339)).TimeMax(window.End.Format(time.RFC3339))
+	} else {
+		call.SyncToken(cursor)
+	}
+
+	var changes calendar.Changes
+	err := call.Pages(ctx, func(page *calendarapi.Events) error {
+		for _, resource := range page.Items {
+			if resource.Status == "cancelled" {
+				changes.UncertainIDs = append(changes.UncertainIDs, resource.Id)
+				continue
+			}
+			event, err := decodeEvent(resource)
+			if err != nil {
+				slog.WarnContext(ctx, "skipped malformed Google event", "error", err)
+				continue
+			}
+			changes.Events = append(changes.Events, event)
+		}
+		changes.Cursor = page.NextSyncToken
+		return nil
+	})
+	return changes, classifyError(err, provider.ErrTargetMissing)
+}
+
+func (c *calendarClient) GetEvent(ctx context.Context, eventID string) (calendar.Event, error) {
+	resource, err := c.service.Events.Get(c.calendarID, eventID).Context(ctx).Do()
+	if err != nil {
+		return calendar.Event{}, c.classifyEventError(ctx, err)
+	}
+	return decodeEvent(resource)
+}
+
+func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID, fields calendar.Fields) (calendar.Event, error) {
+	resource := encodePatch(calendar.Patch{Title: &fields.Title, Body: &fields.Body, Schedule: &fields.Schedule})
+	resource.Id = hex.EncodeToString(creationKey[:])
+
+	created, err := c.service.Events.Insert(c.calendarID, resource).Context(ctx).Do()
+	err = classifyError(err, provider.ErrTargetMissing)
+	if errors.Is(err, errDuplicateID) {
+		return c.GetEvent(ctx, resource.Id)
+	}
+	if err != nil {
+		return calendar.Event{}, err
+	}
+	return decodeEvent(created)
+}
+
+func (c *calendarClient) UpdateEvent(ctx context.Context, eventID, etag string, patch calendar.Patch) (calendar.Event, error) {
+	call := c.service.Events.Patch(c.calendarID, eventID, encodePatch(patch)).SendUpdates("all").Context(ctx)
+	call.Header().Set("If-Match", etag)
+	updated, err := call.Do()
+	if err != nil {
+		return calendar.Event{}, c.classifyEventError(ctx, err)
+	}
+	return decodeEvent(updated)
+}
+
+func (c *calendarClient) DeleteEvent(ctx context.Context, eventID string) error {
+	err := c.classifyEventError(ctx, c.service.Events.Delete(c.calendarID, eventID).SendUpdates("all").Context(ctx).Do())
+	if errors.Is(err, calendar.ErrEventNotFound) {
+		return nil
+	}
+	return err
+}
+
+// classifyEventError tells a missing event from a missing calendar, which both answer 404.
+func (c *calendarClient) classifyEventError(ctx context.Context, err error) error {
+	err = classifyError(err, calendar.ErrEventNotFound)
+	if !errors.Is(err, calendar.ErrEventNotFound) {
+		return err
+	}
+	if _, listErr := c.service.Events.List(c.calendarID).MaxResults(1).Context(ctx).Do(); listErr != nil {
+		return fmt.Errorf("verify calendar: %w", classifyError(listErr, provider.ErrTargetMissing))
+	}
+	return err
+}
+
+func (c *calendarClient) Subscribe(ctx context.Context, request calendar.SubscriptionRequest) (calendar.Subscription, error) {
+	channel, err := c.service.Events.Watch(c.calendarID, &calendarapi.Channel{
+		Id:         uuid.NewString(),
+		Type:       "web_hook",
+		Address:    request.URL,
+		Token:      request.Token,
+		Expiration: request.ExpiresAt.UnixMilli(),
+	}).Context(ctx).Do()
+	if err != nil {
+		return calendar.Subscription{}, classifyError(err, provider.ErrTargetMissing)
+	}
+	return calendar.Subscription{ID: channel.Id, ResourceID: channel.ResourceId}, nil
+}
+
+func (c *calendarClient) Unsubscribe(ctx context.Context, subscription calendar.Subscription) error {
+	channel := &calendarapi.Channel{Id: subscription.ID, ResourceId: subscription.ResourceID}
+	err := classifyError(c.service.Channels.Stop(channel).Context(ctx).Do(), provider.ErrTargetMissing)
+	if errors.Is(err, provider.ErrTargetMissing) {
+		return nil
+	}
+	return err
+}

@@ -1,0 +1,105 @@
+package outlookcalendar
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+	"net/url"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tercet/server/internal/integration/calendar"
+	"tercet/server/internal/integration/provider"
+)
+
+type calendarClient struct {
+	graph        graphClient
+	calendarPath string
+}
+
+func (c *calendarClient) GetEvent(ctx context.Context, eventID string) (calendar.Event, error) {
+	return c.requestEvent(ctx, graphRequest{method: http.MethodGet, path: buildEventPath(eventID)})
+}
+
+func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID, fields calendar.Fields) (calendar.Event, error) {
+	write := encodePatch(calendar.Patch{Title: &fields.Title, Body: &fields.Body, Schedule: &fields.Schedule})
+	write.TransactionID = creationKey.String()
+
+	var created eventResource
+	err := c.graph.send(ctx, graphRequest{method: http.MethodPost, path: c.calendarPath + "/events", body: write}, &created)
+	var response *graphError
+	if errors.As(err, &response) && response.ExistingEventID != "" {
+		return c.GetEvent(ctx, response.ExistingEventID)
+	}
+	if err != nil {
+		return calendar.Event{}, classifyCalendarError(err)
+	}
+	return decodeEvent(created)
+}
+
+func (c *calendarClient) UpdateEvent(ctx context.Context, eventID, etag string, patch calendar.Patch) (calendar.Event, error) {
+	return c.requestEvent(ctx, graphRequest{
+		method: http.MethodPatch, path: buildEventPath(eventID), body: encodePatch(patch), ifMatch: etag,
+	})
+}
+
+func (c *calendarClient) DeleteEvent(ctx context.Context, eventID string) error {
+	err := c.classifyEventError(ctx, c.graph.send(ctx, graphRequest{method: http.MethodDelete, path: buildEventPath(eventID)}, nil))
+	if errors.Is(err, calendar.ErrEventNotFound) {
+		return nil
+	}
+	return err
+}
+
+func (c *calendarClient) requestEvent(ctx context.Context, request graphRequest) (calendar.Event, error) {
+	var resource eventResource
+	if err := c.graph.send(ctx, request, &resource); err != nil {
+		return calendar.Event{}, c.classifyEventError(ctx, err)
+	}
+	return decodeEvent(resource)
+}
+
+// classifyEventError reads the calendar to learn whether a 403 or 404 concerns only the event.
+func (c *calendarClient) classifyEventError(ctx context.Context, err error) error {
+	isNotFound := errors.Is(err, errNotFound)
+	if !isNotFound && !errors.Is(err, provider.ErrTargetForbidden) {
+		return err
+	}
+	var resource calendarResource
+	if err := c.graph.send(ctx, graphRequest{method: http.MethodGet, path: c.calendarPath}, &resource); err != nil {
+		return fmt.Errorf("verify calendar: %w", classifyCalendarError(err))
+	}
+	switch {
+	case isNotFound:
+		return calendar.ErrEventNotFound
+	case resource.CanEdit:
+		return fmt.Errorf("%w: event is read-only", provider.ErrRejected)
+	default:
+		return err
+	}
+}
+
+func (c *calendarClient) Subscribe(ctx context.Context, request calendar.SubscriptionRequest) (calendar.Subscription, error) {
+	var created struct {
+		ID string `json:"id"`
+	}
+	err := c.graph.send(ctx, graphRequest{method: http.MethodPost, path: "/subscriptions", body: map[string]string{
+		"changeType":               "created,updated,deleted",
+		"resource":                 c.calendarPath + "/events",
+		"notificationUrl":          request.URL,
+		"lifecycleNotificationUrl": request.URL,
+		"expirationDateTime":       request.ExpiresAt.Format(time.RFC3339),
+		"clientState":              request.Token,
+	}}, &created)
+	return calendar.Subscription{ID: created.ID}, err
+}
+
+func (c *calendarClient) Unsubscribe(ctx context.Context, subscription calendar.Subscription) error {
+	err := c.graph.send(ctx, graphRequest{method: http.MethodDelete, path: "/subscriptions/" + url.PathEscape(subscription.ID)}, nil)
+	if errors.Is(err, errNotFound) {
+		return nil
+	}
+	return err
+}
