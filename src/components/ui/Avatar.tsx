@@ -1,0 +1,28 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import { brandColors, fonts, getAvatarColor, radii } from '../../theme';
+import { getInitials } from '../../utils/text';
+
+export interface AvatarUser {
+  id: string;
+  displayName: string;
+}
+
+/** Decorative: the name appears beside it or in the label of its control. */
+export function Avatar({ user, size = 32 }: { user: AvatarUser; size?: number }) {
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: getAvatarColor(user.id) }]}
+    >
+      <Text allowFontScaling={false} style={[styles.initials, { fontSize: Math.round(size * 0.39) }]}>
+        {getInitials(user.displayName)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  initials: { color: brandColors.ink, fontFamily: fonts.bold },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { HeaderBar } from './HeaderBar';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface HeaderProps extends PropsWithChildren {
+  title?: string;
+  subtitle?: string;
+  subtitleIcon?: IconName;
+  /** Defaults to going back; null hides the button. */
+  onBack?: (() => void) | null;
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, subtitleIcon, onBack, actions, children }: HeaderProps) {
+  const navigation = useNavigation();
+
+  return (
+    <HeaderBar>
+      {onBack !== null && (
+        <IconButton icon="chevron-back" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
+      )}
+      <View style={[styles.titles, onBack === null && styles.inset]}>
+        {!!title && (
+          <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {title}
+          </Text>
+        )}
+        {!!subtitle && (
+          <View style={styles.subtitleRow}>
+            {subtitleIcon && <Icon name={subtitleIcon} size={12} />}
+            <Text
+              variant="metadata"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </Text>
+          </View>
+        )}
+        {children}
+      </View>
+      {actions}
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1, paddingHorizontal: spacing.xs },
+  inset: { paddingLeft: spacing.md },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  subtitle: { flexShrink: 1 },
+});

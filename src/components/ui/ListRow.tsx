@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles, spacing, type ColorName } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title?: string;
+  subtitle?: string;
+  /** Secondary text at the trailing edge. */
+  value?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  color?: ColorName;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`; pass null for none. */
+  trailing?: ReactNode;
+  divider?: boolean;
+  /** Content under, or instead of, `title`. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  color,
+  iconColor = color,
+  leading,
+  trailing,
+  divider = true,
+  children,
+  style,
+  ...props
+}: ListRowProps) {
+  const styles = useStyles();
+  const rowStyle = [styles.row, divider && styles.divider, style];
+  const hasChevron = trailing === undefined && !!props.onPress;
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={iconColor} /> : leading}
+      <View style={styles.body}>
+        {!!title && <Text color={color}>{title}</Text>}
+        {!!subtitle && (
+          <Text variant="metadata" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+      {!!value && (
+        <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {hasChevron ? <Icon name="chevron-forward" size={18} /> : trailing}
+    </>
+  );
+
+  if (!props.onPress) return <View style={rowStyle}>{content}</View>;
+
+  return (
+    <Touchable feedback="highlight" style={rowStyle} {...props}>
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  body: { flex: 1, gap: 2, paddingVertical: spacing.md },
+  value: { maxWidth: '55%', paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { hideSnackbar, useSnackbarStore } from '../../stores/snackbar';
+import { createThemedStyles, floatingShadow, radii, sizes, spacing } from '../../theme';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+
+export function Snackbar() {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const snackbar = useSnackbarStore((state) => state.snackbar);
+
+  useEffect(() => {
+    if (!snackbar) return;
+    AccessibilityInfo.announceForAccessibility(snackbar.message);
+    const defaultDurationMs = snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const timer = setTimeout(hideSnackbar, snackbar.durationMs ?? defaultDurationMs);
+    return () => clearTimeout(timer);
+  }, [snackbar]);
+
+  if (!snackbar) return null;
+  const { message, action } = snackbar;
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      pointerEvents="box-none"
+      style={[styles.container, { bottom: bottom + sizes.tabBar }]}
+      onLayout={(event) => useSnackbarStore.setState({ height: event.nativeEvent.layout.height })}
+    >
+      <View role="status" style={styles.snackbar}>
+        <Text variant="secondary" color="onButton" numberOfLines={4} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <TextButton
+            label={action.label}
+            color="onButton"
+            onPress={() => {
+              hideSnackbar();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { position: 'absolute', left: spacing.gutter, right: spacing.gutter, paddingBottom: spacing.md },
+  snackbar: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.button,
+    boxShadow: floatingShadow,
+  },
+  message: { flex: 1, marginVertical: spacing.md },
+}));

@@ -1,0 +1,13 @@
+import { ActivityIndicator, type ActivityIndicatorProps } from 'react-native';
+
+import { useTheme, type ColorName } from '../../theme';
+
+interface SpinnerProps extends Omit<ActivityIndicatorProps, 'color'> {
+  color?: ColorName;
+}
+
+export function Spinner({ color = 'accent', ...props }: SpinnerProps) {
+  const { colors } = useTheme();
+
+  return <ActivityIndicator aria-label="Loading" color={colors[color]} {...props} />;
+}

@@ -1,0 +1,4 @@
+export * from './palettes';
+export * from './tokens';
+export * from './typography';
+export { createThemedStyles, useTheme } from './useTheme';

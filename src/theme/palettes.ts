@@ -1,0 +1,34 @@
+/** Colors that are the same in both themes. */
+export const brandColors = {
+  ink: '#05222F',
+  paper: '#FFFFFF',
+  check: '#5FD3A2',
+  dot: '#F4C724',
+  ring: '#4CCFCF',
+} as const;
+
+export const tagPalette = [
+  { name: 'Teal', color: '#4CCFCF' },
+  { name: 'Green', color: '#5FD3A2' },
+  { name: 'Yellow', color: '#F4C724' },
+  { name: 'Orange', color: '#FFA45C' },
+  { name: 'Red', color: '#FF9A94' },
+  { name: 'Pink', color: '#F5A3D7' },
+  { name: 'Purple', color: '#C3B5FF' },
+  { name: 'Blue', color: '#8CC8FF' },
+] as const;
+
+function selectPaletteColor(index: number): string {
+  return (tagPalette[index % tagPalette.length] ?? tagPalette[0]).color;
+}
+
+/** Returns the default color for a project's next tag. */
+export function getNextTagColor(tagCount: number): string {
+  return selectPaletteColor(tagCount);
+}
+
+/** Returns the same color for `userId` on every device. */
+export function getAvatarColor(userId: string): string {
+  const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return selectPaletteColor(checksum);
+}
