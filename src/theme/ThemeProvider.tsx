@@ -10,5 +10,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
 
-  return <ThemeContext value={scheme === 'light' ? lightTheme : darkTheme}>{children}</ThemeContext>;
+  return (
+    <ThemeContext value={scheme === 'light' ? lightTheme : darkTheme}>{children}</ThemeContext>
+  );
 }

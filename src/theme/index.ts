@@ -1,3 +1,4 @@
+export type { ColorName } from './colors';
 export * from './palettes';
 export * from './tokens';
 export * from './typography';

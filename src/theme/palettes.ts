@@ -1,3 +1,5 @@
+import type { CoverColor } from '../api/schema.gen';
+
 /** Colors that are the same in both themes. */
 export const brandColors = {
   ink: '#05222F',
@@ -6,6 +8,17 @@ export const brandColors = {
   dot: '#F4C724',
   ring: '#4CCFCF',
 } as const;
+
+export const coverColors: Record<CoverColor, string> = {
+  teal: '#1D9C94',
+  blue: '#2F7FD1',
+  violet: '#6B5FD3',
+  rose: '#C9507E',
+  orange: '#C4693B',
+  amber: '#B98A14',
+  green: '#3E9A55',
+  slate: '#5A7486',
+};
 
 export const tagPalette = [
   { name: 'Teal', color: '#4CCFCF' },

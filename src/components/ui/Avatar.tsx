@@ -13,9 +13,15 @@ export function Avatar({ user, size = 32 }: { user: AvatarUser; size?: number })
   return (
     <View
       aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: getAvatarColor(user.id) }]}
+      style={[
+        styles.circle,
+        { width: size, height: size, backgroundColor: getAvatarColor(user.id) },
+      ]}
     >
-      <Text allowFontScaling={false} style={[styles.initials, { fontSize: Math.round(size * 0.39) }]}>
+      <Text
+        allowFontScaling={false}
+        style={[styles.initials, { fontSize: Math.round(size * 0.39) }]}
+      >
         {getInitials(user.displayName)}
       </Text>
     </View>

@@ -23,7 +23,11 @@ export function Banner({ message, icon, iconColor = 'warning', color, action }: 
   return (
     <View role="status" aria-live="polite" style={[styles.banner, { backgroundColor }]}>
       {icon && <Icon name={icon} size={18} color={color ? 'chrome' : iconColor} />}
-      <Text variant={color ? 'secondary' : 'metadata'} color={color ? 'chrome' : 'text'} style={styles.message}>
+      <Text
+        variant={color ? 'secondary' : 'metadata'}
+        color={color ? 'chrome' : 'text'}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && <TextButton {...action} color={color ? 'chrome' : 'accent'} />}
@@ -32,6 +36,11 @@ export function Banner({ message, icon, iconColor = 'warning', color, action }: 
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
   message: { flex: 1, paddingVertical: 10 },
 });

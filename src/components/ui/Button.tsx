@@ -39,7 +39,11 @@ export function Button({
       style={[styles.button, styles[variant], style]}
       {...props}
     >
-      {loading ? <Spinner aria-hidden color={color} /> : icon && <Icon name={icon} size={20} color={color} />}
+      {loading ? (
+        <Spinner aria-hidden color={color} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={color} />
+      )}
       <Text weight="semiBold" color={color} align="center" style={styles.label}>
         {label}
       </Text>

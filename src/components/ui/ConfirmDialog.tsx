@@ -31,7 +31,12 @@ export function ConfirmDialog({
         </Text>
         {!!message && <Text color="textSecondary">{message}</Text>}
         <View style={styles.actions}>
-          <Button label={cancelLabel} variant="secondary" onPress={() => resolveConfirmation(false)} style={styles.action} />
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            onPress={() => resolveConfirmation(false)}
+            style={styles.action}
+          />
           <Button
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
@@ -45,8 +50,17 @@ export function ConfirmDialog({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  dialog: { marginHorizontal: spacing.xl, borderRadius: radii.sheet, backgroundColor: colors.surface },
+  dialog: {
+    marginHorizontal: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
   content: { padding: spacing.xl, gap: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm, marginTop: spacing.lg },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: spacing.sm,
+    marginTop: spacing.lg,
+  },
   action: { flexGrow: 1, minWidth: '40%' },
 }));

@@ -32,7 +32,13 @@ export function Drawing({ name }: { name: DrawingName }) {
   return (
     <View aria-hidden>
       <Svg width={170} height={134}>
-        <Rect x={24} width={122} height={40} rx={10} fill={isDark ? colors.chrome : colors.border} />
+        <Rect
+          x={24}
+          width={122}
+          height={40}
+          rx={10}
+          fill={isDark ? colors.chrome : colors.border}
+        />
         <Rect y={18} width={170} height={116} rx={10} fill={colors.surface} />
         {emblem && <Circle cx={50} cy={76} r={32} fill={colors[emblem.color]} opacity={0.16} />}
         {!emblem && (
@@ -57,5 +63,13 @@ export function Drawing({ name }: { name: DrawingName }) {
 }
 
 const styles = StyleSheet.create({
-  emblem: { position: 'absolute', left: 18, top: 44, width: 64, height: 64, alignItems: 'center', justifyContent: 'center' },
+  emblem: {
+    position: 'absolute',
+    left: 18,
+    top: 44,
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -15,12 +15,24 @@ interface EditorHeaderProps {
 }
 
 /** Cancel goes back, so `useUnsavedChangesGuard` covers it. */
-export function EditorHeader({ title, onSave, saveLabel = 'Save', isSaving, saveDisabled }: EditorHeaderProps) {
+export function EditorHeader({
+  title,
+  onSave,
+  saveLabel = 'Save',
+  isSaving,
+  saveDisabled,
+}: EditorHeaderProps) {
   const navigation = useNavigation();
 
   return (
     <HeaderBar>
-      <TextButton label="Cancel" size="body" color="textSecondary" onPress={() => navigation.goBack()} style={styles.action} />
+      <TextButton
+        label="Cancel"
+        size="body"
+        color="textSecondary"
+        onPress={() => navigation.goBack()}
+        style={styles.action}
+      />
       <Text
         role="heading"
         weight="semiBold"

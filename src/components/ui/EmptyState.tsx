@@ -16,7 +16,14 @@ export interface EmptyStateProps extends PropsWithChildren {
   inline?: boolean;
 }
 
-export function EmptyState({ drawing = 'list', title, message, action, inline = false, children }: EmptyStateProps) {
+export function EmptyState({
+  drawing = 'list',
+  title,
+  message,
+  action,
+  inline = false,
+  children,
+}: EmptyStateProps) {
   const content = (
     <View style={styles.content}>
       <Drawing name={drawing} />
@@ -44,7 +51,13 @@ export function EmptyState({ drawing = 'list', title, message, action, inline = 
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 1 },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xxl },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xxl,
+  },
   title: { marginTop: spacing.xl },
   action: { alignSelf: 'stretch', marginTop: spacing.lg },
 });

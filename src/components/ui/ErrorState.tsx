@@ -7,6 +7,18 @@ interface ErrorStateProps extends Pick<EmptyStateProps, 'drawing' | 'inline'> {
   onRetry: () => void;
 }
 
-export function ErrorState({ title = 'That didn’t load', drawing = 'error', onRetry, ...props }: ErrorStateProps) {
-  return <EmptyState drawing={drawing} title={title} action={{ label: 'Retry', onPress: onRetry }} {...props} />;
+export function ErrorState({
+  title = 'That didn’t load',
+  drawing = 'error',
+  onRetry,
+  ...props
+}: ErrorStateProps) {
+  return (
+    <EmptyState
+      drawing={drawing}
+      title={title}
+      action={{ label: 'Retry', onPress: onRetry }}
+      {...props}
+    />
+  );
 }

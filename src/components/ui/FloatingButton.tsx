@@ -1,5 +1,11 @@
 import { useSnackbarStore } from '../../stores/snackbar';
-import { COMPACT_FONT_SCALE, createThemedStyles, floatingShadow, radii, spacing } from '../../theme';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  floatingShadow,
+  radii,
+  spacing,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,15 +19,29 @@ interface FloatingButtonProps {
 }
 
 /** The main action of a tab screen. It moves up while a snackbar is shown. */
-export function FloatingButton({ label, icon = 'add', extended = false, onPress }: FloatingButtonProps) {
+export function FloatingButton({
+  label,
+  icon = 'add',
+  extended = false,
+  onPress,
+}: FloatingButtonProps) {
   const styles = useStyles();
   const snackbarHeight = useSnackbarStore((state) => (state.snackbar ? state.height : 0));
 
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.button, { marginBottom: snackbarHeight }]}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, { marginBottom: snackbarHeight }]}
+    >
       <Icon name={icon} size={extended ? 22 : 28} color="chrome" />
       {extended && (
-        <Text weight="semiBold" color="chrome" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
+        <Text
+          weight="semiBold"
+          color="chrome"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
       )}

@@ -23,11 +23,20 @@ export function Header({ title, subtitle, subtitleIcon, onBack, actions, childre
   return (
     <HeaderBar>
       {onBack !== null && (
-        <IconButton icon="chevron-back" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
       )}
       <View style={[styles.titles, onBack === null && styles.inset]}>
         {!!title && (
-          <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

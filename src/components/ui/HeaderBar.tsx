@@ -9,7 +9,9 @@ export function HeaderBar({ children }: PropsWithChildren) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
 
-  return <View style={[styles.bar, { paddingTop: top, minHeight: top + sizes.header }]}>{children}</View>;
+  return (
+    <View style={[styles.bar, { paddingTop: top, minHeight: top + sizes.header }]}>{children}</View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

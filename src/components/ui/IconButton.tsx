@@ -12,7 +12,14 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   size?: number;
 }
 
-export function IconButton({ icon, label, color = 'text', size = 24, style, ...props }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  color = 'text',
+  size = 24,
+  style,
+  ...props
+}: IconButtonProps) {
   return (
     <Touchable aria-label={label} feedback="highlight" style={[styles.button, style]} {...props}>
       <Icon name={icon} size={size} color={color} />

@@ -28,14 +28,26 @@ export function Logo({ size = 80 }: { size?: number }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 -4 80 80">
       <LogoMarks />
-      <Path d="M37 12h38M37 36h27M37 60h34" stroke={colors.text} strokeWidth={9} strokeLinecap="round" />
+      <Path
+        d="M37 12h38M37 36h27M37 60h34"
+        stroke={colors.text}
+        strokeWidth={9}
+        strokeLinecap="round"
+      />
     </Svg>
   );
 }
 
 export function Wordmark({ size = 'headline' }: { size?: 'headline' | 'title' }) {
   return (
-    <Text role="heading" aria-label="Tercet" variant={size} weight="semiBold" allowFontScaling={false} style={styles.wordmark}>
+    <Text
+      role="heading"
+      aria-label="Tercet"
+      variant={size}
+      weight="semiBold"
+      allowFontScaling={false}
+      style={styles.wordmark}
+    >
       TERCET
     </Text>
   );

@@ -14,7 +14,13 @@ export function Screen({ insetBottom = false, children }: ScreenProps) {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <View style={{ flex: 1, backgroundColor: colors.background, paddingBottom: insetBottom ? bottom : 0 }}>
+    <View
+      style={{
+        flex: 1,
+        backgroundColor: colors.background,
+        paddingBottom: insetBottom ? bottom : 0,
+      }}
+    >
       {children}
     </View>
   );

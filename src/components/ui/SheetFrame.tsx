@@ -94,27 +94,38 @@ export function SheetFrame({
 
   return (
     <>
-    <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-      <Pressable role="button" aria-label="Close" onPress={requestClose} style={styles.backdrop} />
-    </Animated.View>
-    <BottomSheet
-      ref={sheetRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={ANIMATION_CONFIG}
-      enableDynamicSizing={!height}
-      snapPoints={height && [height]}
-      enablePanDownToClose={!hasUnsavedChanges}
-      keyboardBlurBehavior="restore"
-      topInset={insets.top + spacing.lg}
-      animatedIndex={animatedIndex}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      onClose={isClosing ? () => removeOverlay(overlayId) : onClose}
-    >
-      {height ? content : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>}
-    </BottomSheet>
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={requestClose}
+          style={styles.backdrop}
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION_CONFIG}
+        enableDynamicSizing={!height}
+        snapPoints={height && [height]}
+        enablePanDownToClose={!hasUnsavedChanges}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + spacing.lg}
+        animatedIndex={animatedIndex}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        onClose={isClosing ? () => removeOverlay(overlayId) : onClose}
+      >
+        {height ? (
+          content
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {content}
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
     </>
   );
 }

@@ -1,5 +1,11 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -33,7 +39,11 @@ interface SkeletonBlockProps {
   radius?: number;
 }
 
-export function SkeletonBlock({ width = '100%', height = 14, radius = radii.badge }: SkeletonBlockProps) {
+export function SkeletonBlock({
+  width = '100%',
+  height = 14,
+  radius = radii.badge,
+}: SkeletonBlockProps) {
   const { colors } = useTheme();
 
   return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;

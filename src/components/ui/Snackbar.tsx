@@ -54,7 +54,12 @@ export function Snackbar() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { position: 'absolute', left: spacing.gutter, right: spacing.gutter, paddingBottom: spacing.md },
+  container: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    paddingBottom: spacing.md,
+  },
   snackbar: {
     minHeight: sizes.control,
     flexDirection: 'row',

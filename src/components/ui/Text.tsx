@@ -16,7 +16,14 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', weight, align, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
 
   return (

@@ -33,7 +33,11 @@ export function TextButton({
       style={[styles.button, style]}
       {...props}
     >
-      {loading ? <Spinner aria-hidden color={color} /> : icon && <Icon name={icon} size={18} color={color} />}
+      {loading ? (
+        <Spinner aria-hidden color={color} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={color} />
+      )}
       <Text variant={size} weight="semiBold" color={color} style={styles.label}>
         {label}
       </Text>
