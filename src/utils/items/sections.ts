@@ -1,0 +1,28 @@
+import type { Item } from '../../api/schema.gen';
+import { getItemDays, type DateContext } from '../dates';
+import { isDone } from './status';
+
+const SECTION_KEYS = ['overdue', 'past', 'today', 'upcoming', 'undated', 'done'] as const;
+
+export type SectionKey = (typeof SECTION_KEYS)[number];
+
+function getSectionKey(item: Item, { today, timeZone }: DateContext): SectionKey {
+  if (isDone(item)) return 'done';
+  const days = getItemDays(item, timeZone);
+  if (!days) return 'undated';
+  if (days.firstDay > today) return 'upcoming';
+  if (days.lastDay >= today) return 'today';
+  return item.type === 'event' ? 'past' : 'overdue';
+}
+
+/** Groups a sorted list by date, keeping its order within each group. Empty groups are omitted. */
+export function groupItems<T extends Item>(
+  items: readonly T[],
+  context: DateContext,
+): { key: SectionKey; items: T[] }[] {
+  const groups = new Map(SECTION_KEYS.map((key) => [key, [] as T[]]));
+  for (const item of items) groups.get(getSectionKey(item, context))?.push(item);
+  return [...groups]
+    .map(([key, groupedItems]) => ({ key, items: groupedItems }))
+    .filter((group) => group.items.length > 0);
+}
