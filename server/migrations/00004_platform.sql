@@ -29,10 +29,5 @@ CREATE TABLE outbox (
 );
 CREATE INDEX outbox_run_at ON outbox (run_at) WHERE failed_at IS NULL;
 
-CREATE TABLE periodic_tasks (
-    name        text PRIMARY KEY,
-    next_run_at timestamptz NOT NULL
-);
-
 -- +goose Down
-DROP TABLE periodic_tasks, outbox, rate_limits, idempotency_keys;
+DROP TABLE outbox, rate_limits, idempotency_keys;

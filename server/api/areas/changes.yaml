@@ -24,9 +24,10 @@ components:
       enum: [project, members, invitations, tags, filters, quickNotes, integrations]
     Changes:
       type: object
-      required: [cursor, hasMore, reset, items, removedItemIds, changedResources]
+      required: [cursor, version, hasMore, reset, items, removedItemIds, changedResources]
       properties:
         cursor: { type: string, description: The cursor of the next request. }
+        version: { type: integer, format: int64, description: The project version of this response. }
         hasMore: { type: boolean, description: Whether another page is waiting. }
         reset:
           type: boolean

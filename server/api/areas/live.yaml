@@ -24,18 +24,7 @@ components:
         projectId: { type: string, format: uuid }
         version: { type: integer, format: int64 }
         resource: { $ref: '#/components/schemas/UserResource' }
-        alert: { $ref: '#/components/schemas/LiveAlert' }
+        alert: { $ref: '#/components/schemas/PushAlert' }
     UserResource:
       type: string
       enum: [me, projects, invitations, notifications, filters, subscription]
-    LiveAlert:
-      type: object
-      description: A push notification for an open app. Show each `notificationId` once.
-      required: [notificationId, kind, title, body]
-      properties:
-        notificationId: { type: string, format: uuid }
-        kind: { type: string, description: The notification's kind. }
-        title: { type: string }
-        body: { type: string }
-        projectId: { type: string, format: uuid }
-        itemId: { type: string, format: uuid }
