@@ -1915,6 +1915,7 @@ components:
       type: object
       required:
         - cursor
+        - version
         - hasMore
         - reset
         - items
@@ -1924,6 +1925,10 @@ components:
         cursor:
           type: string
           description: The cursor of the next request.
+        version:
+          type: integer
+          format: int64
+          description: The project version of this response.
         hasMore:
           type: boolean
           description: Whether another page is waiting.
@@ -3014,7 +3019,7 @@ components:
         resource:
           $ref: "#/components/schemas/UserResource"
         alert:
-          $ref: "#/components/schemas/LiveAlert"
+          $ref: "#/components/schemas/PushAlert"
     UserResource:
       type: string
       enum:
@@ -3024,31 +3029,6 @@ components:
         - notifications
         - filters
         - subscription
-    LiveAlert:
-      type: object
-      description: A push notification for an open app. Show each `notificationId` once.
-      required:
-        - notificationId
-        - kind
-        - title
-        - body
-      properties:
-        notificationId:
-          type: string
-          format: uuid
-        kind:
-          type: string
-          description: The notification's kind.
-        title:
-          type: string
-        body:
-          type: string
-        projectId:
-          type: string
-          format: uuid
-        itemId:
-          type: string
-          format: uuid
     IntegrationProvider:
       type: string
       enum:
