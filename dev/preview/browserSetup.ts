@@ -1,0 +1,22 @@
+import { TextInput } from 'react-native';
+
+function addStyles(css: string): void {
+  const element = document.createElement('style');
+  element.textContent = css;
+  document.head.append(element);
+}
+
+/** Makes the browser behave like a phone where react-native-web does not. */
+export function setUpBrowser(): void {
+  // @gorhom/bottom-sheet calls this on blur, and react-native-web has only its former name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  addStyles('input:focus, textarea:focus { outline: none }');
+}
+
+/**
+ * Simulates a notch and a home indicator. react-native-safe-area-context reads the insets from
+ * the padding of an element whose inline style uses `env(safe-area-inset-*)`.
+ */
+export function simulateSafeArea(): void {
+  addStyles('[style*="safe-area-inset"] { padding: 47px 0 34px !important }');
+}

@@ -1,0 +1,9 @@
+const { hasFirebaseConfig } = require('./firebase.config');
+
+const unlinked = { platforms: { ios: null, android: null } };
+
+module.exports = {
+  dependencies: hasFirebaseConfig
+    ? {}
+    : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
+};

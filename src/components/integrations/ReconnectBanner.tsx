@@ -1,0 +1,3 @@
+export function ReconnectBanner(_props: { projectId: string }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type InboxRoutes = { PendingChanges: undefined; NotificationSettings: undefined };
+
+export const inboxScreens = <></>;
+
+export const inboxLinks = {};

@@ -1,0 +1,7 @@
+export type SettingsRoutes = {
+  Settings: undefined;
+  TimeZone: undefined;
+  DeleteAccount: undefined;
+};
+
+export const settingsScreens = <></>;

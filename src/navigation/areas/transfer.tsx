@@ -1,0 +1,5 @@
+export type TransferRoutes = { ImportExport: { projectId: string } };
+
+export const transferScreens = <></>;
+
+export const transferLinks = {};

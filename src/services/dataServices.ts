@@ -1,0 +1,3 @@
+export interface DataServices {
+  apiUrl: string;
+}
