@@ -1,0 +1,153 @@
+package importfile
+
+import (
+	"encoding/csv"
+	"errors"
+	"io"
+	"regexp"
+	"slices"
+	"strings"
+)
+
+// maxHeaderIndex bounds the search for a header below a title or other preamble.
+const maxHeaderIndex = 20
+
+var (
+	delimiters       = []rune{',', ';', '\t', '|'}
+	newlineReplacer  = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+	columnSeparators = regexp.MustCompile(`[^\p{L}\p{N}]+`)
+	// escapedFormula matches a cell whose apostrophe only stops a spreadsheet from evaluating it.
+	escapedFormula = regexp.MustCompile(`^'[=+\-@]`)
+)
+
+type record struct {
+	row   int
+	cells []string
+}
+
+// table is a CSV file below its header.
+type table struct {
+	// headings holds the header's cells as written, and columns their normalized names.
+	headings []string
+	columns  []string
+	records  []record
+}
+
+// normalizeColumn makes "Due Date", "due_date" and "DueDate" equal.
+func normalizeColumn(heading string) string {
+	return columnSeparators.ReplaceAllString(strings.ToLower(heading), "")
+}
+
+func (t *table) hasColumns(columns ...string) bool {
+	return !slices.ContainsFunc(columns, func(column string) bool { return !slices.Contains(t.columns, column) })
+}
+
+// getCell returns the cell of the named column, or "" if the table or the record lacks it.
+func (t *table) getCell(record record, column string) string {
+	return record.getCell(slices.Index(t.columns, column))
+}
+
+func (r record) getCell(index int) string {
+	if index < 0 || index >= len(r.cells) {
+		return ""
+	}
+	return r.cells[index]
+}
+
+// readTable reads text with the delimiter under which its header has the most known columns.
+func readTable(text string) (*table, error) {
+	text = newlineReplacer.Replace(text)
+	var delimiter rune
+	var headerIndex, bestColumnCount int
+	for _, candidate := range delimiters {
+		records, _ := readRecords(text, candidate, true, maxHeaderIndex)
+		if index, columnCount := findHeader(records); columnCount > bestColumnCount {
+			delimiter, headerIndex, bestColumnCount = candidate, index, columnCount
+		}
+	}
+	if bestColumnCount == 0 {
+		return nil, newFileError("import_no_title_column", "no header row has a title column (%s)", strings.Join(fieldColumns[fieldTitle], ", "))
+	}
+
+	// Lazy quoting accepts 5" in an unquoted cell, but also lets an unclosed quote absorb the
+	// following rows, so it is used only for the first.
+	maxRecordCount := headerIndex + 1 + MaxRowCount
+	records, err := readRecords(text, delimiter, false, maxRecordCount+1)
+	if errors.Is(err, csv.ErrBareQuote) {
+		records, err = readRecords(text, delimiter, true, maxRecordCount+1)
+	}
+	if err != nil {
+		return nil, newFileError("import_malformed", "%v", err)
+	}
+	if len(records) > maxRecordCount {
+		return nil, errTooManyRows
+	}
+
+	result := &table{headings: records[headerIndex].cells}
+	for _, heading := range result.headings {
+		result.columns = append(result.columns, normalizeColumn(heading))
+	}
+	result.records = slices.DeleteFunc(records[headerIndex+1:], func(record record) bool {
+		return slices.Equal(record.cells, result.headings)
+	})
+	return result, nil
+}
+
+// findHeader returns the index of the header and its number of known columns, which is 0 if no
+// record has a title column. A row such as "Name,Spring Fair" yields to a wider header below it.
+func findHeader(records []record) (headerIndex, knownColumnCount int) {
+	for index, record := range records {
+		hasTitle, knownCount := false, 0
+		for _, cell := range record.cells {
+			if field, isKnown := columnFields[normalizeColumn(cell)]; isKnown {
+				hasTitle = hasTitle || field == fieldTitle
+				knownCount++
+			}
+		}
+		if hasTitle && (knownCount > 1 || len(record.cells) > 2) {
+			return index, knownCount
+		}
+		if hasTitle && knownColumnCount == 0 {
+			headerIndex, knownColumnCount = index, knownCount
+		}
+	}
+	return headerIndex, knownColumnCount
+}
+
+// readRecords returns up to maxCount non-empty records, trimmed and without trailing empty cells.
+func readRecords(text string, delimiter rune, hasLazyQuotes bool, maxCount int) ([]record, error) {
+	reader := csv.NewReader(strings.NewReader(text))
+	reader.Comma = delimiter
+	reader.LazyQuotes = hasLazyQuotes
+	reader.FieldsPerRecord = -1
+	reader.TrimLeadingSpace = delimiter != '\t'
+
+	var records []record
+	embeddedNewlineCount := 0
+	for len(records) < maxCount {
+		cells, err := reader.Read()
+		if errors.Is(err, io.EOF) {
+			break
+		}
+		if err != nil {
+			return records, err
+		}
+		line, _ := reader.FieldPos(0)
+		row, cellCount := line-embeddedNewlineCount, 0
+		for index, cell := range cells {
+			embeddedNewlineCount += strings.Count(cell, "\n")
+			cell = strings.TrimSpace(cell)
+			if escapedFormula.MatchString(cell) {
+				cell = cell[1:]
+			}
+			if cell != "" {
+				cellCount = index + 1
+			}
+			cells[index] = cell
+		}
+		if cellCount > 0 {
+			records = append(records, record{row: row, cells: cells[:cellCount]})
+		}
+	}
+	return records, nil
+}
