@@ -1,1 +1,16 @@
-export const nativeDataServices = {};
+import { randomUUID } from 'expo-crypto';
+
+import type { DataServices } from '../dataServices';
+import { connectivity } from './connectivity';
+import { fileStorage } from './fileStorage';
+import { keyValueStorage } from './keyValueStorage';
+import { secureStorage } from './secureStorage';
+
+export const nativeDataServices: Omit<DataServices, 'apiUrl'> = {
+  keyValueStorage,
+  secureStorage,
+  fileStorage,
+  connectivity,
+  createId: randomUUID,
+  createSocket: (url) => new WebSocket(url),
+};

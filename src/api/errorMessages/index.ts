@@ -1,0 +1,46 @@
+import { ApiError } from '../ApiError';
+import type { FieldError } from '../schema.gen';
+import { accountErrorMessages } from './accounts';
+import { commonErrorMessages, statusMessages, UNKNOWN_ERROR_MESSAGE } from './common';
+import { filterErrorMessages } from './filters';
+import { integrationErrorMessages } from './integrations';
+import { itemErrorMessages } from './items';
+import { quickNoteErrorMessages } from './quickNotes';
+
+const messages: Record<string, string> = {
+  ...commonErrorMessages,
+  ...accountErrorMessages,
+  ...itemErrorMessages,
+  ...filterErrorMessages,
+  ...quickNoteErrorMessages,
+  ...integrationErrorMessages,
+};
+
+function findFieldMessage({ field, code }: FieldError): string | undefined {
+  return messages[`${field}.${code}`] ?? messages[code];
+}
+
+/** Returns one sentence for the user about `error`, from its first known field error or its code. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) {
+    return (
+      error.fieldErrors.map(findFieldMessage).find(Boolean) ??
+      messages[error.code] ??
+      statusMessages[error.status] ??
+      UNKNOWN_ERROR_MESSAGE
+    );
+  }
+  const code = error instanceof Error && 'code' in error ? String(error.code) : '';
+  return messages[code] ?? UNKNOWN_ERROR_MESSAGE;
+}
+
+/** Returns the messages to show under form fields, by field name. */
+export function getFieldErrorMessages(error: unknown): Record<string, string> {
+  const fieldErrors = error instanceof ApiError ? error.fieldErrors : [];
+  return Object.fromEntries(
+    fieldErrors.map((fieldError) => [
+      fieldError.field,
+      findFieldMessage(fieldError) ?? 'Check this and try again.',
+    ]),
+  );
+}

@@ -1,0 +1,2 @@
+/** The user's words for problem codes, and for field errors as `<field>.<code>`. */
+export const quickNoteErrorMessages: Record<string, string> = {};

@@ -1,0 +1,28 @@
+import { useCallback, useState } from 'react';
+
+export interface QueryState {
+  /** True only while nothing is cached. */
+  isLoading: boolean;
+  /** Set only when nothing is cached. */
+  error: Error | null;
+  /** True during `refresh`, and not during a background refetch. */
+  isRefreshing: boolean;
+  refresh(): Promise<void>;
+}
+
+interface QueryResult {
+  data: unknown;
+  isLoading: boolean;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+}
+
+export function useQueryState({ data, isLoading, error, refetch }: QueryResult): QueryState {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refresh = useCallback(async () => {
+    setIsRefreshing(true);
+    await refetch();
+    setIsRefreshing(false);
+  }, [refetch]);
+  return { isLoading, error: data === undefined ? error : null, isRefreshing, refresh };
+}

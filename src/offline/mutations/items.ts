@@ -1,0 +1,96 @@
+import type { CreateItemRequest, Item, Project, UpdateItemRequest } from '../../api/schema.gen';
+import type { Account } from '../Account';
+import { applyItemPatch, createLocalItem } from '../items/applyItemPatch';
+import { adjustProjectCounts } from '../items/projectCounts';
+import { queryKeys } from '../queryKeys';
+import { defineMutation } from '../queue/defineMutation';
+import { joinTypedText } from './joinTypedText';
+
+interface ItemTarget {
+  id: string;
+  projectId: string;
+}
+
+const STATUS_VERBS = {
+  open: 'Reopen',
+  completed: 'Complete',
+  read: 'Mark as read',
+  unread: 'Mark as unread',
+};
+
+/** Moves the cached counts with the item, so that they do not jump back until they are refetched. */
+function commitItem(account: Account, item: Item): void {
+  const before = account.items.getItem(item.id);
+  account.items.upsertItems([item]);
+  const after = account.items.getItem(item.id);
+  account.queryClient.setQueryData<Project[]>(queryKeys.projects, (projects) =>
+    projects?.map((project) => adjustProjectCounts(project, before, after, account.getViewer())),
+  );
+  account.feed.handleItemChanges(item.projectId, [item.id]);
+}
+
+const create = defineMutation<ItemTarget & { body: CreateItemRequest }, Item>({
+  kind: 'item.create',
+  operation: 'create',
+  describe: ({ body: { type, title, body, checklist = [] } }) => ({
+    summary: `Add ${type} “${title}”`,
+    typedText: joinTypedText([title, body, ...checklist.map(({ text }) => text)]),
+  }),
+  apply: (current, { id, projectId, body }, context) =>
+    current ?? createLocalItem(id, projectId, body, context),
+  send: (api, { id, projectId, body }) =>
+    api.post('/projects/{id}/items', { path: { id: projectId }, body: { ...body, id } }),
+  commit: commitItem,
+  getTagIds: ({ body }) => body.tagIds ?? [],
+  omitTag: (variables, tagId) => ({
+    ...variables,
+    body: { ...variables.body, tagIds: variables.body.tagIds?.filter((id) => id !== tagId) },
+  }),
+});
+
+const update = defineMutation<ItemTarget & { title: string; patch: UpdateItemRequest }, Item>({
+  kind: 'item.update',
+  operation: 'update',
+  describe: ({ title, patch }) => ({
+    summary: `${patch.status ? STATUS_VERBS[patch.status] : 'Edit'} “${title}”`,
+    typedText: joinTypedText([
+      patch.title,
+      patch.body,
+      ...(patch.checklistOperations ?? []).map(({ text }) => text),
+    ]),
+  }),
+  apply: (current, { patch }, context) => current && applyItemPatch(current, patch, context),
+  send: (api, { id, patch }) => api.patch('/items/{id}', { path: { id }, body: patch }),
+  commit: commitItem,
+  getTagIds: ({ patch }) => [...(patch.addTagIds ?? []), ...(patch.removeTagIds ?? [])],
+  omitTag: ({ patch, ...target }, tagId) => ({
+    ...target,
+    patch: {
+      ...patch,
+      addTagIds: patch.addTagIds?.filter((id) => id !== tagId),
+      removeTagIds: patch.removeTagIds?.filter((id) => id !== tagId),
+    },
+  }),
+});
+
+const remove = defineMutation<ItemTarget & { title: string }, Item, void>({
+  kind: 'item.delete',
+  operation: 'delete',
+  describe: ({ title }) => ({ summary: `Delete “${title}”` }),
+  apply: () => undefined,
+  send: (api, { id }) => api.delete('/items/{id}', { path: { id } }),
+  // The response has no version, and someone may have restored the item before a replay.
+  commit: (account, _, { projectId }) => account.syncProject(projectId),
+});
+
+/** Carries the item, which has left the cache, so that an undo shows at once. */
+const restore = defineMutation<ItemTarget & { item: Item }, Item>({
+  kind: 'item.restore',
+  operation: 'update',
+  describe: ({ item }) => ({ summary: `Restore “${item.title}”` }),
+  apply: (current, { item }) => current ?? { ...item, deletedAt: null },
+  send: (api, { id }) => api.post('/items/{id}/restore', { path: { id } }),
+  commit: commitItem,
+});
+
+export const itemMutations = { create, update, remove, restore };

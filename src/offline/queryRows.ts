@@ -1,0 +1,56 @@
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+
+import type { Page } from '../api/fetchAllPages';
+
+interface Identified {
+  id: string;
+}
+
+type RowData<Row> = Row[] | InfiniteData<Page<Row>>;
+
+/** Returns the rows of an array query or of an infinite query's pages. */
+export function getRows<Row>(data: RowData<Row> | undefined): Row[] {
+  if (!data) return [];
+  return Array.isArray(data) ? data : data.pages.flatMap((page) => page.data);
+}
+
+function mapPages<Row>(data: RowData<Row>, update: (rows: Row[], pageIndex: number) => Row[]) {
+  if (Array.isArray(data)) return update(data, 0);
+  const pages = data.pages.map((page, index) => ({ ...page, data: update(page.data, index) }));
+  return { ...data, pages };
+}
+
+function updateRows<Row>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: RowData<Row>) => RowData<Row>,
+): void {
+  const state = queryClient.getQueryState<RowData<Row>>(queryKey);
+  if (state?.data) queryClient.setQueryData(queryKey, update(state.data));
+  // A fetch that began before the write would replace it with older rows, so it is restarted.
+  if (!state?.data || state.isInvalidated || state.fetchStatus !== 'idle') {
+    const filters = { queryKey, exact: true };
+    void queryClient
+      .cancelQueries(filters, { revert: false, silent: true })
+      .then(() => queryClient.invalidateQueries(filters));
+  }
+}
+
+/** Replaces `row` in a cached list, or appends it to the first page. An unfetched list is fetched. */
+export function upsertRow<Row extends Identified>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  row: Row,
+): void {
+  updateRows<Row>(queryClient, queryKey, (data) =>
+    getRows(data).some(({ id }) => id === row.id)
+      ? mapPages(data, (rows) => rows.map((other) => (other.id === row.id ? row : other)))
+      : mapPages(data, (rows, pageIndex) => (pageIndex === 0 ? [...rows, row] : rows)),
+  );
+}
+
+export function removeRow(queryClient: QueryClient, queryKey: QueryKey, rowId: string): void {
+  updateRows<Identified>(queryClient, queryKey, (data) =>
+    mapPages(data, (rows) => rows.filter(({ id }) => id !== rowId)),
+  );
+}

@@ -1,0 +1,168 @@
+import { getErrorMessage } from '../../api/errorMessages';
+import type { FileStorage } from '../../services/storage';
+import type { Account } from '../Account';
+import type { MutationDefinition, MutationTarget } from './defineMutation';
+import { findDependents } from './dependencies';
+import type { QueueEntry } from './QueueEntry';
+import { QueueSender } from './QueueSender';
+import type { QueueStore } from './QueueStore';
+
+const ORPHAN_REASON = 'What it belongs to couldn’t be saved.';
+
+/** The durable queue through which every create and edit reaches the server, exactly once. */
+export class MutationQueue {
+  readonly state: QueueStore['state'];
+  private readonly sender: QueueSender;
+  /** Entries of this run that no request has carried. One read from storage may have been sent. */
+  private readonly unsentSequences = new Set<number>();
+
+  constructor(
+    private readonly store: QueueStore,
+    private readonly account: Account,
+    private readonly fileStorage: FileStorage,
+  ) {
+    this.state = store.state;
+    this.sender = new QueueSender(store, account, fileStorage, {
+      onSend: (entry) => this.unsentSequences.delete(entry.sequence),
+      onSuccess: (entry) => this.settle([], [entry]),
+      onFailure: (entry, error) =>
+        this.settle([{ ...entry, status: 'failed', reason: getErrorMessage(error) }]),
+      onRefusal: (entry, error) => this.refuse(entry, getErrorMessage(error)),
+    });
+  }
+
+  get entries(): readonly QueueEntry[] {
+    return this.store.entries;
+  }
+
+  /** Shows the change at once and resolves when it is stored. If it can't be, it is withdrawn. */
+  async enqueue<Variables extends MutationTarget, Entity, Response>(
+    definition: MutationDefinition<Variables, Entity, Response>,
+    variables: NoInfer<Variables>,
+  ): Promise<void> {
+    const previous = this.findCoalescableEntry(definition, variables.id);
+    const entry: QueueEntry = {
+      sequence: this.store.takeNextSequence(),
+      kind: definition.kind,
+      variables:
+        (previous && definition.coalesce?.(previous.variables as Variables, variables)) ??
+        variables,
+      idempotencyKey: this.account.createId(),
+      queuedAt: new Date().toISOString(),
+      status: 'pending',
+    };
+    const replaced = previous ? [previous] : [];
+
+    await this.sender.holdEntry(entry.sequence, async () => {
+      this.store.updateMemory([entry], replaced);
+      try {
+        await this.store.updateStorage([entry], replaced);
+      } catch (error) {
+        this.store.updateMemory(replaced, [entry]);
+        throw error;
+      }
+      this.unsentSequences.add(entry.sequence);
+    });
+  }
+
+  /** Sends what is waiting now, without waiting out a backoff. Resolves when no request runs. */
+  flush(): Promise<void> {
+    return this.sender.flush();
+  }
+
+  stop(): Promise<void> {
+    return this.sender.stop();
+  }
+
+  describeEntry(entry: QueueEntry) {
+    return this.store.getDefinition(entry).describe(entry.variables);
+  }
+
+  /** Reports whether the creation of `entityId` has yet to reach the server. */
+  isUnsynced(entityId: string): boolean {
+    return this.findCreateEntry(entityId) !== undefined;
+  }
+
+  /** Sends a failed entry again, and with it the entries that it blocks. */
+  async retry(sequence: number): Promise<void> {
+    const entry = this.store.findEntry(sequence);
+    if (entry?.status === 'failed') {
+      await this.settle([{ ...entry, status: 'pending', reason: undefined }]);
+    }
+    await this.flush();
+  }
+
+  /** Returns the entries that cannot be sent if `entry` is discarded. */
+  getOrphans(entry: QueueEntry): QueueEntry[] {
+    return entry.status === 'refused' ? [] : this.findDependents(entry).orphans;
+  }
+
+  /** Removes an entry, which rolls its change back, together with its orphans. */
+  async discard(sequence: number): Promise<void> {
+    const entry = this.store.findEntry(sequence);
+    if (!entry) return;
+    const removed = [entry, ...this.getOrphans(entry)];
+    const { amended } = this.findDependents(entry);
+    await this.sender.holdEntry(sequence, async () => {
+      for (const { sequence: removedSequence } of removed) this.sender.abort(removedSequence);
+      await this.store.updateStorage(amended, removed);
+      this.store.updateMemory(amended, removed);
+    });
+    await this.deleteFiles(removed);
+  }
+
+  /** Cancels the creation of an entity that has not reached the server. */
+  async discardEntity(entityId: string): Promise<void> {
+    const entry = this.findCreateEntry(entityId);
+    if (entry) await this.discard(entry.sequence);
+  }
+
+  private findCreateEntry(entityId: string): QueueEntry | undefined {
+    return this.entries.find(
+      (entry) =>
+        entry.variables.id === entityId &&
+        entry.status !== 'refused' &&
+        this.store.getDefinition(entry).operation === 'create',
+    );
+  }
+
+  private findCoalescableEntry(definition: Pick<MutationDefinition, 'kind' | 'coalesce'>, id: string) {
+    if (!definition.coalesce) return undefined;
+    const last = this.entries.findLast(({ variables }) => variables.id === id);
+    const isCoalescable = last?.kind === definition.kind && last.status !== 'refused';
+    return isCoalescable && this.unsentSequences.delete(last.sequence) ? last : undefined;
+  }
+
+  private findDependents(entry: QueueEntry) {
+    return findDependents(entry, this.entries, this.store.getDefinition);
+  }
+
+  private refuse(entry: QueueEntry, reason: string): Promise<void> {
+    const { orphans, amended } = this.findDependents(entry);
+    return this.settle([
+      { ...entry, status: 'refused', reason },
+      ...orphans.map((orphan) => ({ ...orphan, status: 'refused' as const, reason: ORPHAN_REASON })),
+      ...amended,
+    ]);
+  }
+
+  /** Records an outcome. If storage fails, the next start replays the entry, which is harmless. */
+  private async settle(changed: QueueEntry[], removed: QueueEntry[] = []): Promise<void> {
+    this.store.updateMemory(changed, removed);
+    try {
+      await this.store.updateStorage(changed, removed);
+    } catch {
+      this.account.status.setState({ storageProblem: 'full' });
+      return;
+    }
+    await this.deleteFiles(removed);
+  }
+
+  /** A copy that cannot be deleted now is deleted at sign-out. */
+  private async deleteFiles(entries: QueueEntry[]): Promise<void> {
+    const uris = entries.flatMap(
+      (entry) => this.store.getDefinition(entry).getFileUri?.(entry.variables) ?? [],
+    );
+    await Promise.allSettled(uris.map((uri) => this.fileStorage.deleteFile(uri)));
+  }
+}

@@ -1,0 +1,134 @@
+import { hasStatus } from '../../api/ApiError';
+import type { Changes, Project } from '../../api/schema.gen';
+import type { Account } from '../Account';
+import { QueryInvalidator } from './QueryInvalidator';
+
+export interface StoredCursor {
+  projectId: string;
+  cursor: string;
+  /** The project version up to which the feed has been read. */
+  version: number;
+}
+
+interface FeedRead {
+  completion: Promise<void>;
+  isRepeatRequested: boolean;
+}
+
+/** Keeps the cache of each tracked project equal to the server, by reading its change feed. */
+export class ChangeFeed {
+  private readonly cursorsByProject: Map<string, StoredCursor>;
+  private readonly readsByProject = new Map<string, FeedRead>();
+  private readonly invalidator: QueryInvalidator;
+
+  constructor(
+    storedCursors: StoredCursor[],
+    private readonly account: Account,
+  ) {
+    this.cursorsByProject = new Map(storedCursors.map((cursor) => [cursor.projectId, cursor]));
+    this.invalidator = new QueryInvalidator(account.queryClient);
+  }
+
+  getProjectIds(): string[] {
+    return [...this.cursorsByProject.keys()];
+  }
+
+  /** Takes a new project's first cursor, or catches up with a known project's version. */
+  trackProject({ id, version, changeCursor }: Project): void {
+    if (this.cursorsByProject.has(id)) this.catchUp(id, version);
+    else this.setCursor({ projectId: id, cursor: changeCursor, version });
+  }
+
+  /** Reads the feed in the background if it is behind `version`. The next poll repeats a failure. */
+  catchUp(projectId: string, version: number): void {
+    const cursor = this.cursorsByProject.get(projectId);
+    if (cursor && cursor.version < version) this.syncProject(projectId).catch(() => undefined);
+  }
+
+  /** A change made between a list and a later first cursor would be missed, so the cursor is first. */
+  async ensureCursor(projectId: string): Promise<void> {
+    if (this.cursorsByProject.has(projectId)) return;
+    const { cursor, version } = await this.fetchChanges(projectId);
+    if (!this.cursorsByProject.has(projectId)) this.setCursor({ projectId, cursor, version });
+  }
+
+  /** Resolves when every change that was committed before this call is in the cache. */
+  syncProject(projectId: string): Promise<void> {
+    const running = this.readsByProject.get(projectId);
+    if (running) {
+      running.isRepeatRequested = true;
+      return running.completion;
+    }
+    const read: FeedRead = { completion: Promise.resolve(), isRepeatRequested: false };
+    this.readsByProject.set(projectId, read);
+    read.completion = this.readToEnd(projectId, read);
+    return read.completion;
+  }
+
+  handleItemChanges(projectId: string, itemIds: string[]): void {
+    this.invalidator.invalidateItems(projectId, itemIds);
+  }
+
+  /** Removes everything cached about a project that the user has lost. The queue is untouched. */
+  purgeProject(projectId: string): void {
+    this.cursorsByProject.delete(projectId);
+    this.account.cacheWriter.setRow('cursor', projectId, undefined);
+    this.account.items.purgeProject(projectId);
+    this.invalidator.removeProject(projectId);
+  }
+
+  stop(): void {
+    this.invalidator.stop();
+  }
+
+  private fetchChanges(projectId: string, cursor?: string): Promise<Changes> {
+    return this.account.api.get('/projects/{id}/changes', {
+      path: { id: projectId },
+      query: { cursor },
+    });
+  }
+
+  private async readToEnd(projectId: string, read: FeedRead): Promise<void> {
+    try {
+      let hasMore: boolean;
+      do {
+        read.isRepeatRequested = false;
+        const start = this.cursorsByProject.get(projectId);
+        if (!start) return;
+        const changes = await this.fetchChanges(projectId, start.cursor);
+        const isCurrent = this.cursorsByProject.get(projectId) === start;
+        if (isCurrent) this.applyChanges(start, changes);
+        hasMore = changes.hasMore || !isCurrent;
+      } while (hasMore || read.isRepeatRequested);
+    } catch (error) {
+      if (!hasStatus(error, 404) || error.code !== 'not_found') throw error;
+      this.purgeProject(projectId);
+    } finally {
+      this.readsByProject.delete(projectId);
+    }
+  }
+
+  private applyChanges({ projectId, version: startVersion }: StoredCursor, changes: Changes): void {
+    const { items } = this.account;
+    const { cursor, version, removedItemIds } = changes;
+    if (changes.reset) {
+      items.purgeProject(projectId);
+      this.invalidator.resetProject(projectId);
+    } else {
+      const changedIds = changes.items
+        .filter((item) => item.version !== items.getItem(item.id)?.version)
+        .map(({ id }) => id);
+      items.upsertItems(changes.items);
+      items.removeItems(removedItemIds.map((id) => ({ id, projectId, version })));
+      this.invalidator.invalidateItems(projectId, changedIds);
+      this.invalidator.removeItems(projectId, removedItemIds);
+      this.invalidator.invalidateResources(projectId, changes.changedResources);
+    }
+    this.setCursor({ projectId, cursor, version: changes.hasMore ? startVersion : version });
+  }
+
+  private setCursor(cursor: StoredCursor): void {
+    this.cursorsByProject.set(cursor.projectId, cursor);
+    this.account.cacheWriter.setRow('cursor', cursor.projectId, cursor);
+  }
+}

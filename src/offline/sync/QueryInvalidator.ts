@@ -1,0 +1,87 @@
+import type { QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
+
+import type { ProjectResource } from '../../api/schema.gen';
+import { queryKeys } from '../queryKeys';
+import { removeRow } from '../queryRows';
+
+/** Changes within this time share one refetch of the counts. */
+const SUMMARY_DELAY_MS = 500;
+
+function matchItemResources(projectId: string, itemIds?: string[]): QueryFilters {
+  const ids = itemIds && new Set<unknown>(itemIds);
+  return {
+    queryKey: queryKeys.projectResource(projectId, 'item'),
+    predicate: ({ queryKey: [, , , itemId] }) => !ids || ids.has(itemId),
+  };
+}
+
+/** Translates what the change feed reports into the queries to refetch or to purge. */
+export class QueryInvalidator {
+  private readonly changedProjectIds = new Set<string>();
+  private summaryTimer?: ReturnType<typeof setTimeout>;
+  private isStopped = false;
+
+  constructor(private readonly queryClient: QueryClient) {}
+
+  invalidateItems(projectId: string, itemIds: string[]): void {
+    if (itemIds.length === 0) return;
+    void this.queryClient.invalidateQueries(matchItemResources(projectId, itemIds));
+    this.scheduleSummaries(projectId);
+  }
+
+  removeItems(projectId: string, itemIds: string[]): void {
+    if (itemIds.length === 0) return;
+    this.queryClient.removeQueries(matchItemResources(projectId, itemIds));
+    this.invalidate(queryKeys.notifications);
+    this.scheduleSummaries(projectId);
+  }
+
+  invalidateResources(projectId: string, resources: ProjectResource[]): void {
+    for (const resource of resources) {
+      this.invalidate(queryKeys.projectResource(projectId, resource));
+      this.invalidate([resource]);
+      this.scheduleSummaries(projectId);
+    }
+  }
+
+  /** Discards whatever was derived from the project's items, and refetches the rest. */
+  resetProject(projectId: string): void {
+    void this.queryClient.resetQueries({ queryKey: queryKeys.itemList(projectId) });
+    void this.queryClient.resetQueries({ queryKey: queryKeys.itemSummary(projectId) });
+    void this.queryClient.resetQueries(matchItemResources(projectId));
+    void this.queryClient.invalidateQueries(
+      { queryKey: queryKeys.project(projectId) },
+      { cancelRefetch: false },
+    );
+    this.invalidate(queryKeys.notifications);
+    this.scheduleSummaries(projectId);
+  }
+
+  removeProject(projectId: string): void {
+    this.queryClient.removeQueries({ queryKey: queryKeys.project(projectId) });
+    removeRow(this.queryClient, queryKeys.projects, projectId);
+    this.invalidate(queryKeys.notifications);
+    this.invalidate(queryKeys.itemSummary(null));
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.summaryTimer);
+  }
+
+  private invalidate(queryKey: QueryKey): void {
+    void this.queryClient.invalidateQueries({ queryKey });
+  }
+
+  private scheduleSummaries(projectId: string): void {
+    if (this.isStopped) return;
+    this.changedProjectIds.add(projectId);
+    this.summaryTimer ??= setTimeout(() => {
+      this.summaryTimer = undefined;
+      for (const id of this.changedProjectIds) this.invalidate(queryKeys.itemSummary(id));
+      this.changedProjectIds.clear();
+      this.invalidate(queryKeys.itemSummary(null));
+      this.invalidate(queryKeys.projects);
+    }, SUMMARY_DELAY_MS);
+  }
+}

@@ -1,0 +1,84 @@
+import { LiveConnection } from '../../api/LiveConnection';
+import type { LiveAlert, LiveMessage } from '../../api/schema.gen';
+import type { DataServices } from '../../services/dataServices';
+import type { Account } from '../Account';
+import { queryKeys } from '../queryKeys';
+import { startPrefetching } from './prefetch';
+
+const POLL_INTERVAL_MS = 60_000;
+
+interface SyncConfig {
+  token: string;
+  services: Pick<DataServices, 'apiUrl' | 'connectivity' | 'createSocket'>;
+  onAlert(alert: LiveAlert): void;
+  onSessionEnd(): void;
+}
+
+/**
+ * Sends the queue and follows the server: on live messages, on reconnect, on foreground and once a
+ * minute. Returns the function that stops it.
+ */
+export function startSync(account: Account, config: SyncConfig): () => void {
+  const { token, services, onAlert, onSessionEnd } = config;
+  const { queryClient, queue, feed, status } = account;
+  const live = new LiveConnection({ ...services, token, onMessage: handleMessage, onSessionEnd });
+  let isForeground = true;
+
+  function handleMessage({ type, projectId, version, resource, alert }: LiveMessage): void {
+    if (type === 'ready') catchUp();
+    if (type === 'projectChanged' && projectId) feed.catchUp(projectId, version ?? Infinity);
+    if (type === 'resourceChanged') void queryClient.invalidateQueries({ queryKey: [resource] });
+    if (type === 'alert' && alert) onAlert(alert);
+  }
+
+  /** The refetched project list tells the feed which projects have changed. */
+  function catchUp(): void {
+    void queue.flush();
+    void queryClient.invalidateQueries({
+      predicate: (query) => query.queryKey[0] !== 'project' || query.state.status === 'error',
+    });
+  }
+
+  function resume(): void {
+    if (!status.getState().isConnected) return;
+    live.verify();
+    catchUp();
+  }
+
+  function poll(): void {
+    if (!isForeground || !status.getState().isConnected) return;
+    live.verify();
+    void queryClient.invalidateQueries({ queryKey: queryKeys.projects });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.notifications });
+  }
+
+  const pollTimer = setInterval(poll, POLL_INTERVAL_MS);
+  const stopFunctions = [
+    () => clearInterval(pollTimer),
+    () => live.disconnect(),
+    services.connectivity.subscribeToNetwork((isConnected) => {
+      if (isConnected === status.getState().isConnected) return;
+      status.setState({ isConnected });
+      if (isConnected) resume();
+      else live.disconnect();
+    }),
+    services.connectivity.subscribeToForeground((isNowForeground) => {
+      const hasReturned = isNowForeground && !isForeground;
+      isForeground = isNowForeground;
+      if (hasReturned) resume();
+    }),
+    status.subscribe(({ isServerReachable }, previous) => {
+      if (isServerReachable && !previous.isServerReachable) {
+        void queryClient.refetchQueries(
+          { type: 'active', predicate: (query) => query.state.status === 'error' },
+          { cancelRefetch: false },
+        );
+      }
+    }),
+    startPrefetching(account),
+  ];
+  if (status.getState().isConnected) live.verify();
+  void queue.flush();
+
+  return () => stopFunctions.forEach((stop) => stop());
+}

@@ -1,0 +1,21 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface SyncStatus {
+  /** What the device reports. It can be true while the server is unreachable. */
+  isConnected: boolean;
+  /** Whether the last request got a response. */
+  isServerReachable: boolean;
+  storageProblem: 'full' | 'unreadable' | null;
+}
+
+export function createSyncStatusStore(): StoreApi<SyncStatus> {
+  return createStore<SyncStatus>(() => ({
+    isConnected: true,
+    isServerReachable: true,
+    storageProblem: null,
+  }));
+}
+
+export function isOnline({ isConnected, isServerReachable }: SyncStatus): boolean {
+  return isConnected && isServerReachable;
+}

@@ -1,0 +1,40 @@
+/** A key with its new value; null removes the key. */
+export type StorageChange = [key: string, value: string | null];
+
+export interface StringStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Durable storage whose operations take effect in the order of their calls. */
+export interface KeyValueStorage extends StringStorage {
+  getEntries(keyPrefix: string): Promise<[key: string, value: string][]>;
+  removeEntries(keyPrefix: string): Promise<void>;
+  /** Applies all of `changes` or none. */
+  writeBatch(changes: StorageChange[]): Promise<void>;
+}
+
+export interface UploadFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+/** Holds the files that wait for upload, where the system does not purge them. */
+export interface FileStorage {
+  /** Returns the URI of the copy. */
+  copyToDurableStorage(sourceUri: string, userId: string, fileName: string): Promise<string>;
+  createFormData(fieldName: string, file: UploadFile): Promise<FormData>;
+  deleteFile(durableUri: string): Promise<void>;
+  deleteUserFiles(userId: string): Promise<void>;
+}
+
+export class StorageWriteError extends Error {
+  override readonly name = 'StorageWriteError';
+  readonly code = 'storage_write_failed';
+
+  constructor(cause: unknown) {
+    super('write to device storage failed', { cause });
+  }
+}

@@ -1,0 +1,119 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createApiClient, type ApiClient } from '../api/apiClient';
+import type { Session, User } from '../api/schema.gen';
+import { Account, getAccountKeyPrefix } from '../offline/Account';
+import { startSync } from '../offline/sync/startSync';
+import type { DataServices } from '../services/dataServices';
+import { createSerialExecutor } from '../utils/createSerialExecutor';
+import { parseJson } from '../utils/parseJson';
+
+export const SESSION_STORAGE_KEY = 'session';
+
+export interface SessionState {
+  loadStatus: 'loading' | 'loaded' | 'failed';
+  account: Account | null;
+  user: User | null;
+  /** Set when the server ended the session. That account's queue waits for its next sign-in. */
+  expiredEmail: string | null;
+}
+
+/** Holds the session in secure storage, and opens and closes its account. */
+export class SessionStore {
+  readonly state = createStore<SessionState>(() => ({
+    loadStatus: 'loading',
+    account: null,
+    user: null,
+    expiredEmail: null,
+  }));
+  readonly anonymousApi: ApiClient;
+  private readonly runSerially = createSerialExecutor();
+  /** Outlives an expiry, so that a sign-out after deleting the account still erases its data. */
+  private session?: Session;
+  private stopSync?: () => void;
+
+  constructor(private readonly services: DataServices) {
+    this.anonymousApi = createApiClient(services);
+  }
+
+  readonly load = (): Promise<void> =>
+    this.runSerially(async () => {
+      try {
+        const storedSession = await this.services.secureStorage.getItem(SESSION_STORAGE_KEY);
+        const session = parseJson<Session>(storedSession);
+        if (session) await this.openAccount(session);
+        this.state.setState({ loadStatus: 'loaded' });
+      } catch {
+        this.state.setState({ loadStatus: 'failed' });
+      }
+    });
+
+  readonly close = (): Promise<void> => this.runSerially(() => this.closeAccount());
+
+  readonly signIn = (session: Session): Promise<void> =>
+    this.runSerially(async () => {
+      await this.closeAccount();
+      await this.storeSession(session);
+      await this.openAccount(session);
+    });
+
+  readonly updateUser = (user: User): Promise<void> =>
+    this.runSerially(async () => {
+      const { account } = this.state.getState();
+      if (!this.session || account?.userId !== user.id) return;
+      if (JSON.stringify(user) === JSON.stringify(account.user)) return;
+      account.user = user;
+      this.state.setState({ user });
+      await this.storeSession({ ...this.session, user });
+    });
+
+  /** Works offline too: the token is then forgotten here and expires on the server. */
+  readonly signOut = (): Promise<void> =>
+    this.runSerially(async () => {
+      const { session, services } = this;
+      if (!session) return;
+      this.session = undefined;
+      await services.secureStorage.removeItem(SESSION_STORAGE_KEY);
+      await this.closeAccount();
+      createApiClient({ ...services, token: session.token })
+        .post('/auth/sign-out')
+        .catch(() => undefined);
+      await services.keyValueStorage.removeEntries(getAccountKeyPrefix(session.user.id));
+      await services.fileStorage.deleteUserFiles(session.user.id);
+    });
+
+  private expireSession({ token, user }: Session): Promise<void> {
+    return this.runSerially(async () => {
+      if (this.session?.token !== token || !this.state.getState().account) return;
+      await this.closeAccount(user.email);
+      await this.services.secureStorage.removeItem(SESSION_STORAGE_KEY);
+    });
+  }
+
+  private storeSession(session: Session): Promise<void> {
+    this.session = session;
+    return this.services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+  }
+
+  private async openAccount(session: Session): Promise<void> {
+    const { services } = this;
+    const onSessionEnd = () => void this.expireSession(session);
+    const account = await Account.open(session, services, onSessionEnd);
+    this.session = session;
+    this.stopSync = startSync(account, {
+      token: session.token,
+      services,
+      onAlert: () => undefined,
+      onSessionEnd,
+    });
+    this.state.setState({ account, user: session.user, expiredEmail: null });
+  }
+
+  private async closeAccount(expiredEmail: string | null = null): Promise<void> {
+    const { account } = this.state.getState();
+    this.stopSync?.();
+    this.stopSync = undefined;
+    this.state.setState({ account: null, user: null, expiredEmail });
+    await account?.close();
+  }
+}
