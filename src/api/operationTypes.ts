@@ -30,7 +30,10 @@ export interface TransferOptions {
   signal?: AbortSignal;
 }
 
-export type RequestOptions<Op> = PathOption<Op> & QueryOption<Op> & BodyOption<Op> & TransferOptions;
+export type RequestOptions<Op> = PathOption<Op> &
+  QueryOption<Op> &
+  BodyOption<Op> &
+  TransferOptions;
 
 /** Makes the options argument optional for an operation without required inputs. */
 export type RequestArguments<Op> =

@@ -51,7 +51,9 @@ export function useItemList(projectId: string, requestedFilter: ItemFilter) {
   const end = isOnline ? range?.end : null;
   const items = useMemo(() => {
     const matches = selectItems(cachedItems, filter, viewer);
-    return end ? matches.filter((item) => compareSortPositions(getSortPosition(item), end) <= 0) : matches;
+    return end
+      ? matches.filter((item) => compareSortPositions(getSortPosition(item), end) <= 0)
+      : matches;
   }, [cachedItems, filter, viewer, end]);
 
   const { mutate, isPending: isFetchingNextPage } = useMutation({
@@ -68,7 +70,8 @@ export function useItemList(projectId: string, requestedFilter: ItemFilter) {
     items,
     isLoading: queryState.isLoading && !isAnsweredFromCache,
     error: isAnsweredFromCache ? null : queryState.error,
-    isIncomplete: !isUnsynced && (range ? !isOnline && range.end !== null : !isOnline || query.isError),
+    isIncomplete:
+      !isUnsynced && (range ? !isOnline && range.end !== null : !isOnline || query.isError),
     hasNextPage,
     isFetchingNextPage,
     fetchNextPage,

@@ -10,7 +10,14 @@ import { useAccount } from '../useAccount';
 import { useQueryState } from '../useQueryState';
 
 function toOwnerMember({ id, displayName, email, createdAt }: User): Member {
-  return { userId: id, displayName, email, role: 'owner', joinedAt: createdAt, ...OWNER_PERMISSIONS };
+  return {
+    userId: id,
+    displayName,
+    email,
+    role: 'owner',
+    joinedAt: createdAt,
+    ...OWNER_PERMISSIONS,
+  };
 }
 
 /** Returns the project's active members. A project created offline has its owner. */

@@ -48,9 +48,10 @@ export class CacheWriter {
     this.dirtyRows = new Map();
     try {
       await this.storage.writeBatch(
-        [...rows].map(
-          ([key, row]): StorageChange => [key, row === undefined ? null : JSON.stringify(row)],
-        ),
+        [...rows].map(([key, row]): StorageChange => [
+          key,
+          row === undefined ? null : JSON.stringify(row),
+        ]),
       );
       if (this.status.getState().storageProblem === 'full') {
         this.status.setState({ storageProblem: null });

@@ -35,7 +35,10 @@ export function persistQueries(
     const actionType = event.type === 'updated' ? event.action.type : undefined;
     if (event.type === 'removed' || (actionType === 'setState' && state.data === undefined)) {
       writer.setRow('query', queryHash, undefined);
-    } else if ((actionType === 'success' || actionType === 'invalidate') && state.data !== undefined) {
+    } else if (
+      (actionType === 'success' || actionType === 'invalidate') &&
+      state.data !== undefined
+    ) {
       const { data, dataUpdatedAt: updatedAt, isInvalidated } = state;
       const row: StoredQuery = { queryKey, data, updatedAt, isInvalidated };
       writer.setRow('query', queryHash, row);

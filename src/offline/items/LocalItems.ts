@@ -36,7 +36,10 @@ export class LocalItems {
   ) {}
 
   readonly subscribe = (listener: () => void) => {
-    const subscriptions = [this.cache.state.subscribe(listener), this.queue.state.subscribe(listener)];
+    const subscriptions = [
+      this.cache.state.subscribe(listener),
+      this.queue.state.subscribe(listener),
+    ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 
@@ -78,8 +81,14 @@ export class LocalItems {
 
   private getPendingItem(id: string, cached: Item | undefined, entries: QueueEntry[]): PendingItem {
     const previous = this.snapshot.pendingById.get(id);
-    if (previous && previous.cached === cached && shallow(previous.entries, entries)) return previous;
-    const [local] = applyPendingMutations(cached ? [cached] : [], entries, itemMutations, this.userId);
+    if (previous && previous.cached === cached && shallow(previous.entries, entries))
+      return previous;
+    const [local] = applyPendingMutations(
+      cached ? [cached] : [],
+      entries,
+      itemMutations,
+      this.userId,
+    );
     return { cached, entries, local };
   }
 }

@@ -28,7 +28,8 @@ function getSchedule(item: Item, patch: UpdateItemRequest) {
 /** `next` is `item` with its new type and assignees. Marking a note changes one's own state only. */
 function getStatus(item: Item, next: Item, patch: UpdateItemRequest, userId: string) {
   const isDone = isItemDone({ status: patch.status ?? item.status });
-  if (next.type !== 'note') return { status: isDone ? 'completed' : 'open', readByIds: [] } as const;
+  if (next.type !== 'note')
+    return { status: isDone ? 'completed' : 'open', readByIds: [] } as const;
 
   const isMarked = patch.status !== undefined || item.type !== 'note';
   const otherReaderIds = changeIds(item.readByIds, [], [userId]);

@@ -13,7 +13,10 @@ export function adjustProjectCounts<Row extends Project>(
   if ((after ?? before)?.projectId !== project.id) return project;
   const today = getDayKey(viewer.now.getTime(), viewer.timeZone);
   const adjustCount = (count: number, isCounted: (item: Item) => boolean) =>
-    Math.max(0, count + Number(!!after && isCounted(after)) - Number(!!before && isCounted(before)));
+    Math.max(
+      0,
+      count + Number(!!after && isCounted(after)) - Number(!!before && isCounted(before)),
+    );
   return {
     ...project,
     openItemCount: adjustCount(project.openItemCount, (item) => isItemOpen(item, viewer)),

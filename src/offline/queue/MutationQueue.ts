@@ -126,7 +126,10 @@ export class MutationQueue {
     );
   }
 
-  private findCoalescableEntry(definition: Pick<MutationDefinition, 'kind' | 'coalesce'>, id: string) {
+  private findCoalescableEntry(
+    definition: Pick<MutationDefinition, 'kind' | 'coalesce'>,
+    id: string,
+  ) {
     if (!definition.coalesce) return undefined;
     const last = this.entries.findLast(({ variables }) => variables.id === id);
     const isCoalescable = last?.kind === definition.kind && last.status !== 'refused';
@@ -141,7 +144,11 @@ export class MutationQueue {
     const { orphans, amended } = this.findDependents(entry);
     return this.settle([
       { ...entry, status: 'refused', reason },
-      ...orphans.map((orphan) => ({ ...orphan, status: 'refused' as const, reason: ORPHAN_REASON })),
+      ...orphans.map((orphan) => ({
+        ...orphan,
+        status: 'refused' as const,
+        reason: ORPHAN_REASON,
+      })),
       ...amended,
     ]);
   }

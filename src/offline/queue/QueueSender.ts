@@ -131,7 +131,12 @@ export class QueueSender {
       });
     } catch (error) {
       if (hasStatus(error, 409) && definition.resolveConflict) {
-        const variables = await definition.resolveConflict(api, entry.variables, error, this.account);
+        const variables = await definition.resolveConflict(
+          api,
+          entry.variables,
+          error,
+          this.account,
+        );
         if (!signal.aborted) await this.requeue({ ...entry, variables });
         return;
       }

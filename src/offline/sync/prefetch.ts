@@ -31,7 +31,7 @@ export function startPrefetching(account: Account): () => void {
 
   async function prefetchRemainingProjects(): Promise<void> {
     isRunning = true;
-    for (let project; (project = remainingProjects.shift()); ) {
+    for (let project; (project = remainingProjects.shift());) {
       const isTracked = account.feed.getProjectIds().includes(project.id);
       if (isTracked && isOnline(account.status.getState())) {
         await prefetchProject(account, project.id);

@@ -1,5 +1,5 @@
 import { LiveConnection } from '../../api/LiveConnection';
-import type { LiveAlert, LiveMessage } from '../../api/schema.gen';
+import type { PushAlert, LiveMessage } from '../../api/schema.gen';
 import type { DataServices } from '../../services/dataServices';
 import type { Account } from '../Account';
 import { queryKeys } from '../queryKeys';
@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 60_000;
 interface SyncConfig {
   token: string;
   services: Pick<DataServices, 'apiUrl' | 'connectivity' | 'createSocket'>;
-  onAlert(alert: LiveAlert): void;
+  onAlert(alert: PushAlert): void;
   onSessionEnd(): void;
 }
 

@@ -1,0 +1,9 @@
+import { useUserRefresh } from '../../hooks/session/useUserRefresh';
+import { useRefusalMessages } from '../../hooks/sync/useRefusalMessages';
+
+/** The background work of a signed-in app that needs navigation. It renders nothing. */
+export function AccountEffects() {
+  useUserRefresh();
+  useRefusalMessages();
+  return null;
+}
