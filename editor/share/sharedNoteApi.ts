@@ -1,0 +1,50 @@
+import type {
+  SharedNote,
+  SharedNoteStatus,
+  UpdateSharedNoteRequest,
+} from '../../src/api/schema.gen';
+
+const requestTimeoutMs = 30_000;
+
+export class ResponseError extends Error {
+  constructor(
+    readonly status: number,
+    readonly retryAfterMs: number,
+  ) {
+    super(`The shared-note request failed with status ${status}`);
+  }
+}
+
+export function hasStatus(error: unknown, ...statuses: number[]): boolean {
+  return error instanceof ResponseError && statuses.includes(error.status);
+}
+
+export interface SharedNoteApi {
+  getNote(): Promise<SharedNote>;
+  getStatus(): Promise<SharedNoteStatus>;
+  updateNote(body: UpdateSharedNoteRequest): Promise<SharedNote>;
+}
+
+async function fetchJson<Body>(url: string, options?: RequestInit): Promise<Body> {
+  const signal = AbortSignal.timeout(requestTimeoutMs);
+  const response = await fetch(url, { ...options, signal, cache: 'no-store' });
+  if (!response.ok) {
+    throw new ResponseError(response.status, Number(response.headers.get('Retry-After')) * 1000);
+  }
+  return response.json();
+}
+
+export function createSharedNoteApi(shareToken: string): SharedNoteApi {
+  // Relative to /n/{shareToken}, so that a server behind a path prefix works.
+  const noteUrl = `../api/v1/shared-notes/${shareToken}`;
+  return {
+    getNote: () => fetchJson(noteUrl),
+    getStatus: () => fetchJson(`${noteUrl}/status`),
+    updateNote: (body) =>
+      fetchJson(noteUrl, {
+        method: 'PATCH',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify(body),
+      }),
+  };
+}

@@ -1,0 +1,50 @@
+import type { QuickNoteContent } from '../../api/schema.gen';
+import { assignUniqueIds, deriveBlockId, markConflict } from './blocks';
+import { mergeLeaves } from './mergeLeaves';
+import { mergeStructure } from './mergeStructure';
+import { createParagraph, escapeText, parseBlocks, serializeBlocks } from './noteHtml';
+
+/** A change from `base` to `content`. It can be merged into any later state of the note. */
+export interface NoteEdit {
+  base: QuickNoteContent;
+  content: QuickNoteContent;
+}
+
+export function isSameContent(first: QuickNoteContent, second: QuickNoteContent): boolean {
+  return first.title === second.title && first.contentHtml === second.contentHtml;
+}
+
+/** Returns one edit with the effect of both, or undefined if `next` starts from another state. */
+export function combineEdits(previous: NoteEdit, next: NoteEdit): NoteEdit | undefined {
+  if (!isSameContent(previous.content, next.base)) return undefined;
+  return { base: previous.base, content: next.content };
+}
+
+/** Merges three ways by paragraph. Where both sides changed one, both versions are kept, marked. */
+export function mergeNoteHtml(baseHtml: string, localHtml: string, remoteHtml: string): string {
+  if (remoteHtml === baseHtml) return localHtml;
+  if (localHtml === baseHtml) return remoteHtml;
+  const input = {
+    base: parseBlocks(baseHtml),
+    local: parseBlocks(localHtml),
+    remote: parseBlocks(remoteHtml),
+  };
+  return serializeBlocks(assignUniqueIds(mergeStructure(mergeLeaves(input))));
+}
+
+/** Applies `edit` to `remote`. If both renamed the note, the remote title moves into the text. */
+export function mergeNoteEdit(
+  { base, content }: NoteEdit,
+  remote: QuickNoteContent,
+): QuickNoteContent {
+  const contentHtml = mergeNoteHtml(base.contentHtml, content.contentHtml, remote.contentHtml);
+  if (content.title === base.title) return { title: remote.title, contentHtml };
+  if ([base.title, content.title, ''].includes(remote.title)) {
+    return { title: content.title, contentHtml };
+  }
+  const remoteTitle = createParagraph(escapeText(remote.title), deriveBlockId(remote.title));
+  return {
+    title: content.title,
+    contentHtml: serializeBlocks([markConflict(remoteTitle)]) + contentHtml,
+  };
+}
