@@ -1,3 +1,4 @@
+# x-max-body-bytes fits 1 MiB of content in which JSON escapes every byte as six.
 paths:
   /projects/{id}/quick-notes:
     parameters:
@@ -17,6 +18,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     post:
       operationId: createQuickNote
+      x-max-body-bytes: 7000000
       requestBody:
         required: true
         content:
@@ -43,6 +45,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     patch:
       operationId: updateQuickNote
+      x-max-body-bytes: 7000000
       description: >-
         Title, content and tags need the edit permission. Only the note's owner changes scopes and
         listed contributors; the project owner can also reset a link, or turn it off by setting
@@ -121,6 +124,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     patch:
       operationId: updateSharedNote
+      x-max-body-bytes: 7000000
       description: Rate limited. A stale `version` answers 409 `version_conflict`.
       security: []
       requestBody:
@@ -231,10 +235,13 @@ components:
           required: [contentHtml]
           properties:
             contentHtml: { type: string }
-            shareUrl: { type: string, description: Present with `shareToken`. }
-            skippedIds:
+            skippedEditorIds:
               type: array
-              description: Deleted tags and removed members that this write named and left out.
+              description: In a write response, requested contributors who are no longer members.
+              items: { type: string, format: uuid }
+            skippedTagIds:
+              type: array
+              description: In a write response, requested tags that no longer exist.
               items: { type: string, format: uuid }
     QuickNotePage:
       type: object
@@ -244,7 +251,6 @@ components:
         nextCursor: { type: string, nullable: true }
     CreateQuickNoteRequest:
       type: object
-      required: [id]
       properties:
         id: { type: string, format: uuid }
         title: { $ref: '#/components/schemas/QuickNoteTitle' }

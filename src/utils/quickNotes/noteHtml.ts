@@ -41,7 +41,10 @@ function convertNodes(nodes: HtmlNode[]): Block[] {
   }
 
   for (const node of nodes) {
-    if (node.type !== ElementType.Tag || !(leafTags.has(node.name) || containerTags.has(node.name))) {
+    if (
+      node.type !== ElementType.Tag ||
+      !(leafTags.has(node.name) || containerTags.has(node.name))
+    ) {
       inlineHtml += serializeInline(node);
       continue;
     }
