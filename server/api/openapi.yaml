@@ -1239,6 +1239,7 @@ paths:
           $ref: "#/components/responses/Problem"
     post:
       operationId: createQuickNote
+      x-max-body-bytes: 7000000
       requestBody:
         required: true
         content:
@@ -1270,6 +1271,7 @@ paths:
           $ref: "#/components/responses/Problem"
     patch:
       operationId: updateQuickNote
+      x-max-body-bytes: 7000000
       description: Title, content and tags need the edit permission. Only the note's
         owner changes scopes and listed contributors; the project owner can also
         reset a link, or turn it off by setting `viewScope` to `project`. A
@@ -1362,6 +1364,7 @@ paths:
           $ref: "#/components/responses/Problem"
     patch:
       operationId: updateSharedNote
+      x-max-body-bytes: 7000000
       description: Rate limited. A stale `version` answers 409 `version_conflict`.
       security: []
       requestBody:
@@ -3818,13 +3821,16 @@ components:
           properties:
             contentHtml:
               type: string
-            shareUrl:
-              type: string
-              description: Present with `shareToken`.
-            skippedIds:
+            skippedEditorIds:
               type: array
-              description: Deleted tags and removed members that this write named and left
-                out.
+              description: In a write response, requested contributors who are no longer
+                members.
+              items:
+                type: string
+                format: uuid
+            skippedTagIds:
+              type: array
+              description: In a write response, requested tags that no longer exist.
               items:
                 type: string
                 format: uuid
@@ -3843,8 +3849,6 @@ components:
           nullable: true
     CreateQuickNoteRequest:
       type: object
-      required:
-        - id
       properties:
         id:
           type: string
