@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 
+import { buildEditor } from './buildEditor';
 import { bundleOpenApi } from './bundleOpenApi';
 
 const contractPath = 'server/api/openapi.yaml';
@@ -22,3 +23,4 @@ runCommand(
   ...['--output', 'src/api/schema.gen.ts'],
   ...['--root-types', '--root-types-no-schema-prefix', '--default-non-nullable=false'],
 );
+buildEditor();
