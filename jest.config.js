@@ -14,8 +14,7 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: ['**/*.test.ts?(x)'],
+    testMatch: ['<rootDir>/{src,editor,test}/**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
