@@ -126,6 +126,7 @@ export class QueueSender {
     let response: unknown;
     try {
       response = await definition.send(api, entry.variables, {
+        account: this.account,
         fileStorage: this.fileStorage,
         onUploadProgress: (fraction) => this.store.setUploadProgress(entry.variables.id, fraction),
       });

@@ -17,6 +17,7 @@ export interface ApplyContext {
 }
 
 export interface SendContext {
+  account: Account;
   fileStorage: FileStorage;
   onUploadProgress: (fraction: number) => void;
 }
