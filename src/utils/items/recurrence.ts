@@ -1,7 +1,7 @@
 import type { Recurrence, RecurrenceFrequency } from '../../api/schema.gen';
 
 /** Indexed by ISO weekday minus one. */
-export const ISO_WEEKDAY_NAMES = [
+const ISO_WEEKDAY_NAMES = [
   'Monday',
   'Tuesday',
   'Wednesday',
@@ -48,4 +48,11 @@ export function formatRecurrence(recurrence: Recurrence): string {
   if (!recurrence.weekdays?.length || isEveryWorkday(recurrence)) return frequency;
   const names = ISO_WEEKDAY_NAMES.filter((_, index) => recurrence.weekdays?.includes(index + 1));
   return `${frequency} on ${names.map((name) => name.slice(0, 3)).join(', ')}`;
+}
+
+/** Lists the week from the locale's first day; `firstWeekday` 0 is Sunday. */
+export function listIsoWeekdays(firstWeekday: number): { isoWeekday: number; name: string }[] {
+  const weekdays = ISO_WEEKDAY_NAMES.map((name, index) => ({ isoWeekday: index + 1, name }));
+  const startIndex = (firstWeekday + 6) % 7;
+  return [...weekdays.slice(startIndex), ...weekdays.slice(0, startIndex)];
 }

@@ -1,0 +1,101 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Item } from '../../api/schema.gen';
+import { useDateContext } from '../../hooks/dates/useDateContext';
+import { useProject } from '../../hooks/projects/useProject';
+import { useTags } from '../../hooks/tags/useTags';
+import type { Local } from '../../offline/types';
+import { coverColors } from '../../theme';
+import { formatSchedule, type DayKey } from '../../utils/dates';
+import { formatFrequency } from '../../utils/items/recurrence';
+import { getDateTone } from '../../utils/items/status';
+import { formatCount } from '../../utils/text';
+import type { IconName } from '../ui';
+import { MetadataLabel, SyncStateLabel } from './MetadataLabel';
+
+const MAX_SHOWN_TAGS = 2;
+
+const PROVIDER_ICONS: Record<string, IconName> = {
+  google_calendar: 'logo-google',
+  outlook_calendar: 'logo-microsoft',
+  slack: 'logo-slack',
+  dropbox: 'logo-dropbox',
+};
+
+function TagLabels({ item }: { item: Item }) {
+  const tags = useTags(item.projectId).tags.filter(({ id }) => item.tagIds.includes(id));
+  const hiddenCount = tags.length - MAX_SHOWN_TAGS;
+  return (
+    <>
+      {tags.slice(0, MAX_SHOWN_TAGS).map((tag) => (
+        <MetadataLabel key={tag.id} dotColor={tag.color} text={tag.name} />
+      ))}
+      {hiddenCount > 0 && (
+        <MetadataLabel text={`+${hiddenCount}`} label={formatCount(hiddenCount, 'more tag')} />
+      )}
+    </>
+  );
+}
+
+function ProjectLabel({ projectId }: { projectId: string }) {
+  const { project } = useProject(projectId);
+  if (!project) return null;
+  return <MetadataLabel dotColor={coverColors[project.cover.color]} text={project.name} />;
+}
+
+export interface ItemMetadataProps {
+  item: Local<Item>;
+  /** Shows the project instead of the tags, in lists that span projects. */
+  showProject?: boolean;
+  /** The day that the section header already names. */
+  impliedDay?: DayKey;
+}
+
+/** The line under a row's title. */
+export function ItemMetadata({ item, showProject = false, impliedDay }: ItemMetadataProps) {
+  const dateContext = useDateContext();
+  const { checklist, commentCount, attachmentCount, recurrence } = item;
+  const schedule = formatSchedule(item, dateContext, impliedDay);
+  const checkedCount = checklist.filter((entry) => entry.done).length;
+  const providerIcon = PROVIDER_ICONS[item.externalRefs[0]?.kind ?? ''];
+
+  return (
+    <View style={styles.line}>
+      {item.status === 'unread' && <MetadataLabel emphasized text="Unread" color="note" />}
+      {item.status === 'read' && <MetadataLabel emphasized text="Read" />}
+      {schedule && (
+        <MetadataLabel emphasized text={schedule} color={getDateTone(item, dateContext)} />
+      )}
+      {recurrence && <MetadataLabel icon="repeat" text={formatFrequency(recurrence)} />}
+      {checklist.length > 0 && (
+        <MetadataLabel
+          icon="list-outline"
+          text={`${checkedCount}/${checklist.length}`}
+          label={`${checkedCount} of ${checklist.length} steps done`}
+        />
+      )}
+      {commentCount > 0 && (
+        <MetadataLabel
+          icon="chatbubble-outline"
+          text={commentCount}
+          label={formatCount(commentCount, 'comment')}
+        />
+      )}
+      {showProject && <ProjectLabel projectId={item.projectId} />}
+      {!showProject && item.tagIds.length > 0 && <TagLabels item={item} />}
+      {attachmentCount > 0 && (
+        <MetadataLabel
+          icon="attach"
+          text={attachmentCount}
+          label={formatCount(attachmentCount, 'attachment')}
+        />
+      )}
+      {providerIcon && !item.syncState && <MetadataLabel icon={providerIcon} text="Synced" />}
+      <SyncStateLabel syncState={item.syncState} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 2 },
+});
