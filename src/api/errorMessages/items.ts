@@ -1,2 +1,11 @@
+import { END_BEFORE_START_MESSAGE } from '../../utils/items/scheduleEdits';
+
 /** The user's words for problem codes, and for field errors as `<field>.<code>`. */
-export const itemErrorMessages: Record<string, string> = {};
+export const itemErrorMessages: Record<string, string> = {
+  'endAt.before_start': END_BEFORE_START_MESSAGE,
+  'startAt.required': 'An event needs a start.',
+  'fireAt.in_past': 'The reminder’s time had already passed.',
+  'offsetMinutes.no_date': 'The reminder followed a date that has been removed.',
+  file_too_large: 'The file is larger than 50 MB.',
+  unsupported_file: 'Programs and scripts can’t be attached.',
+};

@@ -1,15 +1,37 @@
+import type { CreateItemRequest, ItemType } from '../../api/schema.gen';
+import type { DayKey } from '../../utils/dates';
+import { AssignedItemsScreen } from '../../views/items/AssignedItemsScreen';
+import { DeletedItemsScreen } from '../../views/items/DeletedItemsScreen';
+import { ItemDetailScreen } from '../../views/items/ItemDetailScreen';
+import { ItemEditorScreen } from '../../views/items/ItemEditorScreen';
+import { PhotoViewerScreen } from '../../views/items/PhotoViewerScreen';
+import { editorScreenOptions } from '../screenOptions';
+import { Stack } from '../Stack';
+
 export type ItemRoutes = {
   ItemDetail: { projectId: string; itemId: string };
-  ItemEditor: { projectId: string; itemId?: string };
-  AssignedItems: {
-    projectId: string;
-    userId: string;
-    type?: 'task' | 'event' | 'note';
-    day?: string;
-  };
+  /** Without `itemId`, creates an item from `draft`. */
+  ItemEditor: { projectId: string; itemId?: string; draft?: Partial<CreateItemRequest> };
+  AssignedItems: { projectId: string; userId: string; type?: ItemType; day?: DayKey };
   DeletedItems: { projectId: string };
+  PhotoViewer: { projectId: string; itemId: string; attachmentId: string };
 };
 
-export const itemScreens = <></>;
+export const itemScreens = (
+  <>
+    <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+    <Stack.Screen name="ItemEditor" component={ItemEditorScreen} options={editorScreenOptions} />
+    <Stack.Screen name="AssignedItems" component={AssignedItemsScreen} />
+    <Stack.Screen name="DeletedItems" component={DeletedItemsScreen} />
+    <Stack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      options={{ animation: 'fade', gestureEnabled: false }}
+    />
+  </>
+);
 
-export const itemLinks = {};
+export const itemLinks = {
+  ItemDetail: 'projects/:projectId/items/:itemId',
+  DeletedItems: 'projects/:projectId/deleted-items',
+};

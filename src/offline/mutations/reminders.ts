@@ -1,1 +1,51 @@
-export const reminderMutations = {};
+import type { Reminder } from '../../api/schema.gen';
+import type { ReminderDraft } from '../../utils/reminders/reminderTimes';
+import { queryKeys } from '../queryKeys';
+import { removeRow, upsertRow } from '../queryRows';
+import { defineMutation } from '../queue/defineMutation';
+import type { ItemChildTarget } from './ItemChildTarget';
+
+type CreateVariables = ItemChildTarget &
+  ReminderDraft &
+  Pick<Reminder, 'itemTitle' | 'itemType' | 'recipientIds'>;
+
+export function getRemindersKey(projectId: string, itemId: string) {
+  return queryKeys.itemResource(projectId, itemId, 'reminders');
+}
+
+const create = defineMutation<CreateVariables, Reminder>({
+  kind: 'reminder.create',
+  operation: 'create',
+  describe: ({ itemTitle }) => ({ summary: `Add a reminder to “${itemTitle}”` }),
+  apply: (current, variables, { userId }) =>
+    current ?? {
+      ...variables,
+      userId,
+      sent: false,
+      alertId: `reminder:${variables.id}:${Date.parse(variables.fireAt)}`,
+    },
+  send: (api, { id, itemId, audience, fireAt, offsetMinutes }) =>
+    api.post('/items/{id}/reminders', {
+      path: { id: itemId },
+      body: { id, audience, ...(offsetMinutes === null ? { fireAt } : { offsetMinutes }) },
+    }),
+  commit: ({ queryClient, userId }, reminder, { projectId, itemId }) => {
+    upsertRow(queryClient, getRemindersKey(projectId, itemId), reminder);
+    if (reminder.recipientIds.includes(userId))
+      upsertRow(queryClient, queryKeys.upcomingReminders, reminder);
+  },
+});
+
+const remove = defineMutation<ItemChildTarget, Reminder, void>({
+  kind: 'reminder.delete',
+  operation: 'delete',
+  describe: () => ({ summary: 'Delete a reminder' }),
+  apply: () => undefined,
+  send: (api, { id }) => api.delete('/reminders/{id}', { path: { id } }),
+  commit: ({ queryClient }, _, { id, projectId, itemId }) => {
+    removeRow(queryClient, getRemindersKey(projectId, itemId), id);
+    removeRow(queryClient, queryKeys.upcomingReminders, id);
+  },
+});
+
+export const reminderMutations = { create, remove };

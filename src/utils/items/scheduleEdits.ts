@@ -53,7 +53,7 @@ export function changeAllDay(item: ScheduledItem, allDay: boolean, timeZone: str
   return { ...EMPTY_SCHEDULE, allDay, startAt: start, endAt: allDay ? end : addHour(end) };
 }
 
-function getNextFullHour(nowMs: number, timeZone: string): string {
+export function getNextFullHour(nowMs: number, timeZone: string): string {
   const laterMs = nowMs + millisecondsInHour;
   const hour = getTimeOfDay(laterMs, timeZone).slice(0, 2);
   return createInstant(getDayKey(laterMs, timeZone), `${hour}:00`, timeZone);

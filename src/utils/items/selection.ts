@@ -19,7 +19,10 @@ export function setSelected<T>(values: readonly T[], value: T, isSelected: boole
 }
 
 function foldText(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase();
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
 }
 
 /** Matches without letter case and accents. */

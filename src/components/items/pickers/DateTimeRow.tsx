@@ -25,7 +25,14 @@ interface DateTimeRowProps {
 }
 
 /** Edits the day and the time of one value separately, in the user's saved zone. */
-export function DateTimeRow({ label, icon, value, allDay = false, error, onChange }: DateTimeRowProps) {
+export function DateTimeRow({
+  label,
+  icon,
+  value,
+  allDay = false,
+  error,
+  onChange,
+}: DateTimeRowProps) {
   const styles = useStyles();
   const { DateTimePicker } = useServices();
   const context = useDateContext();
@@ -76,6 +83,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  label: { flexGrow: 1, minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: {
+    flexGrow: 1,
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   error: { paddingBottom: spacing.sm },
 }));

@@ -7,7 +7,7 @@ import { useTags } from '../../../hooks/tags/useTags';
 import { getNextTagColor } from '../../../theme';
 import { matchesName } from '../../../utils/items/selection';
 import { runReportingErrors } from '../../../utils/runReportingErrors';
-import { tagNameSchema } from '../../../utils/tags/tagForm';
+import { tagNameSchema } from '../../../utils/tags/tagSchema';
 import { CheckboxRow, ColorDot, ListRow, SkeletonRows, TextField } from '../../ui';
 import { MAX_PICKER_ROWS, PickerSheet } from './PickerSheet';
 

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Item } from '../../api/schema.gen';
+import { useCommentDraft } from '../../hooks/comments/useCommentDraft';
+import { useCommentMutations } from '../../hooks/comments/useCommentMutations';
+import { useItemViewers } from '../../hooks/items/useItemViewers';
+import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
+import { useTheme } from '../../theme';
+import { runReportingErrors } from '../../utils/runReportingErrors';
+import { CommentInput } from './CommentInput';
+
+interface CommentComposerProps {
+  projectId: string;
+  itemId: string;
+  /** Undefined once the item is gone; typed text then stays on screen to copy. */
+  item: Item | undefined;
+  onSend: () => void;
+}
+
+export function CommentComposer({ projectId, itemId, item, onSend }: CommentComposerProps) {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { createComment } = useCommentMutations(projectId, itemId);
+  const draft = useCommentDraft(useItemViewers(projectId, item));
+  useUnsavedChangesGuard(draft.text.trim() !== '');
+
+  async function sendComment() {
+    const content = draft.getContent();
+    draft.setText('');
+    onSend();
+    const isSaved = await runReportingErrors(createComment(content));
+    if (!isSaved) draft.setText((typedSince) => content.text + typedSince);
+  }
+
+  if (!item && !draft.text) return null;
+
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }}>
+      <View style={{ paddingBottom: bottom, backgroundColor: colors.chrome }}>
+        <CommentInput
+          draft={draft}
+          label="Write a comment"
+          submitLabel="Send"
+          onSubmit={sendComment}
+        />
+      </View>
+    </KeyboardStickyView>
+  );
+}

@@ -1,0 +1,74 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import { useDateContext } from '../../hooks/dates/useDateContext';
+import { useItemList } from '../../hooks/items/useItemList';
+import type { ItemFilter } from '../../offline/items/itemFilter';
+import { spacing, type ColorName } from '../../theme';
+import { formatDay } from '../../utils/dates';
+import { groupItems, type SectionKey } from '../../utils/items/sections';
+import { ErrorState, SkeletonRows, Spinner, Text } from '../ui';
+import { ItemSectionList, type ItemSection } from './ItemSectionList';
+
+const SECTION_HEADERS: Record<SectionKey, { title: string; color?: ColorName }> = {
+  overdue: { title: 'Overdue', color: 'danger' },
+  past: { title: 'Past events' },
+  today: { title: 'Today' },
+  upcoming: { title: 'Upcoming' },
+  undated: { title: 'No date' },
+  done: { title: 'Done' },
+};
+
+interface ProjectItemListProps {
+  projectId: string;
+  filter: ItemFilter;
+  emptyState: ReactElement;
+}
+
+/** A project's items that match `filter`, grouped by date and paged as the user scrolls. */
+export function ProjectItemList({ projectId, filter, emptyState }: ProjectItemListProps) {
+  const context = useDateContext();
+  const list = useItemList(projectId, filter);
+  const { items, hasNextPage } = list;
+
+  const sections = useMemo(
+    () =>
+      groupItems(items, context).map((group, index, groups): ItemSection => {
+        const section = { ...group, ...SECTION_HEADERS[group.key] };
+        if (group.key === 'today') {
+          const detail = formatDay(context.today, context, { weekday: 'short', month: 'long' });
+          return { ...section, detail, impliedDay: context.today };
+        }
+        const isPartial = hasNextPage && index === groups.length - 1;
+        return { ...section, detail: `${group.items.length}${isPartial ? '+' : ''}` };
+      }),
+    [items, context, hasNextPage],
+  );
+
+  if (items.length === 0 && list.isLoading) return <SkeletonRows rowCount={8} />;
+  if (items.length === 0 && list.error) {
+    return <ErrorState message={getErrorMessage(list.error)} onRetry={list.refresh} />;
+  }
+
+  return (
+    <ItemSectionList
+      sections={sections}
+      onRefresh={list.refresh}
+      onEndReached={list.fetchNextPage}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={
+        <>
+          {list.isFetchingNextPage && <Spinner style={styles.footer} />}
+          {list.isIncomplete && (
+            <Text variant="secondary" color="textSecondary" align="center" style={styles.footer}>
+              Showing what’s saved on this phone, so this list may be incomplete.
+            </Text>
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { padding: spacing.gutter } });

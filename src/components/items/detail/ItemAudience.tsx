@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Item } from '../../../api/schema.gen';
+import { useItemViewers } from '../../../hooks/items/useItemViewers';
+import { useMemberLookup } from '../../../hooks/items/useMemberLookup';
+import { useMembers } from '../../../hooks/members/useMembers';
+import { useProject } from '../../../hooks/projects/useProject';
+import { spacing } from '../../../theme';
+import { listCalendarNames } from '../../../utils/items/deletion';
+import { joinNames } from '../../../utils/joinNames';
+import { Icon, Text, type IconName } from '../../ui';
+
+function Remark({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <View style={styles.remark}>
+      <Icon name={icon} size={16} style={styles.icon} />
+      <Text variant="metadata" color="textSecondary" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function describeReaders({ readByIds, assigneeIds }: Item, getName: (id: string) => string) {
+  const readerNames = joinNames(readByIds.map(getName));
+  const awaitedNames = joinNames(assigneeIds.filter((id) => !readByIds.includes(id)).map(getName));
+  const sentences = [
+    readerNames && `Read by ${readerNames}`,
+    awaitedNames && `Not yet read by ${awaitedNames}`,
+  ];
+  return sentences.filter(Boolean).join(' · ') || 'Nobody has marked this as read';
+}
+
+/** Says who can see the item, who has read it, and which calendars hold it. */
+export function ItemAudience({ item }: { item: Item }) {
+  const { project } = useProject(item.projectId);
+  const { members } = useMembers(item.projectId);
+  const { getName } = useMemberLookup(item.projectId);
+  const viewerNames = useItemViewers(item.projectId, item).map((user) => user.displayName);
+  const calendarNames = joinNames(listCalendarNames(item.externalRefs));
+  const privateViewers =
+    members.length > 0
+      ? joinNames(['you', ...viewerNames])
+      : 'its creator, assignees and the owner';
+
+  return (
+    <View style={styles.remarks}>
+      {item.type === 'note' && (
+        <Remark icon="checkmark-done" text={describeReaders(item, getName)} />
+      )}
+      {!!calendarNames && <Remark icon="sync" text={`Synced with ${calendarNames}`} />}
+      {project?.visibility === 'transparent' && (
+        <Remark icon="eye-outline" text={`Visible to everyone in ${project.name}`} />
+      )}
+      {project?.visibility === 'private' && (
+        <Remark icon="lock-closed-outline" text={`Visible only to ${privateViewers}`} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  remarks: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  remark: { flexDirection: 'row', gap: spacing.md },
+  icon: { width: 22, marginTop: 1, textAlign: 'center' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { useRef } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { fonts, spacing, typography } from '../../../theme';
+import type { ItemFormValues } from '../../../utils/items/itemForm';
+import { FieldError, TextInput, type TextInputHandle } from '../../ui';
+
+interface ItemTextFieldsProps {
+  control: Control<ItemFormValues>;
+  autoFocus: boolean;
+}
+
+export function ItemTextFields({ control, autoFocus }: ItemTextFieldsProps) {
+  const bodyRef = useRef<TextInputHandle>(null);
+  const {
+    field: { ref: titleRef, ...title },
+    fieldState: titleState,
+  } = useController({ control, name: 'title' });
+  const { field: body, fieldState: bodyState } = useController({ control, name: 'body' });
+
+  return (
+    <>
+      <TextInput
+        ref={titleRef}
+        multiline
+        aria-label="Title"
+        placeholder="Title"
+        autoFocus={autoFocus}
+        scrollEnabled={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        value={title.value}
+        onChangeText={(text) => title.onChange(text.replace(/[\r\n]+/g, ' '))}
+        onSubmitEditing={() => bodyRef.current?.focus()}
+        style={styles.title}
+      />
+      <FieldError message={titleState.error?.message} />
+      <TextInput
+        ref={bodyRef}
+        multiline
+        aria-label="Details"
+        placeholder="Add details"
+        scrollEnabled={false}
+        value={body.value}
+        onChangeText={body.onChange}
+        style={styles.body}
+      />
+      <FieldError message={bodyState.error?.message} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { minHeight: 44, fontFamily: fonts.bold, fontSize: typography.headline.fontSize },
+  body: { minHeight: 66, marginTop: spacing.xs, lineHeight: typography.body.lineHeight },
+});

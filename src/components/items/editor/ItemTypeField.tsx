@@ -1,0 +1,38 @@
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+
+import type { ItemType } from '../../../api/schema.gen';
+import { useNow } from '../../../hooks/dates/useNow';
+import { useCurrentUser } from '../../../hooks/session/useCurrentUser';
+import type { ItemFormValues } from '../../../utils/items/itemForm';
+import { convertSchedule } from '../../../utils/items/scheduleEdits';
+import { ITEM_TYPE_LABELS } from '../../../utils/items/status';
+import { Chip } from '../../ui';
+import { ChipGroup } from '../ChipGroup';
+
+const ITEM_TYPES: ItemType[] = ['task', 'event', 'note'];
+
+export function ItemTypeField({ form }: { form: UseFormReturn<ItemFormValues> }) {
+  const { timeZone } = useCurrentUser();
+  const nowMs = useNow();
+  const selectedType = useWatch({ control: form.control, name: 'type' });
+
+  function changeType(type: ItemType) {
+    const schedule = convertSchedule(form.getValues('schedule'), type, nowMs, timeZone);
+    form.setValue('type', type, { shouldDirty: true });
+    form.setValue('schedule', schedule, { shouldDirty: true });
+  }
+
+  return (
+    <ChipGroup role="radiogroup" aria-label="Type">
+      {ITEM_TYPES.map((type) => (
+        <Chip
+          key={type}
+          role="radio"
+          label={ITEM_TYPE_LABELS[type]}
+          selected={type === selectedType}
+          onPress={() => changeType(type)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,31 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { queryKeys } from '../../offline/queryKeys';
+import { getRows } from '../../offline/queryRows';
+import { useApi } from '../useApi';
+import { useQueryState } from '../useQueryState';
+import { useCachedItems } from './useCachedItems';
+
+/** Returns the items that the user can restore, most recently deleted first. */
+export function useDeletedItems(projectId: string) {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    queryKey: queryKeys.itemSummary(projectId, 'deletedItems'),
+    queryFn: ({ pageParam }) =>
+      api.get('/projects/{id}/deleted-items', {
+        path: { id: projectId },
+        query: { cursor: pageParam },
+      }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  // A queued restore puts the item back among the live ones before this list is refetched.
+  const liveIds = new Set(useCachedItems(projectId).map(({ id }) => id));
+
+  return {
+    ...useQueryState(query),
+    items: getRows(query.data).filter(({ id }) => !liveIds.has(id)),
+    isFetchingNextPage: query.isFetchingNextPage,
+    fetchNextPage: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
+  };
+}

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import type { CreateItemRequest, Item, Recurrence, UpdateItemRequest } from '../../api/schema.gen';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../config/items';
+import type { PickedFile } from '../../services/itemServices';
+import type { Schedule } from '../dates';
+import { followItemDate, isInFuture, type ReminderDraft } from '../reminders/reminderTimes';
+import { createRequiredTextSchema, createTextSchema } from '../validation';
+import {
+  convertSchedule,
+  END_BEFORE_START_MESSAGE,
+  isEndBeforeStart,
+  isSameSchedule,
+} from './scheduleEdits';
+import { diffSelection } from './selection';
+
+export const itemTitleSchema = createRequiredTextSchema(MAX_TITLE_LENGTH, 'Give it a title.');
+
+const itemFieldsSchema = z.object({
+  type: z.enum(['task', 'event', 'note']),
+  title: itemTitleSchema,
+  body: createTextSchema(MAX_BODY_LENGTH),
+  schedule: z
+    .custom<Schedule>()
+    .refine((schedule) => !isEndBeforeStart(schedule), END_BEFORE_START_MESSAGE),
+  recurrence: z.custom<Recurrence | null>(),
+  assigneeIds: z.array(z.string()),
+  tagIds: z.array(z.string()),
+  // Only a new item collects these; an existing one edits them on its detail screen.
+  reminders: z.custom<ReminderDraft[]>(),
+  files: z.custom<PickedFile[]>(),
+});
+
+export type ItemFormValues = z.infer<typeof itemFieldsSchema>;
+
+/** Returns the form's reminders at the times that its current date gives them. */
+export function resolveReminders(
+  { type, schedule, reminders }: Pick<ItemFormValues, 'type' | 'schedule' | 'reminders'>,
+  timeZone: string,
+): ReminderDraft[] {
+  return reminders.map((reminder) => followItemDate(reminder, { type, ...schedule }, timeZone));
+}
+
+export function createItemFormSchema(timeZone: string) {
+  return itemFieldsSchema.refine(
+    (values) => resolveReminders(values, timeZone).every((time) => isInFuture(time, Date.now())),
+    { path: ['reminders'], error: 'A reminder’s time has passed. Remove it or change the date.' },
+  );
+}
+
+export function createFormValues(
+  source: Item | Partial<CreateItemRequest>,
+  nowMs: number,
+  timeZone: string,
+): ItemFormValues {
+  const { type = 'task', dueAt = null, startAt = null, endAt = null, allDay = false } = source;
+  return {
+    type,
+    title: source.title ?? '',
+    body: source.body ?? '',
+    schedule: convertSchedule({ dueAt, startAt, endAt, allDay }, type, nowMs, timeZone),
+    recurrence: source.recurrence ?? null,
+    assigneeIds: source.assigneeIds ?? [],
+    tagIds: source.tagIds ?? [],
+    reminders: [],
+    files: [],
+  };
+}
+
+function getRecurrence({ type, schedule, recurrence }: ItemFormValues): Recurrence | null {
+  return type === 'task' && schedule.dueAt ? recurrence : null;
+}
+
+export function createItemRequest(values: ItemFormValues): CreateItemRequest {
+  const { type, title, body, schedule, assigneeIds, tagIds } = values;
+  return { type, title, body, ...schedule, assigneeIds, tagIds, recurrence: getRecurrence(values) };
+}
+
+/** Returns only what changed since the editor opened, so that it combines with others' edits. */
+export function createItemPatch(
+  initial: ItemFormValues,
+  values: ItemFormValues,
+): UpdateItemRequest {
+  const assignees = diffSelection(initial.assigneeIds, values.assigneeIds);
+  const tags = diffSelection(initial.tagIds, values.tagIds);
+  const recurrence = getRecurrence(values);
+
+  return {
+    ...(values.type !== initial.type && { type: values.type }),
+    ...(values.title !== initial.title && { title: values.title, baseTitle: initial.title }),
+    ...(values.body !== initial.body && { body: values.body, baseBody: initial.body }),
+    ...(!isSameSchedule(initial.schedule, values.schedule) && values.schedule),
+    ...(JSON.stringify(recurrence) !== JSON.stringify(initial.recurrence) && { recurrence }),
+    ...(assignees.addedIds.length > 0 && { addAssigneeIds: assignees.addedIds }),
+    ...(assignees.removedIds.length > 0 && { removeAssigneeIds: assignees.removedIds }),
+    ...(tags.addedIds.length > 0 && { addTagIds: tags.addedIds }),
+    ...(tags.removedIds.length > 0 && { removeTagIds: tags.removedIds }),
+  };
+}

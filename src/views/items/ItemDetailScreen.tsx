@@ -1,0 +1,102 @@
+import { useRef } from 'react';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+
+import type { Item } from '../../api/schema.gen';
+import { ItemAttachments } from '../../components/attachments/ItemAttachments';
+import { CommentComposer } from '../../components/comments/CommentComposer';
+import { CommentThread } from '../../components/comments/CommentThread';
+import { Checklist } from '../../components/items/checklist/Checklist';
+import { ItemAudience } from '../../components/items/detail/ItemAudience';
+import { ItemHeaderActions } from '../../components/items/detail/ItemHeaderActions';
+import { ItemHeading } from '../../components/items/detail/ItemHeading';
+import { ItemProperties } from '../../components/items/detail/ItemProperties';
+import { StatusBand } from '../../components/items/detail/StatusBand';
+import { MissingItemState } from '../../components/items/MissingItemState';
+import { ItemReminders } from '../../components/reminders/ItemReminders';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { Header, PullToRefresh, Screen } from '../../components/ui';
+import { useItem } from '../../hooks/items/useItem';
+import { useItemActions } from '../../hooks/items/useItemActions';
+import { useAccount } from '../../hooks/useAccount';
+import type { ScreenProps } from '../../navigation/types';
+import { queryKeys } from '../../offline/queryKeys';
+
+/** Keeps a focused checklist field above the composer, which rides on the keyboard. */
+const COMPOSER_CLEARANCE = 112;
+
+export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>) {
+  const { projectId, itemId } = route.params;
+  const { item, ...itemState } = useItem(itemId);
+  const { confirmDelete } = useItemActions();
+  const { syncProject, queryClient } = useAccount();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const shouldScrollToEnd = useRef(false);
+
+  const openEditor = () => navigation.navigate('ItemEditor', { projectId, itemId });
+
+  async function deleteAndLeave(itemToDelete: Item) {
+    if (await confirmDelete(itemToDelete)) navigation.goBack();
+  }
+
+  function refresh() {
+    const queryKey = queryKeys.itemResource(projectId, itemId);
+    return Promise.all([syncProject(projectId), queryClient.invalidateQueries({ queryKey })]);
+  }
+
+  function revealSentComment() {
+    if (shouldScrollToEnd.current) scrollRef.current?.scrollToEnd();
+    shouldScrollToEnd.current = false;
+  }
+
+  // The key drops drafts and open sheets when a link replaces the item on this screen.
+  return (
+    <Screen key={itemId}>
+      <Header
+        actions={
+          item && (
+            <ItemHeaderActions
+              item={item}
+              onEdit={openEditor}
+              onDelete={() => deleteAndLeave(item)}
+            />
+          )
+        }
+      />
+      <SyncBanner />
+      {item ? (
+        <>
+          <StatusBand item={item} />
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={COMPOSER_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            refreshControl={<PullToRefresh onRefresh={refresh} />}
+            onContentSizeChange={revealSentComment}
+          >
+            <ItemHeading item={item} onEdit={openEditor} />
+            <ItemProperties item={item} />
+            <ItemReminders item={item} />
+            <ItemAttachments item={item} />
+            <Checklist item={item} />
+            <ItemAudience item={item} />
+            <CommentThread item={item} />
+          </KeyboardAwareScrollView>
+        </>
+      ) : (
+        <MissingItemState {...itemState} />
+      )}
+      <CommentComposer
+        projectId={projectId}
+        itemId={itemId}
+        item={item}
+        onSend={() => {
+          shouldScrollToEnd.current = true;
+        }}
+      />
+    </Screen>
+  );
+}
