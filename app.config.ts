@@ -40,6 +40,8 @@ const config: ExpoConfig = {
       monochromeImage: './src/assets/monochrome-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    // Without it, Android 12 and later may deliver a local reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -50,7 +52,10 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './src/assets/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
     ],
-    ['expo-notifications', { icon: './src/assets/notification-icon.png', color: ACCENT_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './src/assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'alerts' },
+    ],
     [
       'expo-image-picker',
       {

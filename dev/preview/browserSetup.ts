@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 function addStyles(css: string): void {
   const element = document.createElement('style');
@@ -10,7 +10,9 @@ function addStyles(css: string): void {
 export function setUpBrowser(): void {
   // @gorhom/bottom-sheet calls this on blur, and react-native-web has only its former name.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-  addStyles('input:focus, textarea:focus { outline: none }');
+  // A page cannot override the browser's color scheme.
+  Object.assign(Appearance, { setColorScheme: () => {} });
+  addStyles('input:focus, textarea:focus { outline: none } textarea { field-sizing: content }');
 }
 
 /**

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useUnreadCount } from '../hooks/inbox/useUnreadCount';
 import { FocusScreen } from '../views/focus/FocusScreen';
 import { InboxScreen } from '../views/inbox/InboxScreen';
 import { ProjectsScreen } from '../views/projects/ProjectsScreen';
@@ -9,6 +10,8 @@ import type { HomeTabRoutes } from './types';
 const Tabs = createBottomTabNavigator<HomeTabRoutes>();
 
 export function HomeTabs() {
+  const unreadCount = useUnreadCount();
+
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen
@@ -24,7 +27,10 @@ export function HomeTabs() {
       <Tabs.Screen
         name="Inbox"
         component={InboxScreen}
-        options={createTabOptions('Inbox', 'notifications-outline', 'notifications')}
+        options={{
+          ...createTabOptions('Inbox', 'notifications-outline', 'notifications'),
+          tabBarBadge: unreadCount,
+        }}
       />
     </Tabs.Navigator>
   );

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useProjectId } from '../hooks/projects/useProjectId';
 import { CalendarScreen } from '../views/calendar/CalendarScreen';
 import { ItemsScreen } from '../views/items/ItemsScreen';
 import { PeopleScreen } from '../views/people/PeopleScreen';
@@ -13,10 +14,10 @@ type ProjectTabRoutes = Record<
 
 const Tabs = createBottomTabNavigator<ProjectTabRoutes>();
 
-export function ProjectTabs({ projectId }: { projectId: string }) {
-  const params = { projectId };
+export function ProjectTabs() {
+  const params = { projectId: useProjectId() };
 
-  // With no back behavior, the header's Back leaves the project from any tab.
+  // Without a back behavior, Android's back button leaves the project from any tab.
   return (
     <Tabs.Navigator backBehavior="none" tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen

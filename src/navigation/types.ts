@@ -13,6 +13,19 @@ import type { QuickNoteRoutes } from './areas/quickNotes';
 import type { SettingsRoutes } from './areas/settings';
 import type { TransferRoutes } from './areas/transfer';
 
+export type AuthRoutes = {
+  SignIn: undefined;
+  Password: { email: string };
+  SignUp: { email: string };
+  Code: { email: string; resetsPassword?: boolean };
+  ProfileSetup: { email: string; code: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<
+  AuthRoutes,
+  Name
+>;
+
 export type HomeTabRoutes = { Projects: undefined; Focus: undefined; Inbox: undefined };
 
 export type RootRoutes = { Home: NavigatorScreenParams<HomeTabRoutes> | undefined } & InboxRoutes &

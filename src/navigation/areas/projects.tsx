@@ -1,4 +1,8 @@
+import { DeletedProjectsScreen } from '../../views/projects/DeletedProjectsScreen';
+import { ProjectFormScreen } from '../../views/projects/ProjectFormScreen';
+import { TagsScreen } from '../../views/tags/TagsScreen';
 import { ProjectNavigator } from '../ProjectNavigator';
+import { editorScreenOptions } from '../screenOptions';
 import { Stack } from '../Stack';
 
 export type ProjectRoutes = {
@@ -15,6 +19,9 @@ export const projectScreens = (
       component={ProjectNavigator}
       getId={({ params }) => params.projectId}
     />
+    <Stack.Screen name="ProjectForm" component={ProjectFormScreen} options={editorScreenOptions} />
+    <Stack.Screen name="Tags" component={TagsScreen} />
+    <Stack.Screen name="DeletedProjects" component={DeletedProjectsScreen} />
   </>
 );
 

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentUser } from '../../hooks/session/useCurrentUser';
+import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
+import { Avatar, HeaderBar, IconButton, Logo, Text, Touchable, Wordmark } from '../ui';
+
+interface HomeHeaderProps {
+  /** Replaces the logo and wordmark. */
+  title?: string;
+  actions?: ReactNode;
+}
+
+export function HomeHeader({ title, actions }: HomeHeaderProps) {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+
+  return (
+    <HeaderBar>
+      <View style={styles.brand}>
+        {title ? (
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        ) : (
+          <>
+            <Logo size={26} />
+            <Wordmark size="title" />
+          </>
+        )}
+      </View>
+      {actions}
+      <IconButton
+        icon="search-outline"
+        label="Search"
+        size={22}
+        onPress={() => navigation.navigate('Search', {})}
+      />
+      <Touchable
+        aria-label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+        style={styles.account}
+      >
+        <Avatar user={user} />
+      </Touchable>
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.md,
+  },
+  account: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: 6,
+  },
+});

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+
+import type { UpdateMeRequest } from '../../api/schema.gen';
+import { confirmAction } from '../../stores/confirmation';
+import { showSnackbar } from '../../stores/snackbar';
+import { formatCount } from '../../utils/text';
+import { useSessionActions } from '../session/useSessionActions';
+import { usePendingCount } from '../sync/usePendingCount';
+import { showErrorSnackbar } from '../ui/showErrorSnackbar';
+import { useAccount } from '../useAccount';
+
+export function useUpdateProfile() {
+  const { api, queryClient } = useAccount();
+  const { updateUser } = useSessionActions();
+
+  return useMutation({
+    mutationFn: async (body: UpdateMeRequest) => updateUser(await api.patch('/me', { body })),
+    // The name is in member lists, and the time zone decides what is due today.
+    onSuccess: () => void queryClient.invalidateQueries(),
+  });
+}
+
+/** `signOut` warns first when it would discard changes that have not reached the server. */
+export function useSignOut() {
+  const pendingCount = usePendingCount();
+  const sessionActions = useSessionActions();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => sessionActions.signOut(),
+    onError: showErrorSnackbar,
+  });
+
+  async function signOut() {
+    const isConfirmed =
+      pendingCount === 0 ||
+      (await confirmAction({
+        title: `Sign out and lose ${formatCount(pendingCount, 'change')}?`,
+        message:
+          'Changes that haven’t synced are only on this phone, and signing out deletes them. Stay signed in until you’re online to keep them.',
+        confirmLabel: 'Sign out',
+        cancelLabel: 'Stay signed in',
+        destructive: true,
+      }));
+    if (isConfirmed) mutate();
+  }
+
+  return { signOut, isSigningOut: isPending };
+}
+
+export function useDeleteAccount() {
+  const { api } = useAccount();
+  const { signOut } = useSessionActions();
+
+  return useMutation({
+    mutationFn: async () => {
+      await api.delete('/me');
+      await signOut();
+      showSnackbar({ message: 'Your account was deleted.' });
+    },
+  });
+}

@@ -1,0 +1,29 @@
+import { getCalendars } from 'expo-localization';
+
+import timeZoneNames from '../../config/timeZones.json';
+
+export function getDeviceTimeZone(): string {
+  return getCalendars()[0].timeZone ?? 'UTC';
+}
+
+/** "America/Argentina/Buenos_Aires" has the city "Buenos Aires" and the region "America, Argentina". */
+export function describeTimeZone(timeZone: string): { city: string; region: string } {
+  const parts = timeZone.replaceAll('_', ' ').split('/');
+  return { city: parts.at(-1) ?? timeZone, region: parts.slice(0, -1).join(', ') };
+}
+
+function normalizeName(name: string): string {
+  return name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[_/]/g, ' ')
+    .toLowerCase();
+}
+
+/** Lists the zones whose name contains `query`, with `preferredZones` first. */
+export function searchTimeZones(query: string, preferredZones: readonly string[]): string[] {
+  const normalizedQuery = normalizeName(query.trim());
+  return [...new Set([...preferredZones, ...timeZoneNames])].filter((timeZone) =>
+    normalizeName(timeZone).includes(normalizedQuery),
+  );
+}

@@ -1,0 +1,66 @@
+import { getErrorMessage } from '../../api/errorMessages';
+import { OwnedProjectCard } from '../../components/settings/OwnedProjectCard';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import {
+  Button,
+  confirmAction,
+  ErrorState,
+  FormScroll,
+  Header,
+  RequestError,
+  Screen,
+  SkeletonRows,
+  Text,
+} from '../../components/ui';
+import { useProjects } from '../../hooks/projects/useProjects';
+import { useDeleteAccount } from '../../hooks/settings/useAccountMutations';
+import { formatCount } from '../../utils/text';
+
+export function DeleteAccountScreen() {
+  const { projects, isLoading, error, refresh } = useProjects();
+  const deletion = useDeleteAccount();
+  const ownedProjects = projects.filter(({ role }) => role === 'owner');
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: 'Delete your account for good?',
+      message: 'This can’t be undone.',
+      confirmLabel: 'Delete account',
+      destructive: true,
+    });
+    // A refusal can mean that a project was handed to this user in the meantime.
+    if (isConfirmed) deletion.mutate(undefined, { onError: refresh });
+  }
+
+  return (
+    <Screen>
+      <Header title="Delete account" />
+      <SyncBanner />
+      <FormScroll>
+        <Text color="textSecondary">
+          You’ll leave every project. Your reminders, filters, integrations and deleted projects are
+          erased. Items and comments that you added stay, shown as “Former member”.
+        </Text>
+        {isLoading && <SkeletonRows rowCount={2} />}
+        {error && <ErrorState inline message={getErrorMessage(error)} onRetry={refresh} />}
+        {ownedProjects.length > 0 && (
+          <Text role="heading" variant="title">
+            First, transfer or delete the {formatCount(ownedProjects.length, 'project')} that you
+            own
+          </Text>
+        )}
+        {ownedProjects.map((project) => (
+          <OwnedProjectCard key={project.id} project={project} />
+        ))}
+        <RequestError error={deletion.error} />
+        <Button
+          label="Delete my account"
+          variant="danger"
+          loading={deletion.isPending}
+          disabled={isLoading || !!error || ownedProjects.length > 0}
+          onPress={confirmDeletion}
+        />
+      </FormScroll>
+    </Screen>
+  );
+}
