@@ -1,1 +1,63 @@
-export const filterMutations = {};
+import type { Filter } from '../../api/schema.gen';
+import type { Account } from '../Account';
+import { getFiltersOptions } from '../filterQueries';
+import { FOCUS_QUERY_KEY } from '../focusQueries';
+import { removeRow, upsertRow } from '../queryRows';
+import { defineMutation } from '../queue/defineMutation';
+
+/** `tagNames` is never sent; it lets a queued filter match across projects. */
+export type FilterFields = Omit<Filter, 'id' | 'projectId' | 'ownerId' | 'canEdit' | 'createdAt'>;
+
+interface FilterTarget {
+  id: string;
+  projectId: string | null;
+}
+
+/** The server applies the default filter to Focus, and has only now received the change. */
+function refetchFocus({ queryClient }: Account): void {
+  void queryClient.invalidateQueries({ queryKey: FOCUS_QUERY_KEY });
+}
+
+function commitFilter(account: Account, filter: Filter): void {
+  upsertRow(account.queryClient, getFiltersOptions(account).queryKey, filter);
+  refetchFocus(account);
+}
+
+const create = defineMutation<FilterTarget & FilterFields, Filter>({
+  kind: 'filter.create',
+  operation: 'create',
+  describe: ({ name }) => ({ summary: `Add filter “${name}”`, typedText: name }),
+  apply: (current, variables, { userId, queuedAt }) =>
+    current ?? { ...variables, ownerId: userId, canEdit: true, createdAt: queuedAt },
+  send: (api, { tagNames: _, ...body }) => api.post('/filters', { body }),
+  commit: commitFilter,
+  getTagIds: ({ tagIds }) => tagIds,
+});
+
+const update = defineMutation<
+  FilterTarget & { name: string; patch: Partial<FilterFields> },
+  Filter
+>({
+  kind: 'filter.update',
+  operation: 'update',
+  describe: ({ name, patch }) => ({ summary: `Edit filter “${name}”`, typedText: patch.name }),
+  apply: (current, { patch }) => current && { ...current, ...patch },
+  send: (api, { id, patch: { tagNames: _, ...body } }) =>
+    api.patch('/filters/{id}', { path: { id }, body }),
+  commit: commitFilter,
+  getTagIds: ({ patch }) => patch.tagIds ?? [],
+});
+
+const remove = defineMutation<FilterTarget & { name: string }, Filter, void>({
+  kind: 'filter.delete',
+  operation: 'delete',
+  describe: ({ name }) => ({ summary: `Delete filter “${name}”` }),
+  apply: () => undefined,
+  send: (api, { id }) => api.delete('/filters/{id}', { path: { id } }),
+  commit: (account, _, { id }) => {
+    removeRow(account.queryClient, getFiltersOptions(account).queryKey, id);
+    refetchFocus(account);
+  },
+});
+
+export const filterMutations = { create, update, remove };

@@ -1,5 +1,99 @@
-import { Screen } from '../../components/ui';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { AgendaList } from '../../components/calendar/AgendaList';
+import { CalendarOptions } from '../../components/calendar/CalendarOptions';
+import { CalendarToolbar, type CalendarMode } from '../../components/calendar/CalendarToolbar';
+import { DaySheet } from '../../components/calendar/DaySheet';
+import { MonthView } from '../../components/calendar/MonthView';
+import { FilterChipBar } from '../../components/filters/FilterChipBar';
+import { QuickAddButton } from '../../components/quickAdd/QuickAddButton';
+import { Banner, Screen } from '../../components/ui';
+import { useCalendarMonth } from '../../hooks/calendar/useCalendarMonth';
+import { useDateContext } from '../../hooks/dates/useDateContext';
+import { useProjectId } from '../../hooks/projects/useProjectId';
+import { useTheme } from '../../theme';
+import { listAgendaDays } from '../../utils/calendar/agendaDays';
+import { addMonthsToKey, getMonthStart, type DayKey } from '../../utils/dates';
 
 export function CalendarScreen() {
-  return <Screen />;
+  const { colors } = useTheme();
+  const projectId = useProjectId();
+  const { today } = useDateContext();
+  const currentMonth = getMonthStart(today);
+  const [month, setMonth] = useState(currentMonth);
+  const [mode, setMode] = useState<CalendarMode>('month');
+  const [showsTasks, setShowsTasks] = useState(false);
+  const [showsEarlierDays, setShowsEarlierDays] = useState(false);
+  const [sheet, setSheet] = useState<{ day: DayKey; autoFocus: boolean } | null>(null);
+  const calendar = useCalendarMonth(projectId, month, showsTasks);
+  const { grid, itemsByDay, filter } = calendar;
+  const agenda = listAgendaDays(itemsByDay, month, today, showsEarlierDays);
+
+  const shiftMonth = (monthCount: number) => setMonth(addMonthsToKey(month, monthCount));
+  // The keyboard would cover the items of a day that has any.
+  const openDay = (day: DayKey) => setSheet({ day, autoFocus: !itemsByDay.get(day)?.length });
+
+  function getListAction() {
+    if (month !== currentMonth) {
+      return { label: 'Back to today', onPress: () => setMonth(currentMonth) };
+    }
+    if (!agenda.hasEarlierDays) return undefined;
+    return {
+      label: showsEarlierDays ? 'Hide earlier days' : 'Earlier days',
+      onPress: () => setShowsEarlierDays(!showsEarlierDays),
+    };
+  }
+
+  const listHeader = (
+    <>
+      <View style={{ backgroundColor: colors.chrome }}>
+        {mode === 'month' && (
+          <MonthView
+            grid={grid}
+            itemsByDay={itemsByDay}
+            onShiftMonth={shiftMonth}
+            onPressDay={openDay}
+          />
+        )}
+        <CalendarOptions
+          action={getListAction()}
+          showsTasks={filter.criteria.type ? undefined : showsTasks}
+          onChangeShowsTasks={setShowsTasks}
+        />
+      </View>
+      {calendar.isIncomplete && (
+        <Banner
+          icon="alert-circle-outline"
+          message="Showing what’s on this phone. There may be more."
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen>
+      <FilterChipBar projectId={projectId} />
+      <CalendarToolbar month={month} mode={mode} onShiftMonth={shiftMonth} onChangeMode={setMode} />
+      <AgendaList
+        calendar={calendar}
+        agenda={agenda}
+        header={listHeader}
+        onAddEvent={(day) => setSheet({ day, autoFocus: true })}
+      />
+      <QuickAddButton
+        projectId={projectId}
+        type="event"
+        day={month === currentMonth ? today : month}
+      />
+      {sheet && (
+        <DaySheet
+          {...sheet}
+          projectId={projectId}
+          items={itemsByDay.get(sheet.day) ?? []}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
 }

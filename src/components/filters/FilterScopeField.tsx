@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import type { FilterScope, Project } from '../../api/schema.gen';
+import { RadioRow, SectionHeader } from '../ui';
+
+interface FilterScopeFieldProps {
+  /** Undefined for a filter across projects, which is always personal. */
+  project: Project | undefined;
+  scope: FilterScope;
+  disabled: boolean;
+  onChange: (scope: FilterScope) => void;
+}
+
+function describeProjectScope(project: Project | undefined): string {
+  if (!project) return 'To share a filter, create it inside a project.';
+  if (project.permissions.canManageProjectFilters) return `Everyone in ${project.name} can use it.`;
+  return `You can’t save project filters here. ${project.owner.displayName} can allow it in People.`;
+}
+
+export function FilterScopeField({ project, scope, disabled, onChange }: FilterScopeFieldProps) {
+  return (
+    <View role="radiogroup" aria-label="Who sees it">
+      <SectionHeader title="Who sees it" />
+      <RadioRow
+        label="Personal"
+        subtitle="Only you."
+        checked={scope === 'personal'}
+        disabled={disabled}
+        onChange={() => onChange('personal')}
+      />
+      <RadioRow
+        label="Project"
+        subtitle={describeProjectScope(project)}
+        checked={scope === 'project'}
+        disabled={disabled || !project?.permissions.canManageProjectFilters}
+        onChange={() => onChange('project')}
+      />
+    </View>
+  );
+}

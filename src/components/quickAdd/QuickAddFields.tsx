@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Project } from '../../api/schema.gen';
+import { useDateContext } from '../../hooks/dates/useDateContext';
+import type { QuickAdd } from '../../hooks/quickAdd/useQuickAdd';
+import { coverColors, spacing } from '../../theme';
+import { formatSchedule } from '../../utils/dates';
+import { ITEM_TYPE_LABELS } from '../../utils/items/status';
+import type { ReferenceTrigger } from '../../utils/quickAdd/references';
+import { Chip, IconButton } from '../ui';
+import { PhraseChip } from './PhraseChip';
+
+export type OptionField = 'day' | 'project';
+
+interface QuickAddFieldsProps {
+  quickAdd: QuickAdd;
+  /** Set where the user chooses the project. */
+  project?: Project;
+  onToggleOptions: (field: OptionField) => void;
+  onInsertTrigger: (trigger: ReferenceTrigger) => void;
+}
+
+/** The fields that the item will get, and the button that adds it. */
+export function QuickAddFields({
+  quickAdd,
+  project,
+  onToggleOptions,
+  onInsertTrigger,
+}: QuickAddFieldsProps) {
+  const { draft, phrases, text, addItem } = quickAdd;
+  const dateLabel = formatSchedule(draft, useDateContext());
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.chips}>
+        {project && (
+          <Chip
+            label={project.name}
+            aria-label={`Project: ${project.name}`}
+            dotColor={coverColors[project.cover.color]}
+            trailingIcon="chevron-down"
+            onPress={() => onToggleOptions('project')}
+          />
+        )}
+        {!phrases.some(({ kind }) => kind === 'date') && (
+          <Chip
+            icon="time-outline"
+            label={dateLabel ?? 'Date'}
+            aria-label={`Date: ${dateLabel ?? 'none'}`}
+            onPress={() => onToggleOptions('day')}
+          />
+        )}
+        {phrases.map((phrase) => (
+          <PhraseChip key={phrase.start} phrase={phrase} quickAdd={quickAdd} />
+        ))}
+        {draft.assigneeIds.length === 0 && (
+          <Chip icon="person-outline" aria-label="Assign" onPress={() => onInsertTrigger('@')} />
+        )}
+        {draft.tagIds.length === 0 && (
+          <Chip icon="pricetag-outline" aria-label="Tag" onPress={() => onInsertTrigger('#')} />
+        )}
+      </View>
+      <IconButton
+        icon="arrow-up-circle"
+        label={`Add ${ITEM_TYPE_LABELS[draft.type].toLowerCase()}`}
+        color="accent"
+        size={38}
+        disabled={text.trim() === ''}
+        onPress={addItem}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.sm,
+  },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,156 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ItemType, Project } from '../../api/schema.gen';
+import type { QuickAdd } from '../../hooks/quickAdd/useQuickAdd';
+import { spacing } from '../../theme';
+import { ITEM_TYPE_LABELS } from '../../utils/items/status';
+import { completeReference, findPartialReference } from '../../utils/quickAdd/references';
+import { Chip, FieldError, Text, TextButton, type TextInputHandle } from '../ui';
+import { HighlightedInput } from './HighlightedInput';
+import { DayOptions, ProjectOptions } from './OptionStrips';
+import { QuickAddFields, type OptionField } from './QuickAddFields';
+import { ReferenceSuggestions } from './ReferenceSuggestions';
+
+const TYPES: ItemType[] = ['task', 'event', 'note'];
+const PLACEHOLDERS: Record<ItemType, string> = {
+  task: 'Book the hall friday 9am',
+  event: 'Site walk 10am to 11am',
+  note: 'A thought or an idea',
+};
+
+interface QuickAddFormProps {
+  quickAdd: QuickAdd;
+  project: Project;
+  autoFocus: boolean;
+  onChangeProject?: (projectId: string) => void;
+  onOpenEditor: () => void;
+}
+
+export function QuickAddForm({
+  quickAdd,
+  project,
+  autoFocus,
+  onChangeProject,
+  onOpenEditor,
+}: QuickAddFormProps) {
+  const { text, draft, phrases, addedTitle, changeText } = quickAdd;
+  const inputRef = useRef<TextInputHandle>(null);
+  const [caretIndex, setCaretIndex] = useState(0);
+  const [openField, setOpenField] = useState<OptionField | null>(null);
+  const partial = findPartialReference(text, caretIndex);
+
+  /** Keeps the caret's distance from the end of the text, as the input does. */
+  function editText(nextText: string) {
+    setCaretIndex(caretIndex + nextText.length - text.length);
+    setOpenField(null);
+    changeText(nextText);
+  }
+
+  function insertTrigger(trigger: string) {
+    const nextText = `${text.trimEnd()} ${trigger}`.trimStart();
+    editText(nextText);
+    setCaretIndex(nextText.length);
+    inputRef.current?.focus();
+  }
+
+  function renderOptions() {
+    if (openField === 'day') {
+      return (
+        <DayOptions
+          selectedDay={quickAdd.defaultDay}
+          isRequired={draft.type === 'event'}
+          onSelect={(day) => {
+            quickAdd.changeDefaultDay(day);
+            setOpenField(null);
+          }}
+        />
+      );
+    }
+    if (openField === 'project') {
+      return (
+        <ProjectOptions
+          selectedId={project.id}
+          onSelect={(projectId) => {
+            onChangeProject?.(projectId);
+            setOpenField(null);
+          }}
+        />
+      );
+    }
+    if (!partial || phrases.some(({ start }) => start === partial.start)) return null;
+    return (
+      <ReferenceSuggestions
+        projectId={project.id}
+        partial={partial}
+        members={quickAdd.members}
+        tags={quickAdd.tags}
+        onSelect={(name) => editText(completeReference(text, partial, name))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <View role="radiogroup" aria-label="Type" style={styles.types}>
+          {TYPES.map((type) => (
+            <Chip
+              key={type}
+              role="radio"
+              label={ITEM_TYPE_LABELS[type]}
+              selected={type === draft.type}
+              onPress={() => quickAdd.changeType(type)}
+            />
+          ))}
+        </View>
+        <TextButton label="More details" onPress={onOpenEditor} />
+      </View>
+      <View style={styles.entry}>
+        <HighlightedInput
+          ref={inputRef}
+          aria-label="Title"
+          autoFocus={autoFocus}
+          placeholder={PLACEHOLDERS[draft.type]}
+          value={text}
+          ranges={phrases}
+          returnKeyType="done"
+          submitBehavior="submit"
+          onChangeText={editText}
+          onSelectionChange={({ nativeEvent }) => setCaretIndex(nativeEvent.selection.end)}
+          onSubmitEditing={quickAdd.addItem}
+        />
+        <FieldError message={quickAdd.error} />
+        {!!addedTitle && (
+          <Text
+            role="status"
+            aria-live="polite"
+            variant="metadata"
+            color="success"
+            numberOfLines={1}
+          >
+            Added “{addedTitle}”
+          </Text>
+        )}
+      </View>
+      {renderOptions()}
+      <QuickAddFields
+        quickAdd={quickAdd}
+        project={onChangeProject && project}
+        onToggleOptions={(field) => setOpenField(field === openField ? null : field)}
+        onInsertTrigger={insertTrigger}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.gutter,
+  },
+  types: { flexDirection: 'row', gap: spacing.sm },
+  entry: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,26 @@
+import { getMonthStart, type DayKey } from '../dates';
+
+export interface AgendaDays {
+  days: DayKey[];
+  /** Whether the current month has items before today. */
+  hasEarlierDays: boolean;
+}
+
+/** Returns the days of `month` that have items. The current month starts at today unless asked. */
+export function listAgendaDays(
+  itemsByDay: Map<DayKey, unknown[]>,
+  month: DayKey,
+  today: DayKey,
+  includesEarlierDays: boolean,
+): AgendaDays {
+  const occupiedDays = [...itemsByDay]
+    .filter(([day, items]) => getMonthStart(day) === month && items.length > 0)
+    .map(([day]) => day);
+  const firstDay = getMonthStart(today) === month ? today : month;
+  const laterDays = occupiedDays.filter((day) => day >= firstDay);
+
+  return {
+    days: includesEarlierDays ? occupiedDays : laterDays,
+    hasEarlierDays: laterDays.length < occupiedDays.length,
+  };
+}

@@ -1,0 +1,189 @@
+import { getDayKey } from '../dates';
+import { parseQuickAdd } from './parseQuickAdd';
+import { resolveSchedule } from './resolveSchedule';
+
+const members = [
+  { id: 'luis', name: 'Luis Ortega', aliases: ['Luis'] },
+  { id: 'ana-moreno', name: 'Ana Moreno', aliases: ['Ana', 'me'] },
+  { id: 'ana-silva', name: 'Ana Silva', aliases: ['Ana'] },
+  { id: 'jose', name: 'José', aliases: ['José'] },
+];
+const tags = [
+  { id: 'venue', name: 'venue' },
+  { id: 'front-desk', name: 'front desk' },
+  { id: 'friday', name: 'friday' },
+];
+
+/** By default it is Wednesday 10 March 2027, 11:00 in Berlin. */
+function parse(text, overrides = {}) {
+  const {
+    now = '2027-03-10T10:00:00Z',
+    timeZone = 'Europe/Berlin',
+    isMonthFirst = false,
+  } = overrides;
+  const options = {
+    type: 'task',
+    members,
+    tags,
+    dismissedPhrases: [],
+    defaultDay: null,
+    nowMs: Date.parse(now),
+    dateContext: { timeZone, isMonthFirst, today: getDayKey(now, timeZone) },
+    ...overrides,
+  };
+  const parsed = parseQuickAdd(text, options);
+  return { ...parsed, ...resolveSchedule(parsed, options) };
+}
+
+test('reads the date, assignee and tag, and leaves the title', () => {
+  expect(parse('Collect the keys friday 9am @Luis #venue')).toMatchObject({
+    title: 'Collect the keys',
+    dueAt: '2027-03-12T08:00:00.000Z',
+    allDay: false,
+    assigneeIds: ['luis'],
+    tagIds: ['venue'],
+    phrases: [{ text: 'friday 9am' }, { text: '@Luis' }, { text: '#venue' }],
+  });
+});
+
+test.each([
+  'Buy sun cream',
+  'Call May',
+  'Morning run',
+  'Movie night',
+  'Plan the weekend',
+  'Do it now',
+  'Review Monday’s notes',
+  'Buy 2 m cable',
+  'Take a second look',
+  'Run for 30 minutes',
+  'Buy 3/4 inch pipe',
+  'Write the weekly report',
+  'Mail luis@example.com',
+  'Read https://example.com/2027/05/14/today',
+  'Fix bug #12 for @nobody',
+])('"%s" keeps its words', (text) => {
+  expect(parse(text)).toMatchObject({ title: text, phrases: [], dueAt: null });
+});
+
+test.each([
+  ['Pay rent by friday', 'Pay rent', '2027-03-12T00:00:00.000Z', true],
+  ['Pay rent on sun', 'Pay rent', '2027-03-14T00:00:00.000Z', true],
+  ['Call May tomorrow', 'Call May', '2027-03-11T00:00:00.000Z', true],
+  ['Movie night friday', 'Movie night', '2027-03-12T00:00:00.000Z', true],
+  ['Report 14 May', 'Report', '2027-05-14T00:00:00.000Z', true],
+  ['Report in 3 days', 'Report', '2027-03-13T00:00:00.000Z', true],
+  ['Run tomorrow morning', 'Run', '2027-03-11T08:00:00.000Z', false],
+  ['Call at 3', 'Call', '2027-03-10T14:00:00.000Z', false],
+  ['Call at 03:00', 'Call', '2027-03-11T02:00:00.000Z', false],
+  ['Lunch at noon with Sam', 'Lunch with Sam', '2027-03-10T11:00:00.000Z', false],
+  ['Call in 2 hours', 'Call', '2027-03-10T12:00:00.000Z', false],
+  ['Call 3pm EST', 'Call', '2027-03-10T20:00:00.000Z', false],
+  ['9am get milk', 'get milk', '2027-03-11T08:00:00.000Z', false],
+])('"%s" becomes "%s" due %s', (text, title, dueAt, allDay) => {
+  expect(parse(text)).toMatchObject({ title, dueAt, allDay });
+});
+
+test('a numeric date follows the order of the locale', () => {
+  expect(parse('Report 4/5').dueAt).toBe('2027-05-04T00:00:00.000Z');
+  expect(parse('Report 4/5', { isMonthFirst: true }).dueAt).toBe('2027-04-05T00:00:00.000Z');
+});
+
+test.each([
+  ['Pacific/Pago_Pago', '2027-03-10T10:30:00Z', '2027-03-10T20:00:00.000Z'],
+  ['Pacific/Kiritimati', '2027-03-10T10:30:00Z', '2027-03-11T19:00:00.000Z'],
+  ['Asia/Kolkata', '2027-03-10T18:45:00Z', '2027-03-12T03:30:00.000Z'],
+  ['Europe/Berlin', '2027-03-27T12:00:00Z', '2027-03-28T07:00:00.000Z'],
+  ['Europe/Berlin', '2027-10-30T12:00:00Z', '2027-10-31T08:00:00.000Z'],
+])('"tomorrow 9am" follows the saved zone %s at %s', (timeZone, now, expected) => {
+  expect(parse('Call tomorrow 9am', { timeZone, now }).dueAt).toBe(expected);
+});
+
+test('a dismissed phrase stays in the title and sets nothing', () => {
+  const parsed = parse('Watch Friday night lights #venue', { dismissedPhrases: ['Friday night'] });
+
+  expect(parsed).toMatchObject({
+    title: 'Watch Friday night lights',
+    dueAt: null,
+    tagIds: ['venue'],
+  });
+});
+
+describe('references', () => {
+  test('a first name that two members share needs the full name', () => {
+    expect(parse('Call @Ana').assigneeIds).toEqual([]);
+    expect(parse('Call @Ana Silva')).toMatchObject({ title: 'Call', assigneeIds: ['ana-silva'] });
+  });
+
+  test('names ignore case and accents', () => {
+    expect(parse('Call @jose and @ME').assigneeIds).toEqual(['jose', 'ana-moreno']);
+  });
+
+  test('a tag name can hold a space', () => {
+    expect(parse('Staff the #front desk').tagIds).toEqual(['front-desk']);
+  });
+
+  test('a longer word is not a reference', () => {
+    expect(parse('List the #venues').tagIds).toEqual([]);
+  });
+
+  test('a tag named like a day is not a date', () => {
+    expect(parse('Bake #friday')).toMatchObject({ tagIds: ['friday'], dueAt: null });
+  });
+});
+
+describe('repeat phrases', () => {
+  test.each([
+    ['every day', { frequency: 'daily', interval: 1 }, '2027-03-10'],
+    ['every 3 days', { frequency: 'daily', interval: 3 }, '2027-03-10'],
+    ['every other week', { frequency: 'weekly', interval: 2 }, '2027-03-10'],
+    ['every Monday', { frequency: 'weekly', interval: 1, weekdays: [1] }, '2027-03-15'],
+    [
+      'every tue, thu and sun',
+      { frequency: 'weekly', interval: 1, weekdays: [2, 4, 7] },
+      '2027-03-11',
+    ],
+    [
+      'every weekday',
+      { frequency: 'weekly', interval: 1, weekdays: [1, 2, 3, 4, 5] },
+      '2027-03-10',
+    ],
+    ['every month', { frequency: 'monthly', interval: 1 }, '2027-03-10'],
+    ['every last day', { frequency: 'monthly', interval: 1, lastDayOfMonth: true }, '2027-03-31'],
+    ['every year on 14 May', { frequency: 'yearly', interval: 1 }, '2027-05-14'],
+  ])('"%s" sets the rule and its first day', (phrase, recurrence, firstDay) => {
+    const parsed = parse(`Water plants ${phrase}`);
+
+    expect(parsed.recurrence).toEqual(recurrence);
+    expect(parsed).toMatchObject({ title: 'Water plants', dueAt: `${firstDay}T00:00:00.000Z` });
+  });
+
+  test('a time that has passed today starts at the next occurrence', () => {
+    expect(parse('Stand-up every wednesday 9am').dueAt).toBe('2027-03-17T08:00:00.000Z');
+  });
+
+  test('an event keeps the phrase as words, since only tasks repeat', () => {
+    expect(parse('Choir every monday', { type: 'event' })).toMatchObject({
+      title: 'Choir every monday',
+      recurrence: null,
+    });
+  });
+});
+
+describe('events', () => {
+  test.each([
+    ['Walk friday 10am', '2027-03-12T09:00:00.000Z', '2027-03-12T10:00:00.000Z'],
+    ['Walk friday 10am to 12:30', '2027-03-12T09:00:00.000Z', '2027-03-12T11:30:00.000Z'],
+    ['Party 10pm to 1am', '2027-03-10T21:00:00.000Z', '2027-03-11T00:00:00.000Z'],
+    ['Fair 17 April to 19 April', '2027-04-17T00:00:00.000Z', '2027-04-19T00:00:00.000Z'],
+    ['Fair', '2027-03-10T00:00:00.000Z', '2027-03-10T00:00:00.000Z'],
+  ])('"%s" runs from %s to %s', (text, startAt, endAt) => {
+    expect(parse(text, { type: 'event' })).toMatchObject({ dueAt: null, startAt, endAt });
+  });
+
+  test('a bare time falls on the day tapped in the calendar', () => {
+    const parsed = parse('Briefing 9am', { type: 'event', defaultDay: '2027-03-23' });
+
+    expect(parsed.startAt).toBe('2027-03-23T08:00:00.000Z');
+  });
+});

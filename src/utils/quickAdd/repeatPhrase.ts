@@ -1,0 +1,64 @@
+import type { Recurrence, RecurrenceFrequency } from '../../api/schema.gen';
+import { MAX_RECURRENCE_INTERVAL } from '../../config/items';
+import {
+  addDaysToKey,
+  addMonthsToKey,
+  getMonthStart,
+  getWeekdayIndex,
+  listDays,
+  type DayKey,
+} from '../dates';
+import type { TextRange } from '../search/searchText';
+
+export interface RepeatPhrase extends TextRange {
+  recurrence: Recurrence;
+}
+
+const ISO_WEEKDAY_PREFIXES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+const FREQUENCIES_BY_UNIT: Record<string, RecurrenceFrequency> = {
+  day: 'daily',
+  week: 'weekly',
+  month: 'monthly',
+  year: 'yearly',
+};
+
+const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?\\b';
+const WEEKDAY_LIST = `${WEEKDAY}(?:(?:,? and |, ?| & | )${WEEKDAY})*`;
+// Bare adverbs are left alone: "Write the weekly report" does not repeat.
+const REPEAT_PATTERN = new RegExp(
+  `\\bevery (other |\\d+ )?(last day(?: of the month)?|weekday|weekend|${WEEKDAY_LIST}|(?:day|week|month|year)s?)\\b`,
+  'gi',
+);
+
+function parseRule(unit: string, interval: number): Recurrence {
+  const frequency = FREQUENCIES_BY_UNIT[unit.replace(/s$/, '')];
+  if (frequency) return { frequency, interval };
+  if (unit.startsWith('last day')) return { frequency: 'monthly', interval, lastDayOfMonth: true };
+  if (unit === 'weekday') return { frequency: 'weekly', interval, weekdays: [1, 2, 3, 4, 5] };
+  if (unit === 'weekend') return { frequency: 'weekly', interval, weekdays: [6, 7] };
+
+  const weekdays = ISO_WEEKDAY_PREFIXES.flatMap((prefix, index) =>
+    unit.includes(prefix) ? [index + 1] : [],
+  );
+  return { frequency: 'weekly', interval, weekdays };
+}
+
+/** Finds phrases such as "every monday", "every other week" and "every 3 days". */
+export function findRepeatPhrases(text: string): RepeatPhrase[] {
+  return [...text.matchAll(REPEAT_PATTERN)].flatMap((match) => {
+    const [phrase, count = '1', unit = ''] = match;
+    const interval = /other/i.test(count) ? 2 : Number(count);
+    if (interval < 1 || interval > MAX_RECURRENCE_INTERVAL) return [];
+    const recurrence = parseRule(unit.toLowerCase(), interval);
+    return [{ start: match.index, end: match.index + phrase.length, recurrence }];
+  });
+}
+
+/** Returns the first day on or after `earliestDay` that `recurrence` selects. */
+export function getFirstOccurrenceDay(recurrence: Recurrence, earliestDay: DayKey): DayKey {
+  if (recurrence.lastDayOfMonth) {
+    return addDaysToKey(addMonthsToKey(getMonthStart(earliestDay), 1), -1);
+  }
+  const isSelected = (day: DayKey) => recurrence.weekdays?.includes(getWeekdayIndex(day) || 7);
+  return listDays(earliestDay, 7).find(isSelected) ?? earliestDay;
+}

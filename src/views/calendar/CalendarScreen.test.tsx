@@ -1,0 +1,73 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { buildItem, DEFAULT_PROJECT_ID } from '../../../test/builders';
+import { createPlanningBackend } from '../../../test/fakePlanningData';
+import { renderScreen } from '../../../test/renderScreen';
+import { CalendarScreen } from './CalendarScreen';
+
+const buildEvent = (title, day) =>
+  buildItem({ type: 'event', title, startAt: `${day}T08:00:00Z`, endAt: `${day}T09:00:00Z` });
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-03-10T12:00:00Z') }));
+afterEach(() => jest.useRealTimers());
+
+async function renderCalendar(items = []) {
+  const backend = createPlanningBackend({ items });
+  await renderScreen(CalendarScreen, { backend, params: { projectId: DEFAULT_PROJECT_ID } });
+  return backend;
+}
+
+test('an ended event stays in the calendar under the Open chip', async () => {
+  await renderCalendar([buildEvent('Site walk', '2027-03-02')]);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Earlier days' }));
+
+  expect(await screen.findByText('Site walk')).toBeOnTheScreen();
+});
+
+test('tasks appear only once they are switched on', async () => {
+  const task = buildItem({ title: 'Pay the deposit', dueAt: '2027-03-12T09:00:00Z' });
+  await renderCalendar([task, buildEvent('Site walk', '2027-03-12')]);
+  await screen.findByText('Site walk');
+  expect(screen.queryByText('Pay the deposit')).toBeNull();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Show tasks' }));
+
+  expect(await screen.findByText('Pay the deposit')).toBeOnTheScreen();
+});
+
+test('a swipe to the left shows the next month', async () => {
+  await renderCalendar([buildEvent('Fair day', '2027-04-17')]);
+  await screen.findByText('Nothing in March 2027');
+
+  act(() => fireGestureHandler(getByGestureTestId('month-swipe'), [{ translationX: -120 }]));
+
+  expect(await screen.findByText('Fair day')).toBeOnTheScreen();
+});
+
+test('a tap on a day creates an event on that day', async () => {
+  const backend = await renderCalendar();
+
+  fireEvent.press(await screen.findByLabelText(/(23 March|March 23), nothing planned/));
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Briefing 6pm');
+  fireEvent.press(screen.getByRole('button', { name: 'Add event' }));
+
+  await waitFor(() => expect(backend.items.size).toBe(1));
+  expect([...backend.items.values()][0]).toMatchObject({
+    type: 'event',
+    title: 'Briefing',
+    startAt: '2027-03-23T18:00:00.000Z',
+  });
+});
+
+test('a month of 2,000 events is complete, and mounts only the rows in view', async () => {
+  const events = Array.from({ length: 2000 }, (_, index) =>
+    buildEvent('Shift', `2027-03-${11 + (index % 20)}`),
+  );
+
+  await renderCalendar(events);
+
+  await waitFor(() => expect(screen.getAllByLabelText(/, 100 events$/)).toHaveLength(20));
+  expect(screen.getAllByText('Shift').length).toBeLessThan(50);
+});

@@ -1,0 +1,120 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildItem, buildProject, buildTag, DEFAULT_PROJECT_ID } from '../../../test/builders';
+import { buildFilter, createPlanningBackend } from '../../../test/fakePlanningData';
+import { renderScreen } from '../../../test/renderScreen';
+import { FilterEditorScreen } from './FilterEditorScreen';
+import { FiltersScreen } from './FiltersScreen';
+
+const pressByRole = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+
+async function renderFilters(data) {
+  const backend = createPlanningBackend(data);
+  await renderScreen(FiltersScreen, {
+    backend,
+    params: { projectId: DEFAULT_PROJECT_ID },
+    routes: { FilterEditor: FilterEditorScreen },
+  });
+  return backend;
+}
+
+test('a filter made offline is pending, and is sent on reconnect', async () => {
+  const venue = buildTag();
+  const backend = await renderFilters({ tags: [venue] });
+  await pressByRole('button', 'Create filter');
+  await pressByRole('checkbox', 'venue');
+  act(() => backend.setOnline(false));
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Venue tasks');
+  await pressByRole('checkbox', 'Tasks');
+  await pressByRole('button', 'Save');
+  await screen.findByText('Pending');
+  act(() => backend.setOnline(true));
+
+  await waitFor(() => expect(backend.getRequests('POST /filters')).toHaveLength(1));
+  expect(backend.getRequests('POST /filters')[0].body).toMatchObject({
+    name: 'Venue tasks',
+    scope: 'personal',
+    types: ['task'],
+    tagIds: [venue.id],
+  });
+});
+
+test('a filter needs a name', async () => {
+  await renderFilters();
+  await pressByRole('button', 'Create filter');
+
+  await pressByRole('button', 'Save');
+
+  expect(await screen.findByText('Give the filter a name.')).toBeOnTheScreen();
+});
+
+test('leaving with a changed rule asks first', async () => {
+  await renderFilters();
+  await pressByRole('button', 'Create filter');
+  await pressByRole('checkbox', 'Tasks');
+
+  await pressByRole('button', 'Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
+test('offline, the match count follows the rules on cached items', async () => {
+  const backend = await renderFilters({ items: [buildItem(), buildItem({ type: 'note' })] });
+  await pressByRole('button', 'Create filter');
+  await waitFor(() => expect(backend.getRequests('GET /projects/{id}/items')).not.toEqual([]));
+  act(() => backend.setOnline(false));
+  await screen.findByText('2 Taks match on this phone');
+
+  await pressByRole('checkbox', 'Notes');
+
+  expect(await screen.findByText('1 Tak matches on this phone')).toBeOnTheScreen();
+});
+
+test('without the permission, the project scope is disabled and names who can allow it', async () => {
+  const project = buildProject({
+    role: 'contributor',
+    owner: { id: 'luis', displayName: 'Luis Ortega' },
+    permissions: { canManageProjectFilters: false },
+  });
+  await renderFilters({ projects: [project] });
+
+  await pressByRole('button', 'Create filter');
+
+  expect(await screen.findByText(/Luis Ortega can allow it/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Project' })).toBeDisabled();
+});
+
+test('renaming a filter whose tags were deleted does not widen it', async () => {
+  const backend = await renderFilters({ filters: [buildFilter({ tagIds: ['deleted-id'] })] });
+  fireEvent.press(await screen.findByText('Venue'));
+  await screen.findByText(/tags were deleted, so it matches nothing/);
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Hall');
+  await pressByRole('button', 'Save');
+
+  await waitFor(() => expect(backend.getRequests('PATCH /filters/{id}')).toHaveLength(1));
+  expect(backend.getRequests('PATCH /filters/{id}')[0].body).toEqual({ name: 'Hall' });
+});
+
+test('a new default filter replaces the previous one, also offline', async () => {
+  const filters = [buildFilter({ isDefault: true }), buildFilter({ name: 'Budget' })];
+  const backend = await renderFilters({ filters });
+  await screen.findByText('Budget');
+  act(() => backend.setOnline(false));
+
+  await pressByRole('switch', 'Use Budget in Focus');
+
+  await screen.findByRole('switch', { name: 'Use Budget in Focus', checked: true });
+  expect(screen.getByRole('switch', { name: 'Use Venue in Focus' })).not.toBeChecked();
+});
+
+test('a confirmed deletion removes the filter', async () => {
+  await renderFilters({ filters: [buildFilter()] });
+  fireEvent.press(await screen.findByText('Venue'));
+
+  await pressByRole('button', 'Delete filter');
+  await pressByRole('button', 'Delete');
+
+  expect(await screen.findByText('No saved filters yet')).toBeOnTheScreen();
+});

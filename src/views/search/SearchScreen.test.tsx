@@ -1,0 +1,101 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
+import { createPlanningBackend } from '../../../test/fakePlanningData';
+import { renderScreen } from '../../../test/renderScreen';
+import { SearchScreen } from './SearchScreen';
+
+function buildResults(sections = {}) {
+  const page = buildPage();
+  return { projects: page, items: page, comments: page, quickNotes: page, ...sections };
+}
+
+async function renderSearch(backend, params = {}) {
+  const { navigation } = await renderScreen(SearchScreen, {
+    backend,
+    params,
+    routes: { ItemDetail: null },
+  });
+  await waitFor(() => expect(backend.getRequests('GET /projects/{id}/items')).not.toEqual([]));
+  return navigation;
+}
+
+const typeQuery = (text) => fireEvent.changeText(screen.getByPlaceholderText('Search'), text);
+
+test('a comment result opens its item', async () => {
+  const backend = createPlanningBackend();
+  const hit = {
+    id: 'comment',
+    projectId: DEFAULT_PROJECT_ID,
+    itemId: 'stalls',
+    title: 'Stalls',
+    excerpt: 'The bakery needs power',
+  };
+  backend.on('GET /search', () => buildResults({ comments: buildPage([hit]) }));
+  const navigation = await renderSearch(backend);
+  typeQuery('bakery');
+
+  fireEvent.press(await screen.findByText('The bakery needs power'));
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ItemDetail',
+    params: { itemId: 'stalls' },
+  });
+});
+
+test('no match in one project offers to search all of them', async () => {
+  const backend = createPlanningBackend();
+  const items = buildPage([buildItem({ title: 'Call the plumber' })]);
+  backend.on('GET /search', ({ query }) => buildResults(query.projectId ? {} : { items }));
+  await renderSearch(backend, { projectId: DEFAULT_PROJECT_ID });
+  typeQuery('plumber');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Search all projects' }));
+
+  expect(await screen.findByText('Call the plumber')).toBeOnTheScreen();
+});
+
+test('offline, it searches the cached titles and bodies and says so', async () => {
+  const items = [
+    buildItem({ title: 'Café menu', body: '会議の準備' }),
+    buildItem({ title: 'Cafe rota' }),
+  ];
+  const backend = createPlanningBackend({ items });
+  await renderSearch(backend);
+  act(() => backend.setOnline(false));
+
+  typeQuery('会議 CAFE');
+
+  expect(await screen.findByText('Café menu')).toBeOnTheScreen();
+  expect(screen.queryByText('Cafe rota')).toBeNull();
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+});
+
+test('a failed search falls back to the cache and offers Retry', async () => {
+  const backend = createPlanningBackend({ items: [buildItem({ title: 'Book the hall' })] });
+  backend.refuse('GET /search', 500, 'internal');
+  await renderSearch(backend);
+
+  typeQuery('hall');
+
+  expect(await screen.findByText('Book the hall')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('“See all” searches that section alone', async () => {
+  const backend = createPlanningBackend();
+  backend.on('GET /search', ({ query }) =>
+    buildResults({
+      items:
+        query.section === 'items'
+          ? buildPage([buildItem({ title: 'Hall keys' })])
+          : { data: [buildItem()], nextCursor: 'next' },
+    }),
+  );
+  await renderSearch(backend);
+  typeQuery('hall');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'See all' }));
+
+  expect(await screen.findByText('Hall keys')).toBeOnTheScreen();
+});
