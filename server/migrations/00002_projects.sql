@@ -30,6 +30,8 @@ CREATE TABLE memberships (
         DEFAULT '{google_calendar,outlook_calendar,slack,dropbox}',
     -- Like projects.reset_version, for this member alone.
     reset_version              bigint NOT NULL DEFAULT 0,
+    -- The accepted invitation, so that accepting it again answers with this project.
+    invitation_id              uuid,
     joined_at                  timestamptz NOT NULL,
     PRIMARY KEY (project_id, user_id)
 );

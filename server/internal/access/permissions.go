@@ -1,0 +1,73 @@
+package access
+
+import (
+	"slices"
+
+	"github.com/google/uuid"
+
+	"tercet/server/internal/api"
+	"tercet/server/internal/apperror"
+)
+
+var allProviders = api.AllowedProviders{
+	api.IntegrationProviderGoogleCalendar,
+	api.IntegrationProviderOutlookCalendar,
+	api.IntegrationProviderSlack,
+	api.IntegrationProviderDropbox,
+}
+
+// Permissions returns the member's effective permissions. The owner has all of them.
+func (m Member) Permissions() api.ProjectPermissions {
+	providers := slices.DeleteFunc(slices.Clone(allProviders), func(provider api.IntegrationProvider) bool {
+		return !m.IsOwner() && !slices.Contains(m.AllowedProviders, string(provider))
+	})
+	return api.ProjectPermissions{
+		CanManageProjectFilters: m.IsOwner() || m.CanManageProjectFilters,
+		CanInstallIntegrations:  m.IsOwner() || m.CanInstallIntegrations,
+		AllowedProviders:        providers,
+	}
+}
+
+// RequireOwner guards the project's settings, deletion, invitations and memberships.
+func (m Member) RequireOwner() error {
+	return require(m.IsOwner(), "only the project owner may do this")
+}
+
+// RequireMemberRemoval guards removing userID from the project, which a member may do to themselves.
+func (m Member) RequireMemberRemoval(userID uuid.UUID) error {
+	return require(m.IsOwner() || m.UserID == userID, "only the project owner may remove another member")
+}
+
+// RequireItemDeletion guards deleting and restoring an item.
+func (m Member) RequireItemDeletion(creatorID uuid.UUID) error {
+	return require(m.IsOwner() || m.UserID == creatorID, "only its creator or the project owner may delete or restore an item")
+}
+
+// RequireCommentEdit guards editing a comment.
+func (m Member) RequireCommentEdit(authorID uuid.UUID) error {
+	return require(m.UserID == authorID, "only its author may edit a comment")
+}
+
+// RequireCommentDeletion guards deleting a comment.
+func (m Member) RequireCommentDeletion(authorID uuid.UUID) error {
+	return require(m.IsOwner() || m.UserID == authorID, "only its author or the project owner may delete a comment")
+}
+
+// RequireProjectFilterManagement guards creating, editing and deleting project-scope filters.
+func (m Member) RequireProjectFilterManagement() error {
+	return require(m.Permissions().CanManageProjectFilters, "canManageProjectFilters is required")
+}
+
+// RequireIntegrationInstall guards installing an integration with provider.
+func (m Member) RequireIntegrationInstall(provider api.IntegrationProvider) error {
+	permissions := m.Permissions()
+	return require(permissions.CanInstallIntegrations && slices.Contains(permissions.AllowedProviders, provider),
+		"canInstallIntegrations is required for provider "+string(provider))
+}
+
+func require(isAllowed bool, detail string) error {
+	if isAllowed {
+		return nil
+	}
+	return apperror.PermissionDenied(detail)
+}

@@ -1,0 +1,36 @@
+package application
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"tercet/server/internal/account"
+	"tercet/server/internal/idempotency"
+	"tercet/server/internal/invitation"
+	"tercet/server/internal/jobs"
+	"tercet/server/internal/project"
+	"tercet/server/internal/ratelimit"
+)
+
+const cleanupInterval = 10 * time.Minute
+
+func (a *Application) wireAccountsAndProjects() {
+	a.API.Accounts = account.NewService(a.Platform)
+	a.API.Projects = project.NewService(a.Platform)
+	a.API.Invitations = invitation.NewService(a.Platform, a.API.Projects)
+
+	jobs.Register(a.Jobs, invitation.MailJobKind, a.API.Invitations.SendMail)
+	a.Jobs.RegisterPeriodic("purge projects", cleanupInterval, a.API.Projects.PurgeExpired)
+	a.Jobs.RegisterPeriodic("delete expired rows", cleanupInterval, a.deleteExpiredRows)
+}
+
+func (a *Application) deleteExpiredRows(ctx context.Context) error {
+	db, now := a.DB.WithContext(ctx), a.Clock.Now()
+	return errors.Join(
+		a.API.Accounts.DeleteExpired(ctx),
+		idempotency.DeleteExpired(db, now),
+		ratelimit.DeleteExpired(db, now),
+		jobs.DeleteExpired(db, now),
+	)
+}

@@ -1,0 +1,80 @@
+package application
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"sync"
+	"time"
+
+	"golang.org/x/sync/errgroup"
+
+	"tercet/server/internal/jobs"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	// transferTimeout lets a 50 MB file pass at 30 kB/s.
+	transferTimeout = 30 * time.Minute
+	idleTimeout     = 2 * time.Minute
+	shutdownTimeout = 20 * time.Second
+	maxHeaderBytes  = 64 << 10
+)
+
+// RunOptions selects what a process does.
+type RunOptions struct {
+	// Listener accepts HTTP connections. It is nil in a process that only works.
+	Listener  net.Listener
+	HasWorker bool
+}
+
+// Run serves and works until ctx is canceled, and then waits for the requests and jobs in progress.
+func (a *Application) Run(ctx context.Context, options RunOptions) error {
+	// Live updates outlast the requests and jobs that publish them.
+	liveCtx, stopLive := context.WithCancel(context.WithoutCancel(ctx))
+	var live sync.WaitGroup
+	live.Go(func() { a.Live.Run(liveCtx) })
+	live.Go(func() { a.API.Hub.Run(liveCtx) })
+	defer live.Wait()
+	defer stopLive()
+
+	group, ctx := errgroup.WithContext(ctx)
+	if options.Listener != nil {
+		group.Go(func() error { return a.serveHTTP(ctx, options.Listener) })
+	}
+	if options.HasWorker {
+		worker := jobs.NewWorker(a.Jobs, a.Redis, a.Namespace, a.Config.WorkerConcurrency)
+		group.Go(func() error { return worker.Run(ctx) })
+	}
+	return group.Wait()
+}
+
+func (a *Application) serveHTTP(ctx context.Context, listener net.Listener) error {
+	server := &http.Server{
+		Handler:           a.Router,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       transferTimeout,
+		WriteTimeout:      transferTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
+		ErrorLog:          slog.NewLogLogger(a.Logger.Handler(), slog.LevelWarn),
+	}
+	a.Logger.Info("listening", "address", listener.Addr().String())
+	failure := make(chan error, 1)
+	go func() { failure <- server.Serve(listener) }()
+	select {
+	case err := <-failure:
+		return fmt.Errorf("serve HTTP: %w", err)
+	case <-ctx.Done():
+	}
+
+	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	defer cancel()
+	if err := server.Shutdown(shutdownCtx); err != nil {
+		return errors.Join(fmt.Errorf("finish requests: %w", err), server.Close())
+	}
+	return nil
+}

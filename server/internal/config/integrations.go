@@ -1,0 +1,4 @@
+package config
+
+// Integrations holds the optional settings of subscriptions and calendar integrations.
+type Integrations struct{}

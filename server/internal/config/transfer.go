@@ -1,0 +1,4 @@
+package config
+
+// Transfer holds the optional settings of import, export and calendar feeds.
+type Transfer struct{}

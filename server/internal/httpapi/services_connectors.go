@@ -1,0 +1,4 @@
+package httpapi
+
+// ConnectorServices holds the services of Slack and Dropbox.
+type ConnectorServices struct{}

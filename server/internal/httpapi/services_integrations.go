@@ -1,0 +1,4 @@
+package httpapi
+
+// IntegrationServices holds the services of subscriptions and calendar integrations.
+type IntegrationServices struct{}

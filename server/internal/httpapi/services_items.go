@@ -1,0 +1,4 @@
+package httpapi
+
+// ItemServices holds the services of items, attachments and notifications.
+type ItemServices struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// QuickNoteServices holds the services of quick notes.
+type QuickNoteServices struct{}

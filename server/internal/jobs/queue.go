@@ -1,0 +1,93 @@
+// Package jobs runs background work. A job is a row of the outbox table, written in the transaction
+// that causes it. The outbox owns leases and retries; asynq only carries row IDs to workers, so
+// losing Redis loses no job.
+package jobs
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"gorm.io/gorm"
+
+	"tercet/server/internal/clock"
+	"tercet/server/internal/database"
+)
+
+type handler func(ctx context.Context, payload []byte) error
+
+type periodicTask struct {
+	name     string
+	interval time.Duration
+	run      func(ctx context.Context) error
+}
+
+// Queue stores jobs, and holds the handlers and periodic tasks that are registered at startup.
+type Queue struct {
+	db            *gorm.DB
+	clock         clock.Clock
+	logger        *slog.Logger
+	handlers      map[string]handler
+	periodicTasks []periodicTask
+	// enqueued wakes this process's worker ahead of its next poll.
+	enqueued chan struct{}
+}
+
+// NewQueue returns a Queue without handlers.
+func NewQueue(db *gorm.DB, clock clock.Clock, logger *slog.Logger) *Queue {
+	return &Queue{db: db, clock: clock, logger: logger, handlers: map[string]handler{}, enqueued: make(chan struct{}, 1)}
+}
+
+// Register sets the handler of a job kind. A job runs at least once, so handle must tolerate a
+// repeat, and must read current state instead of trusting its payload.
+func Register[Payload any](queue *Queue, kind string, handle func(ctx context.Context, payload Payload) error) {
+	queue.handlers[kind] = func(ctx context.Context, encoded []byte) error {
+		var payload Payload
+		if err := json.Unmarshal(encoded, &payload); err != nil {
+			return Permanent(fmt.Errorf("decode payload: %w", err))
+		}
+		return handle(ctx, payload)
+	}
+}
+
+// RegisterPeriodic makes every worker call run at its start and then once per interval. Workers do
+// not coordinate, so run must be safe to run concurrently.
+func (q *Queue) RegisterPeriodic(name string, interval time.Duration, run func(ctx context.Context) error) {
+	q.periodicTasks = append(q.periodicTasks, periodicTask{name: name, interval: interval, run: run})
+}
+
+// Enqueue stores one job per payload, due as soon as tx commits.
+func (q *Queue) Enqueue(tx *database.Tx, kind string, payloads ...any) error {
+	return q.EnqueueAt(tx, q.clock.Now(), kind, payloads...)
+}
+
+// EnqueueAt stores one job per payload, due at runAt.
+func (q *Queue) EnqueueAt(tx *database.Tx, runAt time.Time, kind string, payloads ...any) error {
+	if len(payloads) == 0 {
+		return nil
+	}
+	encoded, err := json.Marshal(payloads)
+	if err != nil {
+		return fmt.Errorf("encode %s payloads: %w", kind, err)
+	}
+	err = tx.Exec(`
+		INSERT INTO outbox (id, kind, payload, run_at)
+		SELECT gen_random_uuid(), ?, jsonb_array_elements(?::jsonb), ?`, kind, string(encoded), runAt).Error
+	if err != nil {
+		return fmt.Errorf("enqueue %s: %w", kind, err)
+	}
+	tx.AfterCommit(func() {
+		select {
+		case q.enqueued <- struct{}{}:
+		default:
+		}
+	})
+	return nil
+}
+
+// DeleteExpired deletes the failed jobs that are past their retention period.
+func DeleteExpired(db *gorm.DB, now time.Time) error {
+	return database.DeleteInBatches(db, "outbox", "failed_at < ?", now.Add(-failedJobRetention))
+}

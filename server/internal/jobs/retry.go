@@ -1,0 +1,57 @@
+package jobs
+
+import (
+	"errors"
+	"time"
+)
+
+// A job is attempted for about a day before it is marked as failed.
+const (
+	maxAttemptCount    = 100
+	firstRetryDelay    = 2 * time.Second
+	maxRetryDelay      = 15 * time.Minute
+	failedJobRetention = 30 * 24 * time.Hour
+)
+
+type permanentError struct{ error }
+
+func (e permanentError) Unwrap() error { return e.error }
+
+type delayError struct {
+	error
+	delay time.Duration
+}
+
+func (e delayError) Unwrap() error { return e.error }
+
+// Permanent wraps a handler's error to mark the job as failed without a retry.
+func Permanent(err error) error {
+	return permanentError{err}
+}
+
+// RetryAfter wraps a handler's error to retry the job after delay, without counting the attempt.
+func RetryAfter(err error, delay time.Duration) error {
+	return delayError{err, max(delay, time.Second)}
+}
+
+// planRetry returns the outbox columns to set after attempt number attemptCount returned err.
+func planRetry(err error, attemptCount int, now time.Time) map[string]any {
+	columns := map[string]any{"last_error": err.Error()}
+	_, isPermanent := errors.AsType[permanentError](err)
+	delayed, isDelayed := errors.AsType[delayError](err)
+	switch {
+	case isDelayed:
+		columns["run_at"] = now.Add(delayed.delay)
+		columns["attempt_count"] = attemptCount - 1
+	case isPermanent || attemptCount >= maxAttemptCount:
+		columns["failed_at"] = now
+	default:
+		columns["run_at"] = now.Add(getRetryDelay(attemptCount))
+	}
+	return columns
+}
+
+func getRetryDelay(attemptCount int) time.Duration {
+	const maxDoublingCount = 16
+	return min(firstRetryDelay<<min(attemptCount-1, maxDoublingCount), maxRetryDelay)
+}

@@ -1,0 +1,147 @@
+package jobs
+
+import (
+	"context"
+	"fmt"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
+	"golang.org/x/sync/errgroup"
+)
+
+const (
+	taskType          = "outbox"
+	pollInterval      = 250 * time.Millisecond
+	taskCheckInterval = 100 * time.Millisecond
+	enqueueTimeout    = time.Second
+	// redisRetryDelay is how long a worker runs jobs itself after Redis has failed.
+	redisRetryDelay = 5 * time.Second
+	// redispatchDelay is how long a job that Redis has lost waits to be dispatched again.
+	redispatchDelay   = 10 * time.Second
+	dispatchBatchSize = 200
+)
+
+// Worker runs a queue's jobs and periodic tasks. Any number of workers can share a database.
+type Worker struct {
+	queue        *Queue
+	redis        redis.UniversalClient
+	client       *asynq.Client
+	queueName    string
+	concurrency  int
+	redisRetryAt time.Time
+}
+
+// NewWorker returns a Worker. namespace separates deployments that share one Redis.
+func NewWorker(queue *Queue, redisClient redis.UniversalClient, namespace string, concurrency int) *Worker {
+	return &Worker{
+		queue:       queue,
+		redis:       redisClient,
+		client:      asynq.NewClientFromRedisClient(redisClient),
+		queueName:   namespace,
+		concurrency: concurrency,
+	}
+}
+
+// Run works until ctx is canceled, and then waits for the running jobs.
+func (w *Worker) Run(ctx context.Context) error {
+	server := asynq.NewServerFromRedisClient(w.redis, asynq.Config{
+		Concurrency:       w.concurrency,
+		Queues:            map[string]int{w.queueName: 1},
+		TaskCheckInterval: taskCheckInterval,
+		// dispatch reports a Redis outage through the structured logger.
+		LogLevel: asynq.FatalLevel,
+	})
+	if err := server.Start(asynq.HandlerFunc(w.handleTask)); err != nil {
+		return fmt.Errorf("start asynq server: %w", err)
+	}
+	defer server.Shutdown()
+
+	var loops sync.WaitGroup
+	for _, task := range w.queue.periodicTasks {
+		loops.Go(func() { w.repeat(ctx, task.interval, nil, task.execute) })
+	}
+	w.repeat(ctx, pollInterval, w.queue.enqueued, w.dispatchDueJobs)
+	loops.Wait()
+	return nil
+}
+
+// repeat calls run at once, and again on each tick and each signal, until ctx is canceled.
+func (w *Worker) repeat(ctx context.Context, interval time.Duration, signal <-chan struct{}, run func(context.Context) error) {
+	ticker := time.NewTicker(interval)
+	defer ticker.Stop()
+	for ctx.Err() == nil {
+		if err := run(ctx); err != nil && ctx.Err() == nil {
+			w.queue.logger.Error("background work failed", "error", err)
+		}
+		select {
+		case <-ctx.Done():
+		case <-ticker.C:
+		case <-signal:
+		}
+	}
+}
+
+func (w *Worker) dispatchDueJobs(ctx context.Context) error {
+	for {
+		var ids []uuid.UUID
+		err := w.queue.db.WithContext(ctx).Raw(`
+			UPDATE outbox SET dispatched_at = now() WHERE id = ANY(ARRAY(
+				SELECT id FROM outbox
+				WHERE run_at <= ? AND failed_at IS NULL
+					AND (dispatched_at IS NULL OR dispatched_at < now() - make_interval(secs => ?))
+				ORDER BY run_at LIMIT ? FOR UPDATE SKIP LOCKED))
+			RETURNING id`, w.queue.clock.Now(), redispatchDelay.Seconds(), dispatchBatchSize).Scan(&ids).Error
+		if err != nil {
+			return fmt.Errorf("select due jobs: %w", err)
+		}
+		w.dispatch(ctx, ids)
+		if len(ids) < dispatchBatchSize {
+			return nil
+		}
+	}
+}
+
+// dispatch hands jobs to asynq, and runs them in this process while Redis is unavailable.
+func (w *Worker) dispatch(ctx context.Context, ids []uuid.UUID) {
+	var localJobs errgroup.Group
+	localJobs.SetLimit(w.concurrency)
+	for _, id := range ids {
+		if !w.tryEnqueue(ctx, id) {
+			localJobs.Go(func() error { return w.runJob(ctx, id) })
+		}
+	}
+	_ = localJobs.Wait() // runJob logs its errors.
+}
+
+func (w *Worker) tryEnqueue(ctx context.Context, id uuid.UUID) bool {
+	if time.Now().Before(w.redisRetryAt) {
+		return false
+	}
+	ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
+	defer cancel()
+	_, err := w.client.EnqueueContext(ctx, asynq.NewTask(taskType, id[:]), asynq.Queue(w.queueName), asynq.MaxRetry(0))
+	if err != nil {
+		w.queue.logger.Warn("Redis is unavailable; running jobs locally", "error", err)
+		w.redisRetryAt = time.Now().Add(redisRetryDelay)
+	}
+	return err == nil
+}
+
+func (w *Worker) handleTask(ctx context.Context, task *asynq.Task) error {
+	id, err := uuid.FromBytes(task.Payload())
+	if err != nil {
+		return fmt.Errorf("decode job ID: %w", err)
+	}
+	return w.runJob(ctx, id)
+}
+
+// runJob always returns nil, since the outbox and not its caller retries a failed job.
+func (w *Worker) runJob(ctx context.Context, id uuid.UUID) error {
+	if err := w.queue.executeJob(ctx, id); err != nil {
+		w.queue.logger.Warn("job attempt failed", "error", err)
+	}
+	return nil
+}

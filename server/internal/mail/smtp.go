@@ -1,0 +1,98 @@
+// Package mail composes the server's messages and sends them by SMTP.
+package mail
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net"
+	"net/url"
+	"strconv"
+	"time"
+
+	gomail "github.com/wneessen/go-mail"
+)
+
+const sendTimeout = 10 * time.Second
+
+// Message is a mail with a plain-text and an HTML body.
+type Message struct {
+	To      string `json:"to"`
+	Subject string `json:"subject"`
+	Text    string `json:"text"`
+	HTML    string `json:"html"`
+}
+
+// Sender delivers mail.
+type Sender interface {
+	Send(ctx context.Context, message Message) error
+}
+
+// SMTPSender is a Sender that opens one connection per message.
+type SMTPSender struct {
+	host    string
+	from    string
+	options []gomail.Option
+}
+
+// NewSMTPSender returns a sender for an smtp:// or smtps:// URL. smtp:// requires STARTTLS unless
+// its host is loopback.
+func NewSMTPSender(smtpURL, from string) (*SMTPSender, error) {
+	parsed, err := url.Parse(smtpURL)
+	if err != nil {
+		return nil, errors.New("SMTP_URL is not a valid URL")
+	}
+	host := parsed.Hostname()
+	port, authType := gomail.DefaultPortTLS, gomail.SMTPAuthAutoDiscover
+	options := []gomail.Option{gomail.WithTimeout(sendTimeout)}
+	switch {
+	case parsed.Scheme == "smtps":
+		port = gomail.DefaultPortSSL
+		options = append(options, gomail.WithSSL())
+	case host == "localhost" || net.ParseIP(host).IsLoopback():
+		authType = gomail.SMTPAuthPlainNoEnc
+		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+	default:
+		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
+	}
+	if parsed.Port() != "" {
+		if port, err = strconv.Atoi(parsed.Port()); err != nil {
+			return nil, fmt.Errorf("parse the port of SMTP_URL: %w", err)
+		}
+	}
+	options = append(options, gomail.WithPort(port))
+	if password, ok := parsed.User.Password(); ok {
+		options = append(options, gomail.WithSMTPAuth(authType),
+			gomail.WithUsername(parsed.User.Username()), gomail.WithPassword(password))
+	}
+	if _, err := gomail.NewClient(host, options...); err != nil {
+		return nil, fmt.Errorf("configure SMTP_URL: %w", err)
+	}
+	return &SMTPSender{host: host, from: from, options: options}, nil
+}
+
+// Send implements Sender.
+func (s *SMTPSender) Send(ctx context.Context, message Message) error {
+	composed := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
+	if err := errors.Join(composed.From(s.from), composed.To(message.To)); err != nil {
+		return fmt.Errorf("address mail: %w", err)
+	}
+	composed.Subject(message.Subject)
+	composed.SetBodyString(gomail.TypeTextPlain, message.Text)
+	composed.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
+
+	client, err := gomail.NewClient(s.host, s.options...)
+	if err != nil {
+		return fmt.Errorf("create SMTP client: %w", err)
+	}
+	if err := client.DialAndSendWithContext(ctx, composed); err != nil {
+		return fmt.Errorf("send mail: %w", err)
+	}
+	return nil
+}
+
+// IsRecipientRejected reports whether the SMTP server permanently refused the message's recipient.
+func IsRecipientRejected(err error) bool {
+	sendErr, ok := errors.AsType[*gomail.SendError](err)
+	return ok && sendErr.Reason == gomail.ErrSMTPRcptTo && !sendErr.IsTemp()
+}

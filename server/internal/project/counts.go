@@ -1,0 +1,64 @@
+package project
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tercet/server/internal/access"
+	"tercet/server/internal/api"
+)
+
+type itemCounts struct {
+	ProjectID    uuid.UUID
+	OpenCount    int
+	OverdueCount int
+	DoneCount    int
+	TotalCount   int
+}
+
+// countItems counts the items that the actor sees in each of their projects.
+func countItems(db *gorm.DB, actor access.Actor, members []access.Member, now time.Time) (map[uuid.UUID]itemCounts, error) {
+	year, month, day := now.In(actor.Location()).Date()
+	todayDate := time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
+	todayStart := time.Date(year, month, day, 0, 0, 0, 0, actor.Location())
+	isDone := gorm.Expr("(is_done OR ? = ANY(read_by_ids))", actor.ID)
+	hasEnded := gorm.Expr("(type = 'event' AND end_at < CASE WHEN all_day THEN ?::timestamptz ELSE ? END)", todayDate, now)
+	isPastDue := gorm.Expr("(type <> 'event' AND due_at < CASE WHEN all_day THEN ?::timestamptz ELSE ? END)", todayDate, todayStart)
+
+	countsByProject := map[uuid.UUID]itemCounts{}
+	for _, isVisible := range access.PartitionVisibleItems(members) {
+		var rows []itemCounts
+		err := db.Raw(`
+			SELECT project_id, count(*) AS total_count, count(*) FILTER (WHERE ?) AS done_count,
+				count(*) FILTER (WHERE NOT ? AND NOT ?) AS open_count,
+				count(*) FILTER (WHERE NOT ? AND ?) AS overdue_count
+			FROM items WHERE ? AND deleted_at IS NULL GROUP BY project_id`,
+			isDone, isDone, hasEnded, isDone, isPastDue, isVisible).Scan(&rows).Error
+		if err != nil {
+			return nil, fmt.Errorf("count items: %w", err)
+		}
+		for _, row := range rows {
+			countsByProject[row.ProjectID] = row
+		}
+	}
+	return countsByProject, nil
+}
+
+// PreviewTransparency counts the items that at least one active member cannot see.
+func (s *Service) PreviewTransparency(ctx context.Context, actor access.Actor, projectID uuid.UUID) (preview api.TransparencyPreview, err error) {
+	db := s.DB.WithContext(ctx)
+	member, err := access.LoadMember(db, projectID, actor.ID)
+	if err != nil {
+		return preview, err
+	}
+	if err := member.RequireOwner(); err != nil {
+		return preview, err
+	}
+	err = db.Raw("SELECT count(*) FROM items WHERE deleted_at IS NULL AND ?", access.ItemsHiddenFromAnyMember(member)).
+		Scan(&preview.RevealedItemCount).Error
+	return preview, err
+}
