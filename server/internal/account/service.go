@@ -13,6 +13,7 @@ import (
 
 	"tercet/server/internal/api"
 	"tercet/server/internal/database"
+	"tercet/server/internal/member"
 	"tercet/server/internal/platform"
 	"tercet/server/internal/ratelimit"
 	"tercet/server/internal/validation"
@@ -41,6 +42,7 @@ func (u user) toAPI() api.User {
 // Service implements the account operations.
 type Service struct {
 	*platform.Platform
+	members  *member.Service
 	tokenKey []byte
 	ipLimit  ratelimit.Limit
 	// getDecoyHash returns a hash that no password matches. Comparing against it makes a sign-in
@@ -49,9 +51,10 @@ type Service struct {
 }
 
 // NewService returns a Service.
-func NewService(shared *platform.Platform) *Service {
+func NewService(shared *platform.Platform, members *member.Service) *Service {
 	service := &Service{
 		Platform: shared,
+		members:  members,
 		tokenKey: shared.Config.DeriveKey("session token"),
 		ipLimit:  ratelimit.Limit{Name: "auth_requests_per_ip", MaxCount: shared.Config.AuthRequestsPerIP, Window: 15 * time.Minute},
 	}

@@ -9,14 +9,18 @@ import (
 	"tercet/server/internal/idempotency"
 	"tercet/server/internal/invitation"
 	"tercet/server/internal/jobs"
+	"tercet/server/internal/member"
 	"tercet/server/internal/project"
 	"tercet/server/internal/ratelimit"
+	"tercet/server/internal/tag"
 )
 
 const cleanupInterval = 10 * time.Minute
 
 func (a *Application) wireAccountsAndProjects() {
-	a.API.Accounts = account.NewService(a.Platform)
+	a.API.Members = member.NewService(a.Platform)
+	a.API.Tags = tag.NewService(a.Platform)
+	a.API.Accounts = account.NewService(a.Platform, a.API.Members)
 	a.API.Projects = project.NewService(a.Platform)
 	a.API.Invitations = invitation.NewService(a.Platform, a.API.Projects)
 

@@ -45,3 +45,8 @@ func (s *Server) UpdateMe(ctx context.Context, request api.UpdateMeRequestObject
 	user, err := s.Accounts.UpdateUser(ctx, getActor(ctx), *request.Body)
 	return api.UpdateMe200JSONResponse(user), err
 }
+
+// DeleteMe deletes the signed-in user's account.
+func (s *Server) DeleteMe(ctx context.Context, _ api.DeleteMeRequestObject) (api.DeleteMeResponseObject, error) {
+	return api.DeleteMe204Response{}, s.Accounts.Delete(ctx, getActor(ctx))
+}

@@ -13,9 +13,11 @@ import (
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
 	"tercet/server/internal/invitation"
+	"tercet/server/internal/member"
 	"tercet/server/internal/platform"
 	"tercet/server/internal/project"
 	"tercet/server/internal/realtime"
+	"tercet/server/internal/tag"
 )
 
 // Server holds the services that the handlers call.
@@ -26,6 +28,8 @@ type Server struct {
 	Hub         *realtime.Hub
 	Accounts    *account.Service
 	Projects    *project.Service
+	Members     *member.Service
+	Tags        *tag.Service
 	Invitations *invitation.Service
 
 	ItemServices

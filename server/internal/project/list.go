@@ -119,7 +119,7 @@ func (s *Service) buildProjects(db *gorm.DB, actor access.Actor, views []project
 			MemberCount:      summary.memberCount,
 			Members:          summary.avatars,
 			Version:          view.ProjectVersion,
-			ChangeCursor:     changefeed.EncodeCursor(view.ProjectVersion),
+			ChangeCursor:     changefeed.GetCurrentCursor(view.Member),
 			CreatedAt:        view.CreatedAt,
 		}
 	}
