@@ -49,11 +49,16 @@ func DecodeCursor[K any](cursor *string) (*K, error) {
 // CutPage takes the result of a query with LIMIT PageSize+1, and returns the page and the cursor
 // of the next one. The page is never nil.
 func CutPage[R, K any](rows []R, getKey func(row R) K) ([]R, nullable.Nullable[string]) {
+	return CutPageAt(rows, PageSize, getKey)
+}
+
+// CutPageAt is CutPage for a query with LIMIT pageSize+1.
+func CutPageAt[R, K any](rows []R, pageSize int, getKey func(row R) K) ([]R, nullable.Nullable[string]) {
 	if rows == nil {
 		rows = []R{}
 	}
-	if len(rows) <= PageSize {
+	if len(rows) <= pageSize {
 		return rows, nullable.NewNullNullable[string]()
 	}
-	return rows[:PageSize], nullable.NewNullableWithValue(EncodeCursor(getKey(rows[PageSize-1])))
+	return rows[:pageSize], nullable.NewNullableWithValue(EncodeCursor(getKey(rows[pageSize-1])))
 }
