@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { SESSION_STORAGE_KEY } from '../src/stores/SessionStore';
 import { buildUser } from './builders';
 import { createFakeBackend } from './fakeBackend';
+import { createFakePush } from './fakePush';
 import { createMemoryStorage } from './memoryStorage';
 
 function createFakeFileStorage() {
@@ -28,6 +29,7 @@ export function createFakeDataServices({ backend = createFakeBackend(), user = b
       subscribeToNetwork: backend.subscribeToNetwork,
       subscribeToForeground: jest.fn(() => () => undefined),
     },
+    push: createFakePush(),
     createId: randomUUID,
     createSocket: backend.createSocket,
     httpAdapter: backend.httpAdapter,

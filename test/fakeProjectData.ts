@@ -55,6 +55,8 @@ export function createFakeProjectData(backend) {
     'GET /me': () => backend.user,
     'POST /auth/sign-out': () => undefined,
     'GET /notifications': () => ({ ...buildPage(), unreadCount: 0 }),
+    'GET /notification-settings': () => ({ pushEnabled: true, mutedKinds: [], gatewayConfigured: true }),
+    'PUT /device': () => undefined,
     'GET /reminders': () => buildPage(),
     'GET /projects': () => buildPage([...projects.values()].map(stampProject)),
     'POST /projects': ({ body }) => stampProject(saveRow(projects, buildProject(body))),

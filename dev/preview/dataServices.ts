@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Connectivity } from '../../src/services/connectivity';
 import type { DataServices } from '../../src/services/dataServices';
 import { fileStorage, keyValueStorage, secureStorage } from './browserStorage';
+import { push } from './push';
 
 function subscribeToEvents(target: EventTarget, eventTypes: string[], listener: () => void) {
   for (const type of eventTypes) target.addEventListener(type, listener);
@@ -23,6 +24,7 @@ export const previewDataServices: Omit<DataServices, 'apiUrl'> = {
   secureStorage,
   fileStorage,
   connectivity,
+  push,
   createId: randomUUID,
   createSocket: (url) => new WebSocket(url),
 };

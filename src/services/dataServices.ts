@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 
 import type { LiveSocket } from '../api/LiveConnection';
 import type { Connectivity } from './connectivity';
+import type { PushService } from './push';
 import type { FileStorage, KeyValueStorage, StringStorage } from './storage';
 
 /** What the data layer needs from its environment. */
@@ -12,6 +13,7 @@ export interface DataServices {
   secureStorage: StringStorage;
   fileStorage: FileStorage;
   connectivity: Connectivity;
+  push: PushService;
   /** Returns a random UUID. */
   createId(): string;
   createSocket(url: string): LiveSocket;

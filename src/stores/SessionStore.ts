@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createApiClient, type ApiClient } from '../api/apiClient';
 import type { Session, User } from '../api/schema.gen';
 import { Account, getAccountKeyPrefix } from '../offline/Account';
+import { startAlerts } from '../offline/alerts/startAlerts';
 import { startSync } from '../offline/sync/startSync';
 import type { DataServices } from '../services/dataServices';
 import { createSerialExecutor } from '../utils/createSerialExecutor';
@@ -30,7 +31,7 @@ export class SessionStore {
   private readonly runSerially = createSerialExecutor();
   /** Outlives an expiry, so that a sign-out after deleting the account still erases its data. */
   private session?: Session;
-  private stopSync?: () => void;
+  private stopBackgroundWork?: () => Promise<void>;
 
   constructor(private readonly services: DataServices) {
     this.anonymousApi = createApiClient(services);
@@ -78,6 +79,7 @@ export class SessionStore {
       createApiClient({ ...services, token: session.token })
         .post('/auth/sign-out')
         .catch(() => undefined);
+      void services.push.unregister();
       await services.keyValueStorage.removeEntries(getAccountKeyPrefix(session.user.id));
       await services.fileStorage.deleteUserFiles(session.user.id);
     });
@@ -86,6 +88,7 @@ export class SessionStore {
     return this.runSerially(async () => {
       if (this.session?.token !== token || !this.state.getState().account) return;
       await this.closeAccount(user.email);
+      void this.services.push.unregister();
       await this.services.secureStorage.removeItem(SESSION_STORAGE_KEY);
     });
   }
@@ -100,20 +103,25 @@ export class SessionStore {
     const onSessionEnd = () => void this.expireSession(session);
     const account = await Account.open(session, services, onSessionEnd);
     this.session = session;
-    this.stopSync = startSync(account, {
+    const alerts = startAlerts(account, services);
+    const stopSync = startSync(account, {
       token: session.token,
       services,
-      onAlert: () => undefined,
+      onAlert: alerts.showAlert,
       onSessionEnd,
     });
+    this.stopBackgroundWork = () => {
+ stopSync();
+ return alerts.stop();
+};
     this.state.setState({ account, user: session.user, expiredEmail: null });
   }
 
   private async closeAccount(expiredEmail: string | null = null): Promise<void> {
     const { account } = this.state.getState();
-    this.stopSync?.();
-    this.stopSync = undefined;
     this.state.setState({ account: null, user: null, expiredEmail });
+    await this.stopBackgroundWork?.();
+    this.stopBackgroundWork = undefined;
     await account?.close();
   }
 }

@@ -1,8 +1,5 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-
-import { getNotificationsOptions } from '../../offline/notificationQueries';
-import { useAccount } from '../useAccount';
+import { useInbox } from './useInbox';
 
 export function useUnreadCount(): number {
-  return useInfiniteQuery(getNotificationsOptions(useAccount())).data?.pages[0]?.unreadCount ?? 0;
+  return useInbox().unreadCount;
 }

@@ -1,3 +1,4 @@
+import { NotificationSettingsScreen } from '../../views/inbox/NotificationSettingsScreen';
 import { PendingChangesScreen } from '../../views/sync/PendingChangesScreen';
 import { Stack } from '../Stack';
 
@@ -6,6 +7,7 @@ export type InboxRoutes = { PendingChanges: undefined; NotificationSettings: und
 export const inboxScreens = (
   <>
     <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
   </>
 );
 

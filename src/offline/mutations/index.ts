@@ -2,6 +2,7 @@ import type { MutationDefinition } from '../queue/defineMutation';
 import { attachmentMutations } from './attachments';
 import { commentMutations } from './comments';
 import { filterMutations } from './filters';
+import { inboxMutations } from './inbox';
 import { itemMutations } from './items';
 import { projectMutations } from './projects';
 import { quickNoteMutations } from './quickNotes';
@@ -17,6 +18,7 @@ const groups: Record<string, MutationDefinition>[] = [
   attachmentMutations,
   filterMutations,
   quickNoteMutations,
+  inboxMutations,
 ];
 
 /** Every kind that a stored queue entry can name. */

@@ -40,8 +40,7 @@ export function startSync(account: Account, config: SyncConfig): () => void {
   }
 
   function resume(): void {
-    if (!status.getState().isConnected) return;
-    live.verify();
+    if (isForeground && status.getState().isConnected) live.verify();
     catchUp();
   }
 
@@ -66,6 +65,8 @@ export function startSync(account: Account, config: SyncConfig): () => void {
       const hasReturned = isNowForeground && !isForeground;
       isForeground = isNowForeground;
       if (hasReturned) resume();
+      // In the background the gateway delivers alerts, and the socket would show them again.
+      if (!isForeground) live.disconnect();
     }),
     status.subscribe(({ isServerReachable }, previous) => {
       if (isServerReachable && !previous.isServerReachable) {

@@ -4,6 +4,7 @@ import type { DataServices } from '../dataServices';
 import { connectivity } from './connectivity';
 import { fileStorage } from './fileStorage';
 import { keyValueStorage } from './keyValueStorage';
+import { push } from './push';
 import { secureStorage } from './secureStorage';
 
 export const nativeDataServices: Omit<DataServices, 'apiUrl'> = {
@@ -11,6 +12,7 @@ export const nativeDataServices: Omit<DataServices, 'apiUrl'> = {
   secureStorage,
   fileStorage,
   connectivity,
+  push,
   createId: randomUUID,
   createSocket: (url) => new WebSocket(url),
 };

@@ -1,0 +1,54 @@
+import axios, { AxiosError } from 'axios';
+
+import { createApiClient } from './apiClient';
+import { ApiError } from './ApiError';
+import { getErrorMessage, getFieldErrorMessages } from './errorMessages';
+
+function createClient(respond = () => ({ status: 200, headers: {} })) {
+  const httpAdapter = jest.fn(async (config) => respond(config));
+  const api = createApiClient({ apiUrl: 'https://tercet.test', token: 'secret', httpAdapter });
+  return { api, getConfig: () => httpAdapter.mock.calls[0][0] };
+}
+
+test('a request carries the token, escapes path values and repeats array parameters', async () => {
+  const { api, getConfig } = createClient();
+
+  await api.get('/projects/{id}/items', { path: { id: 'a/b' }, query: { type: ['task', 'note'] } });
+
+  expect(getConfig().headers.Authorization).toBe('Bearer secret');
+  expect(axios.getUri(getConfig())).toBe(
+    'https://tercet.test/api/v1/projects/a%2Fb/items?type=task&type=note',
+  );
+});
+
+test('a problem response becomes an ApiError', async () => {
+  const response = { status: 429, data: { code: 'rate_limited' }, headers: { 'retry-after': '7' } };
+  const { api } = createClient((config) => {
+    throw new AxiosError('refused', undefined, config, undefined, response);
+  });
+
+  await expect(api.get('/me')).rejects.toMatchObject({
+    status: 429,
+    code: 'rate_limited',
+    retryAfterMs: 7000,
+  });
+});
+
+test('a captive portal’s page is a network error', async () => {
+  const { api } = createClient(() => ({ status: 200, headers: { 'content-type': 'text/html' } }));
+
+  await expect(api.delete('/me')).rejects.toMatchObject({ status: 0, code: 'network_error' });
+});
+
+test('an unknown code is explained by its status, never by its technical detail', () => {
+  const error = new ApiError({ status: 403, code: 'new_code', detail: 'role must be owner' });
+
+  expect(getErrorMessage(error)).toBe('You don’t have permission to do that.');
+});
+
+test('field errors are returned by field', () => {
+  const fieldErrors = [{ field: 'nickname', code: 'too_long', detail: '' }];
+  const error = new ApiError({ status: 422, code: 'validation_failed', fieldErrors });
+
+  expect(getFieldErrorMessages(error)).toEqual({ nickname: 'This is too long.' });
+});

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import type { MarkNotificationsReadRequest } from '../../api/schema.gen';
+import { INBOX_ID, inboxMutations } from '../../offline/mutations/inbox';
+import { showSnackbar } from '../../stores/snackbar';
+import { useAccount } from '../useAccount';
+
+export function useInboxActions() {
+  const { queue } = useAccount();
+  const navigation = useNavigation();
+
+  return useMemo(
+    () => ({
+      markRead(request: MarkNotificationsReadRequest): void {
+        queue
+          .enqueue(inboxMutations.markRead, { id: INBOX_ID, projectId: null, request })
+          .catch((error: unknown) => showSnackbar({ message: getErrorMessage(error) }));
+      },
+
+      /** An alert without an item is an invitation, which is answered on Projects. */
+      openSubject({ projectId, itemId }: { projectId: string; itemId?: string | null }): void {
+        if (itemId) navigation.navigate('ItemDetail', { projectId, itemId });
+        else navigation.navigate('Home', { screen: 'Projects' }, { pop: true });
+      },
+    }),
+    [queue, navigation],
+  );
+}

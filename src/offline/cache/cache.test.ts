@@ -1,0 +1,119 @@
+import { buildItem, DEFAULT_PROJECT_ID, DEFAULT_USER_ID } from '../../../test/builders';
+import { openTestAccount } from '../../../test/openTestAccount';
+import { queryKeys } from '../queryKeys';
+
+const CACHE_KEY_PREFIX = `account/${DEFAULT_USER_ID}/cache/`;
+
+async function openWithPendingEdit() {
+  const item = buildItem();
+  const device = await openTestAccount({ items: [item] });
+  device.backend.setOnline(false);
+  await device.updateItem(item, { title: 'Book the field' });
+  return { ...device, item, storage: device.services.keyValueStorage };
+}
+
+test('a cold start without a connection has the projects, the items and the edits', async () => {
+  const { restart, item } = await openWithPendingEdit();
+
+  const { account } = await restart();
+
+  expect(account.queryClient.getQueryData(queryKeys.projects)).toHaveLength(1);
+  expect(account.localItems.getItem(item.id).title).toBe('Book the field');
+});
+
+test('an unreadable cache is erased and reported, and the queue is kept', async () => {
+  const { restart, storage, item, backend } = await openWithPendingEdit();
+  storage.entries.set(`${CACHE_KEY_PREFIX}item/${item.id}`, '{"id":');
+
+  const { account, queue } = await restart();
+  expect(account.status.getState().storageProblem).toBe('unreadable');
+  expect(account.feed.getProjectIds()).toEqual([]);
+  backend.setOnline(true);
+  await queue.flush();
+
+  expect(backend.items.get(item.id).title).toBe('Book the field');
+});
+
+test('a cache of another format is erased, and the queue is kept', async () => {
+  const { restart, storage, item } = await openWithPendingEdit();
+  storage.entries.set(`${CACHE_KEY_PREFIX}format`, '0');
+
+  const { account, queue } = await restart();
+
+  expect(account.items.getItem(item.id)).toBeUndefined();
+  expect(queue.entries).toHaveLength(1);
+});
+
+test('rows that a full disk refused are reported, and stored once there is space', async () => {
+  const { account, services, restart } = await openTestAccount();
+  const item = buildItem();
+  services.keyValueStorage.isFull = true;
+  account.items.upsertItems([item]);
+  await account.cacheWriter.flush();
+  expect(account.status.getState().storageProblem).toBe('full');
+
+  services.keyValueStorage.isFull = false;
+
+  expect((await restart()).account.items.getItem(item.id)).toEqual(item);
+});
+
+test('an invalidation survives a restart', async () => {
+  const { account, restart } = await openTestAccount();
+  await account.queryClient.invalidateQueries({ queryKey: queryKeys.projects });
+
+  const { queryClient } = (await restart()).account;
+
+  expect(queryClient.getQueryState(queryKeys.projects).isInvalidated).toBe(true);
+});
+
+test('the bytes written for an edit do not grow with the cache', async () => {
+  async function measureEdit(itemCount) {
+    const items = Array.from({ length: itemCount }, () => buildItem());
+    const { services, queue, updateItem } = await openTestAccount({ items });
+    services.keyValueStorage.writtenByteCount = 0;
+    await updateItem(items[0], { status: 'completed' });
+    await queue.flush();
+    return services.keyValueStorage.writtenByteCount;
+  }
+
+  expect(await measureEdit(10_000)).toBe(await measureEdit(1));
+});
+
+test('a refetch cannot erase a queued edit', async () => {
+  const { account, item } = await openWithPendingEdit();
+
+  account.items.upsertItems([{ ...item, version: 2, body: 'From Luis' }]);
+
+  expect(account.localItems.getItem(item.id)).toMatchObject({
+    title: 'Book the field',
+    body: 'From Luis',
+  });
+});
+
+test('the cache keeps the higher version of an item', async () => {
+  const item = buildItem({ version: 5 });
+  const { account } = await openTestAccount({ items: [item] });
+
+  account.items.upsertItems([{ ...item, version: 4, title: 'Older' }]);
+
+  expect(account.items.getItem(item.id)).toEqual(item);
+});
+
+test('a slow response does not bring back a removed item', async () => {
+  const item = buildItem({ version: 5 });
+  const { account } = await openTestAccount({ items: [item] });
+  account.items.removeItems([{ id: item.id, projectId: DEFAULT_PROJECT_ID, version: 7 }]);
+
+  account.items.upsertItems([{ ...item, version: 6 }]);
+
+  expect(account.items.getItem(item.id)).toBeUndefined();
+});
+
+test('an edit changes the identity of that item only, among pending items too', async () => {
+  const { account, item, createItem } = await openWithPendingEdit();
+  const before = account.localItems.getItem(item.id);
+
+  await createItem(DEFAULT_PROJECT_ID, { type: 'task', title: 'Other' });
+
+  expect(account.localItems.getItem(item.id)).toBe(before);
+});

@@ -1,0 +1,107 @@
+import { buildItem, buildPage, DEFAULT_PROJECT_ID as projectId } from '../../../test/builders';
+import { openTestAccount } from '../../../test/openTestAccount';
+import { getProjectsOptions } from '../projectQueries';
+import { queryKeys } from '../queryKeys';
+
+const CHANGES = 'GET /projects/{id}/changes';
+
+function answerChangesOnce(backend, overrides) {
+  const removeHandler = backend.on(CHANGES, (_, callDefault) => {
+    removeHandler();
+    return { ...callDefault(), ...overrides };
+  });
+}
+
+const refetchProjects = (account) =>
+  account.queryClient.fetchQuery({ ...getProjectsOptions(account), staleTime: 0 });
+
+test('someone else’s edit arrives without refetching a list page', async () => {
+  const item = buildItem();
+  const { account, backend } = await openTestAccount({ items: [item] });
+  backend.changeItem({ ...item, title: 'From Luis' });
+
+  await account.syncProject(projectId);
+
+  expect(account.items.getItem(item.id).title).toBe('From Luis');
+  expect(backend.getRequests('GET /projects/{id}/items')).toHaveLength(1);
+});
+
+test('an unchanged project’s feed is not read', async () => {
+  const { account, backend } = await openTestAccount();
+
+  await refetchProjects(account);
+
+  expect(backend.getRequests(CHANGES)).toEqual([]);
+});
+
+test('the feed is read until it has no more pages', async () => {
+  const { account, backend } = await openTestAccount();
+  answerChangesOnce(backend, { hasMore: true });
+
+  await account.syncProject(projectId);
+
+  expect(backend.getRequests(CHANGES)).toHaveLength(2);
+});
+
+test('a named resource is invalidated', async () => {
+  const { account, backend } = await openTestAccount();
+  const tagsKey = queryKeys.projectResource(projectId, 'tags');
+  account.queryClient.setQueryData(tagsKey, []);
+  answerChangesOnce(backend, { changedResources: ['tags'] });
+
+  await account.syncProject(projectId);
+
+  expect(account.queryClient.getQueryState(tagsKey).isInvalidated).toBe(true);
+});
+
+test('losing an item removes it and its comments from storage', async () => {
+  const item = buildItem();
+  const { account, backend, services } = await openTestAccount({ items: [item] });
+  account.queryClient.setQueryData(queryKeys.itemResource(projectId, item.id, 'comments'), ['Hi']);
+  answerChangesOnce(backend, { removedItemIds: [item.id] });
+
+  await account.syncProject(projectId);
+  await account.cacheWriter.flush();
+
+  expect([...services.keyValueStorage.entries].join()).not.toContain(item.id);
+});
+
+test.each([
+  ['its feed answers 404', (account) => account.syncProject(projectId)],
+  ['it leaves the project list', refetchProjects],
+])('a project is removed from storage when %s', async (_, discoverLoss) => {
+  const { account, backend, services } = await openTestAccount({ items: [buildItem()] });
+  backend.refuse(CHANGES, 404, 'not_found');
+  backend.on('GET /projects', () => buildPage());
+
+  await discoverLoss(account);
+  await account.cacheWriter.flush();
+
+  expect([...services.keyValueStorage.entries].join()).not.toContain(projectId);
+});
+
+test('a reset discards the cached items and keeps the queue', async () => {
+  const item = buildItem();
+  const { account, backend, queue, updateItem } = await openTestAccount({ items: [item] });
+  backend.refuse('PATCH /items/{id}', 503, 'unavailable');
+  await updateItem(item, { title: 'Book the field' });
+  answerChangesOnce(backend, { reset: true });
+
+  await account.syncProject(projectId);
+
+  expect(account.items.getItem(item.id)).toBeUndefined();
+  expect(queue.entries).toHaveLength(1);
+});
+
+test('items that were requested before a reset are not cached after it', async () => {
+  const { account, backend } = await openTestAccount();
+  const hiddenItem = buildItem();
+  answerChangesOnce(backend, { reset: true });
+  const request = jest
+    .fn(async () => [])
+    .mockImplementationOnce(() => account.syncProject(projectId).then(() => [hiddenItem]));
+
+  await account.fetchItems(request, (items) => items);
+
+  expect(account.items.getItem(hiddenItem.id)).toBeUndefined();
+});

@@ -1,0 +1,109 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { buildItem, buildProject, buildTag, buildUser, DEFAULT_PROJECT_ID } from '../../test/builders';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createFakeDataServices } from '../../test/fakeDataServices';
+import { createItemActions } from '../offline/items/createItemActions';
+import { queryKeys } from '../offline/queryKeys';
+import { SessionStore } from './SessionStore';
+
+const CREATE_ITEM = 'POST /projects/{id}/items';
+const waitUntil = (assertion) => waitFor(assertion, { timeout: 30_000, interval: 5 });
+let store;
+
+afterEach(() => store.close());
+
+async function startSession(data = {}) {
+  const backend = createFakeBackend().seed({ projects: [buildProject()], ...data });
+  const services = createFakeDataServices({ backend });
+  store = new SessionStore(services);
+  await store.load();
+  const { account } = store.state.getState();
+  const createTask = () =>
+    createItemActions(account).createItem(DEFAULT_PROJECT_ID, { type: 'task', title: 'Book' });
+  await waitUntil(() => expect(backend.getRequests('GET /projects/{id}/items')).not.toEqual([]));
+  await waitUntil(() => expect(account.queryClient.isFetching()).toBe(0));
+  return { backend, services, account, createTask };
+}
+
+test('a project that was never opened is prefetched', async () => {
+  const [item, tag] = [buildItem(), buildTag()];
+
+  const { account } = await startSession({ items: [item], tags: [tag] });
+
+  const getResource = (name) =>
+    account.queryClient.getQueryData(queryKeys.projectResource(DEFAULT_PROJECT_ID, name));
+  expect(account.items.getItem(item.id)).toEqual(item);
+  expect(getResource('tags')).toEqual([tag]);
+  expect(getResource('members')).toHaveLength(1);
+});
+
+test('a live message brings in someone else’s change', async () => {
+  const { backend, account } = await startSession();
+  const item = buildItem();
+
+  backend.changeItem(item);
+
+  await waitUntil(() => expect(account.items.getItem(item.id)).toBeDefined());
+});
+
+test('the queue is sent on reconnect', async () => {
+  const { backend, createTask } = await startSession();
+  backend.setOnline(false);
+  await createTask();
+
+  backend.setOnline(true);
+
+  await waitUntil(() => expect(backend.items.size).toBe(1));
+});
+
+test('returning to the foreground sends the queue', async () => {
+  const { services, account } = await startSession();
+  const [[setForeground]] = services.connectivity.subscribeToForeground.mock.calls;
+  const flush = jest.spyOn(account.queue, 'flush');
+
+  setForeground(false);
+  setForeground(true);
+
+  expect(flush).toHaveBeenCalled();
+});
+
+test('signing out erases the token, cache, queue, files and push registration', async () => {
+  const { backend, services, createTask } = await startSession({ items: [buildItem()] });
+  backend.setOnline(false);
+  await createTask();
+
+  await store.signOut();
+
+  expect(services.secureStorage.entries.size).toBe(0);
+  expect(services.keyValueStorage.entries.size).toBe(0);
+  expect(services.fileStorage.deleteUserFiles).toHaveBeenCalledWith(backend.user.id);
+  expect(services.push.unregister).toHaveBeenCalled();
+});
+
+describe('after the session expires', () => {
+  async function expireSession() {
+    const { backend, createTask } = await startSession();
+    const endRefusal = backend.refuse(CREATE_ITEM, 401, 'unauthenticated');
+    await createTask();
+    await waitUntil(() => expect(store.state.getState().expiredEmail).toBe(backend.user.email));
+    endRefusal();
+    return backend;
+  }
+
+  test('the same account’s next sign-in sends its queue', async () => {
+    const backend = await expireSession();
+
+    await store.signIn({ token: 'next', user: backend.user });
+
+    await waitUntil(() => expect(backend.items.size).toBe(1));
+  });
+
+  test('another account does not get its queue', async () => {
+    await expireSession();
+
+    await store.signIn({ token: 'other', user: buildUser({ id: 'luis' }) });
+
+    expect(store.state.getState().account.queue.entries).toEqual([]);
+  });
+});
