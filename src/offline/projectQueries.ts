@@ -12,7 +12,7 @@ export function getProjectsOptions({ api, feed }: Account) {
       const previousIds = feed.getProjectIds();
       const projects = await fetchAllPages((cursor) => api.get('/projects', { query: { cursor } }));
       const listedIds = new Set(projects.map(({ id }) => id));
-      for (const id of previousIds) if (!listedIds.has(id)) feed.purgeProject(id);
+      for (const id of previousIds) if (!listedIds.has(id)) feed.purgeProjectContent(id);
       for (const project of projects) feed.trackProject(project);
       return projects;
     },

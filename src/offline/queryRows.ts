@@ -26,13 +26,12 @@ function updateRows<Row>(
   update: (data: RowData<Row>) => RowData<Row>,
 ): void {
   const state = queryClient.getQueryState<RowData<Row>>(queryKey);
-  if (state?.data) queryClient.setQueryData(queryKey, update(state.data));
+  const filters = { queryKey, exact: true };
   // A fetch that began before the write would replace it with older rows, so it is restarted.
+  void queryClient.cancelQueries(filters);
+  if (state?.data) queryClient.setQueryData(queryKey, update(state.data));
   if (!state?.data || state.isInvalidated || state.fetchStatus !== 'idle') {
-    const filters = { queryKey, exact: true };
-    void queryClient
-      .cancelQueries(filters, { revert: false, silent: true })
-      .then(() => queryClient.invalidateQueries(filters));
+    void queryClient.invalidateQueries(filters);
   }
 }
 

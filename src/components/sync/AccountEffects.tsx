@@ -1,3 +1,5 @@
+import { useAlertResponses } from '../../hooks/inbox/useAlertResponses';
+import { useDeviceAlerts } from '../../hooks/inbox/useDeviceAlerts';
 import { useUserRefresh } from '../../hooks/session/useUserRefresh';
 import { useRefusalMessages } from '../../hooks/sync/useRefusalMessages';
 
@@ -5,5 +7,7 @@ import { useRefusalMessages } from '../../hooks/sync/useRefusalMessages';
 export function AccountEffects() {
   useUserRefresh();
   useRefusalMessages();
+  useDeviceAlerts();
+  useAlertResponses();
   return null;
 }

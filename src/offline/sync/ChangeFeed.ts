@@ -1,6 +1,8 @@
 import { hasStatus } from '../../api/ApiError';
 import type { Changes, Project } from '../../api/schema.gen';
 import type { Account } from '../Account';
+import { queryKeys } from '../queryKeys';
+import { removeRow } from '../queryRows';
 import { QueryInvalidator } from './QueryInvalidator';
 
 export interface StoredCursor {
@@ -71,6 +73,12 @@ export class ChangeFeed {
 
   /** Removes everything cached about a project that the user has lost. The queue is untouched. */
   purgeProject(projectId: string): void {
+    this.purgeProjectContent(projectId);
+    removeRow(this.account.queryClient, queryKeys.projects, projectId);
+  }
+
+  /** Like `purgeProject`, for a project that the project list no longer has. */
+  purgeProjectContent(projectId: string): void {
     this.cursorsByProject.delete(projectId);
     this.account.cacheWriter.setRow('cursor', projectId, undefined);
     this.account.items.purgeProject(projectId);

@@ -2,7 +2,6 @@ import type { QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query'
 
 import type { ProjectResource } from '../../api/schema.gen';
 import { queryKeys } from '../queryKeys';
-import { removeRow } from '../queryRows';
 
 /** Changes within this time share one refetch of the counts. */
 const SUMMARY_DELAY_MS = 500;
@@ -59,7 +58,6 @@ export class QueryInvalidator {
 
   removeProject(projectId: string): void {
     this.queryClient.removeQueries({ queryKey: queryKeys.project(projectId) });
-    removeRow(this.queryClient, queryKeys.projects, projectId);
     this.invalidate(queryKeys.notifications);
     this.invalidate(queryKeys.itemSummary(null));
   }

@@ -1,0 +1,54 @@
+import * as Notifications from 'expo-notifications';
+
+import { push } from './push';
+
+jest.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));
+
+const alert = { alertId: 'reminder:1:2', kind: 'reminder', title: 'Book the hall', body: '' };
+const buildNotification = (trigger) => ({
+  request: { identifier: alert.alertId, trigger, content: { data: alert } },
+});
+
+test('a reminder is scheduled under its alert ID, with the category that has Done and Snooze', async () => {
+  const date = new Date('2027-03-01T12:00:00Z');
+
+  await push.showAlert(alert, date);
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: alert.alertId,
+    content: expect.objectContaining({ data: alert, categoryIdentifier: 'reminder' }),
+    trigger: expect.objectContaining({ type: 'date', date }),
+  });
+});
+
+test.each([
+  [{ type: 'push' }, false],
+  [{ type: 'date' }, true],
+  [null, true],
+])('in the foreground, a notification with trigger %j shows a banner: %s', async (trigger, expected) => {
+  const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
+
+  const behavior = await handleNotification(buildNotification(trigger));
+
+  expect(behavior.shouldShowBanner).toBe(expected);
+});
+
+test('the response that started the app is reported once, also when it is emitted', () => {
+  const response = { actionIdentifier: 'snooze', notification: buildNotification(null) };
+  Notifications.getLastNotificationResponse.mockReturnValue(response);
+  const listener = jest.fn();
+
+  push.onResponse(listener);
+  Notifications.addNotificationResponseReceivedListener.mock.calls[0][0](response);
+
+  expect(listener.mock.calls).toEqual([[{ alert, action: 'snooze' }]]);
+});

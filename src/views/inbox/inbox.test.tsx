@@ -1,0 +1,99 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildItem, buildPage, buildProject } from '../../../test/builders';
+import { createFakeBackend } from '../../../test/fakeBackend';
+import { createFakePush } from '../../../test/fakePush';
+import { renderScreen } from '../../../test/renderScreen';
+import { AccountEffects } from '../../components/sync/AccountEffects';
+import { InboxScreen } from './InboxScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+
+const item = buildItem();
+const subject = { projectId: item.projectId, itemId: item.id };
+const notification = {
+  ...subject,
+  id: 'first',
+  kind: 'assigned',
+  read: false,
+  projectName: 'Spring Fair',
+  itemTitle: item.title,
+  actorId: 'luis',
+  actorName: 'Luis Ortega',
+  createdAt: '2027-01-01T09:00:00Z',
+};
+const reminderAlert = { ...subject, alertId: 'reminder:1:2', kind: 'reminder', title: item.title };
+
+async function renderWithAlerts(Component, push = createFakePush('granted')) {
+  const backend = createFakeBackend().seed({ projects: [buildProject()], items: [item] });
+  backend.on('GET /notifications', () => ({ ...buildPage([notification]), unreadCount: 1 }));
+  backend.on('POST /notifications/read', () => ({ unreadCount: 0 }));
+  const options = { backend, routes: { ItemDetail: null }, services: { push } };
+  return { ...(await renderScreen(Component, options)), backend, push };
+}
+
+test('a tap on an entry opens its item and marks it read', async () => {
+  const { backend, navigation } = await renderWithAlerts(InboxScreen);
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Unread, Luis Ortega assigned you/ }));
+
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: 'ItemDetail', params: subject });
+  await waitFor(() =>
+    expect(backend.getRequests('POST /notifications/read')[0].body).toEqual({ ids: ['first'] }),
+  );
+});
+
+test('Mark all as read works offline', async () => {
+  const { backend } = await renderWithAlerts(InboxScreen);
+  const markAllButton = await screen.findByRole('button', { name: 'Mark all as read' });
+  await act(async () => backend.setOnline(false));
+
+  fireEvent.press(markAllButton);
+
+  expect(await screen.findByRole('button', { name: /^Luis Ortega assigned you/ })).toBeTruthy();
+});
+
+test('a tap on the push that started the app opens its item', async () => {
+  const launchResponse = { alert: reminderAlert, action: 'open' };
+
+  const { navigation } = await renderWithAlerts(AccountEffects, Object.assign(createFakePush(), { launchResponse }));
+
+  await waitFor(() => expect(navigation.getCurrentRoute().params).toEqual(subject));
+});
+
+test('Done on a reminder completes its item', async () => {
+  const { backend, push } = await renderWithAlerts(AccountEffects);
+
+  await act(async () => push.respond({ alert: reminderAlert, action: 'done' }));
+
+  await waitFor(() => expect(backend.items.get(item.id).status).toBe('completed'));
+});
+
+test('Snooze on a reminder schedules another one, also offline', async () => {
+  const { backend, push } = await renderWithAlerts(AccountEffects);
+  await act(async () => backend.setOnline(false));
+
+  await act(async () => push.respond({ alert: reminderAlert, action: 'snooze' }));
+
+  await waitFor(() => expect([...push.scheduledAlerts.values()]).toMatchObject([{ alert: subject }]));
+});
+
+test('with permission denied, the settings say how to turn push on', async () => {
+  await renderWithAlerts(NotificationSettingsScreen, createFakePush('denied'));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+
+  expect(screen.getByText(/Your inbox still records every alert/)).toBeTruthy();
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('turning a kind off mutes it on the server', async () => {
+  const { backend } = await renderWithAlerts(NotificationSettingsScreen);
+  backend.on('PATCH /notification-settings', ({ body }) => body);
+
+  fireEvent.press(await screen.findByRole('switch', { name: /Comments/ }));
+
+  await waitFor(() =>
+    expect(backend.getRequests('PATCH /notification-settings')[0].body.mutedKinds).toEqual(['commented']),
+  );
+});
