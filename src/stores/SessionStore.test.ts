@@ -1,6 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { buildItem, buildProject, buildTag, buildUser, DEFAULT_PROJECT_ID } from '../../test/builders';
+import {
+  buildItem,
+  buildProject,
+  buildTag,
+  buildUser,
+  DEFAULT_PROJECT_ID,
+} from '../../test/builders';
 import { createFakeBackend } from '../../test/fakeBackend';
 import { createFakeDataServices } from '../../test/fakeDataServices';
 import { createItemActions } from '../offline/items/createItemActions';

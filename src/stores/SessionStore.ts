@@ -111,9 +111,9 @@ export class SessionStore {
       onSessionEnd,
     });
     this.stopBackgroundWork = () => {
- stopSync();
- return alerts.stop();
-};
+      stopSync();
+      return alerts.stop();
+    };
     this.state.setState({ account, user: session.user, expiredEmail: null });
   }
 

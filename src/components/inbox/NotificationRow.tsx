@@ -32,7 +32,9 @@ export const NotificationRow = memo(function NotificationRow({
   return (
     <Touchable
       feedback="highlight"
-      aria-label={[!read && 'Unread', `${event} ${subject}`, excerpt, context].filter(Boolean).join(', ')}
+      aria-label={[!read && 'Unread', `${event} ${subject}`, excerpt, context]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onPress(notification)}
       style={styles.row}
     >

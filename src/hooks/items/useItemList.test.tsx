@@ -9,7 +9,9 @@ import { useItemList } from './useItemList';
 import { useItemMutations } from './useItemMutations';
 
 const buildItems = (count) =>
-  Array.from({ length: count }, (_, index) => buildItem({ title: `Task ${index}`, sortKey: index }));
+  Array.from({ length: count }, (_, index) =>
+    buildItem({ title: `Task ${index}`, sortKey: index }),
+  );
 
 async function renderList(items, filter) {
   const project = buildProject({ openItemCount: items.length });
@@ -61,7 +63,12 @@ test('offline, a list that was never fetched is answered from the cache and mark
 
   await act(async () => navigation.setParams({ filter: { type: ['note'] } }));
 
-  expect(getResult()).toMatchObject({ items: [note], isIncomplete: true, isLoading: false, error: null });
+  expect(getResult()).toMatchObject({
+    items: [note],
+    isIncomplete: true,
+    isLoading: false,
+    error: null,
+  });
 });
 
 test('a project’s counts include queued changes', async () => {

@@ -33,7 +33,12 @@ test('a chain made offline survives two restarts and is sent in order', async ()
   const owner = backend.user;
   const tag = buildTag({ projectId: 'new' });
   backend.setOnline(false);
-  await queue.enqueue(projectMutations.create, { id: 'new', projectId: 'new', owner, body: { name: 'Trip' } });
+  await queue.enqueue(projectMutations.create, {
+    id: 'new',
+    projectId: 'new',
+    owner,
+    body: { name: 'Trip' },
+  });
   await queue.enqueue(tagMutations.create, tag);
   await device.createItem('new', { ...task, tagIds: [tag.id] });
 
@@ -75,7 +80,10 @@ test.each([0, 408, 429, 502, 503, 504])(
     await updateItem(account.localItems.getItem(id), { status: 'completed' });
 
     await runRetries();
-    expect(account.localItems.getItem(id)).toMatchObject({ status: 'completed', syncState: 'pending' });
+    expect(account.localItems.getItem(id)).toMatchObject({
+      status: 'completed',
+      syncState: 'pending',
+    });
     endOutage();
     await runRetries();
 
@@ -214,7 +222,9 @@ test('a change that cannot be stored is withdrawn and never sent', async () => {
 
 test('an undo shows a deleted item again at once', async () => {
   const item = buildItem();
-  const { account, backend, queue, deleteItem, restoreItem } = await openTestAccount({ items: [item] });
+  const { account, backend, queue, deleteItem, restoreItem } = await openTestAccount({
+    items: [item],
+  });
   await deleteItem(item);
   await queue.flush();
   backend.setOnline(false);

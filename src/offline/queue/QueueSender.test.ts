@@ -84,7 +84,9 @@ test('discarding a running upload aborts it', async () => {
 
 test('a retry waits for Retry-After', async () => {
   const edit = buildDefinition();
-  edit.send.mockRejectedValueOnce(new ApiError({ status: 429, code: 'rate_limited', retryAfterMs: 30_000 }));
+  edit.send.mockRejectedValueOnce(
+    new ApiError({ status: 429, code: 'rate_limited', retryAfterMs: 30_000 }),
+  );
   const { queue } = await createQueue(edit);
   await queue.enqueue(edit, target);
 

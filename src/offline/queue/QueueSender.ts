@@ -27,6 +27,7 @@ interface Delivery {
 interface FailureCounts {
   total: number;
   serverErrors: number;
+  conflicts: number;
 }
 
 /** Sends entries in order within a lane. Each project has one lane for edits and one for uploads. */
@@ -92,9 +93,10 @@ export class QueueSender {
       }
       earlier.add(entry);
     }
-    const isRetrying = this.store.entries.some(({ sequence }) =>
-      this.failureCountsBySequence.has(sequence),
-    );
+    const isRetrying = this.store.entries.some(({ sequence }) => {
+      const counts = this.failureCountsBySequence.get(sequence);
+      return counts !== undefined && counts.total > counts.conflicts;
+    });
     if (isRetrying !== this.store.state.getState().isRetrying) {
       this.store.state.setState({ isRetrying });
     }
@@ -155,7 +157,7 @@ export class QueueSender {
     const changed = { ...entry, idempotencyKey: this.account.createId() };
     await this.store.updateStorage([changed]);
     if (this.store.findEntry(entry.sequence)) this.store.updateMemory([changed]);
-    if (this.countFailure(entry).total > MAX_IMMEDIATE_RESEND_COUNT) this.startBackoff(entry);
+    if (++this.countFailure(entry).conflicts > MAX_IMMEDIATE_RESEND_COUNT) this.startBackoff(entry);
   }
 
   private async handleError(entry: QueueEntry, error: unknown): Promise<void> {
@@ -176,7 +178,11 @@ export class QueueSender {
   }
 
   private countFailure({ sequence }: QueueEntry): FailureCounts {
-    const counts = this.failureCountsBySequence.get(sequence) ?? { total: 0, serverErrors: 0 };
+    const counts = this.failureCountsBySequence.get(sequence) ?? {
+      total: 0,
+      serverErrors: 0,
+      conflicts: 0,
+    };
     counts.total += 1;
     this.failureCountsBySequence.set(sequence, counts);
     return counts;

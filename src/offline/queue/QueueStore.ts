@@ -11,7 +11,7 @@ export interface QueueState {
   entries: readonly QueueEntry[];
   /** The fraction sent of each running upload, by entity ID. */
   uploadProgress: Record<string, number>;
-  /** Whether an entry is waiting out a backoff. */
+  /** Whether an entry's request has failed and will be repeated. */
   isRetrying: boolean;
 }
 

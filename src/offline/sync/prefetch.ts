@@ -2,6 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import type { Project } from '../../api/schema.gen';
 import type { Account } from '../Account';
+import { getFiltersOptions } from '../filterQueries';
 import { getItemListOptions } from '../items/itemListRange';
 import { getMembersOptions, getProjectsOptions, getTagsOptions } from '../projectQueries';
 import { isOnline } from '../syncStatus';
@@ -31,7 +32,8 @@ export function startPrefetching(account: Account): () => void {
 
   async function prefetchRemainingProjects(): Promise<void> {
     isRunning = true;
-    for (let project; (project = remainingProjects.shift());) {
+    await account.queryClient.prefetchQuery({ ...getFiltersOptions(account), staleTime: Infinity });
+    for (let project = remainingProjects.shift(); project; project = remainingProjects.shift()) {
       const isTracked = account.feed.getProjectIds().includes(project.id);
       if (isTracked && isOnline(account.status.getState())) {
         await prefetchProject(account, project.id);

@@ -1,3 +1,4 @@
+import { hasStatus } from '../../api/ApiError';
 import { LiveConnection } from '../../api/LiveConnection';
 import type { PushAlert, LiveMessage } from '../../api/schema.gen';
 import type { DataServices } from '../../services/dataServices';
@@ -6,6 +7,7 @@ import { queryKeys } from '../queryKeys';
 import { startPrefetching } from './prefetch';
 
 const POLL_INTERVAL_MS = 60_000;
+const PROBE_DELAY_MS = 5000;
 
 interface SyncConfig {
   token: string;
@@ -23,6 +25,7 @@ export function startSync(account: Account, config: SyncConfig): () => void {
   const { queryClient, queue, feed, status } = account;
   const live = new LiveConnection({ ...services, token, onMessage: handleMessage, onSessionEnd });
   let isForeground = true;
+  let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleMessage({ type, projectId, version, resource, alert }: LiveMessage): void {
     if (type === 'ready') catchUp();
@@ -51,9 +54,23 @@ export function startSync(account: Account, config: SyncConfig): () => void {
     void queryClient.invalidateQueries({ queryKey: queryKeys.notifications });
   }
 
+  /** One failed request must not leave the app offline until the next poll. */
+  function handleReachability(isServerReachable: boolean): void {
+    clearTimeout(probeTimer);
+    if (!isServerReachable) {
+      probeTimer = setTimeout(poll, PROBE_DELAY_MS);
+      return;
+    }
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: (query) => hasStatus(query.state.error, 0) },
+      { cancelRefetch: false },
+    );
+  }
+
   const pollTimer = setInterval(poll, POLL_INTERVAL_MS);
   const stopFunctions = [
     () => clearInterval(pollTimer),
+    () => clearTimeout(probeTimer),
     () => live.disconnect(),
     services.connectivity.subscribeToNetwork((isConnected) => {
       if (isConnected === status.getState().isConnected) return;
@@ -69,12 +86,7 @@ export function startSync(account: Account, config: SyncConfig): () => void {
       if (!isForeground) live.disconnect();
     }),
     status.subscribe(({ isServerReachable }, previous) => {
-      if (isServerReachable && !previous.isServerReachable) {
-        void queryClient.refetchQueries(
-          { type: 'active', predicate: (query) => query.state.status === 'error' },
-          { cancelRefetch: false },
-        );
-      }
+      if (isServerReachable !== previous.isServerReachable) handleReachability(isServerReachable);
     }),
     startPrefetching(account),
   ];

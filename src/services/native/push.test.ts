@@ -34,13 +34,16 @@ test.each([
   [{ type: 'push' }, false],
   [{ type: 'date' }, true],
   [null, true],
-])('in the foreground, a notification with trigger %j shows a banner: %s', async (trigger, expected) => {
-  const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
+])(
+  'in the foreground, a notification with trigger %j shows a banner: %s',
+  async (trigger, expected) => {
+    const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
 
-  const behavior = await handleNotification(buildNotification(trigger));
+    const behavior = await handleNotification(buildNotification(trigger));
 
-  expect(behavior.shouldShowBanner).toBe(expected);
-});
+    expect(behavior.shouldShowBanner).toBe(expected);
+  },
+);
 
 test('the response that started the app is reported once, also when it is emitted', () => {
   const response = { actionIdentifier: 'snooze', notification: buildNotification(null) };

@@ -90,7 +90,10 @@ export const push: PushService = {
 
   onResponse(listener) {
     let lastResponseKey: string | undefined;
-    function handleResponse({ notification, actionIdentifier }: Notifications.NotificationResponse) {
+    function handleResponse({
+      notification,
+      actionIdentifier,
+    }: Notifications.NotificationResponse) {
       // The response that started the app can be both stored and emitted.
       const responseKey = `${notification.request.identifier} ${actionIdentifier}`;
       const alert = readAlert(notification);

@@ -34,8 +34,15 @@ function insertDays(notifications: Notification[], timeZone: string): (DayKey | 
 }
 
 export function InboxScreen() {
-  const { notifications, unreadCount, isLoading, error, refresh, fetchNextPage, isFetchingNextPage } =
-    useInbox();
+  const {
+    notifications,
+    unreadCount,
+    isLoading,
+    error,
+    refresh,
+    fetchNextPage,
+    isFetchingNextPage,
+  } = useInbox();
   const { markRead, openSubject } = useInboxActions();
   const { permission } = usePushPermission();
   const dateContext = useDateContext();
@@ -72,7 +79,11 @@ export function InboxScreen() {
     if (isLoading) return <SkeletonRows rowCount={6} />;
     if (error) {
       return (
-        <ErrorState title="Couldn’t load your inbox" message={getErrorMessage(error)} onRetry={refresh} />
+        <ErrorState
+          title="Couldn’t load your inbox"
+          message={getErrorMessage(error)}
+          onRetry={refresh}
+        />
       );
     }
     return (

@@ -27,7 +27,11 @@ export function NotificationSettingsScreen() {
   function renderContent() {
     if (error) {
       return (
-        <ErrorState title="Couldn’t load your settings" message={getErrorMessage(error)} onRetry={refresh} />
+        <ErrorState
+          title="Couldn’t load your settings"
+          message={getErrorMessage(error)}
+          onRetry={refresh}
+        />
       );
     }
     if (!settings) return <SkeletonRows rowCount={6} />;
@@ -71,7 +75,9 @@ export function NotificationSettingsScreen() {
   return (
     <Screen insetBottom>
       <Header title="Notifications" />
-      {!isOnline && <Banner icon="cloud-offline-outline" message="Changing these needs a connection." />}
+      {!isOnline && (
+        <Banner icon="cloud-offline-outline" message="Changing these needs a connection." />
+      )}
       {renderContent()}
     </Screen>
   );

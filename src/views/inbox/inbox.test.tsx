@@ -56,7 +56,10 @@ test('Mark all as read works offline', async () => {
 test('a tap on the push that started the app opens its item', async () => {
   const launchResponse = { alert: reminderAlert, action: 'open' };
 
-  const { navigation } = await renderWithAlerts(AccountEffects, Object.assign(createFakePush(), { launchResponse }));
+  const { navigation } = await renderWithAlerts(
+    AccountEffects,
+    Object.assign(createFakePush(), { launchResponse }),
+  );
 
   await waitFor(() => expect(navigation.getCurrentRoute().params).toEqual(subject));
 });
@@ -75,7 +78,9 @@ test('Snooze on a reminder schedules another one, also offline', async () => {
 
   await act(async () => push.respond({ alert: reminderAlert, action: 'snooze' }));
 
-  await waitFor(() => expect([...push.scheduledAlerts.values()]).toMatchObject([{ alert: subject }]));
+  await waitFor(() =>
+    expect([...push.scheduledAlerts.values()]).toMatchObject([{ alert: subject }]),
+  );
 });
 
 test('with permission denied, the settings say how to turn push on', async () => {
@@ -94,6 +99,8 @@ test('turning a kind off mutes it on the server', async () => {
   fireEvent.press(await screen.findByRole('switch', { name: /Comments/ }));
 
   await waitFor(() =>
-    expect(backend.getRequests('PATCH /notification-settings')[0].body.mutedKinds).toEqual(['commented']),
+    expect(backend.getRequests('PATCH /notification-settings')[0].body.mutedKinds).toEqual([
+      'commented',
+    ]),
   );
 });
