@@ -172,6 +172,7 @@ paths:
           $ref: "#/components/responses/Problem"
     post:
       operationId: uploadAttachment
+      x-max-body-bytes: 53477376
       description: A file over 52,428,800 bytes is refused with `file_too_large`, and
         an executable, installer or script with `unsupported_file`.
       parameters:
@@ -1416,7 +1417,7 @@ paths:
           $ref: "#/components/responses/Problem"
     post:
       operationId: createReminder
-      description: A snooze is a new reminder with the audience `me` and a `fireAt`.
+      description: A snooze is a new reminder with `fireAt` and `isSnooze`.
       requestBody:
         required: true
         content:
@@ -4048,6 +4049,9 @@ components:
           maximum: 525600
           description: Minutes before the item's date; the reminder moves with that date.
             An all-day date counts as 09:00 in the author's time zone.
+        isSnooze:
+          type: boolean
+          description: A snooze is not copied to the next occurrence of a repeating task.
     SearchSection:
       type: string
       enum:

@@ -1,6 +1,24 @@
 package main
 
-// setUpItems hands in the stand-ins of items, attachments and notifications, and adds their /dev routes.
+import (
+	"net/http"
+
+	"github.com/google/uuid"
+
+	"tercet/server/dev/fakepush"
+)
+
+// setUpItems hands in the fake push sender, and adds the route that lists what it sent.
 func (e *environment) setUpItems() error {
+	sender := &fakepush.Sender{}
+	e.dependencies.Items.WrapPushSender = sender.Wrap
+	e.routes.HandleFunc("GET /dev/api/pushes", func(writer http.ResponseWriter, request *http.Request) {
+		userID, err := uuid.Parse(request.FormValue("userId"))
+		if err != nil {
+			http.Error(writer, "userId must be a UUID", http.StatusBadRequest)
+			return
+		}
+		writeJSON(writer, sender.ListAlerts(userID))
+	})
 	return nil
 }

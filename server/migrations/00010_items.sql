@@ -38,6 +38,8 @@ CREATE TABLE items (
     content_updated_at timestamptz NOT NULL,
     actioned_at        timestamptz,
     deleted_at         timestamptz,
+    -- Deleted by undoing the completion that created it, and so not restorable.
+    is_retracted       boolean NOT NULL DEFAULT false,
     CHECK ((type = 'event') = (start_at IS NOT NULL)),
     CHECK ((type = 'event') = (end_at IS NOT NULL)),
     CHECK (end_at >= start_at),
@@ -54,6 +56,8 @@ CREATE INDEX items_done ON items (project_id, actioned_at, id)
     WHERE (is_done OR read_by_ids <> '{}') AND deleted_at IS NULL;
 CREATE INDEX items_done_by_type ON items (project_id, type, actioned_at, id)
     WHERE (is_done OR read_by_ids <> '{}') AND deleted_at IS NULL;
+CREATE INDEX items_event_end ON items (project_id, end_at)
+    WHERE type = 'event' AND deleted_at IS NULL;
 CREATE INDEX items_deleted ON items (project_id, deleted_at, id) WHERE deleted_at IS NOT NULL;
 
 CREATE TABLE item_assignees (

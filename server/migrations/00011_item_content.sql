@@ -49,6 +49,7 @@ CREATE TABLE reminders (
     audience       text NOT NULL CHECK (audience IN ('me', 'assignees')),
     fire_at        timestamptz NOT NULL,
     offset_minutes integer,
+    is_snooze      boolean NOT NULL DEFAULT false,
     sent           boolean NOT NULL DEFAULT false
 );
 CREATE INDEX reminders_item_id ON reminders (item_id);

@@ -36,7 +36,7 @@ CREATE TABLE devices (
     session_id          uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
     token               text NOT NULL UNIQUE,
     platform            text NOT NULL CHECK (platform IN ('ios', 'android')),
-    scheduled_alert_ids jsonb NOT NULL
+    scheduled_alert_ids text[] NOT NULL
 );
 
 -- +goose Down

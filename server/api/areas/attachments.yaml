@@ -13,6 +13,8 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     post:
       operationId: uploadAttachment
+      # The file limit, plus 1 MiB for multipart framing.
+      x-max-body-bytes: 53477376
       description: >-
         A file over 52,428,800 bytes is refused with `file_too_large`, and an executable, installer
         or script with `unsupported_file`.

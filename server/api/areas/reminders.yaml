@@ -13,7 +13,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     post:
       operationId: createReminder
-      description: A snooze is a new reminder with the audience `me` and a `fireAt`.
+      description: A snooze is a new reminder with `fireAt` and `isSnooze`.
       requestBody:
         required: true
         content:
@@ -100,3 +100,6 @@ components:
           description: >-
             Minutes before the item's date; the reminder moves with that date. An all-day date
             counts as 09:00 in the author's time zone.
+        isSnooze:
+          type: boolean
+          description: A snooze is not copied to the next occurrence of a repeating task.

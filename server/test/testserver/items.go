@@ -1,9 +1,101 @@
 package testserver
 
-import "testing"
+import (
+	"bytes"
+	"maps"
+	"mime/multipart"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"tercet/server/dev/fakepush"
+	"tercet/server/internal/api"
+)
 
 // ItemFakes holds the fakes of items, attachments and notifications.
-type ItemFakes struct{}
+type ItemFakes struct {
+	Push *fakepush.Sender
+}
 
 // setUpItems edits s.Config and s.Dependencies before the application is built.
-func (s *Server) setUpItems(_ testing.TB) {}
+func (s *Server) setUpItems(_ testing.TB) {
+	s.Push = &fakepush.Sender{}
+	s.Dependencies.Items.WrapPushSender = s.Push.Wrap
+}
+
+// GetItemPath returns the API path of item.
+func GetItemPath(item api.Item) string {
+	return "/items/" + item.ID.String()
+}
+
+// CreateItem creates a task named "Book the hall", unless fields override that.
+func (c *Client) CreateItem(t testing.TB, project api.Project, fields ...JSON) api.Item {
+	t.Helper()
+	body := JSON{"type": "task", "title": "Book the hall"}
+	for _, overrides := range fields {
+		maps.Copy(body, overrides)
+	}
+	return Request[api.Item](t, c, "POST", GetProjectPath(project)+"/items", body)
+}
+
+// GetItem returns the current state of item.
+func (c *Client) GetItem(t testing.TB, item api.Item) api.Item {
+	t.Helper()
+	return Request[api.Item](t, c, "GET", GetItemPath(item), nil)
+}
+
+// UpdateItem applies changes to item.
+func (c *Client) UpdateItem(t testing.TB, item api.Item, changes JSON) api.Item {
+	t.Helper()
+	return Request[api.Item](t, c, "PATCH", GetItemPath(item), changes)
+}
+
+// DeleteItem deletes item.
+func (c *Client) DeleteItem(t testing.TB, item api.Item) {
+	t.Helper()
+	c.Send(t, "DELETE", GetItemPath(item), nil).RequireSuccess(t)
+}
+
+// ListItems returns the first page of the project's items. query is a URL query without "?".
+func (c *Client) ListItems(t testing.TB, project api.Project, query string) []api.Item {
+	t.Helper()
+	return Request[api.ItemPage](t, c, "GET", GetProjectPath(project)+"/items?"+query, nil).Data
+}
+
+// CreateComment adds a comment to item.
+func (c *Client) CreateComment(t testing.TB, item api.Item, text string) api.Comment {
+	t.Helper()
+	return Request[api.Comment](t, c, "POST", GetItemPath(item)+"/comments", JSON{"text": text})
+}
+
+// ListComments returns the first page of the item's thread, newest first.
+func (c *Client) ListComments(t testing.TB, item api.Item) []api.Comment {
+	t.Helper()
+	return Request[api.CommentPage](t, c, "GET", GetItemPath(item)+"/comments", nil).Data
+}
+
+// ListNotifications returns the first page of the inbox, newest first.
+func (c *Client) ListNotifications(t testing.TB) []api.Notification {
+	t.Helper()
+	return Request[api.NotificationPage](t, c, "GET", "/notifications", nil).Data
+}
+
+// UploadFile sends content as an attachment of item.
+func (c *Client) UploadFile(t testing.TB, item api.Item, fileName string, content []byte, options ...RequestOption) Response {
+	t.Helper()
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	part, err := form.CreateFormFile("file", fileName)
+	require.NoError(t, err)
+	_, err = part.Write(content)
+	require.NoError(t, err)
+	require.NoError(t, form.Close())
+	options = append(options, WithHeader("Content-Type", form.FormDataContentType()))
+	return c.Send(t, "POST", GetItemPath(item)+"/attachments", body.Bytes(), options...)
+}
+
+// ListAttachments returns the first page of the item's attachments, oldest first.
+func (c *Client) ListAttachments(t testing.TB, item api.Item) []api.Attachment {
+	t.Helper()
+	return Request[api.AttachmentPage](t, c, "GET", GetItemPath(item)+"/attachments", nil).Data
+}

@@ -1,0 +1,108 @@
+// Package focus lists what is due today or overdue across a user's projects.
+package focus
+
+import (
+	"fmt"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"tercet/server/internal/access"
+	"tercet/server/internal/api"
+	"tercet/server/internal/database"
+	"tercet/server/internal/filter"
+	"tercet/server/internal/item"
+	"tercet/server/internal/sqlexpr"
+)
+
+// selection decides which items belong to one user's Focus.
+type selection struct {
+	viewer item.Viewer
+	// defaultFilter is nil if the user has none; Focus then holds their own items.
+	defaultFilter *api.Filter
+	criteria      item.Criteria
+}
+
+func loadSelection(db *gorm.DB, viewer item.Viewer) (selection, error) {
+	defaultFilter, exists, err := filter.FindDefault(db, viewer.ID)
+	if err != nil || !exists {
+		return selection{viewer: viewer}, err
+	}
+	criteria, err := defaultFilter.BuildCriteria(db, viewer.ID)
+	return selection{viewer: viewer, defaultFilter: new(defaultFilter.ToAPI(viewer.ID)), criteria: criteria}, err
+}
+
+// buildOwnCondition selects the items assigned to the user, and unassigned ones that they created.
+func (s selection) buildOwnCondition() clause.Expr {
+	return gorm.Expr("? = ANY(items.assignee_ids) OR (items.assignee_ids = '{}' AND items.created_by = ?)",
+		s.viewer.ID, s.viewer.ID)
+}
+
+// buildScope selects the candidates, before the default filter's criteria.
+func (s selection) buildScope() clause.Expr {
+	visible := access.ItemsInProjectsOf(s.viewer.ID)
+	if s.defaultFilter == nil {
+		return sqlexpr.And(visible, s.buildOwnCondition())
+	}
+	return visible
+}
+
+func (s selection) buildSectionCondition(section api.FocusSection) clause.Expr {
+	today := s.viewer.Today
+	switch section {
+	case api.FocusSectionOverdue:
+		return sqlexpr.And(item.BuildDoneCondition(s.viewer.ID, false), item.BuildPastDueCondition(today))
+	case api.FocusSectionToday:
+		return sqlexpr.And(item.BuildDoneCondition(s.viewer.ID, false), item.BuildDaysCondition(today))
+	default:
+		return gorm.Expr("items.actioned_at >= ? AND items.actioned_at < ?", today.Start, today.End)
+	}
+}
+
+// getDoneCriteria drops the statuses, so that a filter of open items still shows today's progress.
+func (s selection) getDoneCriteria() item.Criteria {
+	criteria := s.criteria
+	criteria.State, criteria.Statuses = api.ItemStateDone, nil
+	return criteria
+}
+
+func (s selection) listSection(db *gorm.DB, section api.FocusSection, cursor *string) (api.ItemPage, error) {
+	query := item.ListQuery{
+		Viewer:   s.viewer,
+		Scope:    sqlexpr.And(s.buildScope(), s.buildSectionCondition(section)),
+		Criteria: s.criteria,
+		Cursor:   cursor,
+		PageSize: database.PageSize,
+	}
+	if section == api.FocusSectionDoneToday {
+		query.Criteria = s.getDoneCriteria()
+	} else {
+		query.Criteria.ExcludesDone = true
+	}
+	return item.ListPage(db, query)
+}
+
+type sectionCounts struct {
+	OverdueCount, TodayCount, OwnOverdueCount, HiddenCount, DoneTodayCount int
+}
+
+func (s selection) countSections(db *gorm.DB) (sectionCounts, error) {
+	overdue, today := s.buildSectionCondition(api.FocusSectionOverdue), s.buildSectionCondition(api.FocusSectionToday)
+	var counts sectionCounts
+	err := db.Raw(`
+		SELECT count(*) FILTER (WHERE is_match AND is_overdue) AS overdue_count,
+			count(*) FILTER (WHERE is_match AND is_overdue AND is_own) AS own_overdue_count,
+			count(*) FILTER (WHERE is_match AND NOT is_overdue) AS today_count,
+			count(*) FILTER (WHERE NOT is_match) AS hidden_count
+		FROM (
+			SELECT ? AS is_match, ? IS TRUE AS is_overdue, (?) AS is_own FROM items
+			WHERE items.deleted_at IS NULL AND ? AND ?) AS due_items`,
+		s.criteria.BuildCondition(s.viewer), overdue, s.buildOwnCondition(), s.buildScope(), sqlexpr.Or(overdue, today),
+	).Scan(&counts).Error
+	if err != nil {
+		return counts, fmt.Errorf("count focus items: %w", err)
+	}
+	counts.DoneTodayCount, err = item.Count(db, s.buildScope(),
+		sqlexpr.And(s.buildSectionCondition(api.FocusSectionDoneToday), s.getDoneCriteria().BuildCondition(s.viewer)))
+	return counts, err
+}

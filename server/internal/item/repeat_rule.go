@@ -1,0 +1,101 @@
+package item
+
+import (
+	"cmp"
+	"fmt"
+	"reflect"
+	"slices"
+
+	"tercet/server/internal/access"
+	"tercet/server/internal/api"
+	"tercet/server/internal/apperror"
+	"tercet/server/internal/optional"
+	"tercet/server/internal/recurrence"
+	"tercet/server/internal/validation"
+)
+
+func (i *Item) canRepeat() bool {
+	return i.Type == api.ItemTypeTask && i.DueAt != nil
+}
+
+// setRecurrence validates requested and stores it, in defaultTimeZone unless it names a zone.
+func (i *Item) setRecurrence(requested *api.Recurrence, defaultTimeZone string) error {
+	if requested == nil {
+		i.Recurrence = nil
+		return nil
+	}
+	if !i.canRepeat() {
+		return apperror.InvalidField("recurrence", "no_due_date", "only a task with dueAt can have recurrence")
+	}
+	rule := recurrence.Rule{
+		Frequency: requested.Frequency,
+		Interval:  requested.Interval,
+		TimeZone:  cmp.Or(optional.Get(requested.TimeZone), defaultTimeZone),
+		Anchor:    *i.DueAt,
+	}
+	if rule.Frequency == api.RecurrenceFrequencyWeekly {
+		rule.Weekdays = slices.Compact(slices.Sorted(slices.Values(optional.Get(requested.Weekdays))))
+	}
+	if rule.Frequency == api.RecurrenceFrequencyMonthly {
+		rule.LastDayOfMonth = optional.Get(requested.LastDayOfMonth)
+	}
+	if !rule.IsValid() {
+		return apperror.InvalidField("recurrence", "invalid", "recurrence has an invalid frequency, interval or weekday")
+	}
+	if err := validation.RequireTimeZone("recurrence.timeZone", rule.TimeZone); err != nil {
+		return err
+	}
+
+	// An unchanged rule keeps its anchor, which a clamped due date would replace.
+	if !reflect.DeepEqual(toAPIRecurrence(i.Recurrence), toAPIRecurrence(&rule)) {
+		i.Recurrence = &rule
+	}
+	return nil
+}
+
+// applyRecurrence updates the rule after the type and the schedule have changed.
+func (i *Item) applyRecurrence(write *access.Write, request api.UpdateItemRequest, previous Schedule) error {
+	if request.Recurrence.IsSpecified() {
+		timeZone, err := loadActorTimeZone(write)
+		if err != nil {
+			return err
+		}
+		if err := i.setRecurrence(optional.FromNullable(request.Recurrence), timeZone); err != nil {
+			return err
+		}
+	}
+	if !i.canRepeat() {
+		i.Recurrence = nil
+	}
+	if i.Recurrence != nil && !i.Equal(previous) {
+		rule := *i.Recurrence
+		rule.Anchor = *i.DueAt
+		i.Recurrence = &rule
+	}
+	return nil
+}
+
+func loadActorTimeZone(write *access.Write) (string, error) {
+	var timeZone string
+	err := write.Tx.Raw("SELECT time_zone FROM users WHERE id = ?", write.Member.UserID).Scan(&timeZone).Error
+	if err != nil {
+		return "", fmt.Errorf("load time zone of user %s: %w", write.Member.UserID, err)
+	}
+	return timeZone, nil
+}
+
+func toAPIRecurrence(rule *recurrence.Rule) *api.Recurrence {
+	if rule == nil {
+		return nil
+	}
+	converted := api.Recurrence{
+		Frequency: rule.Frequency,
+		Interval:  rule.Interval,
+		Weekdays:  optional.OmitEmpty(rule.Weekdays),
+		TimeZone:  new(rule.TimeZone),
+	}
+	if rule.LastDayOfMonth {
+		converted.LastDayOfMonth = new(true)
+	}
+	return &converted
+}

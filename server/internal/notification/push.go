@@ -1,0 +1,78 @@
+package notification
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"tercet/server/internal/api"
+	"tercet/server/internal/optional"
+)
+
+const pushJobKind = "push.send"
+
+type pushJob struct {
+	NotificationID uuid.UUID `json:"notificationId"`
+	UserID         uuid.UUID `json:"userId"`
+}
+
+var statusActions = map[api.ItemStatus]string{
+	api.ItemStatusCompleted: "completed this",
+	api.ItemStatusOpen:      "reopened this",
+	api.ItemStatusRead:      "read this",
+	api.ItemStatusUnread:    "marked this as unread",
+}
+
+// sendPush sends a notification, unless its user has since read it, muted its kind or lost access.
+func (s *Service) sendPush(ctx context.Context, job pushJob) error {
+	var entries []entry
+	err := queryEntries(s.platform.DB.WithContext(ctx), job.UserID).
+		Where("notifications.id = ? AND NOT notifications.read", job.NotificationID).Find(&entries).Error
+	if err != nil {
+		return fmt.Errorf("load notification %s: %w", job.NotificationID, err)
+	}
+	if len(entries) == 0 {
+		return nil
+	}
+	settings, err := s.GetSettings(ctx, job.UserID)
+	if err != nil || !settings.PushEnabled || slices.Contains(settings.MutedKinds, entries[0].Kind) {
+		return err
+	}
+	return s.sender.Send(ctx, job.UserID, entries[0].toAlert())
+}
+
+func (e entry) toAlert() api.PushAlert {
+	title := e.ProjectName
+	optional.Assign(&title, e.ItemTitle)
+	return api.PushAlert{
+		AlertID:        e.AlertID,
+		NotificationID: e.ID,
+		Kind:           e.Kind,
+		ProjectID:      e.ProjectID,
+		ItemID:         e.ItemID,
+		Title:          title,
+		Body:           e.formatBody(),
+	}
+}
+
+func (e entry) formatBody() string {
+	actorName := optional.Get(e.ActorName)
+	switch e.Kind {
+	case api.NotificationKindAssigned:
+		return fmt.Sprintf("%s assigned this to you in %s", actorName, e.ProjectName)
+	case api.NotificationKindActioned:
+		return fmt.Sprintf("%s %s in %s", actorName, statusActions[optional.Get(e.Status)], e.ProjectName)
+	case api.NotificationKindRescheduled:
+		return fmt.Sprintf("%s rescheduled this in %s", actorName, e.ProjectName)
+	case api.NotificationKindCommented:
+		return fmt.Sprintf("%s: %s", actorName, optional.Get(e.Excerpt))
+	case api.NotificationKindMentioned:
+		return fmt.Sprintf("%s mentioned you: %s", actorName, optional.Get(e.Excerpt))
+	case api.NotificationKindInvited:
+		return actorName + " invited you to this project"
+	default:
+		return "Reminder from " + e.ProjectName
+	}
+}

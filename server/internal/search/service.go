@@ -1,0 +1,88 @@
+// Package search finds projects, items, comments and quick notes by substring.
+package search
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/nullable"
+
+	"tercet/server/internal/access"
+	"tercet/server/internal/api"
+	"tercet/server/internal/apperror"
+	"tercet/server/internal/database"
+	"tercet/server/internal/platform"
+	"tercet/server/internal/searchtext"
+)
+
+// PageSize is the maximum number of results in a section.
+const PageSize = 20
+
+// QuickNoteSource searches the quick notes that actor can view, in one project or in all.
+type QuickNoteSource interface {
+	Search(
+		ctx context.Context, actor access.Actor, query searchtext.Query, projectID *uuid.UUID, cursor *string,
+	) (api.SearchHitPage, error)
+}
+
+// Service serves the search operation of the API.
+type Service struct {
+	// QuickNotes must be set before the server starts.
+	QuickNotes QuickNoteSource
+	platform   *platform.Platform
+}
+
+// NewService returns a Service.
+func NewService(p *platform.Platform) *Service {
+	return &Service{platform: p}
+}
+
+// Search returns the matches that actor sees, in every section or in the requested one.
+func (s *Service) Search(ctx context.Context, actor access.Actor, params api.SearchContentParams) (api.SearchResults, error) {
+	if params.Cursor != nil && params.Section == nil {
+		return api.SearchResults{}, apperror.InvalidField("section", "required", "cursor requires section")
+	}
+	current := searcher{
+		db:         s.platform.DB.WithContext(ctx),
+		userID:     actor.ID,
+		projectIDs: access.ProjectIDsOf(actor.ID),
+		query:      searchtext.ParseQuery(params.Query),
+		cursor:     params.Cursor,
+	}
+	if params.ProjectID != nil {
+		if _, err := access.LoadMember(current.db, *params.ProjectID, actor.ID); err != nil {
+			return api.SearchResults{}, err
+		}
+		current.projectIDs = database.UUIDArray{*params.ProjectID}
+	}
+	includes := func(section api.SearchSection) bool {
+		return len(current.query) > 0 && (params.Section == nil || *params.Section == section)
+	}
+
+	results := newEmptyResults()
+	var err error
+	if includes(api.SearchSectionProjects) && params.ProjectID == nil {
+		results.Projects, err = current.findProjects()
+	}
+	if err == nil && includes(api.SearchSectionItems) {
+		results.Items, err = current.findItems()
+	}
+	if err == nil && includes(api.SearchSectionComments) {
+		results.Comments, err = current.findComments()
+	}
+	if err == nil && includes(api.SearchSectionQuickNotes) && s.QuickNotes != nil {
+		results.QuickNotes, err = s.QuickNotes.Search(ctx, actor, current.query, params.ProjectID, params.Cursor)
+	}
+	return results, err
+}
+
+func newEmptyResults() api.SearchResults {
+	noCursor := nullable.NewNullNullable[string]()
+	noHits := api.SearchHitPage{Data: []api.SearchHit{}, NextCursor: noCursor}
+	return api.SearchResults{
+		Projects:   noHits,
+		Items:      api.ItemPage{Data: []api.Item{}, NextCursor: noCursor},
+		Comments:   noHits,
+		QuickNotes: noHits,
+	}
+}
