@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { configure, render, waitFor } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 
 import { AppProviders } from '../src/AppProviders';
 import { OverlayHost } from '../src/components/ui/OverlayHost';
@@ -8,8 +8,6 @@ import { useConfirmationStore } from '../src/stores/confirmation';
 import { useOverlayStore } from '../src/stores/overlays';
 import { useSnackbarStore } from '../src/stores/snackbar';
 import { createFakeServices } from './fakeServices';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => {
   useConfirmationStore.setState({ confirmation: null });
@@ -26,7 +24,7 @@ const EmptyScreen = () => null;
  */
 export async function renderScreen(
   Component,
-  { backend, user, params, routes = {}, services: overrides },
+  { backend, user, params, routes = {}, services: overrides } = {},
 ) {
   const services = { ...createFakeServices({ backend, user }), ...overrides };
   const navigation = createNavigationContainerRef();

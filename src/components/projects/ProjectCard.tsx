@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Project } from '../../api/schema.gen';
 import type { Local } from '../../offline/types';
 import { spacing } from '../../theme';
+import { syncLabels } from '../../utils/syncLabels';
 import {
   AvatarStack,
   Badge,
@@ -19,7 +20,6 @@ import { Cover } from './Cover';
 
 const COVER_HEIGHT = 72;
 const roleLabels = { owner: 'Owner', contributor: 'Contributor' };
-const syncLabels = { pending: 'Pending', failed: 'Not saved' };
 
 interface ProjectCardProps {
   project: Local<Project>;

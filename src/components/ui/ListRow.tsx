@@ -60,7 +60,7 @@ export function ListRow({
     </>
   );
 
-  if (!props.onPress) return <View style={rowStyle}>{content}</View>;
+  if (!props.onPress && !props.disabled) return <View style={rowStyle}>{content}</View>;
 
   return (
     <Touchable feedback="highlight" style={rowStyle} {...props}>

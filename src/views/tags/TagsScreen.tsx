@@ -20,8 +20,8 @@ import {
 import { useTags } from '../../hooks/tags/useTags';
 import type { ScreenProps } from '../../navigation/types';
 import { sizes } from '../../theme';
+import { syncLabels } from '../../utils/syncLabels';
 
-const syncLabels = { pending: 'Pending', failed: 'Not saved' };
 
 export function TagsScreen({ route }: ScreenProps<'Tags'>) {
   const { projectId } = route.params;

@@ -1,0 +1,88 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildProject, buildUser } from '../../../test/builders';
+import { createFakeBackend } from '../../../test/fakeBackend';
+import { fillField, pressControl } from '../../../test/interactions';
+import { renderScreen } from '../../../test/renderScreen';
+import { Button } from '../../components/ui';
+import { useProjectMutations } from '../../hooks/projects/useProjectMutations';
+import { loadThemePreference, useThemePreference } from '../../theme/themePreference';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+jest.mock('expo-localization', () => {
+  const localization = jest.requireActual('expo-localization');
+  return { ...localization, useCalendars: () => [{ timeZone: 'America/New_York' }] };
+});
+
+describe('Settings', () => {
+  test('it offers the phone’s time zone when the saved one differs', async () => {
+    const backend = createFakeBackend();
+    backend.on('PATCH /me', ({ body }) => Object.assign(backend.user, body));
+    await renderScreen(SettingsScreen, { backend, user: buildUser({ timeZone: 'Europe/Madrid' }) });
+
+    await pressControl('Switch to it');
+
+    expect(await screen.findByRole('button', { name: /Time zone/ })).toHaveTextContent(/New York/);
+    await waitFor(() => expect(screen.queryByText(/This phone is on/)).toBeNull());
+  });
+
+  test('a wrong current password is shown under its field', async () => {
+    const backend = createFakeBackend();
+    backend.refuse('PATCH /me', 422, 'validation_failed', [{ field: 'currentPassword', code: 'incorrect' }]);
+    await renderScreen(SettingsScreen, { backend });
+
+    await pressControl(/Password/);
+    await fillField('Current password', 'incorrect');
+    await fillField('New password', 'a new password');
+    await pressControl('Save password');
+
+    expect(await screen.findByText('That isn’t your current password.')).toBeOnTheScreen();
+  });
+
+  test('the chosen theme is read back at the next start', async () => {
+    const { services } = await renderScreen(SettingsScreen);
+    await pressControl('Light', 'radio');
+    screen.unmount();
+    useThemePreference.setState({ preference: 'dark' });
+
+    await loadThemePreference(services.keyValueStorage);
+
+    expect(useThemePreference.getState().preference).toBe('light');
+  });
+
+  test('signing out warns about changes that have not synced', async () => {
+    const backend = createFakeBackend();
+    backend.setOnline(false);
+    function SettingsWithEdit(props) {
+      const { createProject } = useProjectMutations();
+      return (
+        <>
+          <Button label="Edit" onPress={() => createProject({ name: 'Choir' })} />
+          <SettingsScreen {...props} />
+        </>
+      );
+    }
+    await renderScreen(SettingsWithEdit, { backend });
+
+    await pressControl('Edit');
+    await pressControl('Sign out');
+
+    expect(await screen.findByText('Sign out and lose 1 change?')).toBeOnTheScreen();
+  });
+});
+
+describe('account deletion', () => {
+  test('it is blocked while the user owns a project', async () => {
+    await renderScreen(DeleteAccountScreen, { backend: createFakeBackend().seed({ projects: [buildProject()] }) });
+
+    expect(await screen.findByRole('button', { name: 'Delete Spring Fair' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
+  test('a project without contributors cannot be transferred', async () => {
+    await renderScreen(DeleteAccountScreen, { backend: createFakeBackend().seed({ projects: [buildProject()] }) });
+
+    expect(await screen.findByRole('button', { name: 'Transfer Spring Fair' })).toBeDisabled();
+  });
+});
