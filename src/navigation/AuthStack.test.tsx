@@ -63,7 +63,9 @@ test('a pasted code is verified once', async () => {
   await pasteCode('123456');
   await screen.findByRole('alert');
 
-  expect(backend.getRequests('POST /auth/verify-code').map(({ body }) => body)).toEqual([{ email: 'ana@example.com', code: '123456' }]);
+  expect(backend.getRequests('POST /auth/verify-code').map(({ body }) => body)).toEqual([
+    { email: 'ana@example.com', code: '123456' },
+  ]);
 });
 
 test('a correct code for a new email leads to sign-up with that code', async () => {
@@ -77,7 +79,10 @@ test('a correct code for a new email leads to sign-up with that code', async () 
   await pressControl('Create account');
 
   expect(await screen.findByText('Signed in')).toBeOnTheScreen();
-  expect(backend.getRequests('POST /auth/sign-up')[0].body).toMatchObject({ code: '123456', displayName: 'Ana Moreno' });
+  expect(backend.getRequests('POST /auth/sign-up')[0].body).toMatchObject({
+    code: '123456',
+    displayName: 'Ana Moreno',
+  });
 });
 
 test('a forgotten password is replaced after a code, without the old one', async () => {

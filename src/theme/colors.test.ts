@@ -2,7 +2,16 @@ import { darkColors, lightColors } from './colors';
 import { brandColors, tagPalette } from './palettes';
 
 const MINIMUM_CONTRAST = 4.5;
-const textColors = ['text', 'textSecondary', 'accent', 'warning', 'success', 'danger', 'event', 'note'];
+const textColors = [
+  'text',
+  'textSecondary',
+  'accent',
+  'warning',
+  'success',
+  'danger',
+  'event',
+  'note',
+];
 const surfaces = ['chrome', 'background', 'surface', 'sectionHeader'];
 
 function getLuminance(hexColor) {
@@ -24,13 +33,17 @@ test.each([
 ])('every text color of the %s theme is readable on every surface', (_, colors) => {
   const pairs = textColors.flatMap((text) => surfaces.map((surface) => [text, surface]));
 
-  const unreadablePairs = pairs.filter(([text, surface]) => getContrast(colors[text], colors[surface]) < MINIMUM_CONTRAST);
+  const unreadablePairs = pairs.filter(
+    ([text, surface]) => getContrast(colors[text], colors[surface]) < MINIMUM_CONTRAST,
+  );
 
   expect(unreadablePairs).toEqual([]);
 });
 
 test('initials are readable on every avatar color', () => {
-  const unreadableColors = tagPalette.filter(({ color }) => getContrast(color, brandColors.ink) < MINIMUM_CONTRAST);
+  const unreadableColors = tagPalette.filter(
+    ({ color }) => getContrast(color, brandColors.ink) < MINIMUM_CONTRAST,
+  );
 
   expect(unreadableColors).toEqual([]);
 });

@@ -3,7 +3,9 @@ import { describeInvitationBatch, inviteFormSchema } from './inviteForm';
 const getError = (emails) => inviteFormSchema.safeParse({ emails }).error.issues[0].message;
 
 test('addresses are split on spaces, commas, semicolons and lines, without repeats', () => {
-  const { emails } = inviteFormSchema.parse({ emails: 'a@example.com, b@example.com;\nc@example.com A@example.com' });
+  const { emails } = inviteFormSchema.parse({
+    emails: 'a@example.com, b@example.com;\nc@example.com A@example.com',
+  });
 
   expect(emails).toEqual(['a@example.com', 'b@example.com', 'c@example.com']);
 });
@@ -21,5 +23,7 @@ test('more than 50 addresses are refused', () => {
 test('the result says who was already a member', () => {
   const batch = { invitations: [{ email: 'a@example.com' }], memberEmails: ['b@example.com'] };
 
-  expect(describeInvitationBatch(batch)).toBe('Invited a@example.com. b@example.com is already in this project.');
+  expect(describeInvitationBatch(batch)).toBe(
+    'Invited a@example.com. b@example.com is already in this project.',
+  );
 });

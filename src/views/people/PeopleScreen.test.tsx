@@ -23,7 +23,11 @@ async function renderPeople(project = buildProject()) {
     ]),
   );
   backend.on(`PATCH ${MEMBER_PATH}`, ({ body }) => ({ ...luis, ...body }));
-  const { navigation } = await renderScreen(PeopleScreen, { backend, params: { projectId: DEFAULT_PROJECT_ID }, routes: { AssignedItems: null } });
+  const { navigation } = await renderScreen(PeopleScreen, {
+    backend,
+    params: { projectId: DEFAULT_PROJECT_ID },
+    routes: { AssignedItems: null },
+  });
   return { backend, navigation };
 }
 
@@ -32,7 +36,11 @@ test('a count opens that person’s items of that type', async () => {
 
   await pressControl('1 event');
 
-  expect(navigation.getCurrentRoute().params).toEqual({ projectId: DEFAULT_PROJECT_ID, userId: 'luis', type: 'event' });
+  expect(navigation.getCurrentRoute().params).toEqual({
+    projectId: DEFAULT_PROJECT_ID,
+    userId: 'luis',
+    type: 'event',
+  });
 });
 
 test('a cell opens that person’s day', async () => {
@@ -45,9 +53,13 @@ test('a cell opens that person’s day', async () => {
 });
 
 test('a contributor is told who can invite, and cannot manage anyone', async () => {
-  await renderPeople(buildProject({ role: 'contributor', owner: { id: 'marta', displayName: 'Marta' } }));
+  await renderPeople(
+    buildProject({ role: 'contributor', owner: { id: 'marta', displayName: 'Marta' } }),
+  );
 
-  expect(await screen.findByRole('button', { name: /Only Marta, the owner, can invite/ })).toBeDisabled();
+  expect(
+    await screen.findByRole('button', { name: /Only Marta, the owner, can invite/ }),
+  ).toBeDisabled();
   expect(screen.queryByRole('button', { name: /^Manage/ })).toBeNull();
 });
 
@@ -71,13 +83,21 @@ test('the owner narrows the integration permission to some providers', async () 
   await pressControl('Turn off');
 
   await waitFor(() => expect(backend.getRequests(`PATCH ${MEMBER_PATH}`)).toHaveLength(1));
-  expect(backend.getRequests(`PATCH ${MEMBER_PATH}`)[0].body.allowedProviders.sort()).toEqual(['dropbox', 'google_calendar', 'outlook_calendar']);
+  expect(backend.getRequests(`PATCH ${MEMBER_PATH}`)[0].body.allowedProviders.sort()).toEqual([
+    'dropbox',
+    'google_calendar',
+    'outlook_calendar',
+  ]);
 });
 
 describe('removing a member', () => {
   async function openRemoval() {
     const { backend } = await renderPeople();
-    backend.on(`GET ${MEMBER_PATH}/removal-preview`, () => ({ assignedItemCount: 5, reminderCount: 1, noteLinkCount: 2 }));
+    backend.on(`GET ${MEMBER_PATH}/removal-preview`, () => ({
+      assignedItemCount: 5,
+      reminderCount: 1,
+      noteLinkCount: 2,
+    }));
     backend.on(`DELETE ${MEMBER_PATH}`, () => undefined);
     await pressControl('Manage Luis Ortega');
     await pressControl('Remove from project');

@@ -11,9 +11,13 @@ describe('Projects', () => {
   test('a card names the role and the open and overdue counts', async () => {
     const project = buildProject({ openItemCount: 18, overdueItemCount: 1, totalItemCount: 20 });
 
-    await renderScreen(ProjectsScreen, { backend: createFakeBackend().seed({ projects: [project] }) });
+    await renderScreen(ProjectsScreen, {
+      backend: createFakeBackend().seed({ projects: [project] }),
+    });
 
-    expect(await screen.findByRole('button', { name: 'Spring Fair, Owner, 18 open, 1 overdue' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Spring Fair, Owner, 18 open, 1 overdue' }),
+    ).toBeOnTheScreen();
   });
 
   test('Retry loads the projects after an error', async () => {
@@ -30,7 +34,11 @@ describe('Projects', () => {
 
   test('accepting a revoked invitation says so and removes it', async () => {
     const backend = createFakeBackend();
-    const invitation = { id: 'invitation', projectName: 'Choir', inviter: { id: 'luis', displayName: 'Luis' } };
+    const invitation = {
+      id: 'invitation',
+      projectName: 'Choir',
+      inviter: { id: 'luis', displayName: 'Luis' },
+    };
     backend.on('GET /invitations', () => buildPage([invitation]));
     await renderScreen(ProjectsScreen, { backend });
 
@@ -45,7 +53,11 @@ describe('the project form', () => {
   async function renderForm(params = {}) {
     const backend = createFakeBackend().seed({ projects: [buildProject()] });
     backend.on('GET /projects/{id}/transparency-preview', () => ({ revealedItemCount: 7 }));
-    const { navigation } = await renderScreen(ProjectFormScreen, { backend, params, routes: { Project: null } });
+    const { navigation } = await renderScreen(ProjectFormScreen, {
+      backend,
+      params,
+      routes: { Project: null },
+    });
     return { backend, navigation };
   }
 
@@ -58,7 +70,10 @@ describe('the project form', () => {
     await waitFor(() => expect(backend.getRequests('POST /projects')).toHaveLength(1));
     const { body } = backend.getRequests('POST /projects')[0];
     expect(body).toMatchObject({ name: 'Choir', visibility: 'private' });
-    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Project', params: { projectId: body.id } });
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Project',
+      params: { projectId: body.id },
+    });
   });
 
   test('a name of 81 characters is refused and kept', async () => {
@@ -87,7 +102,9 @@ describe('the project form', () => {
     await fillField('Name', 'Summer Fair');
     await pressControl('Save');
 
-    await waitFor(() => expect(backend.getRequests('PATCH /projects/{id}')[0]?.body).toEqual({ name: 'Summer Fair' }));
+    await waitFor(() =>
+      expect(backend.getRequests('PATCH /projects/{id}')[0]?.body).toEqual({ name: 'Summer Fair' }),
+    );
   });
 
   test('switching to transparent first says how many items it reveals', async () => {

@@ -29,7 +29,9 @@ describe('Settings', () => {
 
   test('a wrong current password is shown under its field', async () => {
     const backend = createFakeBackend();
-    backend.refuse('PATCH /me', 422, 'validation_failed', [{ field: 'currentPassword', code: 'incorrect' }]);
+    backend.refuse('PATCH /me', 422, 'validation_failed', [
+      { field: 'currentPassword', code: 'incorrect' },
+    ]);
     await renderScreen(SettingsScreen, { backend });
 
     await pressControl(/Password/);
@@ -74,14 +76,18 @@ describe('Settings', () => {
 
 describe('account deletion', () => {
   test('it is blocked while the user owns a project', async () => {
-    await renderScreen(DeleteAccountScreen, { backend: createFakeBackend().seed({ projects: [buildProject()] }) });
+    await renderScreen(DeleteAccountScreen, {
+      backend: createFakeBackend().seed({ projects: [buildProject()] }),
+    });
 
     expect(await screen.findByRole('button', { name: 'Delete Spring Fair' })).toBeEnabled();
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
   });
 
   test('a project without contributors cannot be transferred', async () => {
-    await renderScreen(DeleteAccountScreen, { backend: createFakeBackend().seed({ projects: [buildProject()] }) });
+    await renderScreen(DeleteAccountScreen, {
+      backend: createFakeBackend().seed({ projects: [buildProject()] }),
+    });
 
     expect(await screen.findByRole('button', { name: 'Transfer Spring Fair' })).toBeDisabled();
   });

@@ -7,7 +7,10 @@ import { renderScreen } from '../../../test/renderScreen';
 import { TagsScreen } from './TagsScreen';
 
 async function renderTags() {
-  const backend = createFakeBackend().seed({ projects: [buildProject()], tags: [buildTag({ name: 'venue' })] });
+  const backend = createFakeBackend().seed({
+    projects: [buildProject()],
+    tags: [buildTag({ name: 'venue' })],
+  });
   await renderScreen(TagsScreen, { backend, params: { projectId: DEFAULT_PROJECT_ID } });
   await screen.findByText('venue');
   return backend;

@@ -22,7 +22,6 @@ import type { ScreenProps } from '../../navigation/types';
 import { sizes } from '../../theme';
 import { syncLabels } from '../../utils/syncLabels';
 
-
 export function TagsScreen({ route }: ScreenProps<'Tags'>) {
   const { projectId } = route.params;
   const { tags, isLoading, error, refresh } = useTags(projectId);
