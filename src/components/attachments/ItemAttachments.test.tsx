@@ -1,0 +1,72 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildPage } from '../../../test/builders';
+import { buildPickedFile, pressControl, renderItemDetail } from '../../../test/itemScreens';
+import { CameraPermissionError } from '../../services/itemServices';
+
+function renderAttachment(fields) {
+  const attachment = { id: 'file', sizeBytes: 1024, hasThumbnail: false, ...fields };
+  return renderItemDetail({
+    setUp: (backend) => backend.on('GET /items/{id}/attachments', () => buildPage([attachment])),
+  });
+}
+
+async function chooseSource(label) {
+  await pressControl('Attach a file');
+  await pressControl(label);
+}
+
+test('an oversized file is refused by name, and the others are queued', async () => {
+  const { backend, services } = await renderItemDetail();
+  act(() => backend.setOnline(false));
+  services.attachmentPicker.pickFiles.mockResolvedValue([
+    buildPickedFile({ fileName: 'tour.mov', sizeBytes: 60_000_000 }),
+    buildPickedFile(),
+  ]);
+
+  await chooseSource('Choose files');
+
+  expect(await screen.findByRole('button', { name: /^Plan café 会議.pdf.*Pending/ })).toBeOnTheScreen();
+  expect(screen.getByText('“tour.mov” is larger than 50 MB.')).toBeOnTheScreen();
+  expect(screen.queryByText('tour.mov')).toBeNull();
+});
+
+test('a denied camera leads to the phone’s settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const { services } = await renderItemDetail();
+  services.attachmentPicker.takePhoto.mockRejectedValue(new CameraPermissionError());
+
+  await chooseSource('Take a photo');
+  await pressControl('Open settings');
+
+  await waitFor(() => expect(openSettings).toHaveBeenCalled());
+});
+
+test('a file is opened with the session’s token', async () => {
+  const { services } = await renderAttachment({ fileName: 'plan.pdf', mimeType: 'application/pdf' });
+
+  await pressControl(/^plan.pdf/);
+
+  await waitFor(() =>
+    expect(services.attachmentOpener.openFile).toHaveBeenCalledWith(
+      {
+        uri: expect.stringContaining('/attachments/file/content'),
+        headers: { Authorization: expect.stringMatching(/^Bearer /) },
+      },
+      'plan.pdf',
+      'application/pdf',
+    ),
+  );
+});
+
+test('a HEIC photo without a thumbnail is a file row that opens the viewer', async () => {
+  const { navigation } = await renderAttachment({ fileName: 'photo.heic', mimeType: 'image/heic' });
+
+  await pressControl(/^photo.heic/);
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'PhotoViewer',
+    params: { attachmentId: 'file' },
+  });
+});

@@ -1,0 +1,33 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { attachmentOpener } from './attachmentOpener';
+
+jest.mock('expo-sharing');
+jest.mock('expo-file-system', () => {
+  class Entry {
+    static downloadFileAsync = jest.fn();
+    create = jest.fn();
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+  }
+  return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache' } };
+});
+
+const source = { uri: 'https://tercet.example/content', headers: { Authorization: 'Bearer token' } };
+
+test('a remote file is downloaded with its headers and shared under its own name', async () => {
+  await attachmentOpener.openFile(source, 'Plan café 会議.pdf', 'application/pdf');
+
+  expect(File.downloadFileAsync).toHaveBeenCalledWith(source.uri, expect.anything(), {
+    headers: source.headers,
+  });
+  expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/opened-attachment/Plan café 会議.pdf');
+});
+
+test('a file name cannot leave the download directory', async () => {
+  await attachmentOpener.openFile(source, '../notes.txt', 'text/plain');
+
+  expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/opened-attachment/.._notes.txt');
+});

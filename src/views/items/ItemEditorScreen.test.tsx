@@ -1,0 +1,122 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
+import { buildPickedFile, createItemBackend, pressControl, waitForRequest } from '../../../test/itemScreens';
+import { renderScreen } from '../../../test/renderScreen';
+import { ItemEditorScreen } from './ItemEditorScreen';
+
+const CREATE_ROUTE = 'POST /projects/{id}/items';
+
+async function renderEditor({ item, draft, setUp } = {}) {
+  const backend = createItemBackend({ items: item ? [item] : [] });
+  setUp?.(backend);
+  const params = { projectId: DEFAULT_PROJECT_ID, itemId: item?.id, draft };
+  const rendered = await renderScreen(ItemEditorScreen, { backend, params });
+  await screen.findByLabelText('Title');
+  return { ...rendered, backend };
+}
+
+const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+test('an error appears under the title, and the typed text stays', async () => {
+  await renderEditor();
+  typeInto('Title', 'a'.repeat(201));
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Use 200 characters or fewer.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('a'.repeat(201));
+});
+
+test('changing the type keeps the text and the date', async () => {
+  const item = buildItem({ dueAt: '2027-03-10T16:00:00Z' });
+  const { backend } = await renderEditor({ item });
+
+  await pressControl('Event', 'radio');
+  await pressControl('Save');
+
+  expect((await waitForRequest(backend, 'PATCH /items/{id}')).body).toEqual({
+    type: 'event',
+    dueAt: null,
+    startAt: '2027-03-10T16:00:00Z',
+    endAt: '2027-03-10T17:00:00.000Z',
+    allDay: false,
+  });
+});
+
+test('a save names the title that the editor started from, despite a live update', async () => {
+  const item = buildItem({ title: 'Original' });
+  const { backend } = await renderEditor({ item });
+  typeInto('Title', 'Mine');
+  await act(async () => backend.changeItem({ ...item, title: 'Theirs' }));
+
+  await pressControl('Save');
+
+  const { body } = await waitForRequest(backend, 'PATCH /items/{id}');
+  expect(body).toEqual({ title: 'Mine', baseTitle: 'Original' });
+});
+
+test('Cancel asks before discarding typed text', async () => {
+  const { navigation } = await renderEditor();
+  typeInto('Title', 'Hire a van');
+
+  await pressControl('Cancel');
+  await pressControl('Keep editing');
+
+  await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue('Hire a van'));
+  expect(navigation.getCurrentRoute().name).toBe('Subject');
+});
+
+test('"Everyone" assigns every member, and an invitee cannot be chosen', async () => {
+  const { backend } = await renderEditor({
+    draft: { title: 'Hire a van' },
+    setUp: (server) =>
+      server.on('GET /projects/{id}/invitations', () => buildPage([{ id: 'sam', email: 'sam@example.com' }])),
+  });
+
+  await pressControl('Assign people');
+  expect(await screen.findByRole('checkbox', { name: 'sam@example.com' })).toBeDisabled();
+  await pressControl('Everyone', 'checkbox');
+  await pressControl('Done');
+  await pressControl('Save');
+
+  expect((await waitForRequest(backend, CREATE_ROUTE)).body.assigneeIds).toHaveLength(3);
+});
+
+test('a tag created in the picker is put on the item', async () => {
+  const { backend } = await renderEditor({ draft: { title: 'Hire a van' } });
+
+  await pressControl('Add tags');
+  typeInto('Find or create a tag', 'transport');
+  await pressControl('Create “transport”');
+  await screen.findByRole('checkbox', { name: 'transport', checked: true });
+  await pressControl('Done');
+  await pressControl('Save');
+
+  const { body: tag } = await waitForRequest(backend, 'POST /projects/{id}/tags');
+  expect((await waitForRequest(backend, CREATE_ROUTE)).body.tagIds).toEqual([tag.id]);
+});
+
+test('a new item is sent before its reminder and its file', async () => {
+  const { backend, services } = await renderEditor({
+    draft: { title: 'Hire a van' },
+    setUp: (server) => {
+      server.on('POST /items/{id}/reminders', ({ body }) => ({ ...body, recipientIds: [] }));
+      server.on('POST /items/{id}/attachments', ({ query }) => ({ id: query.attachmentId }));
+    },
+  });
+  services.attachmentPicker.pickFiles.mockResolvedValue([buildPickedFile()]);
+  await pressControl('Add a reminder');
+  await pressControl(/In 1 hour/);
+  await pressControl('Attach a file');
+  await pressControl('Choose files');
+  await screen.findByText('Plan café 会議.pdf');
+
+  await pressControl('Save');
+
+  const reminder = await waitForRequest(backend, 'POST /items/{id}/reminders');
+  const upload = await waitForRequest(backend, 'POST /items/{id}/attachments');
+  const [firstWrite] = backend.requests.filter(({ route }) => route.startsWith('POST'));
+  expect(firstWrite.route).toBe(CREATE_ROUTE);
+  expect([reminder.path.id, upload.path.id]).toEqual([firstWrite.body.id, firstWrite.body.id]);
+});
