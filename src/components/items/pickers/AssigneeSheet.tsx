@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../../api/errorMessages';
+import { useProjectInvitations } from '../../../hooks/invitations/useProjectInvitations';
 import { useSelectionDraft, type SelectionProps } from '../../../hooks/items/useSelectionDraft';
 import { useMembers } from '../../../hooks/members/useMembers';
 import { useCurrentUser } from '../../../hooks/session/useCurrentUser';
@@ -14,10 +15,12 @@ const AVATAR_SIZE = 26;
 export function AssigneeSheet({ projectId, ...props }: SelectionProps & { projectId: string }) {
   const currentUser = useCurrentUser();
   const { members, isLoading, error } = useMembers(projectId);
+  const { invitations } = useProjectInvitations(projectId);
   const { draftIds, setDraftIds, selectId, applyAndClose } = useSelectionDraft(props);
   const [query, setQuery] = useState('');
 
   const matches = members.filter(({ displayName }) => matchesName(displayName, query));
+  const invitees = invitations.filter(({ email }) => matchesName(email, query));
 
   function getHint() {
     if (error) return getErrorMessage(error);
@@ -59,6 +62,17 @@ export function AssigneeSheet({ projectId, ...props }: SelectionProps & { projec
           leading={<Avatar user={{ id: userId, displayName }} size={AVATAR_SIZE} />}
           checked={draftIds.includes(userId)}
           onChange={(checked) => selectId(userId, checked)}
+        />
+      ))}
+      {invitees.slice(0, MAX_PICKER_ROWS).map(({ id, email }) => (
+        <CheckboxRow
+          key={id}
+          disabled
+          label={email}
+          subtitle="Can be assigned after accepting the invitation"
+          leading={<Icon name="mail-outline" size={AVATAR_SIZE} />}
+          checked={false}
+          onChange={() => undefined}
         />
       ))}
     </PickerSheet>
