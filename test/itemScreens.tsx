@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ItemDetailScreen } from '../src/views/items/ItemDetailScreen';
 import {
@@ -71,7 +71,8 @@ export async function renderItemDetail({ item: fields, project, tags, setUp } = 
 }
 
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 /** Resolves with the last of `count` requests to `route`. */

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../api/schema.gen';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import { useProject } from '../../hooks/projects/useProject';
-import { useTags } from '../../hooks/tags/useTags';
 import type { Local } from '../../offline/types';
 import { coverColors } from '../../theme';
 import { formatSchedule, type DayKey } from '../../utils/dates';
@@ -12,8 +11,7 @@ import { getDateTone } from '../../utils/items/status';
 import { formatCount } from '../../utils/text';
 import type { IconName } from '../ui';
 import { MetadataLabel, SyncStateLabel } from './MetadataLabel';
-
-const MAX_SHOWN_TAGS = 2;
+import { TagLabels } from './TagLabels';
 
 const PROVIDER_ICONS: Record<string, IconName> = {
   google_calendar: 'logo-google',
@@ -21,21 +19,6 @@ const PROVIDER_ICONS: Record<string, IconName> = {
   slack: 'logo-slack',
   dropbox: 'logo-dropbox',
 };
-
-function TagLabels({ item }: { item: Item }) {
-  const tags = useTags(item.projectId).tags.filter(({ id }) => item.tagIds.includes(id));
-  const hiddenCount = tags.length - MAX_SHOWN_TAGS;
-  return (
-    <>
-      {tags.slice(0, MAX_SHOWN_TAGS).map((tag) => (
-        <MetadataLabel key={tag.id} dotColor={tag.color} text={tag.name} />
-      ))}
-      {hiddenCount > 0 && (
-        <MetadataLabel text={`+${hiddenCount}`} label={formatCount(hiddenCount, 'more tag')} />
-      )}
-    </>
-  );
-}
 
 function ProjectLabel({ projectId }: { projectId: string }) {
   const { project } = useProject(projectId);
@@ -82,7 +65,7 @@ export function ItemMetadata({ item, showProject = false, impliedDay }: ItemMeta
         />
       )}
       {showProject && <ProjectLabel projectId={item.projectId} />}
-      {!showProject && item.tagIds.length > 0 && <TagLabels item={item} />}
+      {!showProject && item.tagIds.length > 0 && <TagLabels projectId={item.projectId} tagIds={item.tagIds} />}
       {attachmentCount > 0 && (
         <MetadataLabel
           icon="attach"

@@ -50,7 +50,7 @@ export function ItemsScreen() {
         filter={filter.criteria}
         emptyState={<EmptyState inline {...getEmptyState()} />}
       />
-      <QuickAddButton projectId={projectId} />
+      <QuickAddButton projectId={projectId} type={filter.criteria.type?.[0]} />
     </Screen>
   );
 }

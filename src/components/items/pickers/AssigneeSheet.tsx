@@ -12,13 +12,21 @@ import { MAX_PICKER_ROWS, PickerSheet } from './PickerSheet';
 const MIN_SEARCHABLE_COUNT = 9;
 const AVATAR_SIZE = 26;
 
-export function AssigneeSheet({ projectId, ...props }: SelectionProps & { projectId: string }) {
+interface AssigneeSheetProps extends SelectionProps {
+  projectId: string;
+  title?: string;
+  /** A member who is not offered. */
+  excludedUserId?: string;
+}
+
+export function AssigneeSheet({ projectId, title = 'Assign to', excludedUserId, ...props }: AssigneeSheetProps) {
   const currentUser = useCurrentUser();
-  const { members, isLoading, error } = useMembers(projectId);
+  const { members: allMembers, isLoading, error } = useMembers(projectId);
   const { invitations } = useProjectInvitations(projectId);
   const { draftIds, setDraftIds, selectId, applyAndClose } = useSelectionDraft(props);
   const [query, setQuery] = useState('');
 
+  const members = allMembers.filter(({ userId }) => userId !== excludedUserId);
   const matches = members.filter(({ displayName }) => matchesName(displayName, query));
   const invitees = invitations.filter(({ email }) => matchesName(email, query));
 
@@ -30,7 +38,7 @@ export function AssigneeSheet({ projectId, ...props }: SelectionProps & { projec
 
   return (
     <PickerSheet
-      title="Assign to"
+      title={title}
       hint={getHint()}
       onClose={applyAndClose}
       searchField={
@@ -69,7 +77,7 @@ export function AssigneeSheet({ projectId, ...props }: SelectionProps & { projec
           key={id}
           disabled
           label={email}
-          subtitle="Can be assigned after accepting the invitation"
+          subtitle="Can be chosen after accepting the invitation"
           leading={<Icon name="mail-outline" size={AVATAR_SIZE} />}
           checked={false}
           onChange={() => undefined}
