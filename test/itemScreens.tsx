@@ -12,8 +12,16 @@ import {
 import { createFakeBackend } from './fakeBackend';
 import { renderScreen } from './renderScreen';
 
-export const luis = buildMember({ userId: 'luis', displayName: 'Luis Ortega', role: 'contributor' });
-export const marta = buildMember({ userId: 'marta', displayName: 'Marta Kim', role: 'contributor' });
+export const luis = buildMember({
+  userId: 'luis',
+  displayName: 'Luis Ortega',
+  role: 'contributor',
+});
+export const marta = buildMember({
+  userId: 'marta',
+  displayName: 'Marta Kim',
+  role: 'contributor',
+});
 
 export function buildComment(overrides = {}) {
   return {

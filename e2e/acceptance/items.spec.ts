@@ -121,7 +121,10 @@ test('a swipe reschedules an item and keeps its time', async ({ openPhone }) => 
 });
 
 test('completing a repeating task creates the next, and Undo removes it', async ({ openPhone }) => {
-  const { ana, project, item } = await createSharedItem({ dueAt: getRelativeDate(0), allDay: true });
+  const { ana, project, item } = await createSharedItem({
+    dueAt: getRelativeDate(0),
+    allDay: true,
+  });
   const page = await openPhone(ana);
   await openItemInProject(page);
   await getButton(page, 'Repeat: Never').click();
@@ -148,7 +151,9 @@ test('two people’s checklist edits combine', async ({ openPhone }) => {
   await expect.poll(getChecklist).toHaveLength(3);
   const [call] = await getChecklist();
 
-  await luis.updateItem(item, { checklistOperations: [{ kind: 'update', id: call!.id, done: true }] });
+  await luis.updateItem(item, {
+    checklistOperations: [{ kind: 'update', id: call!.id, done: true }],
+  });
   await page.getByRole('checkbox', { name: 'Pay' }).click();
   await startDrag(page, page.getByTestId('drag-handle').last(), { x: 0, y: -95 });
   await page.mouse.up();

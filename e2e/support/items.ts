@@ -18,9 +18,16 @@ export const pdfFile: TestFile = {
 
 /** Creates Ana's private "Spring Fair" with Luis in it, and one item assigned to him. */
 export async function createSharedItem(fields: Partial<CreateItemRequest> = {}) {
-  const [ana, luis] = await Promise.all([createAccount('Ana Moreno'), createAccount('Luis Ortega')]);
+  const [ana, luis] = await Promise.all([
+    createAccount('Ana Moreno'),
+    createAccount('Luis Ortega'),
+  ]);
   const project = await ana.createProject({ name: 'Spring Fair' }, [luis]);
-  const item = await ana.createItem(project, { title: 'Book the hall', assigneeIds: [luis.id], ...fields });
+  const item = await ana.createItem(project, {
+    title: 'Book the hall',
+    assigneeIds: [luis.id],
+    ...fields,
+  });
   return { ana, luis, project, item };
 }
 
@@ -87,5 +94,7 @@ export async function startDrag(page: Page, locator: Locator, offset: { x: numbe
   await locator.hover();
   const box = (await locator.boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y, { steps: 12 });
+  await page.mouse.move(box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y, {
+    steps: 12,
+  });
 }

@@ -27,7 +27,9 @@ test('an oversized file is refused by name, and the others are queued', async ()
 
   await chooseSource('Choose files');
 
-  expect(await screen.findByRole('button', { name: 'Plan café 会議.pdf' })).toHaveTextContent(/Pending/);
+  expect(await screen.findByRole('button', { name: 'Plan café 会議.pdf' })).toHaveTextContent(
+    /Pending/,
+  );
   expect(screen.getByText('“tour.mov” is larger than 50 MB.')).toBeOnTheScreen();
   expect(screen.queryByText('tour.mov')).toBeNull();
 });
@@ -44,7 +46,10 @@ test('a denied camera leads to the phone’s settings', async () => {
 });
 
 test('a file is opened with the session’s token', async () => {
-  const { services } = await renderAttachment({ fileName: 'plan.pdf', mimeType: 'application/pdf' });
+  const { services } = await renderAttachment({
+    fileName: 'plan.pdf',
+    mimeType: 'application/pdf',
+  });
 
   await pressControl(/^plan.pdf/);
 

@@ -7,7 +7,10 @@ import { buildComment, luis, pressControl, renderItemDetail } from '../../../tes
 const LIST_ROUTE = 'GET /items/{id}/comments';
 
 const renderThread = (comments, options = {}) =>
-  renderItemDetail({ ...options, setUp: (backend) => backend.on(LIST_ROUTE, () => buildPage(comments)) });
+  renderItemDetail({
+    ...options,
+    setUp: (backend) => backend.on(LIST_ROUTE, () => buildPage(comments)),
+  });
 const typeComment = (text) => fireEvent.changeText(screen.getByLabelText('Write a comment'), text);
 
 test('a comment written offline shows as pending', async () => {
@@ -43,7 +46,8 @@ test('earlier comments load above the newest page', async () => {
   const older = buildComment({ id: 'older', text: 'Comment 1', createdAt: '2027-01-01T08:00:00Z' });
   const newestPage = { data: [buildComment({ text: 'Comment 2' })], nextCursor: 'next' };
   await renderItemDetail({
-    setUp: (backend) => backend.on(LIST_ROUTE, ({ query }) => (query.cursor ? buildPage([older]) : newestPage)),
+    setUp: (backend) =>
+      backend.on(LIST_ROUTE, ({ query }) => (query.cursor ? buildPage([older]) : newestPage)),
   });
 
   await pressControl('Show earlier');
@@ -75,11 +79,15 @@ test('an activity entry says who changed what', async () => {
 
   await renderThread([buildComment({ kind: 'activity', text: '', activity })]);
 
-  expect(await screen.findByText(/^Ana Moreno completed this, assigned Luis Ortega/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Ana Moreno completed this, assigned Luis Ortega/),
+  ).toBeOnTheScreen();
 });
 
 test('a conflict entry shows the overwritten text and explains it', async () => {
-  await renderThread([buildComment({ kind: 'conflict', conflictField: 'title', text: 'Old title' })]);
+  await renderThread([
+    buildComment({ kind: 'conflict', conflictField: 'title', text: 'Old title' }),
+  ]);
 
   expect(await screen.findByText('Old title')).toBeOnTheScreen();
   expect(screen.getByText(/This title was replaced/)).toBeOnTheScreen();

@@ -65,7 +65,9 @@ export function ItemMetadata({ item, showProject = false, impliedDay }: ItemMeta
         />
       )}
       {showProject && <ProjectLabel projectId={item.projectId} />}
-      {!showProject && item.tagIds.length > 0 && <TagLabels projectId={item.projectId} tagIds={item.tagIds} />}
+      {!showProject && item.tagIds.length > 0 && (
+        <TagLabels projectId={item.projectId} tagIds={item.tagIds} />
+      )}
       {attachmentCount > 0 && (
         <MetadataLabel
           icon="attach"

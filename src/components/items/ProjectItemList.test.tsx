@@ -16,7 +16,11 @@ jest.mock('./ItemMetadata', () => ({
 }));
 
 const OpenItems = () => (
-  <ProjectItemList projectId={DEFAULT_PROJECT_ID} filter={{ state: 'open' }} emptyState={<Text>Empty</Text>} />
+  <ProjectItemList
+    projectId={DEFAULT_PROJECT_ID}
+    filter={{ state: 'open' }}
+    emptyState={<Text>Empty</Text>}
+  />
 );
 
 async function renderList(items, setUp) {
@@ -27,7 +31,9 @@ async function renderList(items, setUp) {
 }
 
 const buildItems = (count) =>
-  Array.from({ length: count }, (_, index) => buildItem({ title: `Task ${index}`, sortKey: index }));
+  Array.from({ length: count }, (_, index) =>
+    buildItem({ title: `Task ${index}`, sortKey: index }),
+  );
 
 async function swipeRow(direction) {
   await screen.findByText('Book the hall');

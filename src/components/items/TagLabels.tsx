@@ -18,4 +18,3 @@ export function TagLabels({ projectId, tagIds }: { projectId: string; tagIds: st
     </>
   );
 }
-

@@ -7,7 +7,7 @@ import type { ItemChildTarget } from './ItemChildTarget';
 
 type CreateVariables = ItemChildTarget &
   ReminderDraft &
-  Pick<Reminder, 'itemTitle' | 'itemType' | 'recipientIds'>;
+  Pick<Reminder, 'itemTitle' | 'itemType' | 'recipientIds'> & { isSnooze?: boolean };
 
 export function getRemindersKey(projectId: string, itemId: string) {
   return queryKeys.itemResource(projectId, itemId, 'reminders');
@@ -24,10 +24,15 @@ const create = defineMutation<CreateVariables, Reminder>({
       sent: false,
       alertId: `reminder:${variables.id}:${Date.parse(variables.fireAt)}`,
     },
-  send: (api, { id, itemId, audience, fireAt, offsetMinutes }) =>
+  send: (api, { id, itemId, audience, fireAt, offsetMinutes, isSnooze }) =>
     api.post('/items/{id}/reminders', {
       path: { id: itemId },
-      body: { id, audience, ...(offsetMinutes === null ? { fireAt } : { offsetMinutes }) },
+      body: {
+        id,
+        audience,
+        isSnooze,
+        ...(offsetMinutes === null ? { fireAt } : { offsetMinutes }),
+      },
     }),
   commit: ({ queryClient, userId }, reminder, { projectId, itemId }) => {
     upsertRow(queryClient, getRemindersKey(projectId, itemId), reminder);

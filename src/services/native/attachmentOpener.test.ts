@@ -15,7 +15,10 @@ jest.mock('expo-file-system', () => {
   return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache' } };
 });
 
-const source = { uri: 'https://tercet.example/content', headers: { Authorization: 'Bearer token' } };
+const source = {
+  uri: 'https://tercet.example/content',
+  headers: { Authorization: 'Bearer token' },
+};
 
 test('a remote file is downloaded with its headers and shared under its own name', async () => {
   await attachmentOpener.openFile(source, 'Plan café 会議.pdf', 'application/pdf');

@@ -1,6 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { CameraPermissionError } from '../itemServices';
 import { attachmentPicker } from './attachmentPicker';
@@ -30,7 +34,9 @@ beforeEach(() => {
 });
 
 test('a camera photo is scaled by its longer side and saved as JPEG', async () => {
-  launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///raw.jpg', width: 3000, height: 4000 }] });
+  launchCameraAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///raw.jpg', width: 3000, height: 4000 }],
+  });
 
   const [photo] = await attachmentPicker.takePhoto();
 

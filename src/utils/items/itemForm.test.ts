@@ -1,5 +1,10 @@
 import { buildItem } from '../../../test/builders';
-import { createFormValues, createItemFormSchema, createItemPatch, createItemRequest } from './itemForm';
+import {
+  createFormValues,
+  createItemFormSchema,
+  createItemPatch,
+  createItemRequest,
+} from './itemForm';
 
 const nowMs = Date.parse('2027-03-10T09:20:00Z');
 const createValues = (source) => createFormValues(source, nowMs, 'Europe/Berlin');
@@ -28,7 +33,10 @@ test.each([
 
 test('a relative reminder that a new date puts in the past is an error', () => {
   const reminder = { id: 'a', audience: 'me', fireAt: '2999-01-01T00:00:00Z', offsetMinutes: 10 };
-  const values = { ...createValues({ title: 'a', dueAt: '2020-01-01T10:00:00Z' }), reminders: [reminder] };
+  const values = {
+    ...createValues({ title: 'a', dueAt: '2020-01-01T10:00:00Z' }),
+    reminders: [reminder],
+  };
 
   expect(getErrorFields(values)).toEqual(['reminders']);
 });
@@ -48,7 +56,12 @@ test('a task without a due date is created without its recurrence', () => {
 
 describe('createItemPatch', () => {
   const initial = createValues(
-    buildItem({ title: 'Old', body: 'Text', dueAt: '2027-03-10T16:00:00Z', assigneeIds: ['a', 'b'] }),
+    buildItem({
+      title: 'Old',
+      body: 'Text',
+      dueAt: '2027-03-10T16:00:00Z',
+      assigneeIds: ['a', 'b'],
+    }),
   );
 
   test('is empty when only the spelling of an instant differs', () => {

@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { luis, marta, pressControl, renderItemDetail, waitForRequest } from '../../../test/itemScreens';
+import {
+  luis,
+  marta,
+  pressControl,
+  renderItemDetail,
+  waitForRequest,
+} from '../../../test/itemScreens';
 
 const UPDATE_ROUTE = 'PATCH /items/{id}';
 const contributorProject = { ownerId: luis.userId, role: 'contributor', visibility: 'transparent' };
@@ -27,7 +33,9 @@ test('a contributor cannot delete someone else’s item, and is told why', async
   await pressControl('More actions');
 
   expect(screen.getByRole('button', { name: 'Delete task' })).toBeDisabled();
-  expect(screen.getByText('Only its creator or the project owner can delete it.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Only its creator or the project owner can delete it.'),
+  ).toBeOnTheScreen();
 });
 
 test('undoing "No date" restores the date and the recurrence', async () => {

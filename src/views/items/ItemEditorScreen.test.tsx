@@ -1,7 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
-import { buildPickedFile, createItemBackend, pressControl, waitForRequest } from '../../../test/itemScreens';
+import {
+  buildPickedFile,
+  createItemBackend,
+  pressControl,
+  waitForRequest,
+} from '../../../test/itemScreens';
 import { renderScreen } from '../../../test/renderScreen';
 import { ItemEditorScreen } from './ItemEditorScreen';
 
@@ -71,7 +76,9 @@ test('"Everyone" assigns every member, and an invitee cannot be chosen', async (
   const { backend } = await renderEditor({
     draft: { title: 'Hire a van' },
     setUp: (server) =>
-      server.on('GET /projects/{id}/invitations', () => buildPage([{ id: 'sam', email: 'sam@example.com' }])),
+      server.on('GET /projects/{id}/invitations', () =>
+        buildPage([{ id: 'sam', email: 'sam@example.com' }]),
+      ),
   });
 
   await pressControl('Assign people');

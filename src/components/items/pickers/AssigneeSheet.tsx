@@ -19,7 +19,12 @@ interface AssigneeSheetProps extends SelectionProps {
   excludedUserId?: string;
 }
 
-export function AssigneeSheet({ projectId, title = 'Assign to', excludedUserId, ...props }: AssigneeSheetProps) {
+export function AssigneeSheet({
+  projectId,
+  title = 'Assign to',
+  excludedUserId,
+  ...props
+}: AssigneeSheetProps) {
   const currentUser = useCurrentUser();
   const { members: allMembers, isLoading, error } = useMembers(projectId);
   const { invitations } = useProjectInvitations(projectId);
