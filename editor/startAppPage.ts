@@ -30,8 +30,11 @@ export function startAppPage(): void {
         editor.setEditable(message.isEditable);
         break;
       case 'showContent':
+        if (!editor.element.isConnected) {
+          editCount = message.editCount;
+          document.body.append(editor.element);
+        }
         if (message.editCount === editCount) editor.showContent(message.content);
-        if (!editor.element.isConnected) document.body.append(editor.element);
         break;
       case 'focusTitle':
         editor.focusTitle();

@@ -1,7 +1,8 @@
 import type { QuickNoteContent, SharedNote } from '../../src/api/schema.gen';
 import {
-  combineEdits,
+  appendEdit,
   mergeNoteEdit,
+  mergeNoteEdits,
   type NoteEdit,
 } from '../../src/utils/quickNotes/mergeNoteEdit';
 import { getLimitMessage } from '../../src/utils/quickNotes/noteLimits';
@@ -33,17 +34,11 @@ export class SharedNoteSession {
   }
 
   getContent(): QuickNoteContent {
-    return this.unsavedEdits.reduce(
-      (content, edit) => mergeNoteEdit(edit, content),
-      this.getStoredContent(),
-    );
+    return mergeNoteEdits(this.unsavedEdits, this.getStoredContent());
   }
 
   addEdit(edit: NoteEdit): void {
-    const lastEdit = this.unsentEdits.at(-1);
-    const combinedEdit = lastEdit && combineEdits(lastEdit, edit);
-    if (combinedEdit) this.unsentEdits.pop();
-    this.unsentEdits.push(combinedEdit ?? edit);
+    this.unsentEdits = appendEdit(this.unsentEdits, edit);
   }
 
   /** Saves the unsaved edits, or fetches other people's. Calls must not overlap. */

@@ -11,7 +11,7 @@ export type HostMessage =
   | { type: 'focusTitle' }
   | { type: 'blur' };
 
-/** From the editor page to the app. `editCount` counts the edits posted since `ready`. */
+/** From the editor page to the app. `editCount` continues from the first `showContent`. */
 export type EditorMessage =
   | { type: 'ready' }
   | { type: 'edit'; edit: NoteEdit; editCount: number }

@@ -14,10 +14,11 @@ export function isSameContent(first: QuickNoteContent, second: QuickNoteContent)
   return first.title === second.title && first.contentHtml === second.contentHtml;
 }
 
-/** Returns one edit with the effect of both, or undefined if `next` starts from another state. */
-export function combineEdits(previous: NoteEdit, next: NoteEdit): NoteEdit | undefined {
-  if (!isSameContent(previous.content, next.base)) return undefined;
-  return { base: previous.base, content: next.content };
+/** Appends `edit`, or extends the last of `edits` if `edit` continues from its result. */
+export function appendEdit(edits: NoteEdit[], edit: NoteEdit): NoteEdit[] {
+  const lastEdit = edits.at(-1);
+  if (!lastEdit || !isSameContent(lastEdit.content, edit.base)) return [...edits, edit];
+  return [...edits.slice(0, -1), { base: lastEdit.base, content: edit.content }];
 }
 
 /** Merges three ways by paragraph. Where both sides changed one, both versions are kept, marked. */
@@ -47,4 +48,8 @@ export function mergeNoteEdit(
     title: content.title,
     contentHtml: serializeBlocks([markConflict(remoteTitle)]) + contentHtml,
   };
+}
+
+export function mergeNoteEdits(edits: NoteEdit[], remote: QuickNoteContent): QuickNoteContent {
+  return edits.reduce((content, edit) => mergeNoteEdit(edit, content), remote);
 }

@@ -1,5 +1,99 @@
-import { Screen } from '../../components/ui';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import { QuickNoteCard } from '../../components/quickNotes/QuickNoteCard';
+import { TagFilterBar } from '../../components/quickNotes/TagFilterBar';
+import {
+  EmptyState,
+  ErrorState,
+  FloatingButton,
+  PullToRefresh,
+  Screen,
+  Skeleton,
+  SkeletonBlock,
+  Spinner,
+} from '../../components/ui';
+import { useProjectId } from '../../hooks/projects/useProjectId';
+import { useQuickNotes } from '../../hooks/quickNotes/useQuickNotes';
+import { useTags } from '../../hooks/tags/useTags';
+import { useAccount } from '../../hooks/useAccount';
+import { radii, sizes, spacing } from '../../theme';
 
 export function QuickNotesScreen() {
-  return <Screen />;
+  const navigation = useNavigation();
+  const projectId = useProjectId();
+  const { createId } = useAccount();
+  const { tags } = useTags(projectId);
+  const [selectedTagId, setSelectedTagId] = useState<string>();
+  const selectedTag = tags.find(({ id }) => id === selectedTagId);
+  const list = useQuickNotes(projectId, selectedTag?.id);
+
+  function startNote() {
+    navigation.navigate('QuickNoteEditor', { projectId, noteId: createId(), isNew: true });
+  }
+
+  function renderEmptyList() {
+    if (list.isLoading) return <ListSkeleton />;
+    if (list.error) {
+      return <ErrorState inline message={getErrorMessage(list.error)} onRetry={list.refresh} />;
+    }
+    return selectedTag ? (
+      <EmptyState
+        inline
+        drawing="tags"
+        title={`No notes tagged “${selectedTag.name}”`}
+        message="Add tags to a note from its menu."
+        action={{ label: 'Show all notes', onPress: () => setSelectedTagId(undefined) }}
+      />
+    ) : (
+      <EmptyState
+        inline
+        drawing="notes"
+        title="No quick notes yet"
+        message="Write a handbook, an agenda or a plan, and share it with anyone by link."
+        action={{ label: 'Start a note', onPress: startNote }}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      {tags.length > 0 && (list.notes.length > 0 || selectedTag) && (
+        <TagFilterBar tags={tags} selectedId={selectedTag?.id} onSelect={setSelectedTagId} />
+      )}
+      <FlashList
+        data={list.notes}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <QuickNoteCard note={item} />}
+        // Anchoring would hide a note that moves to the top when it is edited.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={list.fetchNextPage}
+        refreshControl={<PullToRefresh onRefresh={list.refresh} />}
+        ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={list.isFetchingNextPage ? <Spinner /> : null}
+        contentContainerStyle={styles.list}
+      />
+      <FloatingButton label="New quick note" icon="add" onPress={startNote} />
+    </Screen>
+  );
 }
+
+function ListSkeleton() {
+  return (
+    <Skeleton>
+      <View style={styles.skeleton}>
+        {[1, 2, 3].map((key) => (
+          <SkeletonBlock key={key} width="100%" height={136} radius={radii.card} />
+        ))}
+      </View>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: spacing.lg, paddingBottom: sizes.floatingButtonClearance },
+  skeleton: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+});

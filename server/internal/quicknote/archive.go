@@ -1,0 +1,54 @@
+package quicknote
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tercet/server/internal/access"
+	"tercet/server/internal/api"
+)
+
+const (
+	archiveInterval = 10 * time.Minute
+	// largeDeletionBytes is about one short paragraph with its markup.
+	largeDeletionBytes = 200
+	recentVersionCount = 50
+)
+
+// shouldArchive reports whether the state that a save replaces belongs in the history. Autosave
+// makes a version every second, so one author's continuous typing is archived only at intervals.
+func shouldArchive(note quickNote, content api.QuickNoteContent, authorID *uuid.UUID, now time.Time) bool {
+	if note.Title == "" && note.Excerpt == "" {
+		return false
+	}
+	deletedBytes := len(note.ContentHTML) - len(content.ContentHTML)
+	return valueOr(note.UpdatedBy, uuid.Nil) != valueOr(authorID, uuid.Nil) ||
+		now.Sub(note.ArchivedAt) >= archiveInterval ||
+		deletedBytes >= min(largeDeletionBytes, len(note.ContentHTML)/2)
+}
+
+// archiveVersion copies the note's current state into its history, which keeps the most recent
+// versions and the last one of each day. Members' and visitors' versions are counted apart, so
+// that no number of saves through a link can push a member's text out.
+func archiveVersion(write *access.Write, noteID uuid.UUID) error {
+	err := write.Tx.Exec(`
+		WITH archived AS (UPDATE quick_notes SET archived_at = ? WHERE id = ? RETURNING *)
+		INSERT INTO quick_note_versions (note_id, version, title, content_html, excerpt, author_id, saved_at)
+		SELECT id, version, title, content_html, excerpt, updated_by, updated_at FROM archived`,
+		write.Now, noteID).Error
+	if err != nil {
+		return fmt.Errorf("archive quick note %s: %w", noteID, err)
+	}
+	return write.Tx.Exec(`
+		DELETE FROM quick_note_versions WHERE note_id = ? AND version IN (
+			SELECT version FROM (
+				SELECT version,
+					row_number() OVER (PARTITION BY author_id IS NULL ORDER BY version DESC) AS overall_rank,
+					row_number() OVER (PARTITION BY author_id IS NULL, (saved_at AT TIME ZONE 'UTC')::date
+						ORDER BY version DESC) AS daily_rank
+				FROM quick_note_versions WHERE note_id = ?) AS ranked
+			WHERE overall_rank > ? AND daily_rank > 1)`,
+		noteID, noteID, recentVersionCount).Error
+}

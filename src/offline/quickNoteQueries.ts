@@ -1,0 +1,58 @@
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+
+import { hasStatus } from '../api/ApiError';
+import type { QuickNote } from '../api/schema.gen';
+import type { Account } from './Account';
+import { queryKeys } from './queryKeys';
+
+export interface QuickNoteTarget {
+  id: string;
+  projectId: string;
+}
+
+export function getQuickNoteKey(projectId: string, ...parameters: unknown[]) {
+  return queryKeys.projectResource(projectId, 'quickNotes', ...parameters);
+}
+
+/** Drops the content of notes that were deleted, or that the user may no longer view. */
+function removeUnlistedNotes({ queryClient }: Account, projectId: string, listedIds: unknown[]) {
+  queryClient.removeQueries({
+    queryKey: getQuickNoteKey(projectId, 'detail'),
+    predicate: (query) =>
+      query.getObserversCount() === 0 && !listedIds.includes(query.queryKey.at(-1)),
+  });
+}
+
+export function getQuickNoteListOptions(account: Account, projectId: string, tagId?: string) {
+  return infiniteQueryOptions({
+    queryKey: getQuickNoteKey(projectId, 'list', tagId ?? null),
+    async queryFn({ pageParam: cursor }) {
+      const page = await account.api.get('/projects/{id}/quick-notes', {
+        path: { id: projectId },
+        query: { cursor: cursor || undefined, tagId },
+      });
+      if (!tagId && !cursor && !page.nextCursor) {
+        const listedIds = page.data.map(({ id }) => id);
+        removeUnlistedNotes(account, projectId, listedIds);
+      }
+      return page;
+    },
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+/** The query's data is null for a note that was deleted, or that the user may not view. */
+export function getQuickNoteOptions({ api }: Account, { id, projectId }: QuickNoteTarget) {
+  return queryOptions({
+    queryKey: getQuickNoteKey(projectId, 'detail', id),
+    async queryFn(): Promise<QuickNote | null> {
+      try {
+        return await api.get('/quick-notes/{id}', { path: { id } });
+      } catch (error) {
+        if (hasStatus(error, 404)) return null;
+        throw error;
+      }
+    },
+  });
+}

@@ -1,0 +1,18 @@
+import type { QuickNoteSummary, UserSummary } from '../../api/schema.gen';
+
+export function getNoteTitle({ title }: { title: string }): string {
+  return title.trim() || 'Untitled note';
+}
+
+/** Says who can see a note. */
+export function describeAudience({ viewScope, editScope, editorIds }: QuickNoteSummary): string {
+  if (viewScope === 'link') return editScope === 'link' ? 'Link can edit' : 'Link can view';
+  if (viewScope === 'project') return 'Whole project';
+  return editorIds.length === 0 ? 'Only you' : `${editorIds.length + 1} people`;
+}
+
+/** An absent `author` is a link visitor. */
+export function describeAuthor(author: UserSummary | undefined, viewerId: string): string {
+  if (!author) return 'someone with the link';
+  return author.id === viewerId ? 'you' : author.displayName;
+}

@@ -1,0 +1,121 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildProject, DEFAULT_PROJECT_ID } from '../../../test/builders';
+import { createFakeBackend } from '../../../test/fakeBackend';
+import { buildQuickNote, serveQuickNotes } from '../../../test/fakeQuickNotes';
+import { renderScreen } from '../../../test/renderScreen';
+import { extractPlainText } from '../../utils/quickNotes/noteHtml';
+import { QuickNoteEditorScreen } from './QuickNoteEditorScreen';
+
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+
+async function renderEditor(initialNotes = [buildQuickNote()], params = {}) {
+  const backend = createFakeBackend();
+  backend.seed({ projects: [buildProject()] });
+  const notes = serveQuickNotes(backend, initialNotes);
+  const rendered = await renderScreen(QuickNoteEditorScreen, {
+    backend,
+    params: { projectId: DEFAULT_PROJECT_ID, noteId: 'note-1', ...params },
+  });
+  const getStoredText = () => extractPlainText(notes.get('note-1')?.contentHtml ?? '');
+  return { backend, notes, getStoredText, ...rendered };
+}
+
+async function replaceText(text, replacement) {
+  const field = await screen.findByLabelText('Note text');
+  fireEvent.changeText(field, field.props.value.replace(text, replacement));
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('an offline edit that meets a newer version is merged and resent', async () => {
+  const { backend, notes, getStoredText } = await renderEditor();
+  await screen.findByLabelText('Note text');
+  act(() => backend.setOnline(false));
+  await replaceText('First', 'First, mine');
+  await screen.findByText('Saved on this phone');
+  const note = notes.get('note-1');
+  const contentHtml = note.contentHtml.replace('Second', 'Second, theirs');
+  notes.set('note-1', { ...note, contentHtml, version: 2 });
+
+  act(() => backend.setOnline(true));
+
+  await screen.findByText('Saved just now');
+  expect(getStoredText()).toBe('First, mine\nSecond, theirs');
+  expect(screen.getByLabelText('Note text')).toHaveDisplayValue(/Second, theirs/);
+});
+
+test('typing just before leaving is saved', async () => {
+  const { getStoredText } = await renderEditor();
+  await replaceText('First', 'Last words');
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(getStoredText()).toBe('Last words\nSecond'));
+});
+
+test('a draft past the limit is kept, explained and guarded', async () => {
+  const { backend } = await renderEditor();
+
+  await replaceText('First', 'x'.repeat(1024 * 1024));
+  await screen.findByText(/too long to save/);
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note text').props.value.length).toBeGreaterThan(1024 * 1024);
+  expect(backend.getRequests('PATCH /quick-notes/{id}')).toEqual([]);
+});
+
+test('a new note is created by its first edit, and not by opening it', async () => {
+  const { notes, getStoredText } = await renderEditor([], { isNew: true });
+  await screen.findByText('New note');
+  expect(notes.size).toBe(0);
+
+  await replaceText('', '<p data-id="a">Hello</p>');
+
+  await waitFor(() => expect(getStoredText()).toBe('Hello'));
+});
+
+test('sharing asks first, then shares a link with a 256-bit token', async () => {
+  const { notes, services } = await renderEditor();
+  await pressButton('Share');
+  await pressButton('Share link');
+  expect(services.shareLink).not.toHaveBeenCalled();
+
+  await pressButton('Turn on link');
+
+  await waitFor(() => expect(notes.get('note-1').viewScope).toBe('link'));
+  const { shareToken } = notes.get('note-1');
+  expect(shareToken).toMatch(/^[0-9a-f]{64}$/);
+  expect(services.shareLink).toHaveBeenCalledWith(`${services.apiUrl}/n/${shareToken}`, 'Handbook');
+});
+
+test('a viewer can change neither the text nor the sharing', async () => {
+  await renderEditor([buildQuickNote({ ownerId: 'someone-else', canEdit: false })]);
+
+  await pressButton('Share');
+
+  expect(screen.getByLabelText('Note text')).toHaveProp('editable', false);
+  expect(await screen.findByRole('radio', { name: 'Everyone in the project' })).toBeDisabled();
+  expect(screen.getByText(/can change who has access/)).toBeOnTheScreen();
+});
+
+test('a note is sent as an HTML file with a safe name and title', async () => {
+  const { services } = await renderEditor([buildQuickNote({ title: '../<Plan>' })]);
+  await pressButton('More');
+
+  await pressButton('Send as a file');
+
+  expect(services.shareHtmlFile).toHaveBeenCalledWith(
+    '_.__Plan_.html',
+    expect.stringContaining('<h1>../&lt;Plan&gt;</h1><p data-id="a">First</p>'),
+  );
+});
+
+test('a note that is no longer shared says so', async () => {
+  await renderEditor([]);
+
+  expect(await screen.findByText('This note isn’t available')).toBeOnTheScreen();
+});

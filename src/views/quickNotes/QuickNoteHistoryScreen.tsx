@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import type { QuickNoteVersion } from '../../api/schema.gen';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import {
+  Avatar,
+  EmptyState,
+  ErrorState,
+  Header,
+  Icon,
+  ListRow,
+  PullToRefresh,
+  Screen,
+  SkeletonRows,
+  Text,
+} from '../../components/ui';
+import { useDateContext } from '../../hooks/dates/useDateContext';
+import { useNoteVersions } from '../../hooks/quickNotes/useNoteVersions';
+import { useAccount } from '../../hooks/useAccount';
+import type { ScreenProps } from '../../navigation/types';
+import { formatDateTime } from '../../utils/dates';
+import { describeAuthor } from '../../utils/quickNotes/noteLabels';
+
+const AVATAR_SIZE = 32;
+
+export function QuickNoteHistoryScreen({ navigation, route }: ScreenProps<'QuickNoteHistory'>) {
+  const { projectId, noteId } = route.params;
+  const { userId } = useAccount();
+  const dateContext = useDateContext();
+  const { versions, fetchNextPage, isLoading, error, refresh } = useNoteVersions(projectId, noteId);
+
+  function renderVersion({ version, savedAt, author, title, excerpt }: QuickNoteVersion) {
+    return (
+      <ListRow
+        title={formatDateTime(savedAt, dateContext)}
+        subtitle={`Edited by ${describeAuthor(author, userId)}`}
+        leading={
+          author ? (
+            <Avatar user={author} size={AVATAR_SIZE} />
+          ) : (
+            <Icon name="globe-outline" size={AVATAR_SIZE} />
+          )
+        }
+        onPress={() =>
+          navigation.navigate('QuickNoteVersion', { projectId, noteId, version, savedAt })
+        }
+      >
+        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          {excerpt || title || 'Empty note'}
+        </Text>
+      </ListRow>
+    );
+  }
+
+  function renderContent() {
+    if (isLoading) return <SkeletonRows rowCount={5} />;
+    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+    if (versions.length === 0) {
+      return (
+        <EmptyState
+          drawing="notes"
+          title="No earlier versions yet"
+          message="A version is kept when someone else edits, when a lot is deleted, and every ten minutes while you write."
+          action={{ label: 'Back to the note', onPress: () => navigation.goBack() }}
+        />
+      );
+    }
+    return (
+      <FlashList
+        data={versions}
+        keyExtractor={({ version }) => String(version)}
+        renderItem={({ item }) => renderVersion(item)}
+        onEndReached={fetchNextPage}
+        refreshControl={<PullToRefresh onRefresh={refresh} />}
+      />
+    );
+  }
+
+  return (
+    <Screen insetBottom>
+      <Header title="Version history" />
+      <SyncBanner />
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import { NoteEditorView } from '../../components/quickNotes/NoteEditorView';
+import { NoteSkeleton } from '../../components/quickNotes/NoteSkeleton';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { Button, ErrorState, Header, Screen, Text } from '../../components/ui';
+import { useDateContext } from '../../hooks/dates/useDateContext';
+import { useNoteVersion } from '../../hooks/quickNotes/useNoteVersions';
+import type { ScreenProps } from '../../navigation/types';
+import { showSnackbar } from '../../stores/snackbar';
+import { createThemedStyles, spacing } from '../../theme';
+import { formatDateTime } from '../../utils/dates';
+import { runReportingErrors } from '../../utils/runReportingErrors';
+
+export function QuickNoteVersionScreen({ navigation, route }: ScreenProps<'QuickNoteVersion'>) {
+  const { projectId, noteId, version, savedAt } = route.params;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dateContext = useDateContext();
+  const { content, restoreVersion, isRestoring, error, refresh } = useNoteVersion(noteId, version);
+
+  async function restoreAndReturn() {
+    await restoreVersion();
+    navigation.popTo('QuickNoteEditor', { projectId, noteId });
+    showSnackbar({ message: 'Version restored' });
+  }
+
+  return (
+    <Screen>
+      <Header title="Earlier version" subtitle={formatDateTime(savedAt, dateContext)} />
+      <SyncBanner />
+      {error && <ErrorState message={getErrorMessage(error)} onRetry={refresh} />}
+      {!error && !content && <NoteSkeleton />}
+      {content && (
+        <>
+          <NoteEditorView content={content} />
+          <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+            <Button
+              label="Restore this version"
+              loading={isRestoring}
+              onPress={() => runReportingErrors(restoreAndReturn())}
+            />
+            <Text variant="metadata" color="textSecondary" align="center">
+              The current text stays in the history.
+            </Text>
+          </View>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  footer: { gap: spacing.sm, padding: spacing.gutter, backgroundColor: colors.chrome },
+}));
