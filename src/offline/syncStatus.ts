@@ -6,6 +6,8 @@ export interface SyncStatus {
   /** Whether the last request got a response. */
   isServerReachable: boolean;
   storageProblem: 'full' | 'unreadable' | null;
+  /** The last message about a change that was saved only in part. */
+  notice: { message: string } | null;
 }
 
 export function createSyncStatusStore(): StoreApi<SyncStatus> {
@@ -13,6 +15,7 @@ export function createSyncStatusStore(): StoreApi<SyncStatus> {
     isConnected: true,
     isServerReachable: true,
     storageProblem: null,
+    notice: null,
   }));
 }
 

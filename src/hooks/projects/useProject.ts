@@ -16,7 +16,7 @@ export function useProject(projectId: string) {
     ...queryState,
     project,
     // A project that was just joined is missing until the running refetch returns.
-    isLoading: !project && query.isFetching,
+    isLoading: !project && query.isFetching && !query.isFetchedAfterMount,
     error: project ? null : queryState.error,
   };
 }

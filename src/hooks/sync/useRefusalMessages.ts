@@ -6,9 +6,9 @@ import { useAccount } from '../useAccount';
 
 const MESSAGE_DURATION_MS = 8000;
 
-/** Says why a change was refused, as it happens. Pending changes keeps the details. */
+/** Says why a change or a part of it was refused, as it happens. Pending changes keeps the details. */
 export function useRefusalMessages(): void {
-  const { queue } = useAccount();
+  const { queue, status } = useAccount();
   const navigation = useNavigation();
 
   useEffect(
@@ -26,5 +26,15 @@ export function useRefusalMessages(): void {
         });
       }),
     [queue, navigation],
+  );
+
+  useEffect(
+    () =>
+      status.subscribe(({ notice }, previous) => {
+        if (notice && notice !== previous.notice) {
+          showSnackbar({ message: notice.message, durationMs: MESSAGE_DURATION_MS });
+        }
+      }),
+    [status],
   );
 }

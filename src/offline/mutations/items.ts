@@ -18,6 +18,15 @@ const STATUS_VERBS = {
   unread: 'Mark as unread',
 };
 
+function reportSkippedIds({ status }: Account, { title, skippedAssigneeIds, skippedTagIds }: Item) {
+  const omissions = [
+    skippedAssigneeIds?.length && 'someone who has left the project',
+    skippedTagIds?.length && 'a tag that was deleted',
+  ].filter(Boolean);
+  if (omissions.length === 0) return;
+  status.setState({ notice: { message: `Saved “${title}” without ${omissions.join(' or ')}.` } });
+}
+
 /** Moves the cached counts with the item, so that they do not jump back until they are refetched. */
 function commitItem(account: Account, item: Item): void {
   const before = account.items.getItem(item.id);
@@ -27,6 +36,7 @@ function commitItem(account: Account, item: Item): void {
     projects?.map((project) => adjustProjectCounts(project, before, after, account.getViewer())),
   );
   account.feed.handleItemChanges(item.projectId, [item.id]);
+  reportSkippedIds(account, item);
 }
 
 const create = defineMutation<ItemTarget & { body: CreateItemRequest }, Item>({

@@ -233,3 +233,15 @@ test('an undo shows a deleted item again at once', async () => {
 
   expect(account.localItems.getItem(item.id).title).toBe(item.title);
 });
+
+test('the user is told when the server skips a deleted tag', async () => {
+  const { account, backend, queue, createItem } = await openTestAccount();
+  backend.on(CREATE_ITEM, (_, callDefault) => ({ ...callDefault(), skippedTagIds: ['deleted'] }));
+
+  await createItem(projectId, task);
+  await queue.flush();
+
+  expect(account.status.getState().notice.message).toBe(
+    'Saved “Book the hall” without a tag that was deleted.',
+  );
+});
