@@ -11,13 +11,20 @@ async function createTeam(visibility = 'transparent') {
   return { ana, luis, project, item };
 }
 
-test('acceptance 4: an assignment alerts the contributor and counts on People', async ({ openPhone }) => {
+test('acceptance 4: an assignment alerts the contributor and counts on People', async ({
+  openPhone,
+}) => {
   const { ana, luis, project, item } = await createTeam('private');
   const [ownerPage, contributorPage] = [await openPhone(ana), await openPhone(luis)];
   await enablePush(contributorPage);
-  await ownerPage.goto(`${new URL(ownerPage.url()).origin}/projects/${project.id}/items/${item.id}`);
+  await ownerPage.goto(
+    `${new URL(ownerPage.url()).origin}/projects/${project.id}/items/${item.id}`,
+  );
 
-  await ownerPage.getByRole('button', { name: /Assign|contributors/i }).first().click();
+  await ownerPage
+    .getByRole('button', { name: /Assign|contributors/i })
+    .first()
+    .click();
   await ownerPage.getByRole('checkbox', { name: 'Luis Ortega' }).click();
   await ownerPage.getByRole('button', { name: 'Done', exact: true }).click();
 
@@ -30,7 +37,9 @@ test('acceptance 4: an assignment alerts the contributor and counts on People', 
   await expect(contributorPage.getByText('1 task', { exact: true })).toBeVisible();
 });
 
-test('an edit appears on another phone without a list page being refetched', async ({ openPhone }) => {
+test('an edit appears on another phone without a list page being refetched', async ({
+  openPhone,
+}) => {
   const { ana, luis } = await createTeam();
   const [ownerPage, contributorPage] = [await openPhone(ana), await openPhone(luis)];
   await openProject(ownerPage, 'Spring Fair');

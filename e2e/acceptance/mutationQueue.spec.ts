@@ -11,7 +11,9 @@ const seed = Number(process.env.QUEUE_TEST_SEED ?? 1);
 const operationCount = Number(process.env.QUEUE_TEST_OPERATION_COUNT ?? 400);
 
 const createWeightedArbitrary = (weights: Record<string, number>) =>
-  fc.oneof(...Object.entries(weights).map(([name, weight]) => ({ weight, arbitrary: fc.constant(name) })));
+  fc.oneof(
+    ...Object.entries(weights).map(([name, weight]) => ({ weight, arbitrary: fc.constant(name) })),
+  );
 
 const operationArbitrary = fc.record({
   phoneIndex: fc.nat(1),
@@ -68,7 +70,11 @@ test('random edits under faults and restarts arrive exactly once', async () => {
   test.setTimeout(120_000 + operationCount * 100);
   const { ana, project, phones } = await createTeam();
   const simulation = new EditSimulation(project.id);
-  const faults = fc.sample(faultArbitrary, { seed, numRuns: operationCount * 2, unbiased: true }) as Fault[];
+  const faults = fc.sample(faultArbitrary, {
+    seed,
+    numRuns: operationCount * 2,
+    unbiased: true,
+  }) as Fault[];
   for (const phone of phones) phone.getNextFault = () => faults.pop() ?? 'none';
   const phoneOperations = {
     changeConnection: (phone, choice) => phone.setConnected(choice % 3 > 0),
@@ -77,7 +83,11 @@ test('random edits under faults and restarts arrive exactly once', async () => {
     loadProject: (phone) => phone.loadProject(project.id).catch(() => undefined),
   };
 
-  for (const operation of fc.sample(operationArbitrary, { seed, numRuns: operationCount, unbiased: true })) {
+  for (const operation of fc.sample(operationArbitrary, {
+    seed,
+    numRuns: operationCount,
+    unbiased: true,
+  })) {
     const performer = operation.name in phoneOperations ? phoneOperations : simulation;
     await performer[operation.name](phones[operation.phoneIndex], operation.choice);
   }
@@ -97,7 +107,9 @@ test('random edits under faults and restarts arrive exactly once', async () => {
     expect(item.status).toBe(expected.status);
     expect(new Set(item.assigneeIds)).toEqual(expected.assigneeIds);
     expect(getTexts(item.checklist)).toEqual(expected.checklistTexts.sort());
-    expect(getTexts(thread.filter(({ kind }) => kind === 'comment'))).toEqual(expected.commentTexts.sort());
+    expect(getTexts(thread.filter(({ kind }) => kind === 'comment'))).toEqual(
+      expected.commentTexts.sort(),
+    );
     expect(keptTitles).toEqual(expect.arrayContaining([...expected.unreplacedTitles]));
     expect(keptTitles).toEqual([...new Set(keptTitles)]);
   }
@@ -108,16 +120,31 @@ test('random edits under faults and restarts arrive exactly once', async () => {
     await phone.account.close();
   }
   const faultCounts = phones.map((phone) => phone.faultCounts);
-  const summary = { seed, operationCount, itemCount: serverItems.length, conflictCount, faultCounts };
+  const summary = {
+    seed,
+    operationCount,
+    itemCount: serverItems.length,
+    conflictCount,
+    faultCounts,
+  };
   console.info(JSON.stringify(summary));
 });
 
 test('a create whose response is lost twice makes one item and one notification', async () => {
-  const { ana, luis, project, phones: [phone] } = await createTeam();
+  const {
+    ana,
+    luis,
+    project,
+    phones: [phone],
+  } = await createTeam();
   const faults: Fault[] = ['lostResponse', 'lostResponse'];
   phone.getNextFault = () => faults.pop() ?? 'none';
 
-  await phone.actions.createItem(project.id, { type: 'task', title: 'Book', assigneeIds: [luis.id] });
+  await phone.actions.createItem(project.id, {
+    type: 'task',
+    title: 'Book',
+    assigneeIds: [luis.id],
+  });
   while (phone.account.queue.entries[0]?.status === 'pending') await phone.account.queue.flush();
 
   const inbox = await getData(luis.api.GET('/notifications'));
@@ -127,7 +154,11 @@ test('a create whose response is lost twice makes one item and one notification'
 });
 
 test('a completion that gets a 503 after an offline create stays pending and ends completed', async () => {
-  const { ana, project, phones: [phone] } = await createTeam();
+  const {
+    ana,
+    project,
+    phones: [phone],
+  } = await createTeam();
   const { localItems, queue } = phone.account;
   phone.setConnected(false);
   const id = await phone.actions.createItem(project.id, { type: 'task', title: 'Book' });

@@ -2,7 +2,14 @@ import { getData, withId } from '../../dev/demo/Account';
 import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { openProject } from '../support/navigation';
-import { getRow, goOffline, goOnline, readStorage, renameItem, restartApp } from '../support/offline';
+import {
+  getRow,
+  goOffline,
+  goOnline,
+  readStorage,
+  renameItem,
+  restartApp,
+} from '../support/offline';
 import { closeSheet, getTitleInput, typeInQuickAdd } from '../support/planning';
 
 async function openPhoneWithTask(openPhone) {
@@ -61,7 +68,9 @@ test('a project, tag, item, comment and file made offline all arrive', async ({ 
   await page.getByRole('button', { name: 'Attach a file' }).first().click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose files' }).click();
-  await (await fileChooser).setFiles({ name: 'list.txt', mimeType: 'text/plain', buffer: Buffer.from('tent') });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'list.txt', mimeType: 'text/plain', buffer: Buffer.from('tent') });
   await expect.poll(() => readStorage(page)).toContain('list.txt');
 
   await restartApp(page);
@@ -85,6 +94,8 @@ test('a refused edit says why and keeps its text', async ({ openPhone }) => {
   await goOnline(page);
   await page.getByRole('button', { name: 'Review' }).click();
 
-  await expect(page.getByText('It was deleted, or you no longer have access to it.', { exact: true })).toBeVisible();
+  await expect(
+    page.getByText('It was deleted, or you no longer have access to it.', { exact: true }),
+  ).toBeVisible();
   await expect(page.getByText('Book the field', { exact: true })).toBeVisible();
 });

@@ -14,7 +14,10 @@ test('inbox with alerts', async ({ openPhone }) => {
   const [ana, luis, marta] = await Promise.all(
     ['Ana Moreno', 'Luis Ortega', 'Marta Kim'].map((name) => createAccount(name)),
   );
-  const project = await ana.createProject({ name: 'Spring Fair', visibility: 'transparent' }, [luis, marta]);
+  const project = await ana.createProject({ name: 'Spring Fair', visibility: 'transparent' }, [
+    luis,
+    marta,
+  ]);
   const createOwnItem = (title) => ana.createItem(project, { title, assigneeIds: [ana.id] });
   await luis.createItem(project, { title: LONG_TITLE, assigneeIds: [ana.id] });
   await marta.invite(await marta.createProject({ name: 'Book club' }), ana.email);
@@ -65,7 +68,10 @@ test('notification settings', async ({ openPhone }) => {
   const page = await openPhone(await createAccount());
 
   for (const permission of ['denied', 'undetermined', 'granted']) {
-    await page.evaluate((value) => localStorage.setItem('tercet.pushPermission', value), permission);
+    await page.evaluate(
+      (value) => localStorage.setItem('tercet.pushPermission', value),
+      permission,
+    );
     await page.goto(`${getPreviewUrl()}/notification-settings`);
     await expect(page.getByRole('switch', { name: 'Reminders' })).toBeVisible();
     await captureScreen(page, `inbox/settings-${permission}`);
@@ -78,7 +84,9 @@ test('pending changes', async ({ openPhone }) => {
   const ana = await createAccount();
   const project = await ana.createProject({ name: 'Spring Fair' });
   const [refused, failing] = await Promise.all(
-    ['Order tickets', 'Call the plumber', 'Print posters'].map((title) => ana.createItem(project, { title })),
+    ['Order tickets', 'Call the plumber', 'Print posters'].map((title) =>
+      ana.createItem(project, { title }),
+    ),
   );
   const page = await openPhone(ana);
   await page.goto(`${getPreviewUrl()}/pending-changes`);
@@ -96,7 +104,9 @@ test('pending changes', async ({ openPhone }) => {
   await goOnline(page);
   await expect(page.getByText('A change wasn’t saved.')).toBeVisible();
   await captureScreen(page, 'sync/banner-refused');
-  await expect(page.getByText('2 changes couldn’t be saved.').last()).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('2 changes couldn’t be saved.').last()).toBeVisible({
+    timeout: 60_000,
+  });
 
   await refuseWrites(page, '**/api/v1/items/*', 503, 'unavailable');
   await renameItem(page, 'Print posters', LONG_TITLE);

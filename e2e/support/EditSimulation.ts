@@ -55,7 +55,9 @@ export class EditSimulation {
     const { id } = phone.user;
     const wasAssigned = assigneeIds.delete(id);
     if (!wasAssigned) assigneeIds.add(id);
-    await phone.actions.updateItem(item, { [wasAssigned ? 'removeAssigneeIds' : 'addAssigneeIds']: [id] });
+    await phone.actions.updateItem(item, {
+      [wasAssigned ? 'removeAssigneeIds' : 'addAssigneeIds']: [id],
+    });
   });
 
   toggleStatus = this.defineEdit(async (phone, item, expected) => {

@@ -24,27 +24,37 @@ function updateRows<Row>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   update: (data: RowData<Row>) => RowData<Row>,
+  emptyData?: RowData<Row>,
 ): void {
   const state = queryClient.getQueryState<RowData<Row>>(queryKey);
   const filters = { queryKey, exact: true };
   // A fetch that began before the write would replace it with older rows, so it is restarted.
   void queryClient.cancelQueries(filters);
-  if (state?.data) queryClient.setQueryData(queryKey, update(state.data));
+  const data = state?.data ?? emptyData;
+  if (data) queryClient.setQueryData(queryKey, update(data));
   if (!state?.data || state.isInvalidated || state.fetchStatus !== 'idle') {
     void queryClient.invalidateQueries(filters);
   }
 }
 
-/** Replaces `row` in a cached list, or appends it to the first page. An unfetched list is fetched. */
+/**
+ * Replaces `row` in a cached list, or appends it to the first page. A list that has no data yet is
+ * fetched; given `emptyData`, it shows `row` in the meantime.
+ */
 export function upsertRow<Row extends Identified>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   row: Row,
+  emptyData?: RowData<Row>,
 ): void {
-  updateRows<Row>(queryClient, queryKey, (data) =>
-    getRows(data).some(({ id }) => id === row.id)
-      ? mapPages(data, (rows) => rows.map((other) => (other.id === row.id ? row : other)))
-      : mapPages(data, (rows, pageIndex) => (pageIndex === 0 ? [...rows, row] : rows)),
+  updateRows<Row>(
+    queryClient,
+    queryKey,
+    (data) =>
+      getRows(data).some(({ id }) => id === row.id)
+        ? mapPages(data, (rows) => rows.map((other) => (other.id === row.id ? row : other)))
+        : mapPages(data, (rows, pageIndex) => (pageIndex === 0 ? [...rows, row] : rows)),
+    emptyData,
   );
 }
 

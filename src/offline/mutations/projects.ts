@@ -24,7 +24,7 @@ export const OWNER_PERMISSIONS: ProjectPermissions = {
 };
 
 function commitProject(account: Account, project: Project): void {
-  upsertRow(account.queryClient, queryKeys.projects, project);
+  upsertRow(account.queryClient, queryKeys.projects, project, []);
   account.feed.trackProject(project);
 }
 

@@ -10,7 +10,7 @@ interface TagTarget {
 }
 
 function commitTag(account: Account, tag: Tag): void {
-  upsertRow(account.queryClient, getTagsOptions(account, tag.projectId).queryKey, tag);
+  upsertRow(account.queryClient, getTagsOptions(account, tag.projectId).queryKey, tag, []);
 }
 
 const create = defineMutation<Tag, Tag>({
