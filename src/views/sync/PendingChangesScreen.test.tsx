@@ -29,7 +29,9 @@ async function queueEdit(prepareBackend) {
   await act(() => onRender.mock.lastCall[0].updateItem(item, { body: 'Ask for keys' }));
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 test('a refusal says why, and its text can be copied', async () => {
   await queueEdit((backend) => backend.refuse('PATCH /items/{id}', 403, 'permission_denied'));
