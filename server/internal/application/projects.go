@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"tercet/server/internal/account"
+	"tercet/server/internal/changefeed"
 	"tercet/server/internal/idempotency"
 	"tercet/server/internal/invitation"
 	"tercet/server/internal/jobs"
@@ -19,6 +20,7 @@ const cleanupInterval = 10 * time.Minute
 
 func (a *Application) wireAccountsAndProjects() {
 	a.API.Members = member.NewService(a.Platform)
+	a.API.Changes = changefeed.NewService(a.DB)
 	a.API.Tags = tag.NewService(a.Platform)
 	a.API.Accounts = account.NewService(a.Platform, a.API.Members)
 	a.API.Projects = project.NewService(a.Platform)

@@ -12,6 +12,7 @@ import (
 	"tercet/server/internal/account"
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
+	"tercet/server/internal/changefeed"
 	"tercet/server/internal/invitation"
 	"tercet/server/internal/member"
 	"tercet/server/internal/platform"
@@ -30,6 +31,7 @@ type Server struct {
 	Projects    *project.Service
 	Members     *member.Service
 	Tags        *tag.Service
+	Changes *changefeed.Service
 	Invitations *invitation.Service
 
 	ItemServices
