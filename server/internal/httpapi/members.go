@@ -5,6 +5,7 @@ import (
 
 	"tercet/server/internal/api"
 	"tercet/server/internal/lifecycle"
+	"tercet/server/internal/optional"
 )
 
 // ListMembers returns a page of a project's members.
@@ -27,7 +28,6 @@ func (s *Server) GetRemovalPreview(ctx context.Context, request api.GetRemovalPr
 
 // RemoveMember removes a contributor from a project.
 func (s *Server) RemoveMember(ctx context.Context, request api.RemoveMemberRequestObject) (api.RemoveMemberResponseObject, error) {
-	resetNoteLinks := request.Params.ResetNoteLinks != nil && *request.Params.ResetNoteLinks
-	removal := lifecycle.MemberRemoval{UserID: request.UserID, ResetNoteLinks: resetNoteLinks}
+	removal := lifecycle.MemberRemoval{UserID: request.UserID, ResetNoteLinks: optional.Get(request.Params.ResetNoteLinks)}
 	return api.RemoveMember204Response{}, s.Members.Remove(ctx, getActor(ctx), request.ID, removal)
 }

@@ -31,7 +31,7 @@ type Server struct {
 	Projects    *project.Service
 	Members     *member.Service
 	Tags        *tag.Service
-	Changes *changefeed.Service
+	Changes     *changefeed.Service
 	Invitations *invitation.Service
 
 	ItemServices

@@ -13,6 +13,7 @@ import (
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
 	"tercet/server/internal/database"
+	"tercet/server/internal/optional"
 	"tercet/server/internal/platform"
 	"tercet/server/internal/project"
 )
@@ -90,11 +91,7 @@ func loadAll(query *gorm.DB) ([]api.Invitation, error) {
 	if err := query.Scan(&rows).Error; err != nil {
 		return nil, fmt.Errorf("list invitations: %w", err)
 	}
-	invitations := make([]api.Invitation, len(rows))
-	for index, row := range rows {
-		invitations[index] = row.toAPI()
-	}
-	return invitations, nil
+	return optional.MapList(rows, pendingInvitation.toAPI), nil
 }
 
 func loadPage(query *gorm.DB, cursor *string) (api.InvitationList, error) {

@@ -13,6 +13,7 @@ import (
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
 	"tercet/server/internal/database"
+	"tercet/server/internal/optional"
 	"tercet/server/internal/platform"
 )
 
@@ -67,11 +68,7 @@ func (s *Service) List(ctx context.Context, actor access.Actor, projectID uuid.U
 	if err := query.Find(&views).Error; err != nil {
 		return api.MemberList{}, fmt.Errorf("list members of project %s: %w", projectID, err)
 	}
-	members := make([]api.Member, len(views))
-	for index, view := range views {
-		members[index] = view.toAPI()
-	}
-	members, nextCursor := database.CutPage(members, func(row api.Member) database.TimeKey {
+	members, nextCursor := database.CutPage(optional.MapList(views, memberView.toAPI), func(row api.Member) database.TimeKey {
 		return database.TimeKey{Time: row.JoinedAt, ID: row.UserID}
 	})
 	return api.MemberList{Data: members, NextCursor: nextCursor}, nil

@@ -10,6 +10,8 @@ import (
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
+	"tercet/server/internal/item"
+	"tercet/server/internal/sqlexpr"
 )
 
 type itemCounts struct {
@@ -22,22 +24,19 @@ type itemCounts struct {
 
 // countItems counts the items that the actor sees in each of their projects.
 func countItems(db *gorm.DB, actor access.Actor, members []access.Member, now time.Time) (map[uuid.UUID]itemCounts, error) {
-	year, month, day := now.In(actor.Location()).Date()
-	todayDate := time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
-	todayStart := time.Date(year, month, day, 0, 0, 0, 0, actor.Location())
-	isDone := gorm.Expr("(is_done OR ? = ANY(read_by_ids))", actor.ID)
-	hasEnded := gorm.Expr("(type = 'event' AND end_at < CASE WHEN all_day THEN ?::timestamptz ELSE ? END)", todayDate, now)
-	isPastDue := gorm.Expr("(type <> 'event' AND due_at < CASE WHEN all_day THEN ?::timestamptz ELSE ? END)", todayDate, todayStart)
+	viewer := item.NewViewer(actor, now)
+	isDone := item.Criteria{State: api.ItemStateDone}.BuildCondition(viewer)
+	isOpen := item.Criteria{State: api.ItemStateOpen}.BuildCondition(viewer)
+	isOverdue := sqlexpr.And(isOpen, item.BuildPastDueCondition(viewer.Today))
 
 	countsByProject := map[uuid.UUID]itemCounts{}
 	for _, isVisible := range access.PartitionVisibleItems(members) {
 		var rows []itemCounts
 		err := db.Raw(`
 			SELECT project_id, count(*) AS total_count, count(*) FILTER (WHERE ?) AS done_count,
-				count(*) FILTER (WHERE NOT ? AND NOT ?) AS open_count,
-				count(*) FILTER (WHERE NOT ? AND ?) AS overdue_count
+				count(*) FILTER (WHERE ?) AS open_count, count(*) FILTER (WHERE ?) AS overdue_count
 			FROM items WHERE ? AND deleted_at IS NULL GROUP BY project_id`,
-			isDone, isDone, hasEnded, isDone, isPastDue, isVisible).Scan(&rows).Error
+			isDone, isOpen, isOverdue, isVisible).Scan(&rows).Error
 		if err != nil {
 			return nil, fmt.Errorf("count items: %w", err)
 		}

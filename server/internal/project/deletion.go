@@ -138,9 +138,5 @@ func (s *Service) purge(ctx context.Context, projectID uuid.UUID) error {
 	if err := lifecycle.Run(s.Hooks.ProjectPurging, ctx, projectID); err != nil {
 		return err
 	}
-	db := s.DB.WithContext(ctx)
-	if err := database.DeleteInBatches(db, "items", "project_id = ?", projectID); err != nil {
-		return err
-	}
-	return db.Exec("DELETE FROM projects WHERE id = ?", projectID).Error
+	return s.DB.WithContext(ctx).Exec("DELETE FROM projects WHERE id = ?", projectID).Error
 }

@@ -12,6 +12,7 @@ import (
 	"tercet/server/internal/api"
 	"tercet/server/internal/database"
 	"tercet/server/internal/idempotency"
+	"tercet/server/internal/optional"
 	"tercet/server/internal/platform"
 	"tercet/server/internal/validation"
 )
@@ -53,12 +54,8 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, request api.Cr
 		CoverPattern: api.CoverPatternCircles,
 		CreatedAt:    s.Clock.Now(),
 	}
-	if request.Description != nil {
-		created.Description = *request.Description
-	}
-	if request.Visibility != nil {
-		created.Visibility = *request.Visibility
-	}
+	optional.Assign(&created.Description, request.Description)
+	optional.Assign(&created.Visibility, request.Visibility)
 	if request.Cover != nil {
 		created.CoverColor, created.CoverPattern = request.Cover.Color, request.Cover.Pattern
 	}

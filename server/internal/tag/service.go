@@ -17,6 +17,7 @@ import (
 	"tercet/server/internal/database"
 	"tercet/server/internal/idempotency"
 	"tercet/server/internal/lifecycle"
+	"tercet/server/internal/optional"
 	"tercet/server/internal/platform"
 	"tercet/server/internal/validation"
 )
@@ -68,9 +69,7 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, projectID uuid
 		return api.Tag{}, err
 	}
 	created := api.Tag{ID: idempotency.ResolveID(ctx, request.ID), ProjectID: projectID, Name: name, Color: DefaultColor}
-	if request.Color != nil {
-		created.Color = *request.Color
-	}
+	optional.Assign(&created.Color, request.Color)
 	err = s.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error { return Insert(write, created) })
 	if err != nil {
 		return api.Tag{}, err
