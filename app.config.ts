@@ -23,10 +23,10 @@ const config: ExpoConfig = {
   version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
   icon: './src/assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    userInterfaceStyle: 'automatic',
     googleServicesFile: hasFirebaseConfig ? iosConfigPath : undefined,
     config: { usesNonExemptEncryption: false },
   },

@@ -1,3 +1,6 @@
+// Constructing a polyfilled formatter is slow, so there is one.
+const numberFormat = new Intl.NumberFormat('en');
+
 /** Counts Unicode code points, the unit of every length limit on the server. */
 export function countCodePoints(text: string): number {
   return [...text].length;
@@ -5,7 +8,7 @@ export function countCodePoints(text: string): number {
 
 /** Formats a count with its noun: "1 task", "3 tasks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+  return `${numberFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns the first letters of the first and last words of `name`. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCodePoints } from './text';
+import { countCodePoints, formatCount } from './text';
 
 /** A string of at most `maxLength` code points. */
 export function createTextSchema(maxLength: number) {
@@ -8,7 +8,7 @@ export function createTextSchema(maxLength: number) {
     .string()
     .refine(
       (text) => countCodePoints(text) <= maxLength,
-      `Use ${maxLength.toLocaleString('en')} characters or fewer.`,
+      `Use ${formatCount(maxLength, 'character')} or fewer.`,
     )
     .refine((text) => !text.includes('\0'), 'This text has a character that can’t be saved.');
 }
