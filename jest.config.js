@@ -20,8 +20,13 @@ function createProject(platform) {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${esModulePackages.join('|')}|`),
     ),
-    // Jest 29 misreads the two-wildcard pattern in chrono-node's `exports`; Node and Metro do not.
-    moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
+    moduleNameMapper: {
+      // Jest 29 misreads the two-wildcard pattern in chrono-node's `exports`; Node and Metro do not.
+      '^chrono-node/en$': require.resolve('chrono-node/en'),
+      // Metro uses this source; the compiled copy lacks its worklets and logs an error per row.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
   };
 }
 
