@@ -62,6 +62,7 @@ export function createFakeProjectData(backend) {
     }),
     'PUT /device': () => undefined,
     'GET /filters': () => buildPage(),
+    'GET /projects/{id}/quick-notes': () => buildPage(),
     'GET /reminders': () => buildPage(),
     'GET /projects': () => buildPage([...projects.values()].map(stampProject)),
     'POST /projects': ({ body }) => stampProject(saveRow(projects, buildProject(body))),

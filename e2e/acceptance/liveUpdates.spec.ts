@@ -21,10 +21,7 @@ test('acceptance 4: an assignment alerts the contributor and counts on People', 
     `${new URL(ownerPage.url()).origin}/projects/${project.id}/items/${item.id}`,
   );
 
-  await ownerPage
-    .getByRole('button', { name: /Assign|contributors/i })
-    .first()
-    .click();
+  await ownerPage.getByRole('button', { name: 'Assign people' }).click();
   await ownerPage.getByRole('checkbox', { name: 'Luis Ortega' }).click();
   await ownerPage.getByRole('button', { name: 'Done', exact: true }).click();
 

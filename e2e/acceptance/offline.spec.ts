@@ -8,7 +8,7 @@ import {
   goOnline,
   readStorage,
   renameItem,
-  restartApp,
+  restartOffline,
 } from '../support/offline';
 import { closeSheet, getTitleInput, typeInQuickAdd } from '../support/planning';
 
@@ -40,7 +40,7 @@ test('acceptance 9: an offline edit survives a restart', async ({ openPhone }) =
   await openProject(page, 'Spring Fair');
   await renameItem(page, 'Book the hall', 'Book the field');
 
-  await restartApp(page);
+  await restartOffline(page);
   await openProject(page, 'Spring Fair');
   await expect(getRow(page, 'Book the field')).toContainText('Pending');
   await goOnline(page);
@@ -73,7 +73,7 @@ test('a project, tag, item, comment and file made offline all arrive', async ({ 
   ).setFiles({ name: 'list.txt', mimeType: 'text/plain', buffer: Buffer.from('tent') });
   await expect.poll(() => readStorage(page)).toContain('list.txt');
 
-  await restartApp(page);
+  await restartOffline(page);
   await goOnline(page);
 
   await expect.poll(() => readStorage(page)).not.toContain('idempotencyKey');

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getPreviewUrl } from './environment';
+import { getPreviewUrl, getServerUrl } from './environment';
 import { openTab } from './navigation';
 
 export const getRow = (page: Page, title: string) => page.getByRole('button', { name: title });
@@ -15,13 +15,15 @@ export async function goOffline(page: Page) {
 
 export const goOnline = (page: Page) => page.context().setOffline(false);
 
-/** Starts the app again. A phone has its code without a network, so the test runner serves it. */
-export async function restartApp(page: Page) {
-  await page.route(`${getPreviewUrl()}/**`, async (route) =>
-    route.fulfill({ response: await route.fetch() }),
-  );
+/** Restarts an offline app. The browser needs the network to load it, so only the API is cut off. */
+export async function restartOffline(page: Page) {
+  await page.goto('about:blank');
+  await page.route(`${getServerUrl()}/**`, (route) => route.abort());
+  await goOnline(page);
   await page.goto(getPreviewUrl());
   await expect(page.getByRole('tab', { name: 'Projects' })).toBeVisible();
+  await goOffline(page);
+  await page.unrouteAll();
 }
 
 /** Returns everything that the app has in its key-value storage, as one text. */

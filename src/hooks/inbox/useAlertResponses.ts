@@ -29,6 +29,7 @@ async function snoozeReminder(account: Account, { projectId, title }: DeviceAler
     recipientIds: [account.userId],
     fireAt: new Date(Date.now() + SNOOZE_MINUTES * millisecondsInMinute).toISOString(),
     offsetMinutes: null,
+    isSnooze: true,
   });
   showSnackbar({ message: `You’ll be reminded again in ${SNOOZE_MINUTES} minutes` });
 }

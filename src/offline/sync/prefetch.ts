@@ -5,6 +5,7 @@ import type { Account } from '../Account';
 import { getFiltersOptions } from '../filterQueries';
 import { getItemListOptions } from '../items/itemListRange';
 import { getMembersOptions, getProjectsOptions, getTagsOptions } from '../projectQueries';
+import { getQuickNoteListOptions } from '../quickNoteQueries';
 import { isOnline } from '../syncStatus';
 
 export const MAX_PREFETCHED_PROJECT_COUNT = 50;
@@ -19,6 +20,10 @@ async function prefetchProject(account: Account, projectId: string): Promise<voi
     queryClient.prefetchQuery(
       getItemListOptions(account, projectId, { state: 'open' }, MAX_PREFETCHED_ITEM_COUNT),
     ),
+    queryClient.prefetchInfiniteQuery({
+      ...getQuickNoteListOptions(account, projectId),
+      staleTime: Infinity,
+    }),
   ]);
 }
 
