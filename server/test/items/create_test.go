@@ -82,7 +82,7 @@ func TestInvalidItemIsRefusedByField(t *testing.T) {
 func TestStaleAssigneeAndTagAreSkippedAndReported(t *testing.T) {
 	f := newTransparentFixture(t)
 	tag := f.owner.CreateTag(t, f.project, "venue")
-	f.owner.Send(t, "DELETE", "/tags/"+tag.ID.String(), nil).RequireSuccess(t)
+	deleteTag(t, f.owner, tag)
 	f.owner.RemoveMember(t, f.project, f.other)
 
 	created := f.owner.CreateItem(t, f.project, JSON{"assigneeIds": listIDs(f.other, f.contributor), "tagIds": []uuid.UUID{tag.ID}})

@@ -87,3 +87,8 @@ func setTimeZone(t *testing.T, client *testserver.Client, timeZone string) {
 func withNewIdempotencyKey() testserver.RequestOption {
 	return testserver.WithHeader("Idempotency-Key", uuid.NewString())
 }
+
+func deleteTag(t *testing.T, client *testserver.Client, tag api.Tag) {
+	t.Helper()
+	client.Send(t, "DELETE", "/tags/"+tag.ID.String(), nil).RequireSuccess(t)
+}

@@ -1,0 +1,186 @@
+package items_test
+
+import (
+	"bytes"
+	"image"
+	"image/jpeg"
+	"image/png"
+	"mime"
+	"path/filepath"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tercet/server/internal/api"
+	"tercet/server/internal/media"
+	"tercet/server/test/testserver"
+)
+
+const fileText = "Opening hours"
+
+func getAttachmentPath(attached api.Attachment) string {
+	return "/attachments/" + attached.ID.String()
+}
+
+func upload(t *testing.T, client *testserver.Client, target api.Item, fileName string, content []byte) api.Attachment {
+	t.Helper()
+	return testserver.Decode[api.Attachment](t, client.UploadFile(t, target, fileName, content).RequireSuccess(t))
+}
+
+func uploadText(t *testing.T, client *testserver.Client, target api.Item) api.Attachment {
+	t.Helper()
+	return upload(t, client, target, "hours.txt", []byte(fileText))
+}
+
+func (f fixture) listMediaFiles(t *testing.T) []string {
+	t.Helper()
+	paths, err := filepath.Glob(filepath.Join(f.Config.MediaDirectory, "*", "*"))
+	require.NoError(t, err)
+	return paths
+}
+
+func TestNonASCIIFileKeepsItsNameAndBytes(t *testing.T) {
+	f := newTransparentFixture(t)
+	content := []byte("%PDF-1.7\n\x00\xff")
+	attached := upload(t, f.owner, f.owner.CreateItem(t, f.project), "Plan café 会議.pdf", content)
+
+	response := f.contributor.Send(t, "GET", getAttachmentPath(attached)+"/content", nil).RequireSuccess(t)
+
+	disposition, parameters, err := mime.ParseMediaType(response.Header.Get("Content-Disposition"))
+	require.NoError(t, err)
+	assert.Equal(t, "attachment", disposition)
+	assert.Equal(t, "Plan café 会議.pdf", parameters["filename"])
+	assert.Equal(t, "application/pdf", response.Header.Get("Content-Type"))
+	assert.Equal(t, "nosniff", response.Header.Get("X-Content-Type-Options"))
+	assert.Equal(t, content, response.Body)
+}
+
+func TestFileNameLosesItsDirectories(t *testing.T) {
+	f := newTransparentFixture(t)
+
+	attached := upload(t, f.owner, f.owner.CreateItem(t, f.project), `C:\Documents\hours.txt`, []byte(fileText))
+
+	assert.Equal(t, "hours.txt", attached.FileName)
+}
+
+func TestDownloadSupportsRanges(t *testing.T) {
+	f := newTransparentFixture(t)
+	attached := uploadText(t, f.owner, f.owner.CreateItem(t, f.project))
+
+	response := f.owner.Send(t, "GET", getAttachmentPath(attached)+"/content", nil, testserver.WithHeader("Range", "bytes=8-"))
+
+	assert.Equal(t, 206, response.Status)
+	assert.Equal(t, "hours", string(response.Body))
+}
+
+func TestFileSizeLimitIsExact(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.owner.CreateItem(t, f.project)
+	content := make([]byte, media.MaxFileBytes+1)
+
+	f.owner.UploadFile(t, task, "video.mov", content).RequireProblem(t, 413, "file_too_large")
+	assert.Empty(t, f.listMediaFiles(t))
+	assert.EqualValues(t, 52_428_800, upload(t, f.owner, task, "video.mov", content[1:]).SizeBytes)
+}
+
+func TestExecutableIsRefusedAndLeavesNoFile(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.owner.CreateItem(t, f.project)
+	for fileName, content := range map[string]string{
+		"setup.EXE":   fileText,
+		"setup.bat. ": fileText,
+		"notes.txt":   "#!/bin/bash\necho hello\n",
+		"photo.jpg":   "\x7fELF\x02\x01\x01" + strings.Repeat("\x00", 9) + "\x02\x00" + strings.Repeat("\x00", 64),
+	} {
+		f.owner.UploadFile(t, task, fileName, []byte(content)).RequireProblem(t, 415, "unsupported_file")
+	}
+
+	assert.Empty(t, f.listMediaFiles(t))
+	assert.Zero(t, f.CountRows(t, "media_files"))
+}
+
+func TestHEICIsAcceptedWithoutThumbnail(t *testing.T) {
+	f := newTransparentFixture(t)
+
+	attached := upload(t, f.owner, f.owner.CreateItem(t, f.project), "photo.heic", []byte("\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"))
+
+	assert.Equal(t, "image/heic", attached.MimeType)
+	assert.False(t, attached.HasThumbnail)
+}
+
+func TestImageHasScaledThumbnail(t *testing.T) {
+	f := newTransparentFixture(t)
+	var content bytes.Buffer
+	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 960, 600))))
+	attached := upload(t, f.owner, f.owner.CreateItem(t, f.project), "plan.png", content.Bytes())
+
+	response := f.other.Send(t, "GET", getAttachmentPath(attached)+"/thumbnail", nil).RequireSuccess(t)
+
+	thumbnail, err := jpeg.Decode(bytes.NewReader(response.Body))
+	require.NoError(t, err)
+	assert.Equal(t, image.Rect(0, 0, 480, 300), thumbnail.Bounds())
+}
+
+func TestRetriedUploadStoresOneFile(t *testing.T) {
+	f := newTransparentFixture(t)
+	task, key := f.owner.CreateItem(t, f.project), withNewIdempotencyKey()
+
+	for range 2 {
+		f.owner.UploadFile(t, task, "hours.txt", []byte(fileText), key).RequireSuccess(t)
+	}
+
+	assert.Equal(t, 1, f.owner.GetItem(t, task).AttachmentCount)
+	assert.Len(t, f.listMediaFiles(t), 1)
+}
+
+func TestTruncatedUploadIsRetryableAndLeavesNoFile(t *testing.T) {
+	f := newTransparentFixture(t)
+	path := testserver.GetItemPath(f.owner.CreateItem(t, f.project)) + "/attachments"
+	body := "--boundary\r\nContent-Disposition: form-data; name=\"file\"; filename=\"hours.txt\"\r\n\r\nOpen"
+
+	response := f.owner.Send(t, "POST", path, []byte(body), testserver.WithHeader("Content-Type", "multipart/form-data; boundary=boundary"))
+
+	response.RequireProblem(t, 408, "incomplete_upload")
+	assert.Empty(t, f.listMediaFiles(t))
+}
+
+func TestAttachmentOfHiddenItemIsNotFound(t *testing.T) {
+	f := newPrivateFixture(t)
+	task := f.owner.CreateItem(t, f.project)
+	attached := uploadText(t, f.owner, task)
+
+	f.contributor.Send(t, "GET", getAttachmentPath(attached)+"/content", nil).RequireProblem(t, 404, "not_found")
+	f.contributor.UploadFile(t, task, "hours.txt", []byte(fileText)).RequireProblem(t, 404, "not_found")
+}
+
+func TestDeletingAttachmentDeletesItsFile(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.owner.CreateItem(t, f.project)
+	attached := uploadText(t, f.contributor, task)
+
+	f.contributor.Send(t, "DELETE", getAttachmentPath(attached), nil).RequireSuccess(t)
+
+	assert.Empty(t, f.owner.ListAttachments(t, task))
+	assert.Zero(t, f.owner.GetItem(t, task).AttachmentCount)
+	assert.Empty(t, f.listMediaFiles(t))
+}
+
+func TestOtherContributorCannotDeleteAttachment(t *testing.T) {
+	f := newTransparentFixture(t)
+	attached := uploadText(t, f.contributor, f.owner.CreateItem(t, f.project))
+
+	f.other.Send(t, "DELETE", getAttachmentPath(attached), nil).RequireProblem(t, 403, "permission_denied")
+}
+
+func TestAbandonedUploadIsDeletedAfterOneDay(t *testing.T) {
+	f := newTransparentFixture(t)
+	_, err := f.App.API.Attachments.Store.Save(t.Context(), "hours.txt", strings.NewReader(fileText))
+	require.NoError(t, err)
+
+	f.runJobsAt(t, "2027-03-02T11:59:00Z")
+	assert.Len(t, f.listMediaFiles(t), 1)
+	f.runJobsAt(t, "2027-03-02T12:00:00Z")
+	assert.Empty(t, f.listMediaFiles(t))
+}
