@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMember, buildProject, buildTag, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createPlanningBackend } from '../../../test/fakePlanningData';
+import { pressByRole } from '../../../test/pressByRole';
 import { renderScreen } from '../../../test/renderScreen';
 import { QuickAddButton } from './QuickAddButton';
 
@@ -15,15 +16,14 @@ async function openQuickAdd(props = { projectId: DEFAULT_PROJECT_ID }, data = {}
     backend,
     routes: { ItemEditor: null },
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'New Tak' }));
+  await pressByRole('button', 'New Tak');
   return { backend, navigation, services };
 }
 
 const typeTitle = (text) => fireEvent.changeText(screen.getByLabelText('Title'), text);
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function addTask(backend) {
-  await pressButton('Add task');
+  await pressByRole('button', 'Add task');
   await waitFor(() => expect(backend.getRequests(CREATE_ITEM)).toHaveLength(1));
   return backend.getRequests(CREATE_ITEM)[0];
 }
@@ -42,7 +42,7 @@ test('a suggestion completes the name and assigns that member', async () => {
   const { backend } = await openQuickAdd();
   typeTitle('Collect the keys @lu');
 
-  await pressButton('Luis Ortega');
+  await pressByRole('button', 'Luis Ortega');
 
   expect((await addTask(backend)).body).toMatchObject({
     title: 'Collect the keys',
@@ -54,7 +54,7 @@ test('an unknown tag can be created from the suggestions', async () => {
   const { backend } = await openQuickAdd();
   typeTitle('Order the buns #food');
 
-  await pressButton('New tag “food”');
+  await pressByRole('button', 'New tag “food”');
   await screen.findByRole('button', { name: 'Remove food' });
 
   const { body } = await addTask(backend);
@@ -65,19 +65,19 @@ test('a dismissed date keeps its words', async () => {
   const { backend } = await openQuickAdd();
   typeTitle('Buy USA Today');
 
-  await pressButton('Remove Today');
+  await pressByRole('button', 'Remove Today');
 
   expect((await addTask(backend)).body).toMatchObject({ title: 'Buy USA Today', dueAt: null });
 });
 
 test.each([
-  ['tomorrow', 'Add a title.'],
+  ['tomorrow', 'Give it a title.'],
   ['x'.repeat(201), /200/],
 ])('an invalid title is refused and kept (%#)', async (text, message) => {
   await openQuickAdd();
   typeTitle(text);
 
-  await pressButton('Add task');
+  await pressByRole('button', 'Add task');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue(text);
@@ -86,9 +86,9 @@ test.each([
 test('a failed write gives the typed text back', async () => {
   const { services } = await openQuickAdd();
   typeTitle('Collect the keys');
-  jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk full'));
+  jest.spyOn(services.keyValueStorage, 'writeBatch').mockRejectedValue(new Error('disk full'));
 
-  await pressButton('Add task');
+  await pressByRole('button', 'Add task');
 
   expect(await screen.findByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Collect the keys');
@@ -97,10 +97,10 @@ test('a failed write gives the typed text back', async () => {
 test('“More details” opens the editor with the draft', async () => {
   const { navigation } = await openQuickAdd();
   typeTitle('Parking rules #venue');
-  fireEvent.press(screen.getByRole('radio', { name: 'Note' }));
+  await pressByRole('radio', 'Note');
   await screen.findByRole('button', { name: 'Remove venue' });
 
-  await pressButton('More details');
+  await pressByRole('button', 'More details');
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'ItemEditor',
@@ -113,8 +113,8 @@ test('outside a project, the item goes to the chosen project', async () => {
   const { backend } = await openQuickAdd({}, { projects });
   typeTitle('Call the plumber');
 
-  await pressButton('Project: Spring Fair');
-  fireEvent.press(screen.getByRole('radio', { name: 'Home' }));
+  await pressByRole('button', 'Project: Spring Fair');
+  await pressByRole('radio', 'Home');
 
   expect((await addTask(backend)).path.id).toBe('home');
 });

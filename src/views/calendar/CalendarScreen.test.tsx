@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildItem, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createPlanningBackend } from '../../../test/fakePlanningData';
+import { pressByRole } from '../../../test/pressByRole';
 import { renderScreen } from '../../../test/renderScreen';
 import { CalendarScreen } from './CalendarScreen';
 
@@ -21,7 +22,7 @@ async function renderCalendar(items = []) {
 test('an ended event stays in the calendar under the Open chip', async () => {
   await renderCalendar([buildEvent('Site walk', '2027-03-02')]);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Earlier days' }));
+  await pressByRole('button', 'Earlier days');
 
   expect(await screen.findByText('Site walk')).toBeOnTheScreen();
 });
@@ -32,7 +33,7 @@ test('tasks appear only once they are switched on', async () => {
   await screen.findByText('Site walk');
   expect(screen.queryByText('Pay the deposit')).toBeNull();
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Show tasks' }));
+  await pressByRole('checkbox', 'Show tasks');
 
   expect(await screen.findByText('Pay the deposit')).toBeOnTheScreen();
 });
@@ -51,7 +52,7 @@ test('a tap on a day creates an event on that day', async () => {
 
   fireEvent.press(await screen.findByLabelText(/(23 March|March 23), nothing planned/));
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Briefing 6pm');
-  fireEvent.press(screen.getByRole('button', { name: 'Add event' }));
+  await pressByRole('button', 'Add event');
 
   await waitFor(() => expect(backend.items.size).toBe(1));
   expect([...backend.items.values()][0]).toMatchObject({

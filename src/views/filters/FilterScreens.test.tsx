@@ -2,11 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildProject, buildTag, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { buildFilter, createPlanningBackend } from '../../../test/fakePlanningData';
+import { pressByRole } from '../../../test/pressByRole';
 import { renderScreen } from '../../../test/renderScreen';
 import { FilterEditorScreen } from './FilterEditorScreen';
 import { FiltersScreen } from './FiltersScreen';
-
-const pressByRole = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 async function renderFilters(data) {
   const backend = createPlanningBackend(data);

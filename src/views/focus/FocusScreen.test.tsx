@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildPage, buildUser } from '../../../test/builders';
 import { buildFilter, buildFocus, createPlanningBackend } from '../../../test/fakePlanningData';
+import { pressByRole } from '../../../test/pressByRole';
 import { renderScreen } from '../../../test/renderScreen';
 import { TextButton } from '../../components/ui';
 import { useSessionActions } from '../../hooks/session/useSessionActions';
@@ -27,7 +28,7 @@ test('completing the last task offline shows the all-done state', async () => {
   await screen.findByText('1 to do · 0 done');
   act(() => backend.setOnline(false));
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Complete Pay the deposit' }));
+  await pressByRole('checkbox', 'Complete Pay the deposit');
 
   expect(await screen.findByText('All done for today')).toBeOnTheScreen();
   expect(screen.getByText('0 to do · 1 done')).toBeOnTheScreen();
@@ -58,7 +59,7 @@ test('a change of the saved zone changes the day', async () => {
   await renderFocus({ items: [buildTask('Pay the deposit', '2027-03-11')] }, FocusWithZoneButton);
   await screen.findByText('Nothing to do today');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Change zone' }));
+  await pressByRole('button', 'Change zone');
 
   expect(await screen.findByText('Pay the deposit')).toBeOnTheScreen();
 });
@@ -70,7 +71,7 @@ test('“Move to today” moves only the user’s own items', async () => {
   const backend = await renderFocus({ items: [ownTask, otherTask], filters });
   await screen.findByText('Pay the deposit');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Move to today' }));
+  await pressByRole('button', 'Move to today');
 
   await waitFor(() => expect(backend.items.get(ownTask.id).dueAt).toMatch('2027-03-10'));
   expect(backend.getRequests('PATCH /items/{id}')).toHaveLength(1);
@@ -84,8 +85,8 @@ test('choosing a default filter offline applies it and counts what it hides', as
   await screen.findByText('Pay the deposit');
   act(() => backend.setOnline(false));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Filter: My items' }));
-  fireEvent.press(await screen.findByRole('radio', { name: 'Meetings' }));
+  await pressByRole('button', 'Filter: My items');
+  await pressByRole('radio', 'Meetings');
 
   expect(await screen.findByText('“Meetings” hides 1 Tak')).toBeOnTheScreen();
   expect(screen.queryByText('Pay the deposit')).toBeNull();
@@ -99,7 +100,7 @@ test('the count includes the pages that are not loaded, and “Show more” load
   await renderScreen(FocusScreen, { backend, user });
   await screen.findByText('2 to do · 0 done');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show more (1)' }));
+  await pressByRole('button', 'Show more (1)');
 
   expect(await screen.findByText('Second')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createPlanningBackend } from '../../../test/fakePlanningData';
+import { pressByRole } from '../../../test/pressByRole';
 import { renderScreen } from '../../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
 
@@ -50,7 +51,7 @@ test('no match in one project offers to search all of them', async () => {
   await renderSearch(backend, { projectId: DEFAULT_PROJECT_ID });
   typeQuery('plumber');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Search all projects' }));
+  await pressByRole('button', 'Search all projects');
 
   expect(await screen.findByText('Call the plumber')).toBeOnTheScreen();
 });
@@ -95,7 +96,7 @@ test('“See all” searches that section alone', async () => {
   await renderSearch(backend);
   typeQuery('hall');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'See all' }));
+  await pressByRole('button', 'See all');
 
   expect(await screen.findByText('Hall keys')).toBeOnTheScreen();
 });
