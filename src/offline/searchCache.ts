@@ -1,6 +1,6 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
-import type { Comment, Item, Project, QuickNoteSummary, SearchSection } from '../api/schema.gen';
+import type { Comment, Item, Project, SearchSection } from '../api/schema.gen';
 import {
   createItemResult,
   selectMatchingItems,
@@ -8,17 +8,14 @@ import {
   type SearchResult,
 } from '../utils/search/searchResults';
 import { createExcerpt } from '../utils/search/searchText';
-import { queryKeys } from './queryKeys';
+import { getCommentsKey } from './mutations/comments';
 import { getRows } from './queryRows';
 
 export interface CachedContent {
   queryClient: QueryClient;
   projects: Project[];
   items: Item[];
-}
-
-function readRows<Row>(queryClient: QueryClient, queryKey: QueryKey): Row[] {
-  return getRows<Row>(queryClient.getQueryData(queryKey));
+  quickNotes: { id: string; projectId: string; title: string; text: string }[];
 }
 
 function searchProjects({ projects }: CachedContent, terms: string[], limit: number) {
@@ -42,8 +39,9 @@ function searchComments({ queryClient, items }: CachedContent, terms: string[], 
   return items
     .filter(({ commentCount }) => commentCount > 0)
     .flatMap((item) => {
-      const queryKey = queryKeys.itemResource(item.projectId, item.id, 'comments');
-      const comments = readRows<Comment>(queryClient, queryKey);
+      const comments = getRows<Comment>(
+        queryClient.getQueryData(getCommentsKey(item.projectId, item.id)),
+      );
       return selectMatchingRows(comments, terms, ({ text }) => text).map((comment) => ({
         item,
         comment,
@@ -59,22 +57,10 @@ function searchComments({ queryClient, items }: CachedContent, terms: string[], 
     }));
 }
 
-function searchQuickNotes(
-  { queryClient, projects }: CachedContent,
-  terms: string[],
-  limit: number,
-) {
-  const notes = projects.flatMap(({ id }) =>
-    readRows<QuickNoteSummary>(queryClient, queryKeys.projectResource(id, 'quickNotes')),
-  );
-  return selectMatchingRows(notes, terms, ({ title, excerpt }) => `${title}\n${excerpt}`)
+function searchQuickNotes({ quickNotes }: CachedContent, terms: string[], limit: number) {
+  return selectMatchingRows(quickNotes, terms, ({ title, text }) => `${title}\n${text}`)
     .slice(0, limit)
-    .map(({ id, projectId, title, excerpt }) => ({
-      id,
-      projectId,
-      title,
-      excerpt: createExcerpt(excerpt, terms),
-    }));
+    .map(({ text, ...note }) => ({ ...note, excerpt: createExcerpt(text, terms) }));
 }
 
 const SEARCH_FUNCTIONS = {

@@ -11,8 +11,9 @@ const MODES: { mode: CalendarMode; label: string }[] = [
   { mode: 'agenda', label: 'Agenda' },
 ];
 
-/** Under this window width, "September 2027" does not fit beside the controls. */
-const FULL_TITLE_MIN_WIDTH = 420;
+// Estimates in points, which decide whether the month's name fits beside the controls.
+const CONTROLS_WIDTH = 256;
+const TITLE_CHARACTER_WIDTH = 10;
 
 interface CalendarToolbarProps {
   month: DayKey;
@@ -23,8 +24,9 @@ interface CalendarToolbarProps {
 
 export function CalendarToolbar({ month, mode, onShiftMonth, onChangeMode }: CalendarToolbarProps) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < FULL_TITLE_MIN_WIDTH;
+  const { width } = useWindowDimensions();
   const title = formatMonth(month);
+  const isTitleTooWide = title.length * TITLE_CHARACTER_WIDTH > width - CONTROLS_WIDTH;
 
   return (
     <View style={styles.toolbar}>
@@ -36,7 +38,7 @@ export function CalendarToolbar({ month, mode, onShiftMonth, onChangeMode }: Cal
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.title}
       >
-        {isNarrow ? title.replace(/^([a-z]{3})[a-z]{3,}/i, '$1') : title}
+        {isTitleTooWide ? title.replace(/^([a-z]{3})[a-z]{3,}/i, '$1') : title}
       </Text>
       <IconButton
         icon="chevron-back"

@@ -1,9 +1,11 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
 import type { FocusSection } from '../../api/schema.gen';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import type { Focus } from '../../hooks/focus/useFocus';
 import { useMoveOverdueItems } from '../../hooks/focus/useMoveOverdueItems';
 import { ItemSectionList, type ItemSection } from '../items/ItemSectionList';
-import { EmptyState, TextButton } from '../ui';
+import { EmptyState, PullToRefresh, TextButton } from '../ui';
 
 function FinishedState({ hasDoneItems }: { hasDoneItems: boolean }) {
   return hasDoneItems ? (
@@ -47,12 +49,23 @@ export function FocusList({ focus }: { focus: Focus }) {
     }),
     createSection('today', { title: 'Today', impliedDay: today }),
     createSection('doneToday', { title: 'Done today', impliedDay: today }),
-  ];
+  ].filter(({ items }) => items.length > 0);
+
+  if (sections.length === 0) {
+    return (
+      <ScrollView
+        refreshControl={<PullToRefresh onRefresh={focus.refresh} />}
+        contentContainerStyle={styles.centered}
+      >
+        <FinishedState hasDoneItems={false} />
+      </ScrollView>
+    );
+  }
 
   return (
     <ItemSectionList
       showProject
-      sections={sections.filter(({ items }) => items.length > 0)}
+      sections={sections}
       onRefresh={focus.refresh}
       ListHeaderComponent={
         focus.toDoCount === 0 ? <FinishedState hasDoneItems={focus.doneCount > 0} /> : null
@@ -60,3 +73,5 @@ export function FocusList({ focus }: { focus: Focus }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ centered: { flexGrow: 1 } });

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, typography } from '../../theme';
 import { splitByRanges, type TextRange } from '../../utils/search/searchText';
-import { Text, TextInput } from '../ui';
-import type { TextInputProps } from '../ui/TextInput';
+import { Text, TextInput, type TextInputProps } from '../ui';
 
 interface HighlightedInputProps extends TextInputProps {
   value: string;

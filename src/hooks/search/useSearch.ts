@@ -13,6 +13,7 @@ import {
 import { getSearchTerms } from '../../utils/search/searchText';
 import { useCachedItems } from '../items/useCachedItems';
 import { useProjects } from '../projects/useProjects';
+import { useCachedQuickNotes } from '../quickNotes/useCachedQuickNotes';
 import { useIsOnline } from '../sync/useIsOnline';
 import { useAccount } from '../useAccount';
 
@@ -80,11 +81,12 @@ export function useSearch({ query, projectId, section }: SearchParameters) {
   });
   const isFromCache = !isOnline || search.isError;
   const pages = search.data?.pages;
+  const quickNotes = useCachedQuickNotes(isFromCache, projectId);
 
   const groups = useMemo(() => {
     if (terms.length === 0) return [];
     const scopedProjects = projects.filter(({ id }) => !projectId || id === projectId);
-    const content = { queryClient, items, projects: scopedProjects };
+    const content = { queryClient, items, quickNotes, projects: scopedProjects };
     const limit = PAGE_SIZE * (section ? cachedPageCount : 1);
     return (section ? [section] : SEARCH_SECTIONS)
       .filter((name) => name !== 'projects' || !projectId)
@@ -100,6 +102,7 @@ export function useSearch({ query, projectId, section }: SearchParameters) {
     projectId,
     queryClient,
     items,
+    quickNotes,
     section,
     cachedPageCount,
     isFromCache,

@@ -5,6 +5,7 @@ import { AgendaList } from '../../components/calendar/AgendaList';
 import { CalendarOptions } from '../../components/calendar/CalendarOptions';
 import { CalendarToolbar, type CalendarMode } from '../../components/calendar/CalendarToolbar';
 import { DaySheet } from '../../components/calendar/DaySheet';
+import { EmptyAgenda } from '../../components/calendar/EmptyAgenda';
 import { MonthView } from '../../components/calendar/MonthView';
 import { FilterChipBar } from '../../components/filters/FilterChipBar';
 import { QuickAddButton } from '../../components/quickAdd/QuickAddButton';
@@ -29,7 +30,9 @@ export function CalendarScreen() {
   const calendar = useCalendarMonth(projectId, month, showsTasks);
   const { grid, itemsByDay, filter } = calendar;
   const agenda = listAgendaDays(itemsByDay, month, today, showsEarlierDays);
+  const defaultDay = month === currentMonth ? today : month;
 
+  const addEvent = (day: DayKey) => setSheet({ day, autoFocus: true });
   const shiftMonth = (monthCount: number) => setMonth(addMonthsToKey(month, monthCount));
   // The keyboard would cover the items of a day that has any.
   const openDay = (day: DayKey) => setSheet({ day, autoFocus: !itemsByDay.get(day)?.length });
@@ -62,7 +65,7 @@ export function CalendarScreen() {
           onChangeShowsTasks={setShowsTasks}
         />
       </View>
-      {calendar.isIncomplete && (
+      {calendar.isIncomplete && !calendar.error && (
         <Banner
           icon="alert-circle-outline"
           message="Showing what’s on this phone. There may be more."
@@ -77,15 +80,19 @@ export function CalendarScreen() {
       <CalendarToolbar month={month} mode={mode} onShiftMonth={shiftMonth} onChangeMode={setMode} />
       <AgendaList
         calendar={calendar}
-        agenda={agenda}
+        days={agenda.days}
         header={listHeader}
-        onAddEvent={(day) => setSheet({ day, autoFocus: true })}
+        emptyState={
+          <EmptyAgenda
+            calendar={calendar}
+            hasEarlierDays={agenda.hasEarlierDays}
+            isCompact={mode === 'month'}
+            onAddEvent={() => addEvent(defaultDay)}
+          />
+        }
+        onAddEvent={addEvent}
       />
-      <QuickAddButton
-        projectId={projectId}
-        type="event"
-        day={month === currentMonth ? today : month}
-      />
+      <QuickAddButton projectId={projectId} type="event" day={defaultDay} />
       {sheet && (
         <DaySheet
           {...sheet}
