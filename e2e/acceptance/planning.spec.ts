@@ -116,6 +116,22 @@ test('a tap on a calendar day creates an event on that day', async ({ openPhone 
     ]);
 });
 
+test('a swipe on the calendar changes the month and opens no day', async ({ openPhone }) => {
+  const { ana } = await createSpringFair();
+  const page = await openPhone(ana);
+  await openProject(page, 'Spring Fair');
+  await openTab(page, 'Calendar');
+  const grid = (await page.getByRole('group', { name: 'Month' }).boundingBox())!;
+
+  await page.mouse.move(300, grid.y + 100);
+  await page.mouse.down();
+  await page.mouse.move(60, grid.y + 100, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'Back to today' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('quick add sets the date, repeat, assignee and tag from one line', async ({ openPhone }) => {
   const { ana, luis, project, venue } = await createSpringFair();
   const page = await openPhone(ana);
@@ -154,6 +170,6 @@ test('search finds only visible items and comments, also offline', async ({ open
 
   await page.context().setOffline(true);
   await searchFor(page, 'cafe print');
-  await expect(page.getByText('Searching only what’s on this phone')).toBeVisible();
+  await expect(page.getByText('Searching this phone only')).toBeVisible();
   await expect(page.getByText('Print the café menu')).toBeVisible();
 });

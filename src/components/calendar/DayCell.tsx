@@ -63,16 +63,16 @@ export function DayCell({ day, items, isInMonth, dateContext, onPress }: DayCell
           {Number(day.slice(8))}
         </Text>
       </View>
-      <View style={styles.dots}>
-        {singleDayItems.slice(0, MAX_DOT_COUNT).map(({ id, type }) => (
-          <View key={id} style={[styles.dot, { backgroundColor: colors[DOT_COLORS[type]] }]} />
-        ))}
-      </View>
       {(startsEarlier || endsLater) && (
         <View
           style={[styles.bar, !startsEarlier && styles.barStart, !endsLater && styles.barEnd]}
         />
       )}
+      <View style={styles.dots}>
+        {singleDayItems.slice(0, MAX_DOT_COUNT).map(({ id, type }) => (
+          <View key={id} style={[styles.dot, { backgroundColor: colors[DOT_COLORS[type]] }]} />
+        ))}
+      </View>
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { FilterScope, Project } from '../../api/schema.gen';
-import { RadioRow, SectionHeader } from '../ui';
+import { Banner, RadioRow, SectionHeader } from '../ui';
 
 interface FilterScopeFieldProps {
   /** Undefined for a filter across projects, which is always personal. */
@@ -11,13 +11,15 @@ interface FilterScopeFieldProps {
   onChange: (scope: FilterScope) => void;
 }
 
-function describeProjectScope(project: Project | undefined): string {
+function getRestriction(project: Project | undefined): string | null {
   if (!project) return 'To share a filter, create it inside a project.';
-  if (project.permissions.canManageProjectFilters) return `Everyone in ${project.name} can use it.`;
+  if (project.permissions.canManageProjectFilters) return null;
   return `You can’t save project filters here. ${project.owner.displayName} can allow it in People.`;
 }
 
 export function FilterScopeField({ project, scope, disabled, onChange }: FilterScopeFieldProps) {
+  const restriction = getRestriction(project);
+
   return (
     <View role="radiogroup" aria-label="Who sees it">
       <SectionHeader title="Who sees it" />
@@ -30,11 +32,12 @@ export function FilterScopeField({ project, scope, disabled, onChange }: FilterS
       />
       <RadioRow
         label="Project"
-        subtitle={describeProjectScope(project)}
+        subtitle="Everyone in the project."
         checked={scope === 'project'}
-        disabled={disabled || !project?.permissions.canManageProjectFilters}
+        disabled={disabled || restriction !== null}
         onChange={() => onChange('project')}
       />
+      {restriction && <Banner icon="lock-closed-outline" message={restriction} />}
     </View>
   );
 }

@@ -36,14 +36,15 @@ export function MultipleChoiceChips<Value extends string>({
           disabled={disabled}
           onPress={() => onChange([])}
         />
-        {options.map(({ value, ...option }) => (
+        {options.map(({ value, label: optionLabel, dotColor }) => (
           <Chip
             key={value}
             role="checkbox"
+            label={optionLabel}
+            dotColor={selectedValues.includes(value) ? undefined : dotColor}
             selected={selectedValues.includes(value)}
             disabled={disabled}
             onPress={() => toggleValue(value)}
-            {...option}
           />
         ))}
       </ChipGroup>

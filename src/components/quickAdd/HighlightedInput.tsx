@@ -37,5 +37,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   container: { minHeight: sizes.touchTarget },
   text: { fontSize: typography.title.fontSize, lineHeight: 28 },
   copy: { color: 'transparent' },
-  highlight: { backgroundColor: colors.accentTint, borderRadius: radii.badge },
+  // The tint alone marks a phrase, so it is stronger than `accentTint`.
+  highlight: { backgroundColor: `${colors.accent}55`, borderRadius: radii.badge },
 }));

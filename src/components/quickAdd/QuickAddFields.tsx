@@ -7,6 +7,7 @@ import { coverColors, spacing } from '../../theme';
 import { formatSchedule } from '../../utils/dates';
 import { ITEM_TYPE_LABELS } from '../../utils/items/status';
 import type { ReferenceTrigger } from '../../utils/quickAdd/references';
+import { ChipStrip } from '../filters/ChipStrip';
 import { Chip, IconButton } from '../ui';
 import { PhraseChip } from './PhraseChip';
 
@@ -32,7 +33,7 @@ export function QuickAddFields({
 
   return (
     <View style={styles.row}>
-      <View style={styles.chips}>
+      <ChipStrip style={styles.chips}>
         {project && (
           <Chip
             label={project.name}
@@ -59,7 +60,7 @@ export function QuickAddFields({
         {draft.tagIds.length === 0 && (
           <Chip icon="pricetag-outline" aria-label="Tag" onPress={() => onInsertTrigger('#')} />
         )}
-      </View>
+      </ChipStrip>
       <IconButton
         icon="arrow-up-circle"
         label={`Add ${ITEM_TYPE_LABELS[draft.type].toLowerCase()}`}
@@ -73,11 +74,6 @@ export function QuickAddFields({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    paddingLeft: spacing.gutter,
-    paddingRight: spacing.sm,
-  },
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  chips: { flexGrow: 1, flexShrink: 1 },
 });

@@ -17,7 +17,7 @@ export function useMoveOverdueItems({ ownOverdueItems, hasUnloadedOwnOverdue, re
     const isConfirmed = await confirmAction({
       title: 'Move everything to today?',
       message: 'This also moves your overdue Taks that aren’t shown yet, and can’t be undone.',
-      confirmLabel: 'Move to today',
+      confirmLabel: 'Move all',
     });
     if (!isConfirmed) return;
     const { count } = await api.post('/focus/move-overdue');

@@ -83,8 +83,9 @@ export function createExcerpt(text: string, terms: string[]): string {
   if (!firstMatch) return '';
 
   const leadingCharacters = Array.from(line.slice(0, firstMatch.start));
-  const ellipsis = leadingCharacters.length > EXCERPT_LEAD_LENGTH ? '…' : '';
+  const isCut = leadingCharacters.length > EXCERPT_LEAD_LENGTH;
   const lead = leadingCharacters.slice(-EXCERPT_LEAD_LENGTH).join('');
   const rest = Array.from(line.slice(firstMatch.start)).slice(0, EXCERPT_LENGTH).join('');
-  return ellipsis + lead + rest;
+  // A cut lead drops its partial first word.
+  return (isCut ? `…${lead.replace(/^\S*\s/, '')}` : lead) + rest;
 }

@@ -104,3 +104,17 @@ test('the count includes the pages that are not loaded, and “Show more” load
 
   expect(await screen.findByText('Second')).toBeOnTheScreen();
 });
+
+test('“Move to today” asks the server when own overdue items are not loaded', async () => {
+  const backend = createPlanningBackend();
+  const overdue = { data: [buildTask('First', '2027-03-01')], nextCursor: 'next' };
+  backend.on('GET /focus', () => buildFocus({ overdue, overdueCount: 300, ownOverdueCount: 300 }));
+  backend.on('POST /focus/move-overdue', () => ({ count: 300 }));
+  await renderScreen(FocusScreen, { backend, user });
+  await screen.findByText('300 to do · 0 done');
+
+  await pressByRole('button', 'Move to today');
+  await pressByRole('button', 'Move all');
+
+  expect(await screen.findByText('Rescheduled 300 Taks')).toBeOnTheScreen();
+});
