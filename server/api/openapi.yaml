@@ -540,7 +540,11 @@ paths:
               $ref: "#/components/schemas/CompleteAuthorizationRequest"
       responses:
         "200":
-          $ref: "#/components/responses/IntegrationResponse"
+          description: The integration.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Integration"
         default:
           $ref: "#/components/responses/Problem"
   /integrations/{id}:
@@ -615,7 +619,11 @@ paths:
               $ref: "#/components/schemas/ConfigureIntegrationRequest"
       responses:
         "200":
-          $ref: "#/components/responses/IntegrationResponse"
+          description: The integration.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Integration"
         default:
           $ref: "#/components/responses/Problem"
   /integrations/{id}/sync:
@@ -626,7 +634,11 @@ paths:
       summary: Schedules a sync now, or as soon as the provider's rate limit allows.
       responses:
         "200":
-          $ref: "#/components/responses/IntegrationResponse"
+          description: The integration.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Integration"
         default:
           $ref: "#/components/responses/Problem"
   /projects/{id}/invitations:
@@ -1803,12 +1815,6 @@ components:
         application/problem+json:
           schema:
             $ref: "#/components/schemas/Problem"
-    IntegrationResponse:
-      description: The integration.
-      content:
-        application/json:
-          schema:
-            $ref: "#/components/schemas/Integration"
   schemas:
     Problem:
       type: object

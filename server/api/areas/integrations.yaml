@@ -46,7 +46,10 @@ paths:
             schema: { $ref: '#/components/schemas/CompleteAuthorizationRequest' }
       responses:
         '200':
-          $ref: '#/components/responses/IntegrationResponse'
+          description: The integration.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Integration' }
         default: { $ref: '#/components/responses/Problem' }
   /integrations/{id}:
     parameters: [{ $ref: '#/components/parameters/Id' }]
@@ -105,7 +108,10 @@ paths:
             schema: { $ref: '#/components/schemas/ConfigureIntegrationRequest' }
       responses:
         '200':
-          $ref: '#/components/responses/IntegrationResponse'
+          description: The integration.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Integration' }
         default: { $ref: '#/components/responses/Problem' }
   /integrations/{id}/sync:
     parameters: [{ $ref: '#/components/parameters/Id' }]
@@ -114,15 +120,12 @@ paths:
       summary: Schedules a sync now, or as soon as the provider's rate limit allows.
       responses:
         '200':
-          $ref: '#/components/responses/IntegrationResponse'
+          description: The integration.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Integration' }
         default: { $ref: '#/components/responses/Problem' }
 components:
-  responses:
-    IntegrationResponse:
-      description: The integration.
-      content:
-        application/json:
-          schema: { $ref: '#/components/schemas/Integration' }
   schemas:
     IntegrationState:
       type: string

@@ -101,8 +101,9 @@ type Client interface {
 	// ListChanges returns the changes after cursor, or every event in window if cursor is empty.
 	ListChanges(ctx context.Context, cursor string, window Window) (Changes, error)
 	GetEvent(ctx context.Context, eventID string) (Event, error)
-	// CreateEvent returns the existing event, unchanged, when creationKey was used before.
-	CreateEvent(ctx context.Context, creationKey uuid.UUID, fields Fields) (Event, error)
+	// CreateEvent returns the existing event, unchanged, when creationKey was used before. isWritten
+	// reports that the event was created from these fields.
+	CreateEvent(ctx context.Context, creationKey uuid.UUID, fields Fields) (event Event, isWritten bool, err error)
 	UpdateEvent(ctx context.Context, eventID, etag string, patch Patch) (Event, error)
 	// DeleteEvent succeeds when the event is already deleted.
 	DeleteEvent(ctx context.Context, eventID string) error

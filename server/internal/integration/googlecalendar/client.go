@@ -58,19 +58,21 @@ func (c *calendarClient) GetEvent(ctx context.Context, eventID string) (calendar
 	return decodeEvent(resource)
 }
 
-func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID, fields calendar.Fields) (calendar.Event, error) {
+func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID, fields calendar.Fields) (calendar.Event, bool, error) {
 	resource := encodePatch(calendar.Patch{Title: &fields.Title, Body: &fields.Body, Schedule: &fields.Schedule})
 	resource.Id = hex.EncodeToString(creationKey[:])
 
 	created, err := c.service.Events.Insert(c.calendarID, resource).Context(ctx).Do()
 	err = classifyError(err, provider.ErrTargetMissing)
 	if errors.Is(err, errDuplicateID) {
-		return c.GetEvent(ctx, resource.Id)
+		existing, err := c.GetEvent(ctx, resource.Id)
+		return existing, false, err
 	}
 	if err != nil {
-		return calendar.Event{}, err
+		return calendar.Event{}, false, err
 	}
-	return decodeEvent(created)
+	event, err := decodeEvent(created)
+	return event, true, err
 }
 
 func (c *calendarClient) UpdateEvent(ctx context.Context, eventID, etag string, patch calendar.Patch) (calendar.Event, error) {

@@ -23,7 +23,7 @@ func (c *calendarClient) GetEvent(ctx context.Context, eventID string) (calendar
 	return c.requestEvent(ctx, graphRequest{method: http.MethodGet, path: buildEventPath(eventID)})
 }
 
-func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID, fields calendar.Fields) (calendar.Event, error) {
+func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID, fields calendar.Fields) (calendar.Event, bool, error) {
 	write := encodePatch(calendar.Patch{Title: &fields.Title, Body: &fields.Body, Schedule: &fields.Schedule})
 	write.TransactionID = creationKey.String()
 
@@ -31,12 +31,14 @@ func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID,
 	err := c.graph.send(ctx, graphRequest{method: http.MethodPost, path: c.calendarPath + "/events", body: write}, &created)
 	var response *graphError
 	if errors.As(err, &response) && response.ExistingEventID != "" {
-		return c.GetEvent(ctx, response.ExistingEventID)
+		existing, err := c.GetEvent(ctx, response.ExistingEventID)
+		return existing, false, err
 	}
 	if err != nil {
-		return calendar.Event{}, classifyCalendarError(err)
+		return calendar.Event{}, false, classifyCalendarError(err)
 	}
-	return decodeEvent(created)
+	event, err := decodeEvent(created)
+	return event, true, err
 }
 
 func (c *calendarClient) UpdateEvent(ctx context.Context, eventID, etag string, patch calendar.Patch) (calendar.Event, error) {

@@ -1,0 +1,162 @@
+package calendarsync
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"tercet/server/internal/access"
+	"tercet/server/internal/database"
+	"tercet/server/internal/integration/calendar"
+	"tercet/server/internal/integration/provider"
+	"tercet/server/internal/item"
+)
+
+// maxPushSteps bounds the attempts at an event that keeps changing at the provider.
+const maxPushSteps = 6
+
+// pushChanges takes the most recently changed items first, so that a large backlog, or an event
+// that keeps failing, delays no new edit.
+func (r *syncRun) pushChanges(ctx context.Context) error {
+	var itemIDs []uuid.UUID
+	err := r.session.Transact(ctx, func(tx *database.Tx, installer access.Member) error {
+		return tx.Raw(`
+			SELECT items.id FROM items
+			LEFT JOIN calendar_links link ON link.item_id = items.id AND link.kind = ? AND link.calendar_id = ?
+			WHERE ? AND items.type = 'event' AND CASE
+				WHEN link.id IS NULL THEN items.deleted_at IS NULL AND items.end_at >= ?
+				ELSE link.item_version < items.version END
+			ORDER BY items.version DESC`,
+			r.session.Kind, r.session.TargetID, installer.VisibleItems(), buildWindow(r.now, singleEventDayCount).Start).Scan(&itemIDs).Error
+	})
+	if err != nil {
+		return fmt.Errorf("list items to push: %w", err)
+	}
+	return processEach(ctx, itemIDs, r.pushItem)
+}
+
+// pushItem takes one step at a time, each from freshly loaded state, until the link is up to date.
+func (r *syncRun) pushItem(ctx context.Context, itemID uuid.UUID) error {
+	for range maxPushSteps {
+		var source *item.Item
+		var itemLink *link
+		err := r.session.Transact(ctx, func(tx *database.Tx, installer access.Member) (err error) {
+			if source, err = findEventItem(tx.DB, installer, itemID); err != nil {
+				return err
+			}
+			itemLink, err = r.findLink(tx.DB, itemID)
+			return err
+		})
+		if err != nil || source == nil {
+			return err
+		}
+		if isDone, err := r.takePushStep(ctx, source, itemLink); isDone || err != nil {
+			return err
+		}
+	}
+	return fmt.Errorf("event of item %s changed during each of %d steps", itemID, maxPushSteps)
+}
+
+func (r *syncRun) takePushStep(ctx context.Context, source *item.Item, itemLink *link) (isDone bool, err error) {
+	switch {
+	case source.DeletedAt != nil:
+		return true, r.pushDeletion(ctx, source, itemLink)
+	case itemLink == nil || itemLink.State == stateCancelled || itemLink.State == stateDeleted:
+		return r.createEvent(ctx, source, nil)
+	case itemLink.State == stateCreating:
+		return r.createEvent(ctx, source, itemLink)
+	case itemLink.State == stateRejected && computeDigest(getItemFields(source)) != itemLink.ItemDigest:
+		return r.createEvent(ctx, source, nil)
+	case itemLink.State != stateLinked:
+		return true, r.markPushed(ctx, itemLink, source)
+	case itemLink.IsDeleting:
+		return false, r.checkLink(ctx, itemLink)
+	case itemLink.UnmergedEvent != nil:
+		return false, r.session.Write(ctx, func(write *access.Write) error {
+			return r.applyEvent(write, itemLink, *itemLink.UnmergedEvent)
+		})
+	default:
+		return r.updateEvent(ctx, source, itemLink)
+	}
+}
+
+// createEvent repeats the creation that itemLink began, or begins one when itemLink is nil.
+func (r *syncRun) createEvent(ctx context.Context, source *item.Item, itemLink *link) (isDone bool, err error) {
+	fields := getItemFields(source)
+	itemDigest := computeDigest(fields)
+	if itemLink == nil {
+		itemLink = r.newLink(source.ID)
+		itemLink.State, itemLink.ItemDigest, itemLink.EventDigest = stateCreating, itemDigest, itemDigest
+	}
+	itemLink.beginWrite(itemDigest, allFields)
+	err = r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
+		if err := r.selectLinks(tx.DB).Where("item_id = ?", source.ID).Delete(&link{}).Error; err != nil {
+			return err
+		}
+		return tx.Create(itemLink).Error
+	})
+	if err != nil {
+		return false, fmt.Errorf("store link of item %s: %w", source.ID, err)
+	}
+
+	event, isWritten, err := r.calendar.CreateEvent(ctx, itemLink.ID, fields)
+	switch {
+	case errors.Is(err, calendar.ErrEventNotFound):
+		return true, r.session.Write(ctx, func(write *access.Write) error { return r.applyDeletion(write, itemLink) })
+	case errors.Is(err, provider.ErrRejected):
+		itemLink.State = stateRejected
+		return true, r.recordRejection(ctx, source, itemLink, "%s didn’t accept this event, so it isn’t in that calendar.")
+	case err != nil:
+		return false, fmt.Errorf("create event of item %s: %w", source.ID, err)
+	case !isWritten:
+		return false, r.session.Write(ctx, func(write *access.Write) error { return r.applyEvent(write, itemLink, normalizeEvent(event)) })
+	default:
+		itemLink.finishWrite(normalizeEvent(event))
+		return true, r.markPushed(ctx, itemLink, source)
+	}
+}
+
+// updateEvent writes only the changed fields, so that attendees, meeting links and uncut text survive.
+func (r *syncRun) updateEvent(ctx context.Context, source *item.Item, itemLink *link) (isDone bool, err error) {
+	fields := getItemFields(source)
+	itemDigest := computeDigest(fields)
+	unsent := itemLink.listUnsentFields(itemDigest)
+	if unsent.isEmpty() {
+		return true, r.markPushed(ctx, itemLink, source)
+	}
+	itemLink.beginWrite(itemDigest, unsent)
+	if err := r.saveLink(ctx, itemLink); err != nil {
+		return false, err
+	}
+
+	event, err := r.calendar.UpdateEvent(ctx, itemLink.EventID, itemLink.ETag, buildPatch(fields, unsent))
+	switch {
+	case errors.Is(err, calendar.ErrETagMismatch), errors.Is(err, calendar.ErrEventNotFound):
+		return false, r.checkLink(ctx, itemLink)
+	case errors.Is(err, provider.ErrRejected):
+		return true, r.recordRejection(ctx, source, itemLink, "%s didn’t accept this change, so the event there is unchanged. Only its organizer may be able to edit it.")
+	case err != nil:
+		return false, fmt.Errorf("update event of item %s: %w", source.ID, err)
+	default:
+		itemLink.finishWrite(normalizeEvent(event))
+		return true, r.markPushed(ctx, itemLink, source)
+	}
+}
+
+// recordRejection keeps the item's edit, says in a comment that it did not sync, and stops retrying it.
+func (r *syncRun) recordRejection(ctx context.Context, source *item.Item, itemLink *link, messageFormat string) error {
+	itemLink.ItemDigest, itemLink.SentDigest, itemLink.ItemVersion = computeDigest(getItemFields(source)), digest{}, source.Version
+	return r.session.Write(ctx, func(write *access.Write) error {
+		if err := r.addSystemComment(write, *source, messageFormat); err != nil {
+			return err
+		}
+		return updateLink(write.Tx.DB, itemLink)
+	})
+}
+
+func (r *syncRun) markPushed(ctx context.Context, itemLink *link, source *item.Item) error {
+	itemLink.ItemVersion = source.Version
+	return r.saveLink(ctx, itemLink)
+}

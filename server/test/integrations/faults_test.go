@@ -1,0 +1,204 @@
+package integrations_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"tercet/server/internal/api"
+	"tercet/server/test/fakecalendar"
+	"tercet/server/test/testserver"
+)
+
+func TestCreateWithLostResponseMakesOneEvent(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Effect: fakecalendar.LostResponse})
+		created, _ := c.exportItem(t)
+
+		c.user.UpdateItem(t, created, JSON{"title": "Council visit"})
+		c.advance(t, maxRetryDelay)
+
+		assert.Equal(t, "Council visit", c.getOnlyEvent(t).Title)
+		assert.Len(t, c.listItems(t), 1)
+		assert.Empty(t, c.listCommentTexts(t, created, api.CommentKindConflict))
+	})
+}
+
+// loseCreateAndItsChange leaves an event that the next pull does not list, as when a change is late.
+func (c *connection) loseCreateAndItsChange(t *testing.T) api.Item {
+	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Effect: fakecalendar.LostResponse})
+	created, event := c.exportItem(t)
+	c.fake.EditEvent(event.ID, func(event *fakecalendar.Event) { event.CalendarID = "" })
+	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() {
+		c.fake.EditEvent(event.ID, func(event *fakecalendar.Event) { event.CalendarID = c.calendarID })
+	}})
+	return created
+}
+
+func TestRepeatedCreateAdoptsExistingEvent(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.loseCreateAndItsChange(t)
+
+		c.advance(t, maxRetryDelay)
+		c.sync(t)
+
+		assert.Len(t, c.listEvents(), 1)
+		assert.Len(t, c.listItems(t), 1)
+	})
+}
+
+func TestRepeatedCreateWithNewFieldsUpdatesExistingEvent(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		created := c.loseCreateAndItsChange(t)
+
+		c.user.UpdateItem(t, created, JSON{"title": "Council visit"})
+		c.server.RunSyncs(t)
+
+		assert.Equal(t, "Council visit", c.getOnlyEvent(t).Title)
+		assert.Equal(t, "Council visit", c.getOnlyItem(t).Title)
+	})
+}
+
+func TestUpdateWithLostResponseDoesNotUndoLaterEdit(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		created, _ := c.exportItem(t)
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPatch, Effect: fakecalendar.LostResponse})
+		c.user.UpdateItem(t, created, JSON{"title": "Council visit"})
+		c.server.RunSyncs(t)
+
+		c.user.UpdateItem(t, created, JSON{"title": "Site walk"})
+		c.server.RunSyncs(t)
+
+		assert.Equal(t, "Site walk", c.getOnlyItem(t).Title)
+		assert.Equal(t, "Site walk", c.getOnlyEvent(t).Title)
+	})
+}
+
+func TestDeleteWithLostResponseDoesNotUndoRestore(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		created, _ := c.exportItem(t)
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodDelete, Effect: fakecalendar.LostResponse})
+		c.user.DeleteItem(t, created)
+		c.passUndoPeriod(t)
+
+		c.restoreItem(t, created)
+		c.server.RunSyncs(t)
+
+		assert.Len(t, c.listItems(t), 1)
+		assert.Len(t, c.listEvents(), 1)
+	})
+}
+
+func TestDeletingAlreadyDeletedEventSucceeds(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		created, event := c.exportItem(t)
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodDelete, Before: func() { c.fake.DeleteEvent(event.ID) }})
+
+		c.user.DeleteItem(t, created)
+		c.passUndoPeriod(t)
+
+		assert.Equal(t, new(c.server.Clock.Now()), c.getIntegration(t).LastSyncAt)
+	})
+}
+
+func TestFailingEventBlocksNoOther(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.createItem(t)
+		c.createItem(t)
+		c.createItem(t)
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Effect: fakecalendar.Outage})
+
+		c.server.RunSyncs(t)
+		countBeforeRetry := len(c.listEvents())
+		c.advance(t, maxRetryDelay)
+
+		assert.Equal(t, 2, countBeforeRetry)
+		assert.Len(t, c.listEvents(), 3)
+	})
+}
+
+func TestUnstorableEventBlocksNoOther(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.fake.AddEvent(c.buildEvent(func(event *fakecalendar.Event) { event.End = time.Date(9999, 6, 1, 0, 0, 0, 0, time.UTC) }))
+
+		imported, _ := c.importEvent(t, setTitle("Site\x00 walk"))
+
+		assert.Equal(t, "Site walk", imported.Title)
+	})
+}
+
+func TestRateLimitSilencesEveryRequestUntilItEnds(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.fake.InjectFault(fakecalendar.Fault{Effect: fakecalendar.RateLimit})
+		c.sync(t)
+		readCount := c.fake.CountRequests(http.MethodGet)
+
+		c.server.Clock.Advance(2 * time.Second)
+		c.createItem(t)
+		c.sync(t)
+		readCountDuringLimit := c.fake.CountRequests(http.MethodGet)
+		c.advance(t, 3*time.Second)
+
+		assert.Equal(t, readCount, readCountDuringLimit)
+		assert.Len(t, c.listEvents(), 1)
+		assert.Nil(t, c.getIntegration(t).ErrorReason)
+	})
+}
+
+func TestLastingOutageIsReportedWithoutReconnectBannerAndClears(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		for range 3 {
+			c.fake.InjectFault(fakecalendar.Fault{Effect: fakecalendar.Outage})
+			c.sync(t)
+		}
+		duringOutage := c.getIntegration(t)
+
+		c.advance(t, maxRetryDelay)
+
+		assert.Equal(t, api.IntegrationStateConnected, duringOutage.State)
+		assert.Equal(t, new(api.IntegrationErrorReasonProviderUnavailable), duringOutage.ErrorReason)
+		assert.Nil(t, c.getIntegration(t).ErrorReason)
+	})
+}
+
+func TestSecondWorkerDoesNotSyncSameIntegration(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		var readCountBefore, readCountAfter int
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() {
+			readCountBefore = c.fake.CountRequests(http.MethodGet)
+			c.user.Send(t, http.MethodPost, testserver.GetIntegrationPath(c.integration)+"/sync", nil)
+			c.server.RunJobs(t)
+			readCountAfter = c.fake.CountRequests(http.MethodGet)
+		}})
+
+		c.exportItem(t)
+
+		assert.Equal(t, readCountBefore, readCountAfter)
+	})
+}
+
+func TestSyncOfStalledWorkerIsTakenOverWithoutDuplicate(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() { c.advance(t, 2*time.Minute) }})
+
+		c.exportItem(t)
+		c.sync(t)
+
+		assert.Len(t, c.listEvents(), 1)
+		assert.Len(t, c.listItems(t), 1)
+	})
+}
+
+func TestDisconnectDuringSyncStopsIt(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.createItem(t)
+		c.createItem(t)
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() { c.disconnect(t) }})
+
+		c.server.RunSyncs(t)
+
+		assert.Len(t, c.listEvents(), 1)
+	})
+}

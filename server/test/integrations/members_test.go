@@ -1,0 +1,115 @@
+package integrations_test
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"tercet/server/test/fakecalendar"
+)
+
+func setSharedUID(event *fakecalendar.Event) {
+	event.UID = "meeting@example.com"
+}
+
+func TestPrivateProjectSendsInstallerOnlyTheirOwnEvents(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		contributor := c.connectContributor(t)
+		c.createItem(t, JSON{"title": "Budget review"})
+		c.createItem(t, JSON{"title": "Stall setup", "assigneeIds": []uuid.UUID{contributor.user.ID}})
+
+		c.server.RunSyncs(t)
+
+		assert.Equal(t, "Stall setup", contributor.getOnlyEvent(t).Title)
+	})
+}
+
+func TestSwitchToTransparentSendsRevealedEvents(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		contributor := c.connectContributor(t)
+		c.exportItem(t)
+
+		c.makeTransparent(t)
+		c.server.RunSyncs(t)
+
+		assert.Len(t, contributor.listEvents(), 1)
+	})
+}
+
+func TestLosingAccessToItemStopsItsSyncAndDeletesNothing(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		contributor := c.connectContributor(t)
+		created, _ := c.exportItem(t, JSON{"assigneeIds": []uuid.UUID{contributor.user.ID}})
+
+		c.user.UpdateItem(t, created, JSON{"removeAssigneeIds": []uuid.UUID{contributor.user.ID}, "title": "Confidential"})
+		contributor.fake.EditEvent(contributor.getOnlyEvent(t).ID, setStart(eventStart.Add(day)))
+		c.advance(t, maxRetryDelay)
+
+		assert.Equal(t, "Site walk", contributor.getOnlyEvent(t).Title)
+		assert.Equal(t, eventStart, c.getOnlyItem(t).StartAt.MustGet())
+	})
+}
+
+func connectTwoAttendees(t *testing.T) (organizer, attendee *connection) {
+	organizer = newConnection(t, google)
+	organizer.makeTransparent(t)
+	return organizer, connectCalendar(t, addInstaller(t, organizer.user, organizer.project), organizer.project, outlook, "luis@example.com")
+}
+
+func TestMeetingInTwoCalendarsIsOneItem(t *testing.T) {
+	organizer, attendee := connectTwoAttendees(t)
+	organizer.fake.AddEvent(organizer.buildEvent(setSharedUID))
+	attendee.fake.AddEvent(attendee.buildEvent(setSharedUID))
+
+	organizer.advance(t, maxRetryDelay)
+
+	assert.Len(t, organizer.getOnlyItem(t).ExternalRefs, 2)
+	assert.Len(t, organizer.listEvents(), 1)
+	assert.Len(t, attendee.listEvents(), 1)
+}
+
+func TestSeriesInTwoCalendarsIsOneItemPerOccurrence(t *testing.T) {
+	organizer, attendee := connectTwoAttendees(t)
+	organizer.fake.AddWeeklySeries(organizer.buildEvent(setSharedUID), 3)
+	attendee.fake.AddWeeklySeries(attendee.buildEvent(setSharedUID), 3)
+
+	organizer.advance(t, maxRetryDelay)
+
+	assert.Len(t, organizer.listItems(t), 3)
+	assert.Len(t, attendee.listEvents(), 3)
+}
+
+func TestInvitationThatArrivesAfterOurCopyMakesNoSecondItem(t *testing.T) {
+	organizer, attendee := connectTwoAttendees(t)
+	organizer.importEvent(t, setSharedUID)
+	attendee.fake.AddEvent(attendee.buildEvent(setSharedUID))
+
+	attendee.sync(t)
+
+	assert.Len(t, organizer.listItems(t), 1)
+	assert.Len(t, organizer.listEvents(), 1)
+}
+
+func TestDecliningMeetingDoesNotCancelItForOrganizer(t *testing.T) {
+	organizer, attendee := connectTwoAttendees(t)
+	organizer.fake.AddEvent(organizer.buildEvent(setSharedUID))
+	_, invitation := attendee.importEvent(t, setSharedUID)
+
+	attendee.fake.DeleteEvent(invitation.ID)
+	attendee.sync(t)
+	organizer.passUndoPeriod(t)
+
+	assert.Len(t, organizer.listEvents(), 1)
+}
+
+func TestMatchingMeetingGivesNoAccessToHiddenItem(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		contributor := c.connectContributor(t)
+		hidden, _ := c.importEvent(t, setSharedUID)
+
+		own, _ := contributor.importEvent(t, setSharedUID)
+
+		assert.NotEqual(t, hidden.ID, own.ID)
+	})
+}

@@ -1,0 +1,141 @@
+package integrations_test
+
+import (
+	"net/http"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tercet/server/internal/api"
+	"tercet/server/test/fakecalendar"
+	"tercet/server/test/testserver"
+)
+
+func TestRefusedAccessTokenIsRefreshedOnceAndRequestRepeated(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodGet, Before: c.fake.OAuth.ExpireAccessTokens})
+
+		c.exportItem(t)
+
+		assert.Equal(t, 1, c.fake.OAuth.CountRefreshes())
+	})
+}
+
+func TestRefreshTokenSurvivesRefreshes(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		for range 3 {
+			c.advance(t, 2*time.Hour)
+		}
+
+		c.exportItem(t)
+
+		assert.Equal(t, 3, c.fake.OAuth.CountRefreshes())
+	})
+}
+
+func TestRotatedRefreshTokenIsStored(t *testing.T) {
+	c := newConnection(t, outlook)
+	firstRefreshToken := c.fake.OAuth.ListRefreshTokens(account)[0]
+	c.advance(t, 2*time.Hour)
+	c.fake.OAuth.RevokeRefreshToken(firstRefreshToken)
+
+	c.advance(t, 2*time.Hour)
+
+	assert.Equal(t, api.IntegrationStateConnected, c.getIntegration(t).State)
+}
+
+func TestConcurrentRequestsShareOneRefresh(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.server.Clock.Advance(2 * time.Hour)
+
+		var requests sync.WaitGroup
+		for range 3 {
+			requests.Go(func() {
+				assert.Equal(t, http.StatusOK, c.user.Send(t, http.MethodGet, testserver.GetIntegrationPath(c.integration)+"/targets", nil).Status)
+			})
+		}
+		requests.Wait()
+
+		assert.Equal(t, 1, c.fake.OAuth.CountRefreshes())
+	})
+}
+
+func TestRevokedGrantSetsErrorAndTellsOpenApps(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		cursor := c.user.ListChanges(t, c.project, "").Cursor
+		c.fake.OAuth.RevokeAccount(account)
+
+		c.sync(t)
+
+		current := c.getIntegration(t)
+		assert.Equal(t, api.IntegrationStateError, current.State)
+		assert.Equal(t, new(api.IntegrationErrorReasonGrantRevoked), current.ErrorReason)
+		assert.Contains(t, c.user.ListChanges(t, c.project, cursor).ChangedResources, api.ProjectResourceIntegrations)
+	})
+}
+
+func TestReconnectingResumesWithoutDuplicates(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		created, _ := c.exportItem(t)
+		c.fake.OAuth.RevokeAccount(account)
+		c.user.UpdateItem(t, created, JSON{"title": "Council visit"})
+		c.server.RunSyncs(t)
+
+		reconnected := c.user.Authorize(t, c.project, c.kind, account)
+		c.server.RunSyncs(t)
+
+		assert.Equal(t, c.integration.ID, reconnected.ID)
+		assert.Equal(t, api.IntegrationStateConnected, reconnected.State)
+		assert.Equal(t, "Council visit", c.getOnlyEvent(t).Title)
+	})
+}
+
+func TestReconnectingAnotherAccountAsksForCalendar(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		reconnected := c.user.Authorize(t, c.project, c.kind, "other@example.com")
+
+		assert.Equal(t, api.IntegrationStateNeedsTarget, reconnected.State)
+		assert.Nil(t, reconnected.Target)
+	})
+}
+
+func TestInvalidClientSecretDoesNotAskToReconnect(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.fake.OAuth.FailTokenRequests("invalid_client")
+
+		for range 3 {
+			c.advance(t, 2*time.Hour)
+		}
+
+		assert.Equal(t, api.IntegrationStateConnected, c.getIntegration(t).State)
+	})
+}
+
+func TestTokensAreNeitherStoredInPlainTextNorReturned(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		var stored string
+		require.NoError(t, c.server.DB.Raw("SELECT encode(encrypted_token, 'escape') FROM integration_accounts").Scan(&stored).Error)
+		returned := c.user.Send(t, http.MethodGet, testserver.GetProjectPath(c.project)+"/integrations", nil).Body
+
+		assert.NotEmpty(t, stored)
+		assert.NotRegexp(t, "access-|refresh-", stored+string(returned))
+	})
+}
+
+func TestGrantIsRevokedOnlyWithAccountsLastIntegration(t *testing.T) {
+	first := newConnection(t, google)
+	second := connectCalendar(t, first.user, first.user.CreateProject(t, api.ProjectVisibilityPrivate), google, account)
+
+	first.disconnect(t)
+	first.server.RunJobs(t)
+	tokensAfterFirst := first.fake.OAuth.ListRefreshTokens(account)
+	second.disconnect(t)
+	first.server.RunJobs(t)
+
+	assert.NotEmpty(t, tokensAfterFirst)
+	assert.Empty(t, first.fake.OAuth.ListRefreshTokens(account))
+	assert.Zero(t, first.server.CountRows(t, "integration_accounts"))
+}
