@@ -1,0 +1,213 @@
+import type { Page } from '@playwright/test';
+
+import { withId } from '../../dev/demo/Account';
+import { createAccount, createDemo, getRelativeDate } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import {
+  attachFiles,
+  confirmDialog,
+  createPhoto,
+  createSharedItem,
+  getButton,
+  getItemRow,
+  openItem,
+  openItemInProject,
+  openNewItemEditor,
+  pdfFile,
+  sendComment,
+  startDrag,
+} from '../support/items';
+import { openProject, openTab, signIn } from '../support/navigation';
+import { closeSheet, getChip } from '../support/planning';
+import { captureScreen } from '../support/screenshots';
+
+const capture = (page: Page, name: string) => captureScreen(page, `items/${name}`);
+
+async function captureSheet(page: Page, buttonName: string, name: string) {
+  await page.getByRole('button', { name: buttonName }).click();
+  await capture(page, name);
+  await closeSheet(page);
+}
+
+async function scrollToThreadEnd(page: Page) {
+  await page.getByRole('heading', { name: 'Comments' }).hover();
+  await page.mouse.wheel(0, 5000);
+}
+
+test('lists', async ({ openPhone }) => {
+  const { ana } = await createDemo();
+  const page = await openPhone(ana);
+  await openProject(page, 'Spring Fair');
+  const row = getItemRow(page, 'Pay the marquee deposit');
+  await row.waitFor();
+  await capture(page, 'list');
+
+  await startDrag(page, row, { x: 150, y: 0 });
+  await capture(page, 'list-swipe');
+  await page.mouse.up();
+  await capture(page, 'list-undo');
+
+  await getChip(page, 'Done').click();
+  await capture(page, 'list-done');
+
+  await openTab(page, 'People');
+  await page.getByRole('button', { name: /Luis.*tasks|tasks.*Luis/ }).first().click();
+  await capture(page, 'assigned');
+});
+
+test('list states', async ({ openPhone }) => {
+  const ana = await createAccount();
+  const project = await ana.createProject({ name: 'Spring Fair' });
+  const page = await openPhone();
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route('**/items?*', async (route) => {
+    await failure;
+    await route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } });
+  });
+  await signIn(page, ana);
+  await openProject(page, 'Spring Fair');
+  await capture(page, 'list-loading');
+  failRequests();
+  await getButton(page, 'Retry').waitFor();
+  await capture(page, 'list-error');
+  await page.unrouteAll();
+  await getButton(page, 'Retry').click();
+  await capture(page, 'list-empty');
+
+  const item = await ana.createItem(project, { title: 'Book the hall', status: 'completed' });
+  await page.getByText('All caught up').waitFor();
+  await capture(page, 'list-caught-up');
+  await getChip(page, 'Notes').click();
+  await capture(page, 'list-no-matches');
+
+  await getButton(page, 'Project menu').click();
+  await page.getByRole('button', { name: 'Recently deleted' }).click();
+  await capture(page, 'deleted-empty');
+  await ana.api.DELETE('/items/{id}', withId(item));
+  await getButton(page, 'Restore Book the hall').waitFor();
+  await capture(page, 'deleted');
+});
+
+test('detail and pickers', async ({ openPhone }) => {
+  const { ana } = await createDemo();
+  const page = await openPhone(ana);
+  await openItemInProject(page, 'Confirm the stall layout');
+  await page.getByRole('button', { name: 'Add a reminder' }).click();
+  await page.getByRole('button', { name: 'Tomorrow morning' }).click();
+  await attachFiles(page, [{ ...pdfFile, name: 'Layout v3.pdf' }]);
+  await page.getByText('Layout v3.pdf').waitFor();
+  await expect(page.getByText('Pending')).toHaveCount(0);
+  await capture(page, 'detail');
+
+  await captureSheet(page, 'Date:', 'picker-date');
+  await captureSheet(page, 'Assigned to', 'picker-assignees');
+  await captureSheet(page, 'Tags:', 'picker-tags');
+  await captureSheet(page, 'For you', 'picker-reminders');
+  await captureSheet(page, 'Attach a file', 'picker-attachments');
+  await getButton(page, 'Repeat: Never').click();
+  await capture(page, 'picker-repeat');
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await page.getByRole('checkbox', { name: 'Thursday' }).click();
+  await capture(page, 'picker-repeat-custom');
+  await getButton(page, 'Done').click();
+  await captureSheet(page, 'Edit Mark the fire lane', 'checklist-step');
+
+  await page.getByRole('textbox', { name: 'Write a comment' }).pressSequentially('Thanks @');
+  await scrollToThreadEnd(page);
+  await capture(page, 'thread-mention');
+  await page.getByRole('textbox', { name: 'Write a comment' }).clear();
+  await captureSheet(page, 'Options for Ana', 'thread-menu');
+
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Delete task').click();
+  await capture(page, 'detail-delete');
+  await confirmDialog(page, 'Cancel');
+  await getButton(page, 'Back').click();
+  await openItem(page, 'Parking rules from the school');
+  await capture(page, 'detail-note');
+});
+
+test('editor', async ({ openPhone }) => {
+  const { ana } = await createSharedItem({ body: 'Ask for the side room too.' });
+  const page = await openPhone(ana);
+  await openProject(page, 'Spring Fair');
+  await openNewItemEditor(page, 'Task');
+  await capture(page, 'editor-new');
+
+  await page.getByRole('radio', { name: 'Event' }).click();
+  await page.getByLabel('Start time').fill('10:00');
+  await page.getByLabel('End time').fill('09:00');
+  await attachFiles(page, [pdfFile, { ...pdfFile, name: 'setup.exe' }]);
+  await getButton(page, 'Save').click();
+  await capture(page, 'editor-errors');
+  await getButton(page, 'Cancel').click();
+  await capture(page, 'editor-discard');
+  await confirmDialog(page, 'Discard');
+
+  await openItem(page, 'Book the hall');
+  await getButton(page, 'Edit').click();
+  await capture(page, 'editor-existing');
+});
+
+test('photos, conflicts, offline and permissions', async ({ openPhone }) => {
+  const { ana, luis, item } = await createSharedItem();
+  await ana.updateItem(item, { body: 'Ask for the side room.', baseBody: '' });
+  await luis.updateItem(item, { body: 'Rates: example.com/hall', baseBody: '' });
+  await ana.updateItem(item, { dueAt: getRelativeDate(-1, '12:00') });
+  const page = await openPhone(luis);
+  await openItemInProject(page);
+  await attachFiles(page, [await createPhoto(page, 'Hall.png'), await createPhoto(page, 'Dusk.png', 20)]);
+  await expect.poll(async () => (await ana.getItem(item)).attachmentCount).toBe(2);
+  await capture(page, 'detail-photos');
+  await getButton(page, 'View Hall.png').click();
+  await capture(page, 'photo-viewer');
+  await getButton(page, 'Back').click();
+  await captureSheet(page, 'More actions', 'detail-no-permission');
+
+  await page.context().grantPermissions([]);
+  await getButton(page, 'Attach a file').click();
+  await getButton(page, 'Take a photo').click();
+  await capture(page, 'camera-denied');
+  await confirmDialog(page, 'Not now');
+
+  await page.context().setOffline(true);
+  await attachFiles(page, [pdfFile]);
+  await sendComment(page, 'The caretaker has the keys.');
+  await capture(page, 'thread-offline');
+  await page.context().setOffline(false);
+
+  await ana.api.DELETE('/items/{id}', withId(item));
+  await page.getByText('This Tak isn’t available').waitFor();
+  await capture(page, 'detail-gone');
+});
+
+test('extremes', async ({ openPhone }) => {
+  const ana = await createAccount();
+  const people = await Promise.all(
+    Array.from({ length: 12 }, (_, index) => createAccount(`Maximiliana Featherstonehaugh ${index}`)),
+  );
+  const project = await ana.createProject({ name: 'Spring Fair' }, people);
+  const tags = await Promise.all(
+    Array.from({ length: 10 }, (_, index) => ana.createTag(project, `permits and paperwork ${index}`)),
+  );
+  const title = 'Agree the long list of safety measures with the council. '.repeat(4).slice(0, 200);
+  await ana.createItem(project, {
+    title,
+    type: 'event',
+    startAt: getRelativeDate(9, '09:00'),
+    endAt: getRelativeDate(12, '18:00'),
+    assigneeIds: people.map(({ id }) => id),
+    tagIds: tags.map(({ id }) => id),
+  });
+  const page = await openPhone(ana);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openProject(page, 'Spring Fair');
+  await getItemRow(page, title).waitFor();
+  await capture(page, 'extremes-list');
+  await openItem(page, title);
+  await capture(page, 'extremes-detail');
+  await captureSheet(page, 'Assigned to', 'extremes-assignees');
+  await getButton(page, 'Edit').click();
+  await capture(page, 'extremes-editor');
+});
