@@ -51,7 +51,10 @@ test('lists', async ({ openPhone }) => {
   await capture(page, 'list-done');
 
   await openTab(page, 'People');
-  await page.getByRole('button', { name: /Luis.*tasks|tasks.*Luis/ }).first().click();
+  await page
+    .getByRole('button', { name: /Luis.*tasks|tasks.*Luis/ })
+    .first()
+    .click();
   await capture(page, 'assigned');
 });
 
@@ -157,7 +160,10 @@ test('photos, conflicts, offline and permissions', async ({ openPhone }) => {
   await ana.updateItem(item, { dueAt: getRelativeDate(-1, '12:00') });
   const page = await openPhone(luis);
   await openItemInProject(page);
-  await attachFiles(page, [await createPhoto(page, 'Hall.png'), await createPhoto(page, 'Dusk.png', 20)]);
+  await attachFiles(page, [
+    await createPhoto(page, 'Hall.png'),
+    await createPhoto(page, 'Dusk.png', 20),
+  ]);
   await expect.poll(async () => (await ana.getItem(item)).attachmentCount).toBe(2);
   await capture(page, 'detail-photos');
   await getButton(page, 'View Hall.png').click();
@@ -185,11 +191,15 @@ test('photos, conflicts, offline and permissions', async ({ openPhone }) => {
 test('extremes', async ({ openPhone }) => {
   const ana = await createAccount();
   const people = await Promise.all(
-    Array.from({ length: 12 }, (_, index) => createAccount(`Maximiliana Featherstonehaugh ${index}`)),
+    Array.from({ length: 12 }, (_, index) =>
+      createAccount(`Maximiliana Featherstonehaugh ${index}`),
+    ),
   );
   const project = await ana.createProject({ name: 'Spring Fair' }, people);
   const tags = await Promise.all(
-    Array.from({ length: 10 }, (_, index) => ana.createTag(project, `permits and paperwork ${index}`)),
+    Array.from({ length: 10 }, (_, index) =>
+      ana.createTag(project, `permits and paperwork ${index}`),
+    ),
   );
   const title = 'Agree the long list of safety measures with the council. '.repeat(4).slice(0, 200);
   await ana.createItem(project, {

@@ -1,14 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import { useItemList } from '../../hooks/items/useItemList';
 import type { ItemFilter } from '../../offline/items/itemFilter';
-import { spacing, type ColorName } from '../../theme';
+import { sizes, spacing, type ColorName } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { groupItems, type SectionKey } from '../../utils/items/sections';
-import { ErrorState, SkeletonRows, Spinner, Text } from '../ui';
+import { ErrorState, PullToRefresh, SkeletonRows, Spinner, Text, TextButton } from '../ui';
 import { ItemSectionList, type ItemSection } from './ItemSectionList';
 
 const SECTION_HEADERS: Record<SectionKey, { title: string; color?: ColorName }> = {
@@ -51,24 +51,41 @@ export function ProjectItemList({ projectId, filter, emptyState }: ProjectItemLi
     return <ErrorState message={getErrorMessage(list.error)} onRetry={list.refresh} />;
   }
 
+  const incompleteNotice = list.isIncomplete && (
+    <Text variant="secondary" color="textSecondary" align="center" style={styles.footer}>
+      Showing what’s saved on this phone, so this list may be incomplete.
+    </Text>
+  );
+
+  if (items.length === 0 && !hasNextPage) {
+    return (
+      <ScrollView
+        refreshControl={<PullToRefresh onRefresh={list.refresh} />}
+        contentContainerStyle={styles.empty}
+      >
+        {incompleteNotice}
+        {emptyState}
+      </ScrollView>
+    );
+  }
+
   return (
     <ItemSectionList
       sections={sections}
       onRefresh={list.refresh}
       onEndReached={list.fetchNextPage}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<TextButton label="Show more" onPress={list.fetchNextPage} />}
       ListFooterComponent={
         <>
           {list.isFetchingNextPage && <Spinner style={styles.footer} />}
-          {list.isIncomplete && (
-            <Text variant="secondary" color="textSecondary" align="center" style={styles.footer}>
-              Showing what’s saved on this phone, so this list may be incomplete.
-            </Text>
-          )}
+          {incompleteNotice}
         </>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ footer: { padding: spacing.gutter } });
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, paddingBottom: sizes.control },
+  footer: { padding: spacing.gutter },
+});

@@ -14,8 +14,11 @@ export function useComments(projectId: string, itemId: string) {
   const query = useInfiniteQuery({
     queryKey: getCommentsKey(projectId, itemId),
     queryFn: ({ pageParam }) =>
-      api.get('/items/{id}/comments', { path: { id: itemId }, query: { cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
+      api.get('/items/{id}/comments', {
+        path: { id: itemId },
+        query: { cursor: pageParam ?? undefined },
+      }),
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     enabled: !useIsUnsynced(itemId),
   });

@@ -43,7 +43,7 @@ const upload = defineMutation<ItemChildTarget & PickedFile, ItemAttachment>({
       onUploadProgress,
     }),
   commit: ({ queryClient }, attachment, { projectId, itemId }) =>
-    upsertRow(queryClient, getAttachmentsKey(projectId, itemId), attachment),
+    upsertRow(queryClient, getAttachmentsKey(projectId, itemId), attachment, []),
 });
 
 const remove = defineMutation<ItemChildTarget & { fileName: string }, ItemAttachment, void>({

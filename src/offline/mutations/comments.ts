@@ -10,6 +10,8 @@ export interface CommentContent {
   mentions: Mention[];
 }
 
+const EMPTY_THREAD = { pages: [{ data: [], nextCursor: null }], pageParams: [null] };
+
 export function getCommentsKey(projectId: string, itemId: string) {
   return queryKeys.itemResource(projectId, itemId, 'comments');
 }
@@ -19,7 +21,12 @@ function createRequestBody({ text, mentions }: CommentContent) {
 }
 
 function commitComment(account: Account, comment: Comment, target: ItemChildTarget): void {
-  upsertRow(account.queryClient, getCommentsKey(target.projectId, target.itemId), comment);
+  upsertRow(
+    account.queryClient,
+    getCommentsKey(target.projectId, target.itemId),
+    comment,
+    EMPTY_THREAD,
+  );
 }
 
 const create = defineMutation<ItemChildTarget & CommentContent & { authorName: string }, Comment>({

@@ -35,7 +35,7 @@ const create = defineMutation<CreateVariables, Reminder>({
       },
     }),
   commit: ({ queryClient, userId }, reminder, { projectId, itemId }) => {
-    upsertRow(queryClient, getRemindersKey(projectId, itemId), reminder);
+    upsertRow(queryClient, getRemindersKey(projectId, itemId), reminder, []);
     if (reminder.recipientIds.includes(userId))
       upsertRow(queryClient, queryKeys.upcomingReminders, reminder);
   },

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -27,6 +27,9 @@ import { queryKeys } from '../../offline/queryKeys';
 /** Keeps a focused checklist field above the composer, which rides on the keyboard. */
 const COMPOSER_CLEARANCE = 112;
 
+/** Past this offset the title has scrolled away, and the header shows it instead. */
+const TITLE_SCROLL_OFFSET = 80;
+
 export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>) {
   const { projectId, itemId } = route.params;
   const { item, ...itemState } = useItem(itemId);
@@ -34,6 +37,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   const { syncProject, queryClient } = useAccount();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const shouldScrollToEnd = useRef(false);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
 
   const openEditor = () => navigation.navigate('ItemEditor', { projectId, itemId });
 
@@ -55,6 +59,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   return (
     <Screen key={itemId}>
       <Header
+        title={isTitleHidden ? item?.title : undefined}
         actions={
           item && (
             <ItemHeaderActions
@@ -76,6 +81,10 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
             keyboardDismissMode="on-drag"
             refreshControl={<PullToRefresh onRefresh={refresh} />}
             onContentSizeChange={revealSentComment}
+            scrollEventThrottle={100}
+            onScroll={({ nativeEvent }) =>
+              setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+            }
           >
             <ItemHeading item={item} onEdit={openEditor} />
             <ItemProperties item={item} />

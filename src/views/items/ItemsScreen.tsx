@@ -25,7 +25,7 @@ export function ItemsScreen() {
         title: 'Nothing here yet',
         message: hasHiddenItems
           ? 'This project is private, so you see only what you create or are assigned.'
-          : 'Add the first task, event or note of this project.',
+          : 'Add its first task, event or note.',
         action: createAction,
       };
     }

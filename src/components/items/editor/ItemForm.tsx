@@ -15,7 +15,7 @@ import {
   type ItemFormValues,
 } from '../../../utils/items/itemForm';
 import { runReportingErrors } from '../../../utils/runReportingErrors';
-import { EditorHeader, FormScroll } from '../../ui';
+import { EditorHeader, FormScroll, showSnackbar } from '../../ui';
 import { ItemPropertyFields } from './ItemPropertyFields';
 import { ItemTextFields } from './ItemTextFields';
 import { ItemTypeField } from './ItemTypeField';
@@ -26,6 +26,11 @@ interface ItemFormProps {
   /** The item to edit; omit it to create one from `draft`. */
   item?: Item;
   draft?: Partial<CreateItemRequest>;
+}
+
+/** The invalid field may be scrolled out of view. */
+function reportInvalidFields() {
+  showSnackbar({ message: 'Not saved yet. Check the marked fields.' });
 }
 
 export function ItemForm({ projectId, item, draft = {} }: ItemFormProps) {
@@ -61,7 +66,7 @@ export function ItemForm({ projectId, item, draft = {} }: ItemFormProps) {
         onSave={() => {
           // The keyboard could hide an error under the lower fields.
           Keyboard.dismiss();
-          void form.handleSubmit(saveItem)();
+          void form.handleSubmit(saveItem, reportInvalidFields)();
         }}
       />
       <FormScroll padded={false}>
