@@ -1,9 +1,8 @@
 const path = require('node:path');
 const { getConfig } = require('expo/config');
 
-// Config plugins only affect the native project, which is generated from the root config.
-const { plugins, _internal, ...config } = getConfig(path.resolve(__dirname, '..'), {
-  skipPlugins: true,
-}).exp;
+// The native project is generated from the root config; the bundler needs only these fields.
+const { exp } = getConfig(path.resolve(__dirname, '..'), { skipPlugins: true });
+const { name, slug, scheme, version, platforms, extra } = exp;
 
-module.exports = config;
+module.exports = { name, slug, scheme, version, platforms, extra };

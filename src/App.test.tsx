@@ -13,6 +13,7 @@ function startApp({ initialUrl, user }) {
   backend.on('POST /auth/sign-in', () => ({ token: 'token', user: buildUser() }));
   const App = createApp(createFakeServices({ backend, user }));
   render(<App />);
+  return backend;
 }
 
 test('Back from a linked project leads to Projects', async () => {
@@ -39,4 +40,15 @@ test('a link to another user’s project says that it is not available', async (
   startApp({ initialUrl: 'tercet://projects/00000000-0000-4000-8000-00000000ffff' });
 
   expect(await screen.findByText('This project isn’t available')).toBeOnTheScreen();
+});
+
+test('a session that ends under an open sheet leads to sign-in with the same email', async () => {
+  const backend = startApp({ initialUrl: null });
+  await pressControl('Settings');
+  await pressControl(/^Name/);
+  backend.refuse('PATCH /me', 401, 'unauthenticated');
+
+  await pressControl('Save');
+
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('ana@example.com');
 });

@@ -4,16 +4,10 @@ import { render, waitFor } from '@testing-library/react-native';
 
 import { AppProviders } from '../src/AppProviders';
 import { OverlayHost } from '../src/components/ui/OverlayHost';
-import { useConfirmationStore } from '../src/stores/confirmation';
-import { useOverlayStore } from '../src/stores/overlays';
-import { useSnackbarStore } from '../src/stores/snackbar';
+import { hideSnackbar } from '../src/stores/snackbar';
 import { createFakeServices } from './fakeServices';
 
-beforeEach(() => {
-  useConfirmationStore.setState({ confirmation: null });
-  useOverlayStore.setState({ overlays: [] });
-  useSnackbarStore.setState({ snackbar: null });
-});
+beforeEach(hideSnackbar);
 
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;

@@ -10,6 +10,11 @@ function addStyles(css: string): void {
 export function setUpBrowser(): void {
   // @gorhom/bottom-sheet calls this on blur, and react-native-web has only its former name.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // Focusing an input in a sheet that is still sliding in would scroll the sheet's container.
+  const focusElement = HTMLElement.prototype.focus;
+  HTMLElement.prototype.focus = function focus(options) {
+    focusElement.call(this, this.closest('[role=dialog]') ? { preventScroll: true } : options);
+  };
   // A page cannot override the browser's color scheme.
   Object.assign(Appearance, { setColorScheme: () => {} });
   addStyles('input:focus, textarea:focus { outline: none } textarea { field-sizing: content }');

@@ -68,6 +68,17 @@ test('a pasted code is verified once', async () => {
   ]);
 });
 
+test('a wrong code is cleared for the next attempt', async () => {
+  const backend = await openPasswordStep();
+  backend.refuse('POST /auth/verify-code', 401, 'invalid_code');
+
+  await pressControl('Email me a code instead');
+  await pasteCode('123456');
+  await screen.findByRole('alert');
+
+  expect(screen.queryByDisplayValue(/\d/)).toBeNull();
+});
+
 test('a correct code for a new email leads to sign-up with that code', async () => {
   const backend = await openPasswordStep();
   backend.refuse('POST /auth/verify-code', 409, 'sign_up_required');

@@ -1,35 +1,52 @@
-import type { ReactNode } from 'react';
-import { create } from 'zustand';
+import { createContext, useContext, type ReactNode } from 'react';
+import { createStore } from 'zustand';
 
-export interface Overlay {
+interface Overlay {
   id: string;
   content: ReactNode;
   /** True while the exit animation runs, after the owner has unmounted. */
   isClosing: boolean;
 }
 
-/** The sheets drawn above the navigator, lowest first. */
-export const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays: [] }));
+/**
+ * Holds the sheets drawn above the navigator, lowest first. Each host has its own, so that no
+ * sheet outlives the account whose data it shows.
+ */
+export function createOverlayStore() {
+  const state = createStore<Overlay[]>(() => []);
+  const update = (getOverlays: (overlays: Overlay[]) => Overlay[]) =>
+    state.setState(getOverlays, true);
 
-function updateOverlays(update: (overlays: Overlay[]) => Overlay[]): void {
-  useOverlayStore.setState((state) => ({ overlays: update(state.overlays) }));
+  return {
+    state,
+
+    upsertOverlay(id: string, content: ReactNode): void {
+      const overlay = { id, content, isClosing: false };
+      update((overlays) =>
+        overlays.some((entry) => entry.id === id)
+          ? overlays.map((entry) => (entry.id === id ? overlay : entry))
+          : [...overlays, overlay],
+      );
+    },
+
+    closeOverlay(id: string): void {
+      update((overlays) =>
+        overlays.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
+      );
+    },
+
+    removeOverlay(id: string): void {
+      update((overlays) => overlays.filter((entry) => entry.id !== id));
+    },
+  };
 }
 
-export function upsertOverlay(id: string, content: ReactNode): void {
-  const overlay = { id, content, isClosing: false };
-  updateOverlays((overlays) =>
-    overlays.some((entry) => entry.id === id)
-      ? overlays.map((entry) => (entry.id === id ? overlay : entry))
-      : [...overlays, overlay],
-  );
-}
+type OverlayStore = ReturnType<typeof createOverlayStore>;
 
-export function closeOverlay(id: string): void {
-  updateOverlays((overlays) =>
-    overlays.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
-  );
-}
+export const OverlayStoreContext = createContext<OverlayStore | null>(null);
 
-export function removeOverlay(id: string): void {
-  updateOverlays((overlays) => overlays.filter((entry) => entry.id !== id));
+export function useOverlayStore(): OverlayStore {
+  const store = useContext(OverlayStoreContext);
+  if (!store) throw new Error('A Sheet must be rendered inside OverlayHost');
+  return store;
 }

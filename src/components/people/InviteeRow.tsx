@@ -10,6 +10,7 @@ import {
 import { spacing } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
 import { ActionMenu, Badge, IconButton, ListRow, Spinner } from '../ui';
+import { WEEK_GRID_INSET } from './WeekGrid';
 
 export function InviteeRow({
   invitation,
@@ -67,6 +68,6 @@ export function InviteeRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: 10 },
+  row: { paddingHorizontal: WEEK_GRID_INSET },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -50,7 +50,9 @@ export function PersonCard({
           onPress={() => openItems()}
           style={styles.person}
         >
-          <Avatar user={{ id: userId, displayName }} size={36} />
+          <View style={styles.avatar}>
+            <Avatar user={{ id: userId, displayName }} size={36} />
+          </View>
           <Text weight="semiBold" numberOfLines={2} style={styles.name}>
             {isViewer ? `${displayName} (you)` : displayName}
           </Text>
@@ -97,13 +99,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  name: { flex: 1 },
+  // Centers the avatar on the name and the counts together.
+  avatar: { top: 10 },
+  name: { flex: 1, marginVertical: spacing.xs },
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.md,
     marginLeft: 48,
-    marginTop: -spacing.md,
+    marginTop: -spacing.lg,
     marginBottom: -spacing.xs,
   },
   count: {

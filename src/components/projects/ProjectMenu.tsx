@@ -8,10 +8,10 @@ import type { Project } from '../../api/schema.gen';
 import { useDeleteProject } from '../../hooks/projects/useProjectDeletion';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import type { RootNavigation } from '../../navigation/types';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, sizes, spacing } from '../../theme';
 import { describeAudience } from '../../utils/projects/visibility';
 import { RemovalSheet } from '../people/RemovalSheet';
-import { IconButton, ListRow, Spinner, Text } from '../ui';
+import { IconButton, ListRow, Spinner, Text, Touchable } from '../ui';
 import { Cover } from './Cover';
 
 const COVER_HEIGHT = 88;
@@ -30,6 +30,7 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
   const navigation = useNavigation<RootNavigation>();
   const user = useCurrentUser();
   const isOpen = useDrawerStatus() === 'open';
+  const [isExpanded, setIsExpanded] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
   const returnHome = () => navigation.popTo('Home', { screen: 'Projects' });
   const { deleteProject, isDeleting } = useDeleteProject(project, returnHome);
@@ -61,9 +62,19 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
           {describeAudience(project)}
         </Text>
         {!!project.description && (
-          <Text variant="secondary" color="textSecondary" style={styles.description}>
-            {project.description}
-          </Text>
+          <Touchable
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.description}
+          >
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={isExpanded ? undefined : 3}
+            >
+              {project.description}
+            </Text>
+          </Touchable>
         )}
       </View>
       <ListRow
@@ -102,5 +113,5 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
 const useStyles = createThemedStyles(({ colors }) => ({
   close: { position: 'absolute', right: spacing.sm, backgroundColor: colors.chrome },
   summary: { padding: spacing.gutter, gap: 2, backgroundColor: colors.surface },
-  description: { marginTop: spacing.sm },
+  description: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 }));

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xxl,
+    padding: spacing.xl,
   },
   title: { marginTop: spacing.xl },
   action: { alignSelf: 'stretch', marginTop: spacing.lg },

@@ -38,12 +38,21 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const rowStyle = [styles.row, divider && styles.divider, style];
-  const hasChevron = trailing === undefined && !!props.onPress;
+  const dimmedStyle = props.disabled && styles.dimmed;
+  const hasChevron = trailing === undefined && !!props.onPress && !props.disabled;
   const content = (
     <>
-      {icon ? <Icon name={icon} color={iconColor} /> : leading}
+      {icon ? (
+        <Icon name={icon} color={iconColor} style={dimmedStyle} />
+      ) : (
+        !!leading && <View style={dimmedStyle}>{leading}</View>
+      )}
       <View style={styles.body}>
-        {!!title && <Text color={color}>{title}</Text>}
+        {!!title && (
+          <Text color={color} style={dimmedStyle}>
+            {title}
+          </Text>
+        )}
         {!!subtitle && (
           <Text variant="metadata" color="textSecondary">
             {subtitle}
@@ -76,7 +85,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
+    // A disabled row dims its parts one by one, so that the reason in `subtitle` stays readable.
+    opacity: 1,
   },
+  dimmed: { opacity: 0.5 },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
   body: { flex: 1, gap: 2, paddingVertical: spacing.md },
   value: { maxWidth: '55%', paddingVertical: spacing.sm },

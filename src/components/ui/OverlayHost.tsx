@@ -1,8 +1,9 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { useConfirmationStore } from '../../stores/confirmation';
-import { useOverlayStore } from '../../stores/overlays';
+import { resolveConfirmation, useConfirmationStore } from '../../stores/confirmation';
+import { createOverlayStore, OverlayStoreContext } from '../../stores/overlays';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Snackbar } from './Snackbar';
 
@@ -11,12 +12,16 @@ import { Snackbar } from './Snackbar';
  * readers whatever the top layer covers.
  */
 export function OverlayHost({ children }: PropsWithChildren) {
-  const overlays = useOverlayStore((state) => state.overlays);
+  const [store] = useState(createOverlayStore);
+  const overlays = useStore(store.state);
   const confirmation = useConfirmationStore((state) => state.confirmation);
   const topOverlay = overlays.filter((overlay) => !overlay.isClosing).at(-1);
 
+  // The host unmounts when the session ends, which cancels an unanswered dialog.
+  useEffect(() => () => resolveConfirmation(false), []);
+
   return (
-    <View style={styles.fill}>
+    <OverlayStoreContext value={store}>
       <View aria-hidden={!!topOverlay || !!confirmation} collapsable={false} style={styles.fill}>
         {children}
       </View>
@@ -31,9 +36,9 @@ export function OverlayHost({ children }: PropsWithChildren) {
           {overlay.content}
         </View>
       ))}
-      <Snackbar />
+      <Snackbar position={topOverlay ? 'top' : 'bottom'} />
       {confirmation && <ConfirmDialog {...confirmation} />}
-    </View>
+    </OverlayStoreContext>
   );
 }
 

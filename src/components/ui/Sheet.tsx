@@ -2,7 +2,7 @@ import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-
 import { useContext, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { closeOverlay, upsertOverlay } from '../../stores/overlays';
+import { useOverlayStore } from '../../stores/overlays';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
 export interface SheetProps extends Omit<SheetFrameProps, 'overlayId'> {
@@ -20,6 +20,7 @@ export function Sheet({ visible = true, ...props }: SheetProps) {
 let nextOverlayId = 0;
 
 function SheetPortal(props: Omit<SheetProps, 'visible'>) {
+  const { upsertOverlay, closeOverlay } = useOverlayStore();
   const [overlayId] = useState(() => `sheet-${nextOverlayId++}`);
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
@@ -31,7 +32,7 @@ function SheetPortal(props: Omit<SheetProps, 'visible'>) {
       Keyboard.dismiss();
       closeOverlay(overlayId);
     };
-  }, [overlayId]);
+  }, [closeOverlay, overlayId]);
 
   // A layout effect updates the host in the same frame, so controlled inputs keep their caret.
   useLayoutEffect(() => {

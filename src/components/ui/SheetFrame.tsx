@@ -3,9 +3,10 @@ import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNo
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { confirmDiscard } from '../../stores/confirmation';
-import { removeOverlay, useOverlayStore } from '../../stores/overlays';
+import { useOverlayStore } from '../../stores/overlays';
 import { createThemedStyles, radii, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme';
 import { Text } from './Text';
 import { IsInSheetContext } from './TextInput';
@@ -45,8 +46,9 @@ export function SheetFrame({
   // Runs from -1 (closed) to 0 (open).
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
-  const isClosing = useOverlayStore((state) =>
-    state.overlays.some((overlay) => overlay.id === overlayId && overlay.isClosing),
+  const { state, removeOverlay } = useOverlayStore();
+  const isClosing = useStore(state, (overlays) =>
+    overlays.some((overlay) => overlay.id === overlayId && overlay.isClosing),
   );
 
   async function requestClose() {
@@ -69,7 +71,7 @@ export function SheetFrame({
     // A sheet that closes before its first layout never reports the end of an animation.
     const timer = setTimeout(() => removeOverlay(overlayId), TRANSITION_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isClosing, overlayId]);
+  }, [isClosing, overlayId, removeOverlay]);
 
   const content = (
     <IsInSheetContext value>

@@ -11,9 +11,10 @@ import { TextButton } from './TextButton';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
-export function Snackbar() {
+/** `top` keeps the snackbar off the controls of an open sheet. */
+export function Snackbar({ position }: { position: 'top' | 'bottom' }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const snackbar = useSnackbarStore((state) => state.snackbar);
 
   useEffect(() => {
@@ -29,9 +30,13 @@ export function Snackbar() {
 
   return (
     <KeyboardStickyView
+      enabled={position === 'bottom'}
       offset={{ opened: bottom }}
       pointerEvents="box-none"
-      style={[styles.container, { bottom: bottom + sizes.tabBar }]}
+      style={[
+        styles.container,
+        position === 'top' ? { top: top + spacing.sm } : { bottom: bottom + sizes.tabBar },
+      ]}
       onLayout={(event) => useSnackbarStore.setState({ height: event.nativeEvent.layout.height })}
     >
       <View role="status" style={styles.snackbar}>

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { ApiError } from '../../api/ApiError';
+import { ApiError, hasStatus } from '../../api/ApiError';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { CodeInput } from '../../components/auth/CodeInput';
 import { Button, RequestError, showSnackbar, TextButton } from '../../components/ui';
@@ -22,9 +22,14 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
   const requestCode = useRequestCode();
   const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
   const [code, setCode] = useState('');
-  const [resendCount, setResendCount] = useState(0);
+  const [inputKey, setInputKey] = useState(0);
   const submittedCode = useRef('');
   const verificationError = isSignUpRequired(verifyCode.error) ? null : verifyCode.error;
+
+  function clearCode() {
+    setCode('');
+    setInputKey((key) => key + 1);
+  }
 
   function submitCode(value: string) {
     submittedCode.current = value;
@@ -34,6 +39,8 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
       {
         onError: (error) => {
           if (isSignUpRequired(error)) navigation.navigate('ProfileSetup', { email, code: value });
+          // Typing over six wrong digits would spend an attempt on each keystroke.
+          if (hasStatus(error, 401)) clearCode();
         },
       },
     );
@@ -49,8 +56,7 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
     verifyCode.reset();
     requestCode.mutate(email, {
       onSuccess: () => {
-        setCode('');
-        setResendCount(resendCount + 1);
+        clearCode();
         restart();
         showSnackbar({ message: 'We sent a new code.' });
       },
@@ -62,7 +68,7 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
       title="Check your email"
       message={`Enter the six-digit code that we sent to ${email}. It works for ten minutes.`}
     >
-      <CodeInput key={resendCount} hasError={!!verificationError} onChange={changeCode} />
+      <CodeInput key={inputKey} hasError={!!verificationError} onChange={changeCode} />
       <RequestError error={verificationError ?? requestCode.error} />
       <Button
         label="Confirm code"
