@@ -1,1 +1,34 @@
-export const previewIntegrationServices = {};
+import type { IntegrationServices } from '../../src/services/integrationServices';
+import { devIntegrationServices } from '../integrationServices';
+
+const CLOSE_POLL_INTERVAL_MS = 250;
+
+/** Opens a popup. The dev server's return page posts its URL back to this window. */
+function openSession(url: string): Promise<string | null> {
+  const popup = window.open(url, 'tercet-session', 'width=480,height=640');
+
+  return new Promise((resolve) => {
+    const closePoll = setInterval(
+      () => (!popup || popup.closed) && finish(null),
+      CLOSE_POLL_INTERVAL_MS,
+    );
+    window.addEventListener('message', handleMessage);
+
+    function handleMessage(event: MessageEvent<{ returnUrl: string }>) {
+      if (event.source === popup) finish(event.data.returnUrl);
+    }
+
+    function finish(returnUrl: string | null) {
+      clearInterval(closePoll);
+      window.removeEventListener('message', handleMessage);
+      popup?.close();
+      resolve(returnUrl);
+    }
+  });
+}
+
+export const previewIntegrationServices: IntegrationServices = {
+  ...devIntegrationServices,
+  systemBrowser: { oauthReturnUrl: '/dev/providers/return', openSession },
+  restartApp: () => location.reload(),
+};

@@ -1,3 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useSubscription } from '../../hooks/subscription/useSubscription';
+import { ListRow } from '../ui';
+
+const entitlementLabels = { free: 'Free', pro: 'Pro' };
+
 export function SubscriptionRow() {
-  return null;
+  const navigation = useNavigation();
+  const { subscription } = useSubscription();
+
+  return (
+    <ListRow
+      title="Subscription"
+      value={subscription && entitlementLabels[subscription.entitlement]}
+      onPress={() => navigation.navigate('Paywall')}
+    />
+  );
 }

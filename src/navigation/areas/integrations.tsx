@@ -1,5 +1,23 @@
-export type IntegrationRoutes = { Integrations: { projectId: string }; Paywall: undefined };
+import { IntegrationsScreen } from '../../views/integrations/IntegrationsScreen';
+import { IntegrationTargetScreen } from '../../views/integrations/IntegrationTargetScreen';
+import { PaywallScreen } from '../../views/subscription/PaywallScreen';
+import { Stack } from '../Stack';
 
-export const integrationScreens = <></>;
+export type IntegrationRoutes = {
+  Integrations: { projectId: string };
+  IntegrationTarget: { projectId: string; integrationId: string };
+  Paywall: undefined;
+};
 
-export const integrationLinks = {};
+export const integrationScreens = (
+  <>
+    <Stack.Screen name="Integrations" component={IntegrationsScreen} />
+    <Stack.Screen name="IntegrationTarget" component={IntegrationTargetScreen} />
+    <Stack.Screen name="Paywall" component={PaywallScreen} />
+  </>
+);
+
+export const integrationLinks = {
+  Integrations: 'projects/:projectId/integrations',
+  Paywall: 'subscription',
+};

@@ -1,0 +1,46 @@
+import { PlanSummary } from '../../components/subscription/PlanSummary';
+import { ProBenefits } from '../../components/subscription/ProBenefits';
+import { PurchaseControls } from '../../components/subscription/PurchaseControls';
+import { Banner, ErrorState, FormScroll, Header, Screen, SkeletonRows } from '../../components/ui';
+import { useSubscription } from '../../hooks/subscription/useSubscription';
+
+export function PaywallScreen() {
+  return (
+    <Screen>
+      <Header title="Subscription" />
+      <PaywallContent />
+    </Screen>
+  );
+}
+
+function PaywallContent() {
+  const { subscription, hasCheckFailed, check } = useSubscription();
+
+  if (!subscription && !hasCheckFailed) return <SkeletonRows rowCount={4} />;
+  if (!subscription) {
+    return (
+      <ErrorState
+        title="Couldn’t check your subscription"
+        message="Check your connection and try again."
+        onRetry={check}
+      />
+    );
+  }
+
+  return (
+    <>
+      {hasCheckFailed && (
+        <Banner
+          icon="alert-circle-outline"
+          message="Couldn’t check your subscription. This is your last known plan."
+          action={{ label: 'Retry', onPress: check }}
+        />
+      )}
+      <FormScroll>
+        <PlanSummary subscription={subscription} />
+        <ProBenefits />
+        <PurchaseControls subscription={subscription} />
+      </FormScroll>
+    </>
+  );
+}
