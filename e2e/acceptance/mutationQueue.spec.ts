@@ -9,6 +9,7 @@ import { SimulatedPhone, type Fault } from '../support/SimulatedPhone';
 
 const seed = Number(process.env.QUEUE_TEST_SEED ?? 1);
 const operationCount = Number(process.env.QUEUE_TEST_OPERATION_COUNT ?? 400);
+const MAX_DRAIN_ATTEMPT_COUNT = 10;
 
 const createWeightedArbitrary = (weights: Record<string, number>) =>
   fc.oneof(
@@ -29,7 +30,7 @@ const operationArbitrary = fc.record({
     restoreItem: 3,
     changeConnection: 5,
     killAndRestart: 4,
-    flushQueue: 16,
+    sendQueue: 16,
     loadProject: 10,
   }),
 });
@@ -53,9 +54,8 @@ async function createTeam() {
 async function drainQueue(phone: SimulatedPhone) {
   phone.getNextFault = () => 'none';
   phone.setConnected(true);
-  await expect
-    .poll(() => phone.account.queue.flush().then(() => phone.account.queue.entries))
-    .toEqual([]);
+  await phone.sendQueue(MAX_DRAIN_ATTEMPT_COUNT);
+  expect(phone.account.queue.entries).toEqual([]);
 }
 
 const fetchList = (user, route, parent) =>
@@ -79,7 +79,7 @@ test('random edits under faults and restarts arrive exactly once', async () => {
   const phoneOperations = {
     changeConnection: (phone, choice) => phone.setConnected(choice % 3 > 0),
     killAndRestart: (phone) => phone.killAndRestart(),
-    flushQueue: (phone) => phone.account.queue.flush(),
+    sendQueue: (phone, choice) => phone.sendQueue(1 + (choice % 5)),
     loadProject: (phone) => phone.loadProject(project.id).catch(() => undefined),
   };
 
@@ -145,7 +145,7 @@ test('a create whose response is lost twice makes one item and one notification'
     title: 'Book',
     assigneeIds: [luis.id],
   });
-  while (phone.account.queue.entries[0]?.status === 'pending') await phone.account.queue.flush();
+  await phone.sendQueue(MAX_DRAIN_ATTEMPT_COUNT);
 
   const inbox = await getData(luis.api.GET('/notifications'));
   expect(phone.faultCounts.lostResponse).toBe(2);

@@ -38,6 +38,11 @@ export class SimulatedPhone {
     void this.account.queue.flush();
   }
 
+  /** Each attempt skips the backoff, and sends until the queue is empty or a request fails. */
+  async sendQueue(attemptCount: number) {
+    for (let attempt = 0; attempt < attemptCount; attempt++) await this.account.queue.flush();
+  }
+
   /** Starts again from what is in storage at this instant. Requests under way still arrive. */
   async killAndRestart() {
     const { account, isConnected } = this;

@@ -26,7 +26,7 @@ export const NotificationRow = memo(function NotificationRow({
   const { icon, color } = NOTIFICATION_KINDS[kind];
   const { event, subject } = describeNotification(notification);
   const timeAgo = formatTimeAgo(createdAt, useNow());
-  const context = itemId ? `${projectName} · ${timeAgo}` : timeAgo;
+  const context = `${itemId ? projectName : 'Invitation'} · ${timeAgo}`;
   const kindFill = { backgroundColor: colors[color] };
 
   return (
@@ -90,8 +90,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   kindBadge: {
     position: 'absolute',
-    right: -6,
-    bottom: -6,
+    right: -8,
+    bottom: -9,
     width: KIND_BADGE_SIZE,
     height: KIND_BADGE_SIZE,
     borderRadius: KIND_BADGE_SIZE / 2,

@@ -1,7 +1,7 @@
 import type { CreateItemRequest, Item, UpdateItemRequest } from '../../api/schema.gen';
+import { isDone } from '../../utils/items/status';
 import type { ApplyContext } from '../queue/defineMutation';
 import { applyChecklistOperation } from './applyChecklistOperation';
-import { isItemDone } from './itemFilter';
 
 function changeIds(ids: string[], addedIds: string[] = [], removedIds: string[] = []): string[] {
   return [...new Set([...ids, ...addedIds])].filter((id) => !removedIds.includes(id));
@@ -27,13 +27,13 @@ function getSchedule(item: Item, patch: UpdateItemRequest) {
 
 /** `next` is `item` with its new type and assignees. Marking a note changes one's own state only. */
 function getStatus(item: Item, next: Item, patch: UpdateItemRequest, userId: string) {
-  const isDone = isItemDone({ status: patch.status ?? item.status });
+  const isMarkedDone = isDone({ status: patch.status ?? item.status });
   if (next.type !== 'note')
-    return { status: isDone ? 'completed' : 'open', readByIds: [] } as const;
+    return { status: isMarkedDone ? 'completed' : 'open', readByIds: [] } as const;
 
   const isMarked = patch.status !== undefined || item.type !== 'note';
   const otherReaderIds = changeIds(item.readByIds, [], [userId]);
-  const markedReaderIds = isDone ? [...otherReaderIds, userId] : otherReaderIds;
+  const markedReaderIds = isMarkedDone ? [...otherReaderIds, userId] : otherReaderIds;
   const readByIds = isMarked ? markedReaderIds : item.readByIds;
   const isReadByAssignees =
     next.assigneeIds.length > 0 && next.assigneeIds.every((id) => readByIds.includes(id));
@@ -65,7 +65,7 @@ export function applyItemPatch(
     ...next,
     status,
     readByIds: [...readByIds],
-    actionedAt: isItemDone({ status }) === isItemDone(item) ? item.actionedAt : queuedAt,
+    actionedAt: isDone({ status }) === isDone(item) ? item.actionedAt : queuedAt,
     recurrence: canRepeat ? getPatched(patch.recurrence, item.recurrence) : null,
   };
 }

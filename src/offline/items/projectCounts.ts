@@ -1,7 +1,8 @@
 import type { Item, Project } from '../../api/schema.gen';
 import { getDayKey, isOverdue } from '../../utils/dates';
+import { isDone } from '../../utils/items/status';
 import type { Viewer } from '../types';
-import { isItemDone, isItemOpen } from './itemFilter';
+import { isItemOpen } from './itemFilter';
 
 /** Returns `project` with its counts moved by one item's change. Undefined means absent. */
 export function adjustProjectCounts<Row extends Project>(
@@ -22,9 +23,9 @@ export function adjustProjectCounts<Row extends Project>(
     openItemCount: adjustCount(project.openItemCount, (item) => isItemOpen(item, viewer)),
     overdueItemCount: adjustCount(
       project.overdueItemCount,
-      (item) => !isItemDone(item) && isOverdue(item, today, viewer.timeZone),
+      (item) => !isDone(item) && isOverdue(item, today, viewer.timeZone),
     ),
-    doneItemCount: adjustCount(project.doneItemCount, isItemDone),
+    doneItemCount: adjustCount(project.doneItemCount, isDone),
     totalItemCount: adjustCount(project.totalItemCount, () => true),
   };
 }
