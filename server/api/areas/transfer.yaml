@@ -3,6 +3,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     post:
       operationId: previewImport
+      x-max-body-bytes: 21037056
       summary: Describe what importing a file would create
       description: >-
         Reads a Todoist CSV, Asana CSV, Trello JSON, spreadsheet CSV or Tercet export of up to 20 MB
@@ -26,6 +27,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     post:
       operationId: createImport
+      x-max-body-bytes: 21037056
       summary: Import a file
       description: >-
         Creates everything that the preview lists, or nothing, and sends no alerts. Besides the
@@ -47,7 +49,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     get:
       operationId: exportProjectJson
-      summary: Export the visible items with their comments, in a form that imports back
+      summary: Export the visible items, comments and quick notes, in a form that imports back
       responses:
         '200':
           description: The export.
@@ -113,7 +115,7 @@ components:
     ImportProblemCode:
       type: string
       description: >-
-        The first five skip their row. With the others the row is imported, and the value that did
+        The first six skip their row. With the others the row is imported, and the value that did
         not fit is kept in the item's body.
       enum:
         [
@@ -122,6 +124,7 @@ components:
           extra_cells,
           archived,
           no_parent,
+          invalid_item,
           title_shortened,
           unreadable_date,
           invalid_schedule,
@@ -164,6 +167,7 @@ components:
           taskCount,
           eventCount,
           noteCount,
+          quickNoteCount,
           commentCount,
           checklistEntryCount,
           newTagNames,
@@ -179,6 +183,7 @@ components:
         taskCount: { type: integer }
         eventCount: { type: integer }
         noteCount: { type: integer }
+        quickNoteCount: { type: integer }
         commentCount: { type: integer }
         checklistEntryCount: { type: integer }
         newTagNames: { type: array, items: { type: string } }
@@ -195,7 +200,7 @@ components:
         itemCount: { type: integer }
     ProjectExport:
       type: object
-      required: [tercetExportVersion, name, description, exportedAt, tags, items]
+      required: [tercetExportVersion, name, description, exportedAt, tags, items, quickNotes]
       properties:
         tercetExportVersion: { type: integer }
         name: { type: string }
@@ -203,6 +208,14 @@ components:
         exportedAt: { type: string, format: date-time }
         tags: { type: array, items: { $ref: '#/components/schemas/ExportedTag' } }
         items: { type: array, items: { $ref: '#/components/schemas/ExportedItem' } }
+        quickNotes: { type: array, items: { $ref: '#/components/schemas/ExportedQuickNote' } }
+    ExportedQuickNote:
+      type: object
+      required: [title, contentHtml, tags]
+      properties:
+        title: { type: string }
+        contentHtml: { type: string }
+        tags: { type: array, items: { type: string } }
     ExportedTag:
       type: object
       required: [name, color]

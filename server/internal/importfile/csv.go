@@ -31,7 +31,7 @@ func convertTable(source *table, dates *dateParser) *Result {
 	aligned.records = slices.DeleteFunc(slices.Clone(source.records), func(record record) bool {
 		isMisaligned := len(record.cells) > len(source.columns)
 		if isMisaligned {
-			result.skipRow(record.row, record.cells[0], api.ImportProblemCodeExtraCells)
+			result.SkipRow(record.row, record.cells[0], api.ImportProblemCodeExtraCells)
 		}
 		return isMisaligned
 	})

@@ -9,12 +9,14 @@ import (
 	"tercet/server/internal/api"
 )
 
+// MaxTagLength is the limit of a tag's name, in code points.
+const MaxTagLength = 30
+
 // The limits of an item, in code points or entries.
 const (
 	maxTitleLength         = 200
 	maxBodyLength          = 20_000
 	maxCommentLength       = 4_000
-	maxTagLength           = 30
 	maxTagCount            = 100
 	maxChecklistLength     = 200
 	maxChecklistTextLength = 500

@@ -31,8 +31,9 @@ type Options struct {
 
 // Result is the content of a file.
 type Result struct {
-	Format api.ImportFormat
-	Drafts []*Draft
+	Format     api.ImportFormat
+	Drafts     []*Draft
+	QuickNotes []api.ExportedQuickNote
 	// SkippedRows lists the rows that have no draft.
 	SkippedRows []api.ImportProblem
 	// TagColors holds the colors that the file gives, by tag name.
@@ -79,6 +80,7 @@ func Parse(content []byte, options Options) (*Result, error) {
 	return result, nil
 }
 
-func (r *Result) skipRow(row int, title string, code api.ImportProblemCode) {
+// SkipRow records that a row is not imported.
+func (r *Result) SkipRow(row int, title string, code api.ImportProblemCode) {
 	r.SkippedRows = append(r.SkippedRows, newProblem(row, title, code, ""))
 }

@@ -28,14 +28,14 @@ func parseJSON(text []byte) (*Result, error) {
 	}
 	// The empty structs count the rows without holding them.
 	var outline struct {
-		TercetExportVersion int
-		Cards, Items        []struct{}
+		TercetExportVersion      int
+		Cards, Items, QuickNotes []struct{}
 	}
 	if err := decodeJSON(text, &outline); err != nil {
 		return nil, err
 	}
 	switch {
-	case len(outline.Cards)+len(outline.Items) > MaxRowCount:
+	case len(outline.Cards)+len(outline.Items)+len(outline.QuickNotes) > MaxRowCount:
 		return nil, errTooManyRows
 	case outline.TercetExportVersion > ExportVersion:
 		return nil, newFileError("import_newer_version", "tercetExportVersion %d is newer than %d", outline.TercetExportVersion, ExportVersion)
@@ -65,7 +65,7 @@ func parseTercetExport(text []byte) (*Result, error) {
 	if err := decodeJSON(text, &export); err != nil {
 		return nil, err
 	}
-	result := &Result{Format: api.ImportFormatTercet, TagColors: map[string]string{}}
+	result := &Result{Format: api.ImportFormatTercet, QuickNotes: export.QuickNotes, TagColors: map[string]string{}}
 	for _, tag := range export.Tags {
 		result.TagColors[tag.Name] = tag.Color
 	}

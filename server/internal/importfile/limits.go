@@ -19,9 +19,9 @@ func (r *Result) applyLimits() {
 		draft.fitComments()
 		switch {
 		case draft.Title == "":
-			r.skipRow(draft.Row, draft.Body, api.ImportProblemCodeMissingTitle)
+			r.SkipRow(draft.Row, draft.Body, api.ImportProblemCodeMissingTitle)
 		case !draft.HasValidBodyLength():
-			r.skipRow(draft.Row, draft.Title, api.ImportProblemCodeBodyTooLong)
+			r.SkipRow(draft.Row, draft.Title, api.ImportProblemCodeBodyTooLong)
 		default:
 			return false
 		}
@@ -82,7 +82,7 @@ func (d *Draft) fitTags() {
 		tag = collapseSpaces(tag)
 		switch {
 		case tag == "" || slices.ContainsFunc(tags, func(other string) bool { return strings.EqualFold(tag, other) }):
-		case utf8.RuneCountInString(tag) > maxTagLength || len(tags) == maxTagCount:
+		case utf8.RuneCountInString(tag) > MaxTagLength || len(tags) == maxTagCount:
 			d.KeepInBody(api.ImportProblemCodeTagNotKept, "Tag", tag)
 		default:
 			tags = append(tags, tag)

@@ -28,7 +28,7 @@ func (r *Result) addTodoistRows(table *table, dates *dateParser) {
 			section, parent = content, nil
 		case "note":
 			if parent == nil {
-				r.skipRow(record.row, content, api.ImportProblemCodeNoParent)
+				r.SkipRow(record.row, content, api.ImportProblemCodeNoParent)
 				continue
 			}
 			authorName := todoistPersonID.ReplaceAllString(table.getCell(record, "author"), "")

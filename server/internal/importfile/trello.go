@@ -75,7 +75,7 @@ func parseTrelloBoard(text []byte) (*Result, error) {
 	for index, card := range board.Cards {
 		list := listsByID[card.IDList]
 		if card.Closed || list.Closed {
-			result.skipRow(index+1, card.Name, api.ImportProblemCodeArchived)
+			result.SkipRow(index+1, card.Name, api.ImportProblemCodeArchived)
 			continue
 		}
 		draft := readTrelloCard(index+1, card, list, memberNamesByID)

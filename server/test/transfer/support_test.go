@@ -1,0 +1,57 @@
+package transfer_test
+
+import (
+	"bytes"
+	"mime/multipart"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"tercet/server/internal/api"
+	"tercet/server/test/testserver"
+)
+
+type fixture struct {
+	server             *testserver.Server
+	owner, contributor *testserver.Client
+	project            api.Project
+	path               string
+}
+
+// newFixture returns a private project with an owner in Madrid, and a contributor named Luis Ortega.
+func newFixture(t *testing.T) fixture {
+	t.Helper()
+	t.Parallel()
+	server := testserver.New(t)
+	owner := server.CreateUser(t, testserver.JSON{"displayName": "Ana Moreno", "timeZone": "Europe/Madrid"})
+	contributor := server.CreateUser(t, testserver.JSON{"displayName": "Luis Ortega"})
+	project := owner.CreateProject(t, api.ProjectVisibilityPrivate, contributor)
+	return fixture{server: server, owner: owner, contributor: contributor, project: project, path: testserver.GetProjectPath(project)}
+}
+
+func sendFile(t *testing.T, client *testserver.Client, path, content string, options ...testserver.RequestOption) testserver.Response {
+	t.Helper()
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	part, err := form.CreateFormFile("file", "import")
+	require.NoError(t, err)
+	_, err = part.Write([]byte(content))
+	require.NoError(t, err)
+	require.NoError(t, form.Close())
+	return client.Send(t, "POST", path, body.Bytes(), append(options, testserver.WithHeader("Content-Type", form.FormDataContentType()))...)
+}
+
+func (f fixture) importFile(t *testing.T, content string) {
+	t.Helper()
+	sendFile(t, f.owner, f.path+"/imports", content).RequireSuccess(t)
+}
+
+func (f fixture) previewFile(t *testing.T, content string) api.ImportPreview {
+	t.Helper()
+	return testserver.Decode[api.ImportPreview](t, sendFile(t, f.owner, f.path+"/import-previews", content).RequireSuccess(t))
+}
+
+func downloadText(t *testing.T, client *testserver.Client, path string) string {
+	t.Helper()
+	return string(client.Send(t, "GET", path, nil).RequireSuccess(t).Body)
+}

@@ -1,0 +1,83 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import { useCalendarFeed } from '../../hooks/transfer/useCalendarFeed';
+import { runReportingErrors } from '../../utils/runReportingErrors';
+import { confirmAction, ListRow, showSnackbar, SkeletonRows, SwitchRow, TextButton } from '../ui';
+
+async function copyUrl(url: string): Promise<void> {
+  if (await runReportingErrors(setStringAsync(url))) showSnackbar({ message: 'Link copied.' });
+}
+
+export function CalendarFeedRows({ projectId }: { projectId: string }) {
+  const { url, isLoading, error, refresh, isUpdating, resetFeed, deleteFeed } =
+    useCalendarFeed(projectId);
+
+  async function confirmReset() {
+    const isConfirmed = await confirmAction({
+      title: 'Reset the link?',
+      message: 'Calendars that use the current link stop updating until you give them the new one.',
+      confirmLabel: 'Reset link',
+      destructive: true,
+    });
+    if (isConfirmed) resetFeed();
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: 'Turn off the feed?',
+      message: 'The link stops working for good. Turning the feed on again makes a new one.',
+      confirmLabel: 'Turn off',
+      destructive: true,
+    });
+    if (isConfirmed) deleteFeed();
+  }
+
+  if (isLoading) return <SkeletonRows rowCount={1} />;
+  if (error) {
+    return (
+      <ListRow
+        title="The feed didn’t load"
+        subtitle={getErrorMessage(error)}
+        trailing={<TextButton label="Retry" onPress={refresh} />}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SwitchRow
+        label="Show in my calendar app"
+        subtitle="A private link that any calendar can subscribe to. Anyone who has it can read the events and due dates that you see."
+        checked={!!url}
+        disabled={isUpdating}
+        onChange={(isOn) => (isOn ? resetFeed() : confirmDeletion())}
+      />
+      {url && (
+        <>
+          <ListRow
+            icon="copy-outline"
+            title="Copy link"
+            subtitle={url}
+            trailing={null}
+            onPress={() => copyUrl(url)}
+          />
+          <ListRow
+            icon="share-outline"
+            title="Share link"
+            trailing={null}
+            onPress={() => runReportingErrors(Share.share({ message: url }))}
+          />
+          <ListRow
+            icon="refresh-outline"
+            title="Reset link"
+            trailing={null}
+            disabled={isUpdating}
+            onPress={confirmReset}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export const MAX_IMPORT_SIZE_BYTES = 20 * 1024 * 1024;
