@@ -1607,6 +1607,7 @@ paths:
       - $ref: "#/components/parameters/Id"
     post:
       operationId: previewImport
+      x-max-body-bytes: 21037056
       summary: Describe what importing a file would create
       description: "Reads a Todoist CSV, Asana CSV, Trello JSON, spreadsheet CSV or
         Tercet export of up to 20 MB and 20,000 rows, and changes nothing.
@@ -1635,6 +1636,7 @@ paths:
       - $ref: "#/components/parameters/Id"
     post:
       operationId: createImport
+      x-max-body-bytes: 21037056
       summary: Import a file
       description: "Creates everything that the preview lists, or nothing, and sends
         no alerts. Besides the preview's errors: 422 `import_ambiguous_dates`
@@ -1661,7 +1663,8 @@ paths:
       - $ref: "#/components/parameters/Id"
     get:
       operationId: exportProjectJson
-      summary: Export the visible items with their comments, in a form that imports back
+      summary: Export the visible items, comments and quick notes, in a form that
+        imports back
       responses:
         "200":
           description: The export.
@@ -4243,7 +4246,7 @@ components:
         - tercet
     ImportProblemCode:
       type: string
-      description: The first five skip their row. With the others the row is imported,
+      description: The first six skip their row. With the others the row is imported,
         and the value that did not fit is kept in the item's body.
       enum:
         - missing_title
@@ -4251,6 +4254,7 @@ components:
         - extra_cells
         - archived
         - no_parent
+        - invalid_item
         - title_shortened
         - unreadable_date
         - invalid_schedule
@@ -4303,6 +4307,7 @@ components:
         - taskCount
         - eventCount
         - noteCount
+        - quickNoteCount
         - commentCount
         - checklistEntryCount
         - newTagNames
@@ -4321,6 +4326,8 @@ components:
         eventCount:
           type: integer
         noteCount:
+          type: integer
+        quickNoteCount:
           type: integer
         commentCount:
           type: integer
@@ -4359,6 +4366,7 @@ components:
         - exportedAt
         - tags
         - items
+        - quickNotes
       properties:
         tercetExportVersion:
           type: integer
@@ -4377,6 +4385,25 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/ExportedItem"
+        quickNotes:
+          type: array
+          items:
+            $ref: "#/components/schemas/ExportedQuickNote"
+    ExportedQuickNote:
+      type: object
+      required:
+        - title
+        - contentHtml
+        - tags
+      properties:
+        title:
+          type: string
+        contentHtml:
+          type: string
+        tags:
+          type: array
+          items:
+            type: string
     ExportedTag:
       type: object
       required:

@@ -1,11 +1,7 @@
 package transfer_test
 
 import (
-	"bytes"
-	"mime/multipart"
 	"testing"
-
-	"github.com/stretchr/testify/require"
 
 	"tercet/server/internal/api"
 	"tercet/server/test/testserver"
@@ -31,14 +27,8 @@ func newFixture(t *testing.T) fixture {
 
 func sendFile(t *testing.T, client *testserver.Client, path, content string, options ...testserver.RequestOption) testserver.Response {
 	t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", "import")
-	require.NoError(t, err)
-	_, err = part.Write([]byte(content))
-	require.NoError(t, err)
-	require.NoError(t, form.Close())
-	return client.Send(t, "POST", path, body.Bytes(), append(options, testserver.WithHeader("Content-Type", form.FormDataContentType()))...)
+	body, contentType := testserver.EncodeFileUpload(t, "import", []byte(content))
+	return client.Send(t, "POST", path, body, append(options, contentType)...)
 }
 
 func (f fixture) importFile(t *testing.T, content string) {
