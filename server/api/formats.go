@@ -11,7 +11,7 @@ import (
 // The accepted years leave room for zone offsets and date arithmetic within RFC 3339's four digits.
 const (
 	minYear = 1000
-	maxYear = 9000
+	maxYear = 9998
 )
 
 const canonicalUUIDLength = 36
@@ -35,7 +35,7 @@ func validateDateTime(value string) error {
 		return errors.New("must be an RFC 3339 time")
 	}
 	if parsed.Year() < minYear || parsed.Year() > maxYear {
-		return errors.New("year must be between 1000 and 9000")
+		return errors.New("year must be between 1000 and 9998")
 	}
 	return nil
 }

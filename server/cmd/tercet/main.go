@@ -27,7 +27,7 @@ const usage = `usage: tercet <command>
   migrate                apply migrations and exit
   subscription           manage a user's subscription
 
-Configuration is read from environment variables; see docs/configuration.md.`
+Configuration is read from environment variables; see docs/configuration.md`
 
 type command func(ctx context.Context, app *application.Application, arguments []string) error
 

@@ -3,11 +3,13 @@ package member
 import (
 	"context"
 	"fmt"
+	"net/http"
 
 	"github.com/google/uuid"
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
+	"tercet/server/internal/apperror"
 	"tercet/server/internal/database"
 	"tercet/server/internal/lifecycle"
 )
@@ -65,21 +67,26 @@ func (s *Service) LeaveAllProjects(tx *database.Tx, userID uuid.UUID) error {
 		return fmt.Errorf("list projects of user %s: %w", userID, err)
 	}
 	for _, projectID := range projectIDs {
-		write, err := s.Locker.Lock(tx, projectID)
-		if err != nil {
-			return err
-		}
-		if write.Member, err = access.LoadMemberIncludingDeleted(tx.DB, projectID, userID); err != nil {
-			return err
-		}
-		if write.Member.IsOwner() {
-			continue
-		}
-		if err := s.endMembership(write, lifecycle.MemberRemoval{UserID: userID}); err != nil {
+		if err := s.leaveUnlessOwner(tx, projectID, userID); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+func (s *Service) leaveUnlessOwner(tx *database.Tx, projectID, userID uuid.UUID) error {
+	write, err := s.Locker.Lock(tx, projectID)
+	if err == nil {
+		write.Member, err = access.LoadMemberIncludingDeleted(tx.DB, projectID, userID)
+	}
+	if apperror.HasStatus(err, http.StatusNotFound) {
+		// The project was purged, or the user removed, since it was listed.
+		return nil
+	}
+	if err != nil || write.Member.IsOwner() {
+		return err
+	}
+	return s.endMembership(write, lifecycle.MemberRemoval{UserID: userID})
 }
 
 func (s *Service) endMembership(write *access.Write, removal lifecycle.MemberRemoval) error {

@@ -38,6 +38,16 @@ type socket struct {
 	closeCodes chan int
 }
 
+func newSocket(connection *websocket.Conn, actor access.Actor) *socket {
+	return &socket{
+		connection: connection,
+		userID:     actor.ID,
+		sessionID:  actor.SessionID,
+		outgoing:   make(chan *api.LiveMessage, sendBufferSize),
+		closeCodes: make(chan int, 1),
+	}
+}
+
 // Serve authenticates connection by its first message, and serves it until either side closes it.
 func (h *Hub) Serve(ctx context.Context, connection *websocket.Conn, authenticate Authenticator) {
 	connection.SetReadLimit(maxClientMessageBytes)
@@ -56,13 +66,7 @@ func (h *Hub) Serve(ctx context.Context, connection *websocket.Conn, authenticat
 		return
 	}
 
-	served := &socket{
-		connection: connection,
-		userID:     actor.ID,
-		sessionID:  actor.SessionID,
-		outgoing:   make(chan *api.LiveMessage, sendBufferSize),
-		closeCodes: make(chan int, 1),
-	}
+	served := newSocket(connection, actor)
 	h.register(served)
 	defer h.unregister(served)
 	var writer sync.WaitGroup
