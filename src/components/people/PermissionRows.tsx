@@ -3,15 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { IntegrationProvider, Member, UpdateMemberRequest } from '../../api/schema.gen';
 import { useUpdatePermissions } from '../../hooks/members/useMemberMutations';
 import { spacing } from '../../theme';
+import { providerDetails } from '../../utils/integrations/providers';
 import { CheckboxRow, confirmAction, SwitchRow } from '../ui';
 
-const providerNames: Record<IntegrationProvider, string> = {
-  google_calendar: 'Google Calendar',
-  outlook_calendar: 'Outlook Calendar',
-  slack: 'Slack',
-  dropbox: 'Dropbox',
-};
-const providers = Object.keys(providerNames) as IntegrationProvider[];
+const providers = Object.keys(providerDetails) as IntegrationProvider[];
 
 export function PermissionRows({ projectId, member }: { projectId: string; member: Member }) {
   const {
@@ -40,7 +35,8 @@ export function PermissionRows({ projectId, member }: { projectId: string; membe
   function setProviderAllowed(provider: IntegrationProvider, isAllowed: boolean) {
     const otherProviders = permissions.allowedProviders.filter((other) => other !== provider);
     if (isAllowed) savePermissions({ allowedProviders: [...otherProviders, provider] });
-    else void confirmRevocation({ allowedProviders: otherProviders }, providerNames[provider]);
+    else
+      void confirmRevocation({ allowedProviders: otherProviders }, providerDetails[provider].name);
   }
 
   return (
@@ -66,7 +62,7 @@ export function PermissionRows({ projectId, member }: { projectId: string; membe
           {providers.map((provider) => (
             <CheckboxRow
               key={provider}
-              label={providerNames[provider]}
+              label={providerDetails[provider].name}
               checked={permissions.allowedProviders.includes(provider)}
               disabled={isPending}
               divider

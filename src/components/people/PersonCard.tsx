@@ -107,7 +107,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: spacing.md,
     marginLeft: 48,
-    marginTop: -spacing.lg,
+    marginTop: -spacing.md,
+    // The row overlaps the one above it, whose controls must still receive touches.
+    pointerEvents: 'box-none',
     marginBottom: -spacing.xs,
   },
   count: {

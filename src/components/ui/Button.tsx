@@ -66,5 +66,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   primary: { backgroundColor: colors.button },
   accent: { backgroundColor: colors.accent },
   danger: { backgroundColor: colors.danger },
-  secondary: { borderWidth: 1, borderColor: colors.border },
+  secondary: { borderWidth: 1, borderColor: colors.outline },
 }));

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { ApiError, hasStatus } from '../../api/ApiError';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { CodeInput } from '../../components/auth/CodeInput';
-import { Button, RequestError, showSnackbar, TextButton } from '../../components/ui';
+import { Button, RequestError, showSnackbar, Text, TextButton } from '../../components/ui';
 import { useRequestCode, useVerifyCode } from '../../hooks/auth/useAuthMutations';
 import { useCountdown } from '../../hooks/ui/useCountdown';
 import type { AuthScreenProps } from '../../navigation/types';
@@ -76,14 +76,13 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
         disabled={code.length !== CODE_LENGTH}
         onPress={() => submitCode(code)}
       />
-      <TextButton
-        label={
-          remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'
-        }
-        loading={requestCode.isPending}
-        disabled={remainingSeconds > 0}
-        onPress={resendCode}
-      />
+      {remainingSeconds > 0 ? (
+        <Text variant="secondary" color="textSecondary" align="center">
+          You can ask for a new code in {remainingSeconds} s.
+        </Text>
+      ) : (
+        <TextButton label="Send a new code" loading={requestCode.isPending} onPress={resendCode} />
+      )}
     </AuthLayout>
   );
 }
