@@ -26,7 +26,7 @@ export function PhraseChip({ phrase, quickAdd }: PhraseChipProps) {
     if (phrase.kind === 'repeat' && draft.recurrence) {
       return { label: formatRecurrence(draft.recurrence), icon: 'repeat' as const };
     }
-    return { label: formatSchedule(draft, dateContext) ?? '', icon: 'time-outline' as const };
+    return { label: formatSchedule(draft, dateContext) ?? '' };
   }
 
   const appearance = getAppearance();

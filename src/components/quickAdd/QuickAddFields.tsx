@@ -1,14 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-
 import type { Project } from '../../api/schema.gen';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import type { QuickAdd } from '../../hooks/quickAdd/useQuickAdd';
-import { coverColors, spacing } from '../../theme';
+import { coverColors } from '../../theme';
 import { formatSchedule } from '../../utils/dates';
-import { ITEM_TYPE_LABELS } from '../../utils/items/status';
 import type { ReferenceTrigger } from '../../utils/quickAdd/references';
 import { ChipStrip } from '../filters/ChipStrip';
-import { Chip, IconButton } from '../ui';
+import { Chip } from '../ui';
 import { PhraseChip } from './PhraseChip';
 
 export type OptionField = 'day' | 'project';
@@ -21,59 +18,44 @@ interface QuickAddFieldsProps {
   onInsertTrigger: (trigger: ReferenceTrigger) => void;
 }
 
-/** The fields that the item will get, and the button that adds it. */
+/** The fields that the item will get. */
 export function QuickAddFields({
   quickAdd,
   project,
   onToggleOptions,
   onInsertTrigger,
 }: QuickAddFieldsProps) {
-  const { draft, phrases, text, addItem } = quickAdd;
+  const { draft, phrases } = quickAdd;
   const dateLabel = formatSchedule(draft, useDateContext());
 
   return (
-    <View style={styles.row}>
-      <ChipStrip style={styles.chips}>
-        {project && (
-          <Chip
-            label={project.name}
-            aria-label={`Project: ${project.name}`}
-            dotColor={coverColors[project.cover.color]}
-            trailingIcon="chevron-down"
-            onPress={() => onToggleOptions('project')}
-          />
-        )}
-        {!phrases.some(({ kind }) => kind === 'date') && (
-          <Chip
-            icon="time-outline"
-            label={dateLabel ?? 'Date'}
-            aria-label={`Date: ${dateLabel ?? 'none'}`}
-            onPress={() => onToggleOptions('day')}
-          />
-        )}
-        {phrases.map((phrase) => (
-          <PhraseChip key={phrase.start} phrase={phrase} quickAdd={quickAdd} />
-        ))}
-        {draft.assigneeIds.length === 0 && (
-          <Chip icon="person-outline" aria-label="Assign" onPress={() => onInsertTrigger('@')} />
-        )}
-        {draft.tagIds.length === 0 && (
-          <Chip icon="pricetag-outline" aria-label="Tag" onPress={() => onInsertTrigger('#')} />
-        )}
-      </ChipStrip>
-      <IconButton
-        icon="arrow-up-circle"
-        label={`Add ${ITEM_TYPE_LABELS[draft.type].toLowerCase()}`}
-        color="accent"
-        size={38}
-        disabled={text.trim() === ''}
-        onPress={addItem}
-      />
-    </View>
+    <ChipStrip>
+      {project && (
+        <Chip
+          label={project.name}
+          aria-label={`Project: ${project.name}`}
+          dotColor={coverColors[project.cover.color]}
+          trailingIcon="chevron-down"
+          onPress={() => onToggleOptions('project')}
+        />
+      )}
+      {!phrases.some(({ kind }) => kind === 'date') && (
+        <Chip
+          icon="time-outline"
+          label={dateLabel ?? 'Date'}
+          aria-label={`Date: ${dateLabel ?? 'none'}`}
+          onPress={() => onToggleOptions('day')}
+        />
+      )}
+      {phrases.map((phrase) => (
+        <PhraseChip key={phrase.start} phrase={phrase} quickAdd={quickAdd} />
+      ))}
+      {draft.assigneeIds.length === 0 && (
+        <Chip icon="person-outline" aria-label="Assign" onPress={() => onInsertTrigger('@')} />
+      )}
+      {draft.tagIds.length === 0 && (
+        <Chip icon="pricetag-outline" aria-label="Tag" onPress={() => onInsertTrigger('#')} />
+      )}
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
-  chips: { flexGrow: 1, flexShrink: 1 },
-});

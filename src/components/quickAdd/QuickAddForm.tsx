@@ -6,7 +6,7 @@ import type { QuickAdd } from '../../hooks/quickAdd/useQuickAdd';
 import { spacing } from '../../theme';
 import { ITEM_TYPE_LABELS } from '../../utils/items/status';
 import { completeReference, findPartialReference } from '../../utils/quickAdd/references';
-import { Chip, FieldError, Text, TextButton, type TextInputHandle } from '../ui';
+import { Chip, FieldError, IconButton, Text, TextButton, type TextInputHandle } from '../ui';
 import { HighlightedInput } from './HighlightedInput';
 import { DayOptions, ProjectOptions } from './OptionStrips';
 import { QuickAddFields, type OptionField } from './QuickAddFields';
@@ -107,31 +107,41 @@ export function QuickAddForm({
         <TextButton label="More details" onPress={onOpenEditor} />
       </View>
       <View style={styles.entry}>
-        <HighlightedInput
-          ref={inputRef}
-          aria-label="Title"
-          autoFocus={autoFocus}
-          placeholder={PLACEHOLDERS[draft.type]}
-          value={text}
-          ranges={phrases}
-          returnKeyType="done"
-          submitBehavior="submit"
-          onChangeText={editText}
-          onSelectionChange={({ nativeEvent }) => setCaretIndex(nativeEvent.selection.end)}
-          onSubmitEditing={quickAdd.addItem}
+        <View style={styles.input}>
+          <HighlightedInput
+            ref={inputRef}
+            aria-label="Title"
+            autoFocus={autoFocus}
+            placeholder={PLACEHOLDERS[draft.type]}
+            value={text}
+            ranges={phrases}
+            returnKeyType="done"
+            submitBehavior="submit"
+            onChangeText={editText}
+            onSelectionChange={({ nativeEvent }) => setCaretIndex(nativeEvent.selection.end)}
+            onSubmitEditing={quickAdd.addItem}
+          />
+          <FieldError message={quickAdd.error} />
+          {!!addedTitle && (
+            <Text
+              role="status"
+              aria-live="polite"
+              variant="metadata"
+              color="success"
+              numberOfLines={1}
+            >
+              Added “{addedTitle}”
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon="arrow-up-circle"
+          label={`Add ${ITEM_TYPE_LABELS[draft.type].toLowerCase()}`}
+          color="accent"
+          size={38}
+          disabled={text.trim() === ''}
+          onPress={quickAdd.addItem}
         />
-        <FieldError message={quickAdd.error} />
-        {!!addedTitle && (
-          <Text
-            role="status"
-            aria-live="polite"
-            variant="metadata"
-            color="success"
-            numberOfLines={1}
-          >
-            Added “{addedTitle}”
-          </Text>
-        )}
       </View>
       {renderOptions()}
       <QuickAddFields
@@ -152,5 +162,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   types: { flexDirection: 'row', gap: spacing.sm },
-  entry: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  entry: {
+    flexDirection: 'row',
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  input: { flex: 1, paddingTop: spacing.sm },
 });

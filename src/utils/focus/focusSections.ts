@@ -1,12 +1,8 @@
 import type { FocusSection, Item } from '../../api/schema.gen';
-import {
-  isItemDone,
-  matchesItemFilter,
-  selectItems,
-  type ItemFilter,
-} from '../../offline/items/itemFilter';
+import { matchesItemFilter, selectItems, type ItemFilter } from '../../offline/items/itemFilter';
 import type { Viewer } from '../../offline/types';
 import { getDayKey, isOnDay, isOverdue, type DayKey } from '../dates';
+import { isDone } from '../items/status';
 
 export interface FocusSections<Row> extends Record<FocusSection, Row[]> {
   /** Overdue and today's items that the default filter excludes. */
@@ -21,7 +17,7 @@ export function isOwnItem(item: Item, userId: string): boolean {
 }
 
 function getSection(item: Item, today: DayKey, timeZone: string): FocusSection | null {
-  if (isItemDone(item)) {
+  if (isDone(item)) {
     return item.actionedAt && getDayKey(item.actionedAt, timeZone) === today ? 'doneToday' : null;
   }
   if (isOverdue(item, today, timeZone)) return 'overdue';
