@@ -11,6 +11,7 @@ import {
   startDrag,
 } from '../support/items';
 import { openProject, openTab } from '../support/navigation';
+import { getChip } from '../support/planning';
 
 test('acceptance 6: marking an assigned note as read alerts the owner', async ({ openPhone }) => {
   const { ana, luis, item } = await createSharedItem({ type: 'note', title: 'Parking rules' });
@@ -19,7 +20,7 @@ test('acceptance 6: marking an assigned note as read alerts the owner', async ({
 
   await getButton(contributorPage, 'Mark as read').click();
 
-  await expect(contributorPage.getByText('Read by Luis Ortega')).toBeVisible();
+  await expect(contributorPage.getByText('Read by you')).toBeVisible();
   await expect.poll(async () => (await ana.getItem(item)).status).toBe('read');
   await openTab(ownerPage, 'Inbox');
   await expect(ownerPage.getByRole('button', { name: /Luis.*read.*Parking rules/ })).toBeVisible();
@@ -110,8 +111,8 @@ test('a swipe reschedules an item and keeps its time', async ({ openPhone }) => 
   const page = await openPhone(ana);
   await openProject(page, 'Spring Fair');
 
-  await startDrag(page, getItemRow(page, 'Book the hall'), { x: -150, y: 0 });
-  await page.mouse.up();
+  const endDrag = await startDrag(page, getItemRow(page, 'Book the hall'), { x: -150, y: 0 });
+  await endDrag();
   await getButton(page, 'Tomorrow').click();
 
   await expect(getItemRow(page, 'Book the hall')).toContainText('Tomorrow, 17:00');
@@ -120,7 +121,9 @@ test('a swipe reschedules an item and keeps its time', async ({ openPhone }) => 
     .toBe(Date.parse(getRelativeDate(1, '17:00')));
 });
 
-test('completing a repeating task creates the next, and Undo removes it', async ({ openPhone }) => {
+test('completing a repeating task creates the next, and reopening removes it', async ({
+  openPhone,
+}) => {
   const { ana, project, item } = await createSharedItem({
     dueAt: getRelativeDate(0),
     allDay: true,
@@ -133,7 +136,8 @@ test('completing a repeating task creates the next, and Undo removes it', async 
 
   await page.getByRole('checkbox', { name: 'Complete Book the hall' }).click();
   await expect(getItemRow(page, 'Book the hall')).toContainText('Tomorrow');
-  await getButton(page, 'Undo').click();
+  await getChip(page, 'All').click();
+  await page.getByRole('checkbox', { name: 'Complete Book the hall', checked: true }).click();
 
   await expect.poll(() => ana.listItems(project)).toMatchObject([{ id: item.id, status: 'open' }]);
   await expect(getItemRow(page, 'Book the hall')).toHaveText([/Today/]);
@@ -155,8 +159,8 @@ test('two people’s checklist edits combine', async ({ openPhone }) => {
     checklistOperations: [{ kind: 'update', id: call!.id, done: true }],
   });
   await page.getByRole('checkbox', { name: 'Pay' }).click();
-  await startDrag(page, page.getByTestId('drag-handle').last(), { x: 0, y: -95 });
-  await page.mouse.up();
+  const endDrag = await startDrag(page, page.getByTestId('drag-handle').last(), { x: 0, y: -95 });
+  await endDrag();
   await getButton(page, 'Edit Sign').click();
   await getButton(page, 'Delete step').click();
 

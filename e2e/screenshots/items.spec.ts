@@ -42,19 +42,16 @@ test('lists', async ({ openPhone }) => {
   await row.waitFor();
   await capture(page, 'list');
 
-  await startDrag(page, row, { x: 150, y: 0 });
+  const endDrag = await startDrag(page, row, { x: 150, y: 0 });
   await capture(page, 'list-swipe');
-  await page.mouse.up();
+  await endDrag();
   await capture(page, 'list-undo');
 
   await getChip(page, 'Done').click();
   await capture(page, 'list-done');
 
   await openTab(page, 'People');
-  await page
-    .getByRole('button', { name: /Luis.*tasks|tasks.*Luis/ })
-    .first()
-    .click();
+  await getButton(page, 'Luis Ortega, all assigned items').click();
   await capture(page, 'assigned');
 });
 
@@ -182,6 +179,7 @@ test('photos, conflicts, offline and permissions', async ({ openPhone }) => {
   await sendComment(page, 'The caretaker has the keys.');
   await capture(page, 'thread-offline');
   await page.context().setOffline(false);
+  await expect(page.getByText('Pending', { exact: true })).toHaveCount(0);
 
   await ana.api.DELETE('/items/{id}', withId(item));
   await page.getByText('This Tak isn’t available').waitFor();

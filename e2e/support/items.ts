@@ -89,12 +89,20 @@ export async function createPhoto(page: Page, name: string, hue = 200): Promise<
   return { name, mimeType: 'image/png', buffer: Buffer.from(dataUrl.split(',')[1]!, 'base64') };
 }
 
-/** Presses on the center of `locator` and moves by `offset`, without releasing. */
+/**
+ * Moves a finger by `offset` from the center of `locator`, and returns the function that lifts it.
+ * A mouse would also click the element that it dragged.
+ */
 export async function startDrag(page: Page, locator: Locator, offset: { x: number; y: number }) {
+  const stepCount = 12;
   await locator.hover();
   const box = (await locator.boundingBox())!;
-  await page.mouse.down();
-  await page.mouse.move(box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y, {
-    steps: 12,
-  });
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= stepCount; step++) {
+    const x = box.x + box.width / 2 + (offset.x * step) / stepCount;
+    const y = box.y + box.height / 2 + (offset.y * step) / stepCount;
+    const type = step === 0 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+  }
+  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

@@ -51,7 +51,8 @@ export function PhotoPage({ item, photo, onSwipe }: PhotoPageProps) {
           {/* Without downscaling, a zoomed photo keeps its detail. */}
           <Image
             source={source}
-            alt={photo.fileName}
+            accessible
+            accessibilityLabel={photo.fileName}
             contentFit="contain"
             cachePolicy="memory"
             allowDownscaling={false}

@@ -7,7 +7,7 @@ import { useCommentDraft } from '../../hooks/comments/useCommentDraft';
 import { useCommentMutations } from '../../hooks/comments/useCommentMutations';
 import { useItemViewers } from '../../hooks/items/useItemViewers';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
-import { useTheme } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { runReportingErrors } from '../../utils/runReportingErrors';
 import { CommentInput } from './CommentInput';
 
@@ -20,7 +20,7 @@ interface CommentComposerProps {
 }
 
 export function CommentComposer({ projectId, itemId, item, onSend }: CommentComposerProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { createComment } = useCommentMutations(projectId, itemId);
   const draft = useCommentDraft(useItemViewers(projectId, item));
@@ -38,7 +38,7 @@ export function CommentComposer({ projectId, itemId, item, onSend }: CommentComp
 
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
-      <View style={{ paddingBottom: bottom, backgroundColor: colors.chrome }}>
+      <View style={[styles.bar, { paddingBottom: bottom }]}>
         <CommentInput
           draft={draft}
           label="Write a comment"
@@ -49,3 +49,11 @@ export function CommentComposer({ projectId, itemId, item, onSend }: CommentComp
     </KeyboardStickyView>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  bar: {
+    borderTopWidth: isDark ? 0 : 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.chrome,
+  },
+}));

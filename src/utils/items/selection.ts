@@ -1,3 +1,5 @@
+import { normalizeSearchText } from '../search/searchText';
+
 export interface SelectionChange {
   addedIds: string[];
   removedIds: string[];
@@ -18,14 +20,7 @@ export function setSelected<T>(values: readonly T[], value: T, isSelected: boole
   return isSelected ? [...otherValues, value] : otherValues;
 }
 
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** Matches without letter case and accents. */
 export function matchesName(name: string, query: string): boolean {
-  return foldText(name).includes(foldText(query.trim()));
+  return normalizeSearchText(name).includes(normalizeSearchText(query.trim()));
 }

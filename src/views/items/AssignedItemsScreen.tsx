@@ -10,7 +10,6 @@ export function AssignedItemsScreen({ navigation, route }: ScreenProps<'Assigned
   const { projectId, userId, type, day } = route.params;
   const context = useDateContext();
   const [assignee] = useMemberLookup(projectId).getUsers([userId]);
-  const noun = type ?? 'Tak';
   const dayLabel = day && formatDay(day, context, { weekday: 'long', month: 'long' });
 
   function createAssignedItem() {
@@ -23,7 +22,10 @@ export function AssignedItemsScreen({ navigation, route }: ScreenProps<'Assigned
 
   return (
     <Screen insetBottom>
-      <Header title={assignee?.displayName} subtitle={dayLabel ?? `Assigned ${noun}s`} />
+      <Header
+        title={assignee?.displayName}
+        subtitle={dayLabel ?? (type ? `Assigned ${type}s` : 'Everything assigned')}
+      />
       <SyncBanner />
       <ProjectItemList
         projectId={projectId}
@@ -32,9 +34,9 @@ export function AssignedItemsScreen({ navigation, route }: ScreenProps<'Assigned
           <EmptyState
             inline
             drawing="people"
-            title={day ? 'Nothing on this day' : `No ${noun}s assigned`}
+            title={day ? 'Nothing on this day' : `No ${type ?? 'Tak'}s assigned`}
             message="What you assign to this person appears here."
-            action={{ label: `Assign a new ${noun}`, onPress: createAssignedItem }}
+            action={{ label: `Assign a new ${type ?? 'task'}`, onPress: createAssignedItem }}
           />
         }
       />

@@ -5,6 +5,7 @@ import { useItemViewers } from '../../../hooks/items/useItemViewers';
 import { useMemberLookup } from '../../../hooks/items/useMemberLookup';
 import { useMembers } from '../../../hooks/members/useMembers';
 import { useProject } from '../../../hooks/projects/useProject';
+import { useCurrentUser } from '../../../hooks/session/useCurrentUser';
 import { spacing } from '../../../theme';
 import { listCalendarNames } from '../../../utils/items/deletion';
 import { joinNames } from '../../../utils/joinNames';
@@ -35,7 +36,9 @@ function describeReaders({ readByIds, assigneeIds }: Item, getName: (id: string)
 export function ItemAudience({ item }: { item: Item }) {
   const { project } = useProject(item.projectId);
   const { members } = useMembers(item.projectId);
+  const currentUser = useCurrentUser();
   const { getName } = useMemberLookup(item.projectId);
+  const getReaderName = (userId: string) => (userId === currentUser.id ? 'you' : getName(userId));
   const viewerNames = useItemViewers(item.projectId, item).map((user) => user.displayName);
   const calendarNames = joinNames(listCalendarNames(item.externalRefs));
   const privateViewers =
@@ -46,7 +49,7 @@ export function ItemAudience({ item }: { item: Item }) {
   return (
     <View style={styles.remarks}>
       {item.type === 'note' && (
-        <Remark icon="checkmark-done" text={describeReaders(item, getName)} />
+        <Remark icon="checkmark-done" text={describeReaders(item, getReaderName)} />
       )}
       {!!calendarNames && <Remark icon="sync" text={`Synced with ${calendarNames}`} />}
       {project?.visibility === 'transparent' && (

@@ -20,6 +20,7 @@ interface CustomRecurrenceFieldsProps {
 export function CustomRecurrenceFields({ recurrence, onChange }: CustomRecurrenceFieldsProps) {
   const { firstWeekday } = useDateContext();
   const { frequency, interval, weekdays = [], lastDayOfMonth = false } = recurrence;
+  const { unit } = FREQUENCY_LABELS[frequency];
 
   function selectWeekday(weekday: number, isSelected: boolean) {
     const nextWeekdays = setSelected(weekdays, weekday, isSelected).sort();
@@ -40,7 +41,7 @@ export function CustomRecurrenceFields({ recurrence, onChange }: CustomRecurrenc
         ))}
       </ChipGroup>
       <ListRow
-        title={`Every ${formatCount(interval, FREQUENCY_LABELS[frequency].unit)}`}
+        title={`Every ${interval === 1 ? unit : formatCount(interval, unit)}`}
         trailing={
           <ChipGroup>
             <IconButton

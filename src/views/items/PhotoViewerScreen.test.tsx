@@ -1,0 +1,39 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
+import { createItemBackend, pressControl } from '../../../test/itemScreens';
+import { renderScreen } from '../../../test/renderScreen';
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+
+const attachments = [
+  { id: 'first', fileName: 'hall.heic', mimeType: 'image/heic', sizeBytes: 1024 },
+  { id: 'document', fileName: 'plan.pdf', mimeType: 'application/pdf', sizeBytes: 1024 },
+  { id: 'second', fileName: 'field.jpg', mimeType: 'image/jpeg', sizeBytes: 1024 },
+];
+
+async function renderViewer() {
+  const item = buildItem();
+  const backend = createItemBackend({ items: [item] });
+  backend.on('GET /items/{id}/attachments', () => buildPage(attachments));
+  const params = { projectId: DEFAULT_PROJECT_ID, itemId: item.id, attachmentId: 'first' };
+  await renderScreen(PhotoViewerScreen, { backend, params });
+}
+
+test('the next photo skips files that are not photos', async () => {
+  await renderViewer();
+
+  await pressControl('Next photo');
+
+  expect(screen.getByRole('heading', { name: 'field.jpg' })).toBeOnTheScreen();
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+});
+
+test('a photo that the phone cannot decode is offered to another app', async () => {
+  await renderViewer();
+
+  fireEvent(await screen.findByLabelText('hall.heic'), 'error', {
+    nativeEvent: { error: 'decode' },
+  });
+
+  expect(screen.getByRole('button', { name: 'Open in another app' })).toBeOnTheScreen();
+});
