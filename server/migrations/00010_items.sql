@@ -56,7 +56,9 @@ CREATE INDEX items_done ON items (project_id, actioned_at, id)
     WHERE (is_done OR read_by_ids <> '{}') AND deleted_at IS NULL;
 CREATE INDEX items_done_by_type ON items (project_id, type, actioned_at, id)
     WHERE (is_done OR read_by_ids <> '{}') AND deleted_at IS NULL;
-CREATE INDEX items_event_end ON items (project_id, end_at)
+CREATE INDEX items_done_by_date ON items (project_id, sort_at)
+    WHERE (is_done OR read_by_ids <> '{}') AND deleted_at IS NULL;
+CREATE INDEX items_event_end ON items (project_id, end_at, sort_at)
     WHERE type = 'event' AND deleted_at IS NULL;
 CREATE INDEX items_deleted ON items (project_id, deleted_at, id) WHERE deleted_at IS NOT NULL;
 

@@ -38,9 +38,8 @@ func (s selection) buildOwnCondition() clause.Expr {
 		s.viewer.ID, s.viewer.ID)
 }
 
-// buildScope selects the candidates, before the default filter's criteria.
-func (s selection) buildScope() clause.Expr {
-	visible := access.ItemsInProjectsOf(s.viewer.ID)
+// buildScope narrows the visible items to the candidates, before the default filter's criteria.
+func (s selection) buildScope(visible clause.Expr) clause.Expr {
 	if s.defaultFilter == nil {
 		return sqlexpr.And(visible, s.buildOwnCondition())
 	}
@@ -53,7 +52,8 @@ func (s selection) buildSectionCondition(section api.FocusSection) clause.Expr {
 	case api.FocusSectionOverdue:
 		return sqlexpr.And(item.BuildDoneCondition(s.viewer.ID, false), item.BuildPastDueCondition(today))
 	case api.FocusSectionToday:
-		return sqlexpr.And(item.BuildDoneCondition(s.viewer.ID, false), item.BuildDaysCondition(today))
+		projects := gorm.Expr("items.project_id = ANY(?)", access.ProjectIDsOf(s.viewer.ID))
+		return sqlexpr.And(item.BuildDoneCondition(s.viewer.ID, false), item.BuildIndexedDaysCondition(projects, today))
 	default:
 		return gorm.Expr("items.actioned_at >= ? AND items.actioned_at < ?", today.Start, today.End)
 	}
@@ -68,11 +68,12 @@ func (s selection) getDoneCriteria() item.Criteria {
 
 func (s selection) listSection(db *gorm.DB, section api.FocusSection, cursor *string) (api.ItemPage, error) {
 	query := item.ListQuery{
-		Viewer:   s.viewer,
-		Scope:    sqlexpr.And(s.buildScope(), s.buildSectionCondition(section)),
-		Criteria: s.criteria,
-		Cursor:   cursor,
-		PageSize: database.PageSize,
+		Viewer:        s.viewer,
+		Scope:         sqlexpr.And(s.buildScope(access.ItemsVisibleTo(s.viewer.ID)), s.buildSectionCondition(section)),
+		SpansProjects: true,
+		Criteria:      s.criteria,
+		Cursor:        cursor,
+		PageSize:      database.PageSize,
 	}
 	if section == api.FocusSectionDoneToday {
 		query.Criteria = s.getDoneCriteria()
@@ -87,7 +88,14 @@ type sectionCounts struct {
 }
 
 func (s selection) countSections(db *gorm.DB) (sectionCounts, error) {
-	overdue, today := s.buildSectionCondition(api.FocusSectionOverdue), s.buildSectionCondition(api.FocusSectionToday)
+	today := s.viewer.Today
+	scope := s.buildScope(access.ItemsInProjectsOf(s.viewer.ID))
+	isPastDue := item.BuildPastDueCondition(today)
+	isDue := sqlexpr.And(
+		item.BuildDoneCondition(s.viewer.ID, false),
+		item.BuildUntilCondition(today),
+		sqlexpr.Or(isPastDue, item.BuildDaysCondition(today)),
+	)
 	var counts sectionCounts
 	err := db.Raw(`
 		SELECT count(*) FILTER (WHERE is_match AND is_overdue) AS overdue_count,
@@ -97,12 +105,12 @@ func (s selection) countSections(db *gorm.DB) (sectionCounts, error) {
 		FROM (
 			SELECT ? AS is_match, ? IS TRUE AS is_overdue, (?) AS is_own FROM items
 			WHERE items.deleted_at IS NULL AND ? AND ?) AS due_items`,
-		s.criteria.BuildCondition(s.viewer), overdue, s.buildOwnCondition(), s.buildScope(), sqlexpr.Or(overdue, today),
+		s.criteria.BuildCondition(s.viewer), isPastDue, s.buildOwnCondition(), scope, isDue,
 	).Scan(&counts).Error
 	if err != nil {
 		return counts, fmt.Errorf("count focus items: %w", err)
 	}
-	counts.DoneTodayCount, err = item.Count(db, s.buildScope(),
+	counts.DoneTodayCount, err = item.Count(db, scope,
 		sqlexpr.And(s.buildSectionCondition(api.FocusSectionDoneToday), s.getDoneCriteria().BuildCondition(s.viewer)))
 	return counts, err
 }

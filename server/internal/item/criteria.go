@@ -49,7 +49,7 @@ func (c Criteria) BuildCondition(viewer Viewer) clause.Expr {
 			alternatives = append(alternatives, condition)
 		}
 	}
-	return sqlexpr.And(sqlexpr.Or(alternatives...), c.buildLinkCondition())
+	return sqlexpr.And(sqlexpr.Or(alternatives...), c.buildArrayCondition())
 }
 
 // buildStatusCondition applies State, Types and Statuses to the items that are done, or to those
@@ -78,7 +78,20 @@ func (c Criteria) buildStatusCondition(viewer Viewer, isDone bool) (condition cl
 	return sqlexpr.And(conditions...), true
 }
 
-// buildLinkCondition applies TagIDs and AssigneeID.
+// buildArrayCondition applies TagIDs and AssigneeID to rows that the query reads anyway.
+func (c Criteria) buildArrayCondition() clause.Expr {
+	var conditions []clause.Expr
+	if len(c.TagIDs) > 0 {
+		conditions = append(conditions, gorm.Expr("items.tag_ids && ?", database.UUIDArray(c.TagIDs)))
+	}
+	if c.AssigneeID != nil {
+		conditions = append(conditions, gorm.Expr("? = ANY(items.assignee_ids)", *c.AssigneeID))
+	}
+	return sqlexpr.And(conditions...)
+}
+
+// buildLinkCondition is buildArrayCondition through the join tables, whose indexes find a rare tag
+// or assignee without reading the rest of the project.
 func (c Criteria) buildLinkCondition() clause.Expr {
 	var conditions []clause.Expr
 	if len(c.TagIDs) > 0 {
@@ -107,27 +120,4 @@ func BuildDoneCondition(viewerID uuid.UUID, isDone bool) clause.Expr {
 			"(items.is_done OR items.read_by_ids <> '{}') AND (items.is_done OR ? = ANY(items.read_by_ids))", viewerID)
 	}
 	return gorm.Expr("NOT items.is_done AND ? <> ALL(items.read_by_ids)", viewerID)
-}
-
-// BuildDaysCondition selects the items that touch days. The end of a timed event is exclusive.
-func BuildDaysCondition(days localday.Range) clause.Expr {
-	// These bounds enclose both all-day and timed values, and are what the indexes can use.
-	lowerBound := slices.MinFunc([]time.Time{days.Start, days.FirstDate}, time.Time.Compare)
-	upperBound := slices.MaxFunc([]time.Time{days.End, days.LastDate}, time.Time.Compare)
-	return sqlexpr.And(
-		gorm.Expr("items.sort_at BETWEEN ? AND ? OR (items.type = 'event' AND items.end_at >= ?)",
-			lowerBound, upperBound, lowerBound),
-		gorm.Expr(`CASE WHEN items.all_day
-			THEN items.sort_at <= ? AND coalesce(items.end_at, items.due_at) >= ?
-			ELSE items.sort_at < ? AND (items.sort_at >= ? OR items.end_at > ?) END`,
-			days.LastDate, days.FirstDate, days.End, days.Start, days.Start),
-	)
-}
-
-// BuildPastDueCondition selects the tasks and notes that are due on a day before today.
-func BuildPastDueCondition(today localday.Range) clause.Expr {
-	upperBound := slices.MaxFunc([]time.Time{today.Start, today.FirstDate}, time.Time.Compare)
-	return gorm.Expr(`items.sort_at < ? AND items.type <> 'event'
-		AND items.due_at < CASE WHEN items.all_day THEN ?::timestamptz ELSE ? END`,
-		upperBound, today.FirstDate, today.Start)
 }

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/database"
 	"tercet/server/internal/sqlexpr"
@@ -17,10 +18,12 @@ import (
 type ListQuery struct {
 	Viewer Viewer
 	// Scope must restrict the items to those that the viewer sees.
-	Scope    clause.Expr
-	Criteria Criteria
-	Cursor   *string
-	PageSize int
+	Scope clause.Expr
+	// SpansProjects lists all of the viewer's projects. Otherwise Scope must name one.
+	SpansProjects bool
+	Criteria      Criteria
+	Cursor        *string
+	PageSize      int
 }
 
 // listKey is the position of an item in a list.
@@ -85,7 +88,7 @@ func listGroup(db *gorm.DB, query ListQuery, isDone bool, after *listKey, limit 
 	if !canMatch {
 		return nil, nil
 	}
-	conditions := []clause.Expr{notDeleted, query.Scope, statusCondition, query.Criteria.buildLinkCondition()}
+	conditions := []clause.Expr{notDeleted, query.Scope, statusCondition}
 	if after != nil && after.IsDone == isDone {
 		conditions = append(conditions, after.buildCondition())
 	}
@@ -94,10 +97,18 @@ func listGroup(db *gorm.DB, query ListQuery, isDone bool, after *listKey, limit 
 		order = "items.actioned_at DESC, items.id DESC"
 	}
 
+	condition := sqlexpr.And(conditions...)
+	source := gorm.Expr("items WHERE ? AND ?", condition, query.Criteria.buildLinkCondition())
+	if query.SpansProjects {
+		// An index is in list order only within a project, so each project supplies one page.
+		source = gorm.Expr(`unnest(?) AS listed (project_id), LATERAL (
+			SELECT * FROM items WHERE items.project_id = listed.project_id AND ? AND ?
+			ORDER BY `+order+` LIMIT ?) AS items`,
+			access.ProjectIDsOf(query.Viewer.ID), condition, query.Criteria.buildArrayCondition(), limit)
+	}
+
 	items := make([]Item, 0, limit)
-	err := db.Raw("SELECT "+Columns+" FROM items WHERE ? ORDER BY "+order+" LIMIT ?",
-		sqlexpr.And(conditions...), limit).Find(&items).Error
-	if err != nil {
+	if err := db.Raw("SELECT "+Columns+" FROM ? ORDER BY "+order+" LIMIT ?", source, limit).Find(&items).Error; err != nil {
 		return nil, fmt.Errorf("list items: %w", err)
 	}
 	return items, nil

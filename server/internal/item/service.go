@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
@@ -107,7 +108,7 @@ func (s *Service) List(
 				"from and to are required together, and to must not precede from")
 		}
 		days := localday.NewRange(params.From.Time, params.To.Time, actor.Location())
-		query.Scope = sqlexpr.And(query.Scope, BuildDaysCondition(days))
+		query.Scope = sqlexpr.And(query.Scope, BuildIndexedDaysCondition(gorm.Expr("items.project_id = ?", projectID), days))
 	}
 	return ListPage(db, query)
 }

@@ -17,6 +17,7 @@ import (
 	"tercet/server/internal/localday"
 	"tercet/server/internal/optional"
 	"tercet/server/internal/platform"
+	"tercet/server/internal/sqlexpr"
 )
 
 const daysPerWeek = 7
@@ -90,7 +91,7 @@ func newWorkload(userID uuid.UUID, weekStart time.Time) api.Workload {
 type counter struct {
 	// assignments selects the visible items of those members, once per assignee.
 	assignments *gorm.DB
-	viewerID    uuid.UUID
+	viewer      access.Member
 	workloads   map[uuid.UUID]*api.Workload
 }
 
@@ -104,7 +105,7 @@ func newCounter(db *gorm.DB, viewer access.Member, workloads []api.Workload) cou
 	assignments := db.Table("items").Joins("JOIN item_assignees assignees ON assignees.item_id = items.id").
 		Where(viewer.VisibleItems()).Where("items.deleted_at IS NULL").
 		Where("assignees.project_id = ? AND assignees.user_id = ANY(?)", viewer.ProjectID, userIDs)
-	return counter{assignments: assignments.Session(&gorm.Session{}), viewerID: viewer.UserID, workloads: byUserID}
+	return counter{assignments: assignments.Session(&gorm.Session{}), viewer: viewer, workloads: byUserID}
 }
 
 func (c counter) countByType() error {
@@ -133,7 +134,7 @@ func (c counter) countByDay(weekStart time.Time, location *time.Location) error 
 		dayConditions[index] = item.BuildDaysCondition(localday.NewRange(date, date, location))
 	}
 	week := localday.NewRange(weekStart, weekStart.AddDate(0, 0, daysPerWeek-1), location)
-	isPending := item.BuildDoneCondition(c.viewerID, false)
+	isPending := item.BuildDoneCondition(c.viewer.UserID, false)
 
 	var rows []struct {
 		UserID                                          uuid.UUID
@@ -145,7 +146,10 @@ func (c counter) countByDay(weekStart time.Time, location *time.Location) error 
 		count(*) FILTER (WHERE ? AND items.type = 'event') AS scheduled_count`, isPending, isPending, isPending).
 		Joins(`JOIN unnest(ARRAY[?, ?, ?, ?, ?, ?, ?]) WITH ORDINALITY AS days (is_touched, day_number)
 			ON days.is_touched`, dayConditions...).
-		Where(item.BuildDaysCondition(week)).Group("assignees.user_id, days.day_number").Scan(&rows).Error
+		Where(item.BuildIndexedDaysCondition(gorm.Expr("items.project_id = ?", c.viewer.ProjectID), week)).
+		// This always holds, and lets the planner combine the two partial indexes on sort_at.
+		Where(sqlexpr.Or(isPending, item.BuildDoneCondition(c.viewer.UserID, true))).
+		Group("assignees.user_id, days.day_number").Scan(&rows).Error
 	if err != nil {
 		return fmt.Errorf("count assignments by day: %w", err)
 	}
