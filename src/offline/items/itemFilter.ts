@@ -1,5 +1,6 @@
 import type { Item, operations } from '../../api/schema.gen';
 import { getItemDate, getItemDays, hasEventEnded } from '../../utils/dates';
+import { isDone } from '../../utils/items/status';
 import type { Viewer } from '../types';
 
 type ListItemsQuery = NonNullable<operations['listItems']['parameters']['query']>;
@@ -15,13 +16,9 @@ export interface SortPosition {
   id: string;
 }
 
-export function isItemDone({ status }: Pick<Item, 'status'>): boolean {
-  return status === 'completed' || status === 'read';
-}
-
 /** An open task, a note that the viewer has not read, or an open event that has not ended. */
 export function isItemOpen(item: Item, { now, timeZone }: Viewer): boolean {
-  return !isItemDone(item) && !hasEventEnded(item, now.getTime(), timeZone);
+  return !isDone(item) && !hasEventEnded(item, now.getTime(), timeZone);
 }
 
 function includesAny<Value>(selected: Value[] | undefined, values: Value[]): boolean {
@@ -40,7 +37,7 @@ export function matchesItemFilter(item: Item, filter: ItemFilter, viewer: Viewer
     includesAny(filter.status, [item.status]) &&
     includesAny(filter.tagId, item.tagIds) &&
     (!filter.assigneeId || item.assigneeIds.includes(filter.assigneeId)) &&
-    (filter.state !== 'done' || isItemDone(item)) &&
+    (filter.state !== 'done' || isDone(item)) &&
     (filter.state !== 'open' || isItemOpen(item, viewer)) &&
     touchesDays(item, filter, viewer.timeZone)
   );
@@ -48,7 +45,7 @@ export function matchesItemFilter(item: Item, filter: ItemFilter, viewer: Viewer
 
 function computeSortPosition(item: Item): SortPosition {
   const { id, sortKey } = item;
-  if (isItemDone(item)) {
+  if (isDone(item)) {
     return { isDone: true, time: -Date.parse(item.actionedAt ?? item.createdAt), sortKey: 0, id };
   }
   const date = getItemDate(item);
