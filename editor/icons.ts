@@ -16,7 +16,7 @@ const iconPaths = {
   orderedList: `${listLinesPath}M4 5.5 5.5 4.5V10M3.5 15c0-1.6 3-1.6 3 .2 0 1.2-3 2-3 3.8h3.2`,
   taskList: 'm3.5 7 2 2L9 5M3.5 17l2 2L9 15M13 7h7M13 17h7',
   link: 'M9.5 7H7a5 5 0 0 0 0 10h2.5M14.5 7H17a5 5 0 0 1 0 10h-2.5M8 12h8',
-  quote: 'M5 5v14M10 7h10M10 12h10M10 17h6',
+  blockquote: 'M5 5v14M10 7h10M10 12h10M10 17h6',
   code: 'm8 7-5 5 5 5M16 7l5 5-5 5',
   codeBlock:
     'M6 4h12a2 2 0 0 1 2 2v12a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V6a2 2 0 0 1 2-2m2 5 3 3-3 3m5 0h3',

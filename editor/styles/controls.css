@@ -17,11 +17,11 @@
 
 .toolbar > div {
   display: flex;
-  padding: 0 4px;
+  padding: 0 2px;
 }
 
 .toolbar > div + div {
-  border-inline-start: 1px solid var(--border);
+  background: linear-gradient(var(--border), var(--border)) left / 1px 20px no-repeat;
 }
 
 .toolbar button {

@@ -63,7 +63,7 @@
 }
 
 .share-page .toolbar {
-  padding-inline: max(0px, calc(50% - 412px));
+  padding-inline: max(0px, calc(50% - 410px));
 }
 
 .share-page .link-bar {

@@ -9,6 +9,7 @@ CREATE TABLE quick_notes (
     title        text NOT NULL CHECK (char_length(title) <= 200),
     content_html text NOT NULL,
     excerpt      text NOT NULL,
+    text_length  integer NOT NULL,
     search_text  text NOT NULL,
     view_scope   text NOT NULL CHECK (view_scope IN ('contributors', 'project', 'link')),
     edit_scope   text NOT NULL CHECK (edit_scope IN ('owner', 'listed', 'link')),
@@ -44,6 +45,7 @@ CREATE TABLE quick_note_versions (
     title        text NOT NULL,
     content_html text NOT NULL,
     excerpt      text NOT NULL,
+    text_length  integer NOT NULL,
     author_id    uuid REFERENCES users,
     saved_at     timestamptz NOT NULL,
     PRIMARY KEY (note_id, version)

@@ -282,11 +282,12 @@ components:
         contentHtml: { type: string }
     QuickNoteVersion:
       type: object
-      required: [version, title, excerpt, savedAt]
+      required: [version, title, excerpt, textLength, savedAt]
       properties:
         version: { type: integer }
         title: { type: string }
         excerpt: { type: string }
+        textLength: { type: integer, description: 'Code points of text, without markup.' }
         savedAt: { type: string, format: date-time }
         author:
           description: Absent when a link visitor saved this version.

@@ -35,8 +35,8 @@ func shouldArchive(note quickNote, content api.QuickNoteContent, authorID *uuid.
 func archiveVersion(write *access.Write, noteID uuid.UUID) error {
 	err := write.Tx.Exec(`
 		WITH archived AS (UPDATE quick_notes SET archived_at = ? WHERE id = ? RETURNING *)
-		INSERT INTO quick_note_versions (note_id, version, title, content_html, excerpt, author_id, saved_at)
-		SELECT id, version, title, content_html, excerpt, updated_by, updated_at FROM archived`,
+		INSERT INTO quick_note_versions (note_id, version, title, content_html, excerpt, text_length, author_id, saved_at)
+		SELECT id, version, title, content_html, excerpt, text_length, updated_by, updated_at FROM archived`,
 		write.Now, noteID).Error
 	if err != nil {
 		return fmt.Errorf("archive quick note %s: %w", noteID, err)

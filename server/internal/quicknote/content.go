@@ -2,6 +2,8 @@ package quicknote
 
 import (
 	"fmt"
+	"strings"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 
@@ -60,6 +62,7 @@ func (n *quickNote) setContent(content api.QuickNoteContent) {
 	n.Title = content.Title
 	n.ContentHTML = content.ContentHTML
 	n.Excerpt = searchtext.Query{}.BuildExcerpt(text)
+	n.TextLength = utf8.RuneCountInString(text) - strings.Count(text, "\n")
 	n.SearchText = searchtext.Normalize(content.Title, text)
 }
 
@@ -69,6 +72,7 @@ func storeContent(write *access.Write, note quickNote, content api.QuickNoteCont
 		"title":        note.Title,
 		"content_html": note.ContentHTML,
 		"excerpt":      note.Excerpt,
+		"text_length":  note.TextLength,
 		"search_text":  note.SearchText,
 		"version":      note.Version + 1,
 		"updated_at":   write.Now,

@@ -34,6 +34,7 @@ type quickNote struct {
 	Title         string
 	ContentHTML   string
 	Excerpt       string
+	TextLength    int
 	SearchText    string
 	ViewScope     api.QuickNoteViewScope
 	EditScope     api.QuickNoteEditScope

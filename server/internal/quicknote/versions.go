@@ -11,15 +11,28 @@ import (
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/database"
+	"tercet/server/internal/optional"
 )
 
 type versionRow struct {
 	Version    int
 	Title      string
 	Excerpt    string
+	TextLength int
 	SavedAt    time.Time
 	AuthorID   *uuid.UUID
 	AuthorName string
+}
+
+func (r versionRow) toAPI() api.QuickNoteVersion {
+	return api.QuickNoteVersion{
+		Version: r.Version,
+		Title: r.Title,
+		Excerpt: r.Excerpt,
+		TextLength: r.TextLength,
+		SavedAt: r.SavedAt,
+		Author: toAuthor(r.AuthorID, r.AuthorName),
+	}
 }
 
 // ListVersions returns a page of a note's earlier versions, newest first.
@@ -33,7 +46,7 @@ func (s *Service) ListVersions(ctx context.Context, actor access.Actor, noteID u
 		return api.QuickNoteVersionPage{}, err
 	}
 	query := db.Table("quick_note_versions").
-		Select("version, title, excerpt, saved_at, author_id, coalesce(display_name, '') AS author_name").
+		Select("version, title, excerpt, text_length, saved_at, author_id, coalesce(display_name, '') AS author_name").
 		Joins("LEFT JOIN users ON users.id = author_id").
 		Where("note_id = ?", noteID)
 	if lastVersion != nil {
@@ -45,17 +58,7 @@ func (s *Service) ListVersions(ctx context.Context, actor access.Actor, noteID u
 	}
 
 	rows, nextCursor := database.CutPage(rows, func(row versionRow) int { return row.Version })
-	page := api.QuickNoteVersionPage{Data: make([]api.QuickNoteVersion, len(rows)), NextCursor: nextCursor}
-	for index, row := range rows {
-		page.Data[index] = api.QuickNoteVersion{
-			Version: row.Version,
-			Title:   row.Title,
-			Excerpt: row.Excerpt,
-			SavedAt: row.SavedAt,
-			Author:  toAuthor(row.AuthorID, row.AuthorName),
-		}
-	}
-	return page, nil
+	return api.QuickNoteVersionPage{Data: optional.MapList(rows, versionRow.toAPI), NextCursor: nextCursor}, nil
 }
 
 // GetVersion returns the title and content of an earlier version.

@@ -31,7 +31,7 @@
       <div class="note-content">{{.ContentHTML}}</div>
     </article>
   </main>
-  <footer>Shared with Tercet. Anyone with this link can read this note.</footer>
+  <footer>Anyone with this link can read this note.</footer>
   <script id="note-data" type="application/json">{{.Note}}</script>
   <script src="..{{.ScriptPath}}" defer></script>
   {{- else}}

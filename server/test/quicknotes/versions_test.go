@@ -38,6 +38,19 @@ func TestTextThatVisitorErasedCanBeRestored(t *testing.T) {
 	assert.Equal(t, []string{"Erased", "Arrive by eight"}, f.listVersionExcerpts(t, note))
 }
 
+func TestVersionNamesItsAuthorAndLength(t *testing.T) {
+	f := newFixture(t)
+	note := f.createNote(t, "link", "link")
+	f.saveText(t, f.visitor, note, "Café").RequireSuccess(t)
+	f.saveText(t, f.listed, note, "Third").RequireSuccess(t)
+
+	versions := testserver.Request[api.QuickNoteVersionPage](t, f.author, http.MethodGet, testserver.GetQuickNotePath(note)+"/versions", nil).Data
+
+	assert.Nil(t, versions[0].Author)
+	assert.Equal(t, 4, versions[0].TextLength)
+	assert.Equal(t, f.author.ID, versions[1].Author.ID)
+}
+
 func TestViewerCannotReadOrRestoreVersion(t *testing.T) {
 	f := newFixture(t)
 	note := f.createNote(t, "project", "listed")

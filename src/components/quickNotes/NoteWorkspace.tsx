@@ -89,11 +89,9 @@ export function NoteWorkspace({ note, actions, autoFocus }: NoteWorkspaceProps) 
       >
         <SaveStatus note={note} draft={draft} />
       </Header>
-      {!isKeyboardVisible && (
-        <View style={styles.metadata}>
-          <NoteMetadata note={note} />
-        </View>
-      )}
+      <View style={styles.metadata}>
+        <NoteMetadata note={note} />
+      </View>
       {draft.errorMessage ? (
         <Banner
           color="danger"

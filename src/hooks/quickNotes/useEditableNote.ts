@@ -30,9 +30,11 @@ export function useEditableNote(projectId: string, id: string, isNew: boolean) {
   );
   const note = savedNote ?? (isCreated ? undefined : blankNote);
 
+  /** Every action waits here, which keeps them in order behind the creation. */
   async function ensureCreated(): Promise<void> {
-    if (isCreated || savedNote) return;
-    creation.current ??= queue.enqueue(quickNoteMutations.create, { ...target, viewScope });
+    if (!isCreated) {
+      creation.current ??= queue.enqueue(quickNoteMutations.create, { ...target, viewScope });
+    }
     try {
       await creation.current;
     } catch (error) {

@@ -9,6 +9,8 @@ import type { SharingPatch } from '../../utils/quickNotes/localNote';
 import { getNoteTitle } from '../../utils/quickNotes/noteLabels';
 
 const SHARE_TOKEN_BYTES = 32;
+/** Short, since the message covers the sheet's Share button. */
+const CONFIRMATION_DURATION_MS = 2000;
 
 function createShareToken(): string {
   const bytes = getRandomValues(new Uint8Array(SHARE_TOKEN_BYTES));
@@ -54,7 +56,7 @@ export function useNoteLink(
       const url = await requestUrl();
       if (!url) return;
       await setStringAsync(url);
-      showSnackbar({ message: 'Link copied' });
+      showSnackbar({ message: 'Link copied', durationMs: CONFIRMATION_DURATION_MS });
     },
 
     async resetLink(): Promise<void> {
@@ -67,7 +69,7 @@ export function useNoteLink(
       });
       if (!isConfirmed) return;
       await updateSharing({ shareToken: createShareToken() });
-      showSnackbar({ message: 'New link ready to share' });
+      showSnackbar({ message: 'New link ready to share', durationMs: CONFIRMATION_DURATION_MS });
     },
   };
 }

@@ -21,6 +21,7 @@ import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDateTime } from '../../utils/dates';
 import { describeAuthor } from '../../utils/quickNotes/noteLabels';
+import { formatCount } from '../../utils/text';
 
 const AVATAR_SIZE = 32;
 
@@ -30,11 +31,12 @@ export function QuickNoteHistoryScreen({ navigation, route }: ScreenProps<'Quick
   const dateContext = useDateContext();
   const { versions, fetchNextPage, isLoading, error, refresh } = useNoteVersions(projectId, noteId);
 
-  function renderVersion({ version, savedAt, author, title, excerpt }: QuickNoteVersion) {
+  function renderVersion(row: QuickNoteVersion) {
+    const { version, savedAt, author, title, excerpt, textLength } = row;
     return (
       <ListRow
         title={formatDateTime(savedAt, dateContext)}
-        subtitle={`Edited by ${describeAuthor(author, userId)}`}
+        subtitle={`By ${describeAuthor(author, userId)} · ${formatCount(textLength, 'character')}`}
         leading={
           author ? (
             <Avatar user={author} size={AVATAR_SIZE} />
@@ -46,7 +48,7 @@ export function QuickNoteHistoryScreen({ navigation, route }: ScreenProps<'Quick
           navigation.navigate('QuickNoteVersion', { projectId, noteId, version, savedAt })
         }
       >
-        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
           {excerpt || title || 'Empty note'}
         </Text>
       </ListRow>

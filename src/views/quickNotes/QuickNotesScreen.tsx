@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
+import { NoteListSkeleton } from '../../components/quickNotes/NoteSkeleton';
 import { QuickNoteCard } from '../../components/quickNotes/QuickNoteCard';
 import { TagFilterBar } from '../../components/quickNotes/TagFilterBar';
 import {
@@ -12,15 +13,13 @@ import {
   FloatingButton,
   PullToRefresh,
   Screen,
-  Skeleton,
-  SkeletonBlock,
   Spinner,
 } from '../../components/ui';
 import { useProjectId } from '../../hooks/projects/useProjectId';
 import { useQuickNotes } from '../../hooks/quickNotes/useQuickNotes';
 import { useTags } from '../../hooks/tags/useTags';
 import { useAccount } from '../../hooks/useAccount';
-import { radii, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 export function QuickNotesScreen() {
   const navigation = useNavigation();
@@ -36,7 +35,7 @@ export function QuickNotesScreen() {
   }
 
   function renderEmptyList() {
-    if (list.isLoading) return <ListSkeleton />;
+    if (list.isLoading) return <NoteListSkeleton />;
     if (list.error) {
       return <ErrorState inline message={getErrorMessage(list.error)} onRetry={list.refresh} />;
     }
@@ -81,19 +80,6 @@ export function QuickNotesScreen() {
   );
 }
 
-function ListSkeleton() {
-  return (
-    <Skeleton>
-      <View style={styles.skeleton}>
-        {[1, 2, 3].map((key) => (
-          <SkeletonBlock key={key} width="100%" height={136} radius={radii.card} />
-        ))}
-      </View>
-    </Skeleton>
-  );
-}
-
 const styles = StyleSheet.create({
   list: { paddingTop: spacing.lg, paddingBottom: sizes.floatingButtonClearance },
-  skeleton: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 });
