@@ -24,8 +24,16 @@ function createActionButton(editor: Editor, action: ToolbarAction): HTMLButtonEl
 
 export function createToolbar(editor: Editor, onEditLink: () => void): HTMLElement {
   const groups = actionGroups.map((actions) =>
-    createElement('div', {}, actions.map((action) => createActionButton(editor, action))),
+    createElement(
+      'div',
+      {},
+      actions.map((action) => createActionButton(editor, action)),
+    ),
   );
   groups.at(-1)?.prepend(createIconButton('link', 'Link', onEditLink));
-  return createElement('div', { className: 'toolbar', role: 'toolbar', ariaLabel: 'Formatting' }, groups);
+  return createElement(
+    'div',
+    { className: 'toolbar', role: 'toolbar', ariaLabel: 'Formatting' },
+    groups,
+  );
 }

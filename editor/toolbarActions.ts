@@ -10,7 +10,11 @@ export interface ToolbarAction {
   format?: [name: string, attributes?: { level: number }];
 }
 
-function defineFormat(name: IconName, label: string, addCommand: ToolbarAction['addCommand']): ToolbarAction {
+function defineFormat(
+  name: IconName,
+  label: string,
+  addCommand: ToolbarAction['addCommand'],
+): ToolbarAction {
   return { icon: name, label, format: [name], addCommand };
 }
 
@@ -19,7 +23,12 @@ function defineMark(name: IconName, label: string): ToolbarAction {
 }
 
 function defineHeading(level: 1 | 2, icon: IconName, label: string): ToolbarAction {
-  return { icon, label, format: ['heading', { level }], addCommand: (chain) => chain.toggleHeading({ level }) };
+  return {
+    icon,
+    label,
+    format: ['heading', { level }],
+    addCommand: (chain) => chain.toggleHeading({ level }),
+  };
 }
 
 function getListItemType(editor: Editor): string {
@@ -28,22 +37,34 @@ function getListItemType(editor: Editor): string {
 
 /** The most used actions come first, since a phone shows about eight without scrolling. */
 export const actionGroups: ToolbarAction[][] = [
-    [
-      { icon: 'undo', label: 'Undo', addCommand: (chain) => chain.undo() },
-      { icon: 'redo', label: 'Redo', addCommand: (chain) => chain.redo() },
-    ],
-    [defineMark('bold', 'Bold'), defineMark('italic', 'Italic')],
-    [defineHeading(1, 'heading', 'Heading'), defineHeading(2, 'subheading', 'Subheading')],
-    [
-      defineFormat('taskList', 'Checklist', (chain) => chain.toggleTaskList()),
-      defineFormat('bulletList', 'Bulleted list', (chain) => chain.toggleBulletList()),
-      defineFormat('orderedList', 'Numbered list', (chain) => chain.toggleOrderedList()),
-      { icon: 'indent', label: 'Indent', addCommand: (chain, editor) => chain.sinkListItem(getListItemType(editor)) },
-      { icon: 'outdent', label: 'Outdent', addCommand: (chain, editor) => chain.liftListItem(getListItemType(editor)) },
-    ],
-    [defineMark('underline', 'Underline'), defineMark('strike', 'Strikethrough'), defineMark('code', 'Code')],
-    [
-      defineFormat('blockquote', 'Quote', (chain) => chain.toggleBlockquote()),
-      defineFormat('codeBlock', 'Code block', (chain) => chain.toggleCodeBlock()),
-    ],
+  [
+    { icon: 'undo', label: 'Undo', addCommand: (chain) => chain.undo() },
+    { icon: 'redo', label: 'Redo', addCommand: (chain) => chain.redo() },
+  ],
+  [defineMark('bold', 'Bold'), defineMark('italic', 'Italic')],
+  [defineHeading(1, 'heading', 'Heading'), defineHeading(2, 'subheading', 'Subheading')],
+  [
+    defineFormat('taskList', 'Checklist', (chain) => chain.toggleTaskList()),
+    defineFormat('bulletList', 'Bulleted list', (chain) => chain.toggleBulletList()),
+    defineFormat('orderedList', 'Numbered list', (chain) => chain.toggleOrderedList()),
+    {
+      icon: 'indent',
+      label: 'Indent',
+      addCommand: (chain, editor) => chain.sinkListItem(getListItemType(editor)),
+    },
+    {
+      icon: 'outdent',
+      label: 'Outdent',
+      addCommand: (chain, editor) => chain.liftListItem(getListItemType(editor)),
+    },
+  ],
+  [
+    defineMark('underline', 'Underline'),
+    defineMark('strike', 'Strikethrough'),
+    defineMark('code', 'Code'),
+  ],
+  [
+    defineFormat('blockquote', 'Quote', (chain) => chain.toggleBlockquote()),
+    defineFormat('codeBlock', 'Code block', (chain) => chain.toggleCodeBlock()),
+  ],
 ];

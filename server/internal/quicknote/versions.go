@@ -26,12 +26,12 @@ type versionRow struct {
 
 func (r versionRow) toAPI() api.QuickNoteVersion {
 	return api.QuickNoteVersion{
-		Version: r.Version,
-		Title: r.Title,
-		Excerpt: r.Excerpt,
+		Version:    r.Version,
+		Title:      r.Title,
+		Excerpt:    r.Excerpt,
 		TextLength: r.TextLength,
-		SavedAt: r.SavedAt,
-		Author: toAuthor(r.AuthorID, r.AuthorName),
+		SavedAt:    r.SavedAt,
+		Author:     toAuthor(r.AuthorID, r.AuthorName),
 	}
 }
 

@@ -6,7 +6,8 @@ export function getNoteTitle({ title }: { title: string }): string {
 
 /** Says who can see a note. */
 export function describeAudience({ viewScope, editScope, editorIds }: QuickNoteSummary): string {
-  if (viewScope === 'link') return editScope === 'link' ? 'Anyone with link can edit' : 'Anyone with link';
+  if (viewScope === 'link')
+    return editScope === 'link' ? 'Anyone with link can edit' : 'Anyone with link';
   if (viewScope === 'project') return 'Whole project';
   return editorIds.length === 0 ? 'Only you' : `${editorIds.length + 1} people`;
 }

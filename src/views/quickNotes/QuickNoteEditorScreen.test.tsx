@@ -7,7 +7,9 @@ import { renderScreen } from '../../../test/renderScreen';
 import { extractPlainText } from '../../utils/quickNotes/noteHtml';
 import { QuickNoteEditorScreen } from './QuickNoteEditorScreen';
 
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
+}));
 
 async function renderEditor(initialNotes = [buildQuickNote()], params = {}) {
   const backend = createFakeBackend();
