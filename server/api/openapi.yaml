@@ -3916,6 +3916,7 @@ components:
         - version
         - title
         - excerpt
+        - textLength
         - savedAt
       properties:
         version:
@@ -3924,6 +3925,9 @@ components:
           type: string
         excerpt:
           type: string
+        textLength:
+          type: integer
+          description: Code points of text, without markup.
         savedAt:
           type: string
           format: date-time
