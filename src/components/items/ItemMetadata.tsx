@@ -6,19 +6,12 @@ import { useProject } from '../../hooks/projects/useProject';
 import type { Local } from '../../offline/types';
 import { coverColors } from '../../theme';
 import { formatSchedule, type DayKey } from '../../utils/dates';
+import { findProvider } from '../../utils/items/externalRefs';
 import { formatFrequency } from '../../utils/items/recurrence';
 import { getDateTone } from '../../utils/items/status';
 import { formatCount } from '../../utils/text';
-import type { IconName } from '../ui';
 import { MetadataLabel, SyncStateLabel } from './MetadataLabel';
 import { TagLabels } from './TagLabels';
-
-const PROVIDER_ICONS: Record<string, IconName> = {
-  google_calendar: 'logo-google',
-  outlook_calendar: 'logo-microsoft',
-  slack: 'logo-slack',
-  dropbox: 'logo-dropbox',
-};
 
 function ProjectLabel({ projectId }: { projectId: string }) {
   const { project } = useProject(projectId);
@@ -40,7 +33,7 @@ export function ItemMetadata({ item, showProject = false, impliedDay }: ItemMeta
   const { checklist, commentCount, attachmentCount, recurrence } = item;
   const schedule = formatSchedule(item, dateContext, impliedDay);
   const checkedCount = checklist.filter((entry) => entry.done).length;
-  const providerIcon = PROVIDER_ICONS[item.externalRefs[0]?.kind ?? ''];
+  const providerIcon = findProvider(item.externalRefs[0]?.kind)?.icon;
 
   return (
     <View style={styles.line}>

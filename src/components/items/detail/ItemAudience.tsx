@@ -7,7 +7,7 @@ import { useMembers } from '../../../hooks/members/useMembers';
 import { useProject } from '../../../hooks/projects/useProject';
 import { useCurrentUser } from '../../../hooks/session/useCurrentUser';
 import { spacing } from '../../../theme';
-import { listCalendarNames } from '../../../utils/items/deletion';
+import { listCalendarNames } from '../../../utils/items/externalRefs';
 import { joinNames } from '../../../utils/joinNames';
 import { Icon, Text, type IconName } from '../../ui';
 
