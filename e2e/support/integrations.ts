@@ -14,8 +14,12 @@ export interface RemoteEvent {
 }
 
 async function sendDevRequest(method: string, path: string, body?: unknown) {
-  const response = await fetch(`${getServerUrl()}/dev/api${path}`, { method, body: JSON.stringify(body) });
-  if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${await response.text()}`);
+  const response = await fetch(`${getServerUrl()}/dev/api${path}`, {
+    method,
+    body: JSON.stringify(body),
+  });
+  if (!response.ok)
+    throw new Error(`${method} ${path} answered ${response.status}: ${await response.text()}`);
   return response;
 }
 
@@ -51,11 +55,17 @@ export async function connectCalendar(page: Page, providerName: string, provider
 export async function listRemoteEvents(provider: CalendarProvider, providerAccount: string) {
   const response = await sendDevRequest('GET', `/providers/${provider}/calendars`);
   const calendars = (await response.json()) as { account: string; events: RemoteEvent[] }[];
-  return calendars.filter(({ account }) => account === providerAccount).flatMap(({ events }) => events);
+  return calendars
+    .filter(({ account }) => account === providerAccount)
+    .flatMap(({ events }) => events);
 }
 
 /** Edits the event as the provider's user would, which sends the provider's webhook. */
-export async function editRemoteEvent(provider: CalendarProvider, event: RemoteEvent, changes: Partial<RemoteEvent>) {
+export async function editRemoteEvent(
+  provider: CalendarProvider,
+  event: RemoteEvent,
+  changes: Partial<RemoteEvent>,
+) {
   const calendarPath = `/providers/${provider}/calendars/${encodeURIComponent(event.calendarId)}`;
   await sendDevRequest('PATCH', `${calendarPath}/events/${event.id}`, changes);
 }

@@ -13,7 +13,7 @@ import (
 const subscriptionUsage = `usage: tercet subscription grant <email> [expiry]
        tercet subscription revoke <email>
 
-expiry is an RFC 3339 time, such as 2028-01-31T00:00:00Z. Without one, pro does not expire.`
+  expiry  an RFC 3339 time, such as 2028-01-31T00:00:00Z; without one, pro does not expire`
 
 func runSubscriptionCommand(ctx context.Context, app *application.Application, arguments []string) error {
 	entitlement, expiresAt, err := parseSubscriptionArguments(arguments, app.Clock.Now())

@@ -24,14 +24,18 @@ test('a report keeps the stack frames and drops the message', () => {
 });
 
 test('an API error is reported by its status and code', () => {
-  crashReporter.recordError(new ApiError({ status: 422, code: 'validation_failed', detail: 'ana@example.com' }));
+  crashReporter.recordError(
+    new ApiError({ status: 422, code: 'validation_failed', detail: 'ana@example.com' }),
+  );
 
   expect(getRecordedError().message).toBe('ApiError 422 validation_failed');
 });
 
 test('an uncaught value reaches Crashlytics’ handler without its content', () => {
   const crashlyticsHandler = jest.fn();
-  mockCrashlytics.getCrashlytics.mockImplementationOnce(() => ErrorUtils.setGlobalHandler(crashlyticsHandler));
+  mockCrashlytics.getCrashlytics.mockImplementationOnce(() =>
+    ErrorUtils.setGlobalHandler(crashlyticsHandler),
+  );
   crashReporter.start();
 
   ErrorUtils.getGlobalHandler()('Call the doctor', true);

@@ -13,10 +13,17 @@ const CONFIGURE_ROUTE = 'PUT /integrations/{id}/target';
 /** `targetsByParent` maps a parent ID, or "root", to the names of its targets. */
 async function renderPicker(kind, targetsByParent) {
   const integration = buildIntegration({ kind, state: 'needs_target', target: undefined });
-  const backend = createFakeBackend().seed({ projects: [buildProject({ name: 'Spring Fair', visibility: 'transparent' })] });
-  backend.on('GET /projects/{id}/integrations', () => buildOverview({ integrations: [integration] }));
+  const backend = createFakeBackend().seed({
+    projects: [buildProject({ name: 'Spring Fair', visibility: 'transparent' })],
+  });
+  backend.on('GET /projects/{id}/integrations', () =>
+    buildOverview({ integrations: [integration] }),
+  );
   backend.on('GET /integrations/{id}/targets', ({ query }) => ({
-    data: (targetsByParent[query.parentId ?? 'root'] ?? []).map((name) => ({ id: `id:${name}`, name })),
+    data: (targetsByParent[query.parentId ?? 'root'] ?? []).map((name) => ({
+      id: `id:${name}`,
+      name,
+    })),
   }));
   backend.on(CREATE_ROUTE, ({ body }) => ({ id: 'id:new', name: body.name }));
   backend.on(CONFIGURE_ROUTE, () => integration);
@@ -33,7 +40,9 @@ async function renderPicker(kind, targetsByParent) {
 }
 
 test('a new calendar with an unused name is the default', async () => {
-  const { backend, waitForConfiguration } = await renderPicker('outlook_calendar', { root: ['spring fair'] });
+  const { backend, waitForConfiguration } = await renderPicker('outlook_calendar', {
+    root: ['spring fair'],
+  });
 
   await pressControl('Start syncing');
 
@@ -82,5 +91,8 @@ test('a folder is created inside the open one, and chosen', async () => {
   await pressControl('Use this folder');
 
   expect(await waitForConfiguration()).toEqual({ targetId: 'id:new' });
-  expect(backend.getRequests(CREATE_ROUTE)[0].body).toEqual({ name: 'Spring Fair', parentId: 'id:/Work' });
+  expect(backend.getRequests(CREATE_ROUTE)[0].body).toEqual({
+    name: 'Spring Fair',
+    parentId: 'id:/Work',
+  });
 });

@@ -13,7 +13,9 @@ async function renderIntegrations(overviewFields = {}) {
   const overview = buildOverview(overviewFields);
   const backend = createFakeBackend().seed({ projects: [buildProject()] });
   backend.on('GET /projects/{id}/integrations', () => overview);
-  backend.on('POST /projects/{id}/integration-authorizations', () => ({ url: 'https://provider.example/consent' }));
+  backend.on('POST /projects/{id}/integration-authorizations', () => ({
+    url: 'https://provider.example/consent',
+  }));
   backend.on(COMPLETE_ROUTE, () => buildIntegration({ state: 'needs_target' }));
   const rendered = await renderScreen(IntegrationsScreen, {
     backend,
@@ -30,12 +32,17 @@ test('connecting completes the browser’s grant and asks for a calendar', async
   await pressControl('Connect Google Calendar');
 
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('IntegrationTarget'));
-  expect(backend.getRequests(COMPLETE_ROUTE)[0].body).toEqual({ state: 'the-state', grant: 'the-grant' });
+  expect(backend.getRequests(COMPLETE_ROUTE)[0].body).toEqual({
+    state: 'the-state',
+    grant: 'the-grant',
+  });
 });
 
 test('denied consent says so and completes nothing', async () => {
   const { backend, services } = await renderIntegrations();
-  services.systemBrowser.openSession.mockResolvedValue('tercet://oauth-complete?state=s&error=access_denied');
+  services.systemBrowser.openSession.mockResolvedValue(
+    'tercet://oauth-complete?state=s&error=access_denied',
+  );
 
   await pressControl('Connect Slack');
 
@@ -46,12 +53,15 @@ test('denied consent says so and completes nothing', async () => {
 test.each([
   ['without the permission', { isPermitted: false }, /Only the project owner can allow/],
   ['without server credentials', { isAvailable: false }, /Not available on this server/],
-])('%s, every install button is disabled with an explanation', async (_name, provider, explanation) => {
-  await renderIntegrations({ provider });
+])(
+  '%s, every install button is disabled with an explanation',
+  async (_name, provider, explanation) => {
+    await renderIntegrations({ provider });
 
-  expect(screen.getAllByRole('button', { name: /^Connect/, disabled: true })).toHaveLength(4);
-  expect(screen.getAllByText(explanation)).toHaveLength(4);
-});
+    expect(screen.getAllByRole('button', { name: /^Connect/, disabled: true })).toHaveLength(4);
+    expect(screen.getAllByText(explanation)).toHaveLength(4);
+  },
+);
 
 test('without pro, connecting leads to the paywall', async () => {
   const { navigation } = await renderIntegrations({ hasEntitlement: false });
@@ -76,7 +86,9 @@ test('reconnecting from the banner removes it', async () => {
 
 test('a lost channel says what to fix, without the reconnect banner', async () => {
   await renderIntegrations({
-    integrations: [buildIntegration({ kind: 'slack', itemType: 'task', errorReason: 'target_forbidden' })],
+    integrations: [
+      buildIntegration({ kind: 'slack', itemType: 'task', errorReason: 'target_forbidden' }),
+    ],
   });
 
   expect(screen.getByText(/Invite it in Slack/)).toBeOnTheScreen();
@@ -85,7 +97,9 @@ test('a lost channel says what to fix, without the reconnect banner', async () =
 
 test('the owner can disconnect a member’s integration, but not reconnect it', async () => {
   const { backend, overview } = await renderIntegrations({
-    integrations: [buildIntegration({ state: 'error', installedBy: { id: 'luis', displayName: 'Luis Ortega' } })],
+    integrations: [
+      buildIntegration({ state: 'error', installedBy: { id: 'luis', displayName: 'Luis Ortega' } }),
+    ],
   });
   backend.on('DELETE /integrations/{id}', () => void overview.integrations.pop());
   expect(screen.queryByRole('button', { name: 'Reconnect' })).toBeNull();

@@ -10,7 +10,9 @@ async function renderPaywall(fields = {}) {
   const subscription = buildSubscription(fields);
   const backend = createFakeBackend();
   backend.on('GET /subscription', () => subscription);
-  backend.on('POST /subscription/checkouts', ({ body }) => ({ url: `https://shop.example/${body.plan}` }));
+  backend.on('POST /subscription/checkouts', ({ body }) => ({
+    url: `https://shop.example/${body.plan}`,
+  }));
   const { services } = await renderScreen(PaywallScreen, { backend });
   await screen.findByText('Tercet Pro');
   return { backend, subscription, browser: services.systemBrowser };
@@ -24,7 +26,10 @@ test('purchasing opens the checkout for the plan, and shows what the server then
   await pressControl('Upgrade to Pro');
 
   expect(await screen.findByText('Active')).toBeOnTheScreen();
-  expect(browser.openSession).toHaveBeenCalledWith('https://shop.example/monthly', expect.any(String));
+  expect(browser.openSession).toHaveBeenCalledWith(
+    'https://shop.example/monthly',
+    expect.any(String),
+  );
 });
 
 test('without a checkout, purchases are unavailable', async () => {
