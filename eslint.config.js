@@ -39,8 +39,13 @@ module.exports = defineConfig([
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['test/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
-  // Playwright fixtures call a parameter named `use`, which is not a React hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A jest.mock factory is hoisted above the imports, so it has to call require.
+  { files: ['**/*.test.{ts,tsx}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // These run in Node and not through Metro. A Playwright fixture's `use` is not a React hook.
+  {
+    files: ['e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
   {
     files: ['index.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: [nonProductionImports] }] },
