@@ -1,4 +1,5 @@
 import { createAccount, getRelativeDate } from '../support/accounts';
+import { getServerUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import {
   connectCalendar,
@@ -88,6 +89,23 @@ test('withdrawn access shows a banner in the project, and reconnecting resumes s
   await expect
     .poll(() => listRemoteEvents('outlook', ana.email))
     .toMatchObject([{ title: 'Site walk' }]);
+});
+
+test('an event added on the dev calendar page becomes an item', async ({ openPhone }) => {
+  const { ana, project } = await createProOwner();
+  const page = await openPhone(ana);
+  await openIntegrationsFromMenu(page);
+  await connectCalendar(page, 'Outlook Calendar', ana.email);
+
+  await page.goto(`${getServerUrl()}/dev/providers/calendars`);
+  const calendar = page.locator('section', { hasText: `Spring Fair (outlook, ${ana.email})` });
+  const start = getRelativeDate(1, '10:00').slice(0, 16);
+  await calendar.getByLabel('Title').fill('Site walk');
+  await calendar.getByLabel('Start').fill(start);
+  await calendar.getByLabel('End').fill(start);
+  await calendar.getByRole('button', { name: 'Save' }).click();
+
+  await expect.poll(() => ana.listItems(project)).toMatchObject([{ title: 'Site walk' }]);
 });
 
 test('a free owner upgrades from Integrations, and can then connect', async ({ openPhone }) => {

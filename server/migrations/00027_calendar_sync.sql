@@ -6,7 +6,7 @@ CREATE TABLE calendar_links (
     id               uuid PRIMARY KEY,
     project_id       uuid NOT NULL REFERENCES projects ON DELETE CASCADE,
     kind             text NOT NULL,
-    calendar_id      text NOT NULL,
+    calendar_key     text NOT NULL,
     item_id          uuid NOT NULL REFERENCES items ON DELETE CASCADE,
     state            text NOT NULL
         CHECK (state IN ('creating', 'rejected', 'linked', 'detached', 'cancelled', 'deleted')),
@@ -23,9 +23,9 @@ CREATE TABLE calendar_links (
     unmerged_event   jsonb,
     needs_check      boolean NOT NULL,
     is_deleting      boolean NOT NULL,
-    UNIQUE (item_id, kind, calendar_id)
+    UNIQUE (item_id, kind, calendar_key)
 );
-CREATE INDEX calendar_links_event_id ON calendar_links (project_id, kind, calendar_id, event_id);
+CREATE INDEX calendar_links_event_id ON calendar_links (project_id, kind, calendar_key, event_id);
 CREATE INDEX calendar_links_meeting_key ON calendar_links (project_id, meeting_key);
 
 -- A row outlives its integration, because Microsoft refuses a second subscription to a calendar
@@ -35,7 +35,7 @@ CREATE TABLE calendar_subscriptions (
     kind           text NOT NULL,
     installed_by   uuid NOT NULL REFERENCES users,
     integration_id uuid NOT NULL UNIQUE,
-    calendar_id    text NOT NULL,
+    calendar_key   text NOT NULL,
     subscription   jsonb NOT NULL,
     renew_at       timestamptz NOT NULL,
     PRIMARY KEY (project_id, kind, installed_by)

@@ -186,6 +186,9 @@ func encodeGoogleEvent(event Event) object {
 	if event.Body != "" {
 		resource["description"] = event.Body
 	}
+	if event.isMaster {
+		resource["recurrence"] = []string{"RRULE:FREQ=WEEKLY"}
+	}
 	if event.IsPrivate {
 		resource["visibility"] = "private"
 	}

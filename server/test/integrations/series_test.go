@@ -96,6 +96,17 @@ func TestItemEditChangesOnlyItsOccurrence(t *testing.T) {
 	})
 }
 
+func TestSingleEventMadeRecurringIsReplacedByItsOccurrences(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		_, event := c.importEvent(t)
+		c.fake.AddWeeklySeries(event, 3)
+
+		c.advance(t, day)
+
+		assert.Len(t, c.listItems(t), 3)
+	})
+}
+
 func TestOutlookOccurrenceMovedPastAnotherIsExplained(t *testing.T) {
 	c := newConnection(t, outlook)
 	c.importWeeklySeries(t, 3)

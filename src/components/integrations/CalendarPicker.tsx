@@ -31,7 +31,7 @@ export function CalendarPicker({ integration, project }: TargetPickerProps) {
       id === integration.target?.id ||
       (await confirmAction({
         title: `Share “${name}” with this project?`,
-        message: `Its events will be visible to ${describeAudience(project)}, except those marked private. Anyone who can see “${name}” will see this project’s events too.`,
+        message: `Its events will be visible to ${describeAudience(project)}. Events marked private stay out. Anyone who can see “${name}” will see this project’s events too.`,
         confirmLabel: 'Share and sync',
       }));
     if (isConfirmed) chooseTarget({ targetId: id });

@@ -5,7 +5,7 @@ import type { ItemType } from '../../api/schema.gen';
 import { useChooseTarget, useTargets } from '../../hooks/integrations/useTargets';
 import { spacing } from '../../theme';
 import { describeAudience } from '../../utils/integrations/targets';
-import { Chip, EmptyState, FieldLabel, RadioRow, TextField } from '../ui';
+import { Chip, EmptyState, FieldLabel, RadioRow, TextButton, TextField } from '../ui';
 import { TargetNotice, TargetPickerLayout, type TargetPickerProps } from './TargetPickerLayout';
 
 const itemTypeOptions: { value: ItemType; label: string }[] = [
@@ -78,8 +78,9 @@ export function ChannelPicker({ integration, project }: TargetPickerProps) {
             drawing="search"
             title="No channels found"
             message="To use a private channel, invite Tercet to it in Slack first."
-            action={{ label: 'Refresh', onPress: query.refresh }}
-          />
+          >
+            <TextButton label="Refresh" loading={query.isRefreshing} onPress={query.refresh} />
+          </EmptyState>
         }
         renderItem={({ item: { id, name } }) => (
           <RadioRow label={`#${name}`} checked={id === targetId} onChange={() => setTargetId(id)} />

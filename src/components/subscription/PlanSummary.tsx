@@ -23,7 +23,7 @@ function describePlan({ entitlement }: Subscription, endDate: string | null): Pl
   }
   return {
     badge: 'You’re on Free',
-    message: 'Connect your projects to the tools you already use.',
+    message: 'Connect the tools you already use.',
   };
 }
 

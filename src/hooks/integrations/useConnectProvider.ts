@@ -37,17 +37,16 @@ export function useConnectProvider(projectId: string, kind: IntegrationProvider)
     });
   });
 
-  function connect() {
+  // The overview's refetch can unmount the caller, and `mutate` would then skip its callbacks.
+  async function connect() {
     if (authorization.isPending) return;
-    authorization.mutate(undefined, {
-      onSuccess(integration) {
-        if (integration?.state === 'needs_target') {
-          navigation.navigate('IntegrationTarget', { projectId, integrationId: integration.id });
-        } else if (integration) {
-          showSnackbar({ message: `${name} is syncing again.` });
-        }
-      },
-    });
+    // The mutation shows its own failure.
+    const integration = await authorization.mutateAsync().catch(() => undefined);
+    if (integration?.state === 'needs_target') {
+      navigation.navigate('IntegrationTarget', { projectId, integrationId: integration.id });
+    } else if (integration) {
+      showSnackbar({ message: `${name} is syncing again.` });
+    }
   }
 
   return { connect, isConnecting: authorization.isPending };

@@ -28,7 +28,7 @@ export const providerDetails: Record<IntegrationProvider, ProviderDetails> = {
     name: 'Slack',
     icon: 'logo-slack',
     targetKind: 'channel',
-    purpose: 'Turn a channel’s messages into tasks, events or notes.',
+    purpose: 'Turn messages into tasks, events or notes.',
   },
   dropbox: {
     name: 'Dropbox',

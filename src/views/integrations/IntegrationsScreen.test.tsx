@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildProject, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createFakeBackend } from '../../../test/fakeBackend';
@@ -36,6 +36,20 @@ test('connecting completes the browser’s grant and asks for a calendar', async
     state: 'the-state',
     grant: 'the-grant',
   });
+});
+
+test('the picker opens although a live update has already replaced the Connect button', async () => {
+  const { backend, navigation, overview } = await renderIntegrations();
+  let complete;
+  backend.on(COMPLETE_ROUTE, () => new Promise((resolve) => (complete = resolve)));
+  await pressControl('Connect Google Calendar');
+  overview.integrations.push(buildIntegration({ state: 'needs_target' }));
+  act(() => backend.sendLiveMessage({ type: 'resourceChanged', resource: 'project' }));
+  await screen.findByText('Finish setup');
+
+  complete(overview.integrations[0]);
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('IntegrationTarget'));
 });
 
 test('denied consent says so and completes nothing', async () => {

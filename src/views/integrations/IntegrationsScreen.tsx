@@ -31,10 +31,7 @@ export function IntegrationsScreen({ route }: ScreenProps<'Integrations'>) {
       {isOnline ? (
         <ReconnectBanner projectId={projectId} />
       ) : (
-        <Banner
-          icon="cloud-offline-outline"
-          message="You’re offline. Changing integrations needs a connection."
-        />
+        <Banner icon="cloud-offline-outline" message="You’re offline. Changes need a connection." />
       )}
       <ProviderList projectId={projectId} />
     </Screen>

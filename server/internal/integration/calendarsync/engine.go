@@ -79,10 +79,13 @@ func requestSyncForEvents(write *access.Write, items ...item.Item) error {
 type syncRun struct {
 	session  *integration.Session
 	calendar calendar.Client
-	items    *item.Writer
-	origin   item.Origin
-	logger   *slog.Logger
-	now      time.Time
+	// calendarKey is a hash of the calendar's ID, which can be an email address, and which links
+	// would keep after its owner's account is deleted.
+	calendarKey string
+	items       *item.Writer
+	origin      item.Origin
+	logger      *slog.Logger
+	now         time.Time
 }
 
 func (e *Engine) sync(ctx context.Context, session *integration.Session) error {
@@ -91,12 +94,13 @@ func (e *Engine) sync(ctx context.Context, session *integration.Session) error {
 		return err
 	}
 	run := &syncRun{
-		session:  session,
-		calendar: client,
-		items:    e.items,
-		origin:   item.Origin{IntegrationID: session.ID},
-		logger:   e.platform.Logger.With("integration", session.ID),
-		now:      e.platform.Clock.Now(),
+		session:     session,
+		calendar:    client,
+		calendarKey: hashText(session.TargetID),
+		items:       e.items,
+		origin:      item.Origin{IntegrationID: session.ID},
+		logger:      e.platform.Logger.With("integration", session.ID),
+		now:         e.platform.Clock.Now(),
 	}
 	if err := run.renewSubscription(ctx, e.buildSubscriptionRequest(session.Integration, run.now)); err != nil {
 		return err

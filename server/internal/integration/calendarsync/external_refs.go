@@ -50,8 +50,8 @@ func (r *syncRun) writeExternalRefs(write *access.Write, linkedIDs, unlinkedIDs 
 	err := write.Tx.Exec(`
 		UPDATE calendar_links SET item_version = ? FROM items
 		WHERE items.id = item_id AND item_version = items.version AND items.id IN ?
-			AND calendar_links.kind = ? AND calendar_id = ?`,
-		write.Version, slices.Concat(linkedIDs, unlinkedIDs), r.session.Kind, r.session.TargetID).Error
+			AND calendar_links.kind = ? AND calendar_key = ?`,
+		write.Version, slices.Concat(linkedIDs, unlinkedIDs), r.session.Kind, r.calendarKey).Error
 	if err != nil {
 		return fmt.Errorf("advance link versions: %w", err)
 	}

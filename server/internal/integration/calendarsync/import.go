@@ -45,8 +45,8 @@ func (r *syncRun) omitDuplicateMeetings(ctx context.Context, events []calendar.E
 			SELECT meeting.meeting_key FROM calendar_links meeting
 			JOIN calendar_links own ON own.item_id = meeting.item_id AND own.id <> meeting.id
 			WHERE meeting.project_id = ? AND meeting.meeting_key IN ? AND meeting.state = 'linked'
-				AND own.kind = ? AND own.calendar_id = ? AND own.meeting_key <> meeting.meeting_key`,
-			r.session.ProjectID, listMeetingKeys(events), r.session.Kind, r.session.TargetID).Scan(&duplicateKeys).Error
+				AND own.kind = ? AND own.calendar_key = ? AND own.meeting_key <> meeting.meeting_key`,
+			r.session.ProjectID, listMeetingKeys(events), r.session.Kind, r.calendarKey).Scan(&duplicateKeys).Error
 	})
 	return slices.DeleteFunc(events, func(event calendar.Event) bool { return slices.Contains(duplicateKeys, event.MeetingKey) }), err
 }

@@ -29,12 +29,12 @@ const (
 
 // link pairs an item with its event in one calendar.
 type link struct {
-	ID         uuid.UUID
-	ProjectID  uuid.UUID
-	Kind       api.IntegrationProvider
-	CalendarID string
-	ItemID     uuid.UUID
-	State      linkState
+	ID          uuid.UUID
+	ProjectID   uuid.UUID
+	Kind        api.IntegrationProvider
+	CalendarKey string
+	ItemID      uuid.UUID
+	State       linkState
 
 	EventID        string
 	SeriesID       string
@@ -119,12 +119,12 @@ func (l *link) finishWrite(response calendar.Event) {
 }
 
 func (r *syncRun) newLink(itemID uuid.UUID) *link {
-	return &link{ID: uuid.New(), ProjectID: r.session.ProjectID, Kind: r.session.Kind, CalendarID: r.session.TargetID, ItemID: itemID}
+	return &link{ID: uuid.New(), ProjectID: r.session.ProjectID, Kind: r.session.Kind, CalendarKey: r.calendarKey, ItemID: itemID}
 }
 
 func (r *syncRun) selectLinks(db *gorm.DB) *gorm.DB {
-	return db.Model(&link{}).Where("calendar_links.project_id = ? AND calendar_links.kind = ? AND calendar_links.calendar_id = ?",
-		r.session.ProjectID, r.session.Kind, r.session.TargetID)
+	return db.Model(&link{}).Where("calendar_links.project_id = ? AND calendar_links.kind = ? AND calendar_links.calendar_key = ?",
+		r.session.ProjectID, r.session.Kind, r.calendarKey)
 }
 
 // findLink returns the item's link to this calendar, or nil.

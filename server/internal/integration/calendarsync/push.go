@@ -24,12 +24,12 @@ func (r *syncRun) pushChanges(ctx context.Context) error {
 	err := r.session.Transact(ctx, func(tx *database.Tx, installer access.Member) error {
 		return tx.Raw(`
 			SELECT items.id FROM items
-			LEFT JOIN calendar_links link ON link.item_id = items.id AND link.kind = ? AND link.calendar_id = ?
+			LEFT JOIN calendar_links link ON link.item_id = items.id AND link.kind = ? AND link.calendar_key = ?
 			WHERE ? AND items.type = 'event' AND CASE
 				WHEN link.id IS NULL THEN items.deleted_at IS NULL AND items.end_at >= ?
 				ELSE link.item_version < items.version END
 			ORDER BY items.version DESC`,
-			r.session.Kind, r.session.TargetID, installer.VisibleItems(), buildWindow(r.now, singleEventDayCount).Start).Scan(&itemIDs).Error
+			r.session.Kind, r.calendarKey, installer.VisibleItems(), buildWindow(r.now, singleEventDayCount).Start).Scan(&itemIDs).Error
 	})
 	if err != nil {
 		return fmt.Errorf("list items to push: %w", err)

@@ -36,7 +36,7 @@ type storedSubscription struct {
 	Kind          api.IntegrationProvider `gorm:"primaryKey"`
 	InstalledBy   uuid.UUID               `gorm:"primaryKey"`
 	IntegrationID uuid.UUID
-	CalendarID    string
+	CalendarKey   string
 	// Subscription has no ID after a failed attempt.
 	Subscription calendar.Subscription `gorm:"serializer:json"`
 	RenewAt      time.Time
@@ -93,7 +93,7 @@ func (e *Engine) buildSubscriptionRequest(subscriber integration.Integration, no
 func (r *syncRun) renewSubscription(ctx context.Context, request calendar.SubscriptionRequest) error {
 	stored := storedSubscription{ProjectID: r.session.ProjectID, Kind: r.session.Kind, InstalledBy: r.session.InstalledBy}
 	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error { return tx.Limit(1).Find(&stored).Error })
-	if err != nil || (stored.IntegrationID == r.session.ID && stored.CalendarID == r.session.TargetID && r.now.Before(stored.RenewAt)) {
+	if err != nil || (stored.IntegrationID == r.session.ID && stored.CalendarKey == r.calendarKey && r.now.Before(stored.RenewAt)) {
 		return err
 	}
 
@@ -111,7 +111,7 @@ func (r *syncRun) renewSubscription(ctx context.Context, request calendar.Subscr
 		r.logger.Warn("renew calendar subscription", "error", err)
 	}
 
-	stored.IntegrationID, stored.CalendarID, stored.RenewAt = r.session.ID, r.session.TargetID, r.now.Add(subscriptionRenewAfter)
+	stored.IntegrationID, stored.CalendarKey, stored.RenewAt = r.session.ID, r.calendarKey, r.now.Add(subscriptionRenewAfter)
 	if subscribeErr != nil {
 		stored.RenewAt = r.now.Add(subscriptionRetryDelay)
 	}

@@ -18,9 +18,10 @@ import (
 // as "Ana <ana@example.com>" must not match.
 var markupPattern = regexp.MustCompile(`(?i)</?(a|b|i|u|p|br|div|span|ul|ol|li|strong|em|h[1-6]|table|html|html-blob)(\s[^<>]*)?/?>`)
 
-// decodeEvent returns calendar.ErrEventNotFound for a cancelled event.
+// decodeEvent returns calendar.ErrEventNotFound for a cancelled event, and for a single event that
+// has become a series, since its occurrences replace it.
 func decodeEvent(resource *calendarapi.Event) (calendar.Event, error) {
-	if resource.Status == "cancelled" {
+	if resource.Status == "cancelled" || len(resource.Recurrence) > 0 {
 		return calendar.Event{}, calendar.ErrEventNotFound
 	}
 	start, startErr := decodeTime(resource.Start)
