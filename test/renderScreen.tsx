@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render, waitFor } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, render, waitFor } from '@testing-library/react-native';
 
 import { AppProviders } from '../src/AppProviders';
 import { OverlayHost } from '../src/components/ui/OverlayHost';
@@ -8,6 +9,9 @@ import { hideSnackbar } from '../src/stores/snackbar';
 import { createFakeServices } from './fakeServices';
 
 beforeEach(hideSnackbar);
+
+// react-query notifies its observers from a timer, which is outside the test's own `act`.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;

@@ -25,6 +25,9 @@ export class ApiError extends Error {
   }
 }
 
+/** The code of a response without problem JSON, which came from a proxy and not from the server. */
+export const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
+
 const TRANSIENT_STATUSES = [0, 408, 429, 502, 503, 504];
 
 export function hasStatus(error: unknown, status: number): error is ApiError {

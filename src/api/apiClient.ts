@@ -1,6 +1,6 @@
 import axios, { isAxiosError, type AxiosAdapter, type AxiosError } from 'axios';
 
-import { ApiError } from './ApiError';
+import { ApiError, UNEXPECTED_RESPONSE_CODE } from './ApiError';
 import type {
   HttpMethod,
   Operation,
@@ -57,7 +57,7 @@ function toApiError({ response, message }: AxiosError<Partial<Problem> | undefin
   const { status, data, headers } = response;
   return new ApiError({
     status,
-    code: data?.code ?? 'unexpected_response',
+    code: data?.code ?? UNEXPECTED_RESPONSE_CODE,
     detail: data?.detail ?? message,
     fieldErrors: data?.fieldErrors,
     retryAfterMs: Number(headers['retry-after']) * 1000 || undefined,

@@ -23,6 +23,10 @@ export function getAccountKeyPrefix(userId: string): string {
   return `account/${userId}/`;
 }
 
+export function getCacheKeyPrefix(userId: string): string {
+  return `${getAccountKeyPrefix(userId)}cache/`;
+}
+
 /** One signed-in user's API client, caches and mutation queue. It has no dependency on React. */
 export class Account {
   readonly userId: string;
@@ -43,7 +47,7 @@ export class Account {
     const keyPrefix = getAccountKeyPrefix(session.user.id);
     const queueStore = new QueueStore(storage, `${keyPrefix}queue/`, mutationDefinitions);
     await queueStore.load();
-    const cache = await loadCache(storage, `${keyPrefix}cache/`);
+    const cache = await loadCache(storage, getCacheKeyPrefix(session.user.id));
     return new Account(session, services, onSessionEnd, queueStore, cache);
   }
 
@@ -68,8 +72,7 @@ export class Account {
     });
     if (cache.wasUnreadable) this.status.setState({ storageProblem: 'unreadable' });
 
-    const cacheKeyPrefix = `${getAccountKeyPrefix(user.id)}cache/`;
-    this.cacheWriter = new CacheWriter(keyValueStorage, cacheKeyPrefix, this.status);
+    this.cacheWriter = new CacheWriter(keyValueStorage, getCacheKeyPrefix(user.id), this.status);
     persistQueries(this.queryClient, cache.queries, this.cacheWriter);
     this.items = new ItemCache(cache.items, this.cacheWriter);
     this.feed = new ChangeFeed(cache.cursors, this);

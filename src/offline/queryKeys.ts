@@ -4,6 +4,7 @@
  */
 export const queryKeys = {
   projects: ['projects'] as const,
+  filters: ['filters'] as const,
   notifications: ['notifications'] as const,
   upcomingReminders: ['itemSummary', 'upcomingReminders'] as const,
 

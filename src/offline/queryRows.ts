@@ -58,8 +58,16 @@ export function upsertRow<Row extends Identified>(
   );
 }
 
-export function removeRow(queryClient: QueryClient, queryKey: QueryKey, rowId: string): void {
-  updateRows<Identified>(queryClient, queryKey, (data) =>
-    mapPages(data, (rows) => rows.filter(({ id }) => id !== rowId)),
+export function removeRows<Row>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  isRemoved: (row: Row) => boolean,
+): void {
+  updateRows<Row>(queryClient, queryKey, (data) =>
+    mapPages(data, (rows) => rows.filter((row) => !isRemoved(row))),
   );
+}
+
+export function removeRow(queryClient: QueryClient, queryKey: QueryKey, rowId: string): void {
+  removeRows<Identified>(queryClient, queryKey, ({ id }) => id === rowId);
 }

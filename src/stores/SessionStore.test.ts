@@ -12,6 +12,7 @@ import { createFakeDataServices } from '../../test/fakeDataServices';
 import { createItemActions } from '../offline/items/createItemActions';
 import { queryKeys } from '../offline/queryKeys';
 import { SessionStore } from './SessionStore';
+import { showSnackbar, useSnackbarStore } from './snackbar';
 
 const CREATE_ITEM = 'POST /projects/{id}/items';
 const waitUntil = (assertion) => waitFor(assertion, { timeout: 30_000, interval: 5 });
@@ -85,6 +86,28 @@ test('signing out erases the token, cache, queue, files and push registration', 
   expect(services.keyValueStorage.entries.size).toBe(0);
   expect(services.fileStorage.deleteUserFiles).toHaveBeenCalledWith(backend.user.id);
   expect(services.push.unregister).toHaveBeenCalled();
+});
+
+test('signing out hides the account’s snackbar', async () => {
+  await startSession();
+  showSnackbar({ message: 'Completed “Book the hall”' });
+
+  await store.signOut();
+
+  expect(useSnackbarStore.getState().snackbar).toBeNull();
+});
+
+test('an expired session leaves only the queue in storage', async () => {
+  const { backend, services, account, createTask } = await startSession({ items: [buildItem()] });
+  backend.refuse(CREATE_ITEM, 401, 'unauthenticated');
+
+  await createTask();
+
+  await waitUntil(() =>
+    expect([...services.keyValueStorage.entries.keys()]).toEqual([
+      `account/${account.userId}/queue/1`,
+    ]),
+  );
 });
 
 describe('after the session expires', () => {

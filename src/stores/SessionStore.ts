@@ -2,12 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import { createApiClient, type ApiClient } from '../api/apiClient';
 import type { Session, User } from '../api/schema.gen';
-import { Account, getAccountKeyPrefix } from '../offline/Account';
+import { Account, getAccountKeyPrefix, getCacheKeyPrefix } from '../offline/Account';
 import { startAlerts } from '../offline/alerts/startAlerts';
 import { startSync } from '../offline/sync/startSync';
 import type { DataServices } from '../services/dataServices';
 import { createSerialExecutor } from '../utils/createSerialExecutor';
 import { parseJson } from '../utils/parseJson';
+import { hideSnackbar } from './snackbar';
 
 export const SESSION_STORAGE_KEY = 'session';
 
@@ -84,12 +85,14 @@ export class SessionStore {
       await services.fileStorage.deleteUserFiles(session.user.id);
     });
 
+  /** Keeps the queue and erases the cache, since the session may have been revoked on purpose. */
   private expireSession({ token, user }: Session): Promise<void> {
     return this.runSerially(async () => {
       if (this.session?.token !== token || !this.state.getState().account) return;
       await this.closeAccount(user.email);
       void this.services.push.unregister();
       await this.services.secureStorage.removeItem(SESSION_STORAGE_KEY);
+      await this.services.keyValueStorage.removeEntries(getCacheKeyPrefix(user.id));
     });
   }
 
@@ -119,6 +122,8 @@ export class SessionStore {
 
   private async closeAccount(expiredEmail: string | null = null): Promise<void> {
     const { account } = this.state.getState();
+    // A snackbar can name one of the account's items, and its Undo would write to the queue.
+    if (account) hideSnackbar();
     this.state.setState({ account: null, user: null, expiredEmail });
     await this.stopBackgroundWork?.();
     this.stopBackgroundWork = undefined;

@@ -50,9 +50,9 @@ export function MonthView({ grid, itemsByDay, onShiftMonth, onPressDay }: MonthV
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View role="group" aria-label="Month" style={styles.month}>
         <View aria-hidden style={styles.week}>
-          {grid.weeks[0]?.map((day) => (
+          {grid.weeks[0]?.map((day, dayIndex) => (
             <Text
-              key={day}
+              key={dayIndex}
               variant="metadata"
               color="textSecondary"
               align="center"
@@ -64,11 +64,12 @@ export function MonthView({ grid, itemsByDay, onShiftMonth, onPressDay }: MonthV
           ))}
         </View>
         <Animated.View style={slideStyle}>
-          {grid.weeks.map((week) => (
-            <View key={week[0]} style={styles.week}>
-              {week.map((day) => (
+          {/* Keyed by position, so that a month switch updates the cells and remounts none. */}
+          {grid.weeks.map((week, weekIndex) => (
+            <View key={weekIndex} style={styles.week}>
+              {week.map((day, dayIndex) => (
                 <DayCell
-                  key={day}
+                  key={dayIndex}
                   day={day}
                   items={itemsByDay.get(day) ?? []}
                   isInMonth={getMonthStart(day) === grid.month}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { ScrollView } from 'react-native-gesture-handler';
 
@@ -11,7 +11,7 @@ import { ChipStrip } from './ChipStrip';
 /** How much of the preceding chips stays in view beside the selected one, in points. */
 const LEADING_CONTEXT_WIDTH = 150;
 
-export function FilterChipBar({ projectId }: { projectId: string }) {
+export const FilterChipBar = memo(function FilterChipBar({ projectId }: { projectId: string }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { chips, filter, selectFilter } = useSelectedFilter(projectId);
@@ -49,7 +49,7 @@ export function FilterChipBar({ projectId }: { projectId: string }) {
       </ChipStrip>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { backgroundColor: colors.chrome, paddingBottom: spacing.xs },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, spacing, type ColorName } from '../../theme';
@@ -17,7 +18,12 @@ interface SectionHeaderProps {
   action?: LabeledAction;
 }
 
-export function SectionHeader({ title, color, detail, action }: SectionHeaderProps) {
+export const SectionHeader = memo(function SectionHeader({
+  title,
+  color,
+  detail,
+  action,
+}: SectionHeaderProps) {
   const styles = useStyles();
 
   return (
@@ -33,7 +39,7 @@ export function SectionHeader({ title, color, detail, action }: SectionHeaderPro
       {action && <TextButton {...action} />}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: {

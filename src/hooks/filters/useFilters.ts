@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 
 import { getFiltersOptions } from '../../offline/filterQueries';
 import { filterMutations } from '../../offline/mutations/filters';
-import { useProjects } from '../projects/useProjects';
 import { usePendingRows } from '../sync/usePendingRows';
 import { useAccount } from '../useAccount';
 import { useQueryState } from '../useQueryState';
@@ -12,17 +11,13 @@ import { useQueryState } from '../useQueryState';
 export function useFilters(projectId?: string) {
   const query = useQuery(getFiltersOptions(useAccount()));
   const rows = usePendingRows(filterMutations, query.data);
-  const { projects } = useProjects();
 
   const filters = useMemo(
     () =>
-      rows.filter((filter) => {
-        if (filter.projectId === null) return true;
-        if (projectId) return filter.projectId === projectId;
-        // The cached list can outlive the user's access to a project.
-        return projects.some(({ id }) => id === filter.projectId);
-      }),
-    [rows, projects, projectId],
+      rows.filter(
+        (filter) => !projectId || filter.projectId === null || filter.projectId === projectId,
+      ),
+    [rows, projectId],
   );
 
   return { ...useQueryState(query), filters };

@@ -80,3 +80,13 @@ test('a project’s counts include queued changes', async () => {
 
   expect(getResult().projects[0]).toMatchObject({ openItemCount: 2, doneItemCount: 1 });
 });
+
+test('a list whose next page fails is marked incomplete', async () => {
+  const { backend, getResult } = await renderList(buildItems(120), {});
+  await waitFor(() => expect(getResult().hasNextPage).toBe(true));
+  backend.refuse('GET /projects/{id}/items', 500, 'internal');
+
+  act(() => getResult().fetchNextPage());
+
+  await waitFor(() => expect(getResult().isIncomplete).toBe(true));
+});

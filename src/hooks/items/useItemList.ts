@@ -56,7 +56,11 @@ export function useItemList(projectId: string, requestedFilter: ItemFilter) {
       : matches;
   }, [cachedItems, filter, viewer, end]);
 
-  const { mutate, isPending: isFetchingNextPage } = useMutation({
+  const {
+    mutate,
+    isPending: isFetchingNextPage,
+    isError: hasNextPageFailed,
+  } = useMutation({
     mutationFn: () => fetchNextItemPage(account, projectId, filter),
   });
   const hasNextPage = isOnline && Boolean(range?.nextCursor);
@@ -64,14 +68,15 @@ export function useItemList(projectId: string, requestedFilter: ItemFilter) {
     if (hasNextPage && !isFetchingNextPage) mutate();
   }, [hasNextPage, isFetchingNextPage, mutate]);
 
+  const isFullyFetched = isUnsynced || range?.end === null;
+  const hasFetchFailed = range ? hasNextPageFailed : query.isError;
   const isAnsweredFromCache = items.length > 0 || !isOnline;
   return {
     ...queryState,
     items,
     isLoading: queryState.isLoading && !isAnsweredFromCache,
     error: isAnsweredFromCache ? null : queryState.error,
-    isIncomplete:
-      !isUnsynced && (range ? !isOnline && range.end !== null : !isOnline || query.isError),
+    isIncomplete: !isFullyFetched && (!isOnline || hasFetchFailed),
     hasNextPage,
     isFetchingNextPage,
     fetchNextPage,

@@ -1,5 +1,6 @@
 import { buildItem, DEFAULT_PROJECT_ID, DEFAULT_USER_ID } from '../../../test/builders';
 import { openTestAccount } from '../../../test/openTestAccount';
+import { getItemListOptions } from '../items/itemListRange';
 import { queryKeys } from '../queryKeys';
 
 const CACHE_KEY_PREFIX = `account/${DEFAULT_USER_ID}/cache/`;
@@ -116,4 +117,18 @@ test('an edit changes the identity of that item only, among pending items too', 
   await createItem(DEFAULT_PROJECT_ID, { type: 'task', title: 'Other' });
 
   expect(account.localItems.getItem(item.id)).toBe(before);
+});
+
+test('a range of days is fetched again in another time zone', async () => {
+  const { account, backend } = await openTestAccount();
+  const day = { from: '2027-03-10', to: '2027-03-10' };
+  const fetchDay = () =>
+    account.queryClient.fetchQuery(getItemListOptions(account, DEFAULT_PROJECT_ID, day));
+  await fetchDay();
+  backend.requests.length = 0;
+
+  account.user = { ...account.user, timeZone: 'Asia/Tokyo' };
+  await fetchDay();
+
+  expect(backend.getRequests('GET /projects/{id}/items')).toHaveLength(1);
 });

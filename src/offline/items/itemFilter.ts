@@ -56,19 +56,25 @@ function computeSortPosition(item: Item): SortPosition {
 const sortPositions = new WeakMap<Item, SortPosition>();
 
 export function getSortPosition(item: Item): SortPosition {
-  const position = sortPositions.get(item) ?? computeSortPosition(item);
-  sortPositions.set(item, position);
+  let position = sortPositions.get(item);
+  if (!position) {
+    position = computeSortPosition(item);
+    sortPositions.set(item, position);
+  }
   return position;
+}
+
+function compareIds(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
 }
 
 /** The server's order: by date, then newest first; then done items, last actioned first. */
 export function compareSortPositions(a: SortPosition, b: SortPosition): number {
-  const idOrder = Number(a.id > b.id) - Number(a.id < b.id);
+  if (a.isDone !== b.isDone) return a.isDone ? 1 : -1;
   return (
-    Number(a.isDone) - Number(b.isDone) ||
     a.time - b.time ||
     a.sortKey - b.sortKey ||
-    (a.isDone ? -idOrder : idOrder)
+    (a.isDone ? compareIds(b.id, a.id) : compareIds(a.id, b.id))
   );
 }
 
@@ -80,5 +86,7 @@ export function selectItems<Row extends Item>(
 ): Row[] {
   return [...items]
     .filter((item) => matchesItemFilter(item, filter, viewer))
-    .sort((a, b) => compareSortPositions(getSortPosition(a), getSortPosition(b)));
+    .map((item) => ({ item, position: getSortPosition(item) }))
+    .sort((a, b) => compareSortPositions(a.position, b.position))
+    .map(({ item }) => item);
 }

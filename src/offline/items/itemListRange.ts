@@ -43,12 +43,14 @@ export function getItemListOptions(
   filter: ItemFilter,
   limit?: number,
 ) {
-  const queryKey = queryKeys.itemList(projectId, omitEmptyFields(filter));
+  const isLoadedWhole = filter.from !== undefined;
+  // The server resolves `from` and `to` in the user's time zone.
+  const timeZone = isLoadedWhole ? account.user.timeZone : null;
+  const queryKey = queryKeys.itemList(projectId, omitEmptyFields(filter), timeZone);
   return queryOptions({
     queryKey,
     staleTime: Infinity,
     async queryFn(): Promise<ItemListRange> {
-      const isLoadedWhole = filter.from !== undefined;
       const query = { ...filter, limit: isLoadedWhole ? BULK_PAGE_SIZE : limit };
       let range = await fetchRange(account, projectId, query);
       while (isLoadedWhole && range.nextCursor) {

@@ -19,7 +19,7 @@ function refetchFocus({ queryClient }: Account): void {
 }
 
 function commitFilter(account: Account, filter: Filter): void {
-  upsertRow(account.queryClient, getFiltersOptions(account).queryKey, filter);
+  upsertRow(account.queryClient, getFiltersOptions(account).queryKey, filter, []);
   refetchFocus(account);
 }
 

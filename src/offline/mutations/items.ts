@@ -35,7 +35,7 @@ function commitItem(account: Account, item: Item): void {
   account.queryClient.setQueryData<Project[]>(queryKeys.projects, (projects) =>
     projects?.map((project) => adjustProjectCounts(project, before, after, account.getViewer())),
   );
-  account.feed.handleItemChanges(item.projectId, [item.id]);
+  account.feed.handleOwnChange(item);
   reportSkippedIds(account, item);
 }
 
@@ -93,10 +93,13 @@ const remove = defineMutation<ItemTarget & { title: string }, Item, void>({
   commit: (account, _, { projectId }) => account.syncProject(projectId),
 });
 
-/** Carries the item, which has left the cache, so that an undo shows at once. */
+/**
+ * Carries the item, which has left the cache, so that an undo shows at once. It is a create, since
+ * the server answers 404 to the item's comments and uploads until it has arrived.
+ */
 const restore = defineMutation<ItemTarget & { item: Item }, Item>({
   kind: 'item.restore',
-  operation: 'update',
+  operation: 'create',
   describe: ({ item }) => ({ summary: `Restore “${item.title}”` }),
   apply: (current, { item }) => current ?? { ...item, deletedAt: null },
   send: (api, { id }) => api.post('/items/{id}/restore', { path: { id } }),

@@ -1,6 +1,7 @@
 import { buildItem, buildTag, DEFAULT_PROJECT_ID as projectId } from '../../../test/builders';
 import { FakeProblem } from '../../../test/FakeProblem';
 import { openTestAccount } from '../../../test/openTestAccount';
+import { attachmentMutations } from '../mutations/attachments';
 import { projectMutations } from '../mutations/projects';
 import { tagMutations } from '../mutations/tags';
 
@@ -244,4 +245,41 @@ test('the user is told when the server skips a deleted tag', async () => {
   expect(account.status.getState().notice.message).toBe(
     'Saved “Book the hall” without a tag that was deleted.',
   );
+});
+
+test.each([401, 403, 404])('a proxy’s %d keeps the change for another attempt', async (status) => {
+  const { backend, createItem } = await openTestAccount();
+  const endRefusal = backend.refuse(CREATE_ITEM, status, undefined);
+  await createItem(projectId, task);
+  await jest.advanceTimersByTimeAsync(0);
+
+  endRefusal();
+  await runRetries();
+
+  expect(backend.items.size).toBe(1);
+});
+
+test('an upload waits for the restore of its item', async () => {
+  const item = buildItem({ deletedAt: '2027-01-02T09:00:00Z' });
+  const { backend, queue, restoreItem } = await openTestAccount({ items: [item] });
+  backend.refuse('POST /items/{id}/restore', 503, 'unavailable');
+  await restoreItem(item);
+
+  await queue.enqueue(attachmentMutations.upload, { id: 'photo', projectId, itemId: item.id });
+  await queue.flush();
+
+  expect(queue.entries.at(-1)).toMatchObject({ kind: 'attachment.upload', status: 'pending' });
+});
+
+test('a response that arrives after its project was lost is not cached', async () => {
+  const { account, backend, queue, createItem } = await openTestAccount();
+  backend.on(CREATE_ITEM, (_, callDefault) => {
+    account.feed.purgeProject(projectId);
+    return callDefault();
+  });
+
+  const itemId = await createItem(projectId, task);
+  await queue.flush();
+
+  expect(account.localItems.getItem(itemId)).toBeUndefined();
 });

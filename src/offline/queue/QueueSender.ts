@@ -125,6 +125,7 @@ export class QueueSender {
   private async deliver(entry: QueueEntry, signal: AbortSignal): Promise<void> {
     const definition = this.store.getDefinition(entry);
     const api = this.account.api.withIdempotencyKey(entry.idempotencyKey, signal);
+    const wasProjectLost = this.account.feed.watchProjectLoss(entry.variables.projectId);
     let response: unknown;
     try {
       response = await definition.send(api, entry.variables, {
@@ -146,7 +147,8 @@ export class QueueSender {
       if (classifyError(error, definition.operation) !== 'succeed') throw error;
     }
     if (this.isStopped) return;
-    await definition.commit(this.account, response, entry.variables);
+    // Nothing would purge a response that is cached after its project was.
+    if (!wasProjectLost()) await definition.commit(this.account, response, entry.variables);
     await this.account.cacheWriter.flush();
     this.failureCountsBySequence.delete(entry.sequence);
     await this.listener.onSuccess(entry);

@@ -1,4 +1,10 @@
-import { buildItem, buildPage, DEFAULT_PROJECT_ID as projectId } from '../../../test/builders';
+import {
+  buildItem,
+  buildPage,
+  buildProject,
+  DEFAULT_PROJECT_ID as projectId,
+} from '../../../test/builders';
+import { buildFilter } from '../../../test/fakePlanningData';
 import { openTestAccount } from '../../../test/openTestAccount';
 import { getProjectsOptions } from '../projectQueries';
 import { queryKeys } from '../queryKeys';
@@ -104,4 +110,49 @@ test('items that were requested before a reset are not cached after it', async (
   await account.fetchItems(request, (items) => items);
 
   expect(account.items.getItem(hiddenItem.id)).toBeUndefined();
+});
+
+test('a lost project’s filters are removed', async () => {
+  const { account } = await openTestAccount();
+  const crossProjectFilter = buildFilter({ projectId: null });
+  account.queryClient.setQueryData(queryKeys.filters, [buildFilter(), crossProjectFilter]);
+
+  account.feed.purgeProject(projectId);
+
+  expect(account.queryClient.getQueryData(queryKeys.filters)).toEqual([crossProjectFilter]);
+});
+
+test('a new project invalidates the filters', async () => {
+  const { account } = await openTestAccount();
+  account.queryClient.setQueryData(queryKeys.filters, []);
+
+  account.feed.trackProject(buildProject({ id: 'joined' }));
+
+  expect(account.queryClient.getQueryState(queryKeys.filters).isInvalidated).toBe(true);
+});
+
+test('comments are invalidated although a list delivered the changed item before the feed', async () => {
+  const item = buildItem();
+  const { account, backend } = await openTestAccount({ items: [item] });
+  const commentsKey = queryKeys.itemResource(projectId, item.id, 'comments');
+  account.queryClient.setQueryData(commentsKey, []);
+  backend.changeItem({ ...item, commentCount: 1 });
+  account.items.upsertItems([backend.items.get(item.id)]);
+
+  await account.syncProject(projectId);
+
+  expect(account.queryClient.getQueryState(commentsKey).isInvalidated).toBe(true);
+});
+
+test('the feed’s copy of the user’s own change invalidates nothing again', async () => {
+  const item = buildItem();
+  const { account, queue, updateItem } = await openTestAccount({ items: [item] });
+  await updateItem(item, { title: 'Book the field' });
+  await queue.flush();
+  const commentsKey = queryKeys.itemResource(projectId, item.id, 'comments');
+  account.queryClient.setQueryData(commentsKey, []);
+
+  await account.syncProject(projectId);
+
+  expect(account.queryClient.getQueryState(commentsKey).isInvalidated).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { hasStatus } from '../../api/ApiError';
-import type { Changes, Project } from '../../api/schema.gen';
+import type { Changes, Item, Project } from '../../api/schema.gen';
 import type { Account } from '../Account';
 import { queryKeys } from '../queryKeys';
 import { removeRow } from '../queryRows';
@@ -21,6 +21,8 @@ interface FeedRead {
 export class ChangeFeed {
   private readonly cursorsByProject: Map<string, StoredCursor>;
   private readonly readsByProject = new Map<string, FeedRead>();
+  /** The versions, by item ID, whose queries were refetched before the feed reported them. */
+  private readonly ownVersionsByItem = new Map<string, number>();
   private readonly invalidator: QueryInvalidator;
 
   constructor(
@@ -37,8 +39,15 @@ export class ChangeFeed {
 
   /** Takes a new project's first cursor, or catches up with a known project's version. */
   trackProject({ id, version, changeCursor }: Project): void {
-    if (this.cursorsByProject.has(id)) this.catchUp(id, version);
-    else this.setCursor({ projectId: id, cursor: changeCursor, version });
+    if (this.cursorsByProject.has(id)) return this.catchUp(id, version);
+    this.setCursor({ projectId: id, cursor: changeCursor, version });
+    this.invalidator.addProject();
+  }
+
+  /** Returns a check for whether the user has lost the project since this call. */
+  watchProjectLoss(projectId: string | null): () => boolean {
+    if (projectId === null || !this.cursorsByProject.has(projectId)) return () => false;
+    return () => !this.cursorsByProject.has(projectId);
   }
 
   /** Reads the feed in the background if it is behind `version`. The next poll repeats a failure. */
@@ -67,8 +76,10 @@ export class ChangeFeed {
     return read.completion;
   }
 
-  handleItemChanges(projectId: string, itemIds: string[]): void {
-    this.invalidator.invalidateItems(projectId, itemIds);
+  /** Refetches what depends on an item that this device has written, without waiting for the feed. */
+  handleOwnChange({ id, projectId, version }: Item): void {
+    this.ownVersionsByItem.set(id, version);
+    this.invalidator.invalidateItems(projectId, [id]);
   }
 
   /** Removes everything cached about a project that the user has lost. The queue is untouched. */
@@ -124,7 +135,7 @@ export class ChangeFeed {
       this.invalidator.resetProject(projectId);
     } else {
       const changedIds = changes.items
-        .filter((item) => item.version !== items.getItem(item.id)?.version)
+        .filter((item) => item.version !== this.ownVersionsByItem.get(item.id))
         .map(({ id }) => id);
       items.upsertItems(changes.items);
       items.removeItems(removedItemIds.map((id) => ({ id, projectId, version })));

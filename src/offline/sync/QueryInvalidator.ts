@@ -1,7 +1,8 @@
 import type { QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
 
-import type { ProjectResource } from '../../api/schema.gen';
+import type { Filter, ProjectResource } from '../../api/schema.gen';
 import { queryKeys } from '../queryKeys';
+import { removeRows } from '../queryRows';
 
 /** Changes within this time share one refetch of the counts. */
 const SUMMARY_DELAY_MS = 500;
@@ -56,8 +57,17 @@ export class QueryInvalidator {
     this.scheduleSummaries(projectId);
   }
 
+  /** A project's feed starts after the filters that it already has. */
+  addProject(): void {
+    void this.queryClient.invalidateQueries(
+      { queryKey: queryKeys.filters },
+      { cancelRefetch: false },
+    );
+  }
+
   removeProject(projectId: string): void {
     this.queryClient.removeQueries({ queryKey: queryKeys.project(projectId) });
+    removeRows<Filter>(this.queryClient, queryKeys.filters, (row) => row.projectId === projectId);
     this.invalidate(queryKeys.notifications);
     this.invalidate(queryKeys.itemSummary(null));
   }

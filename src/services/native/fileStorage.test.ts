@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { fileStorage } from './fileStorage';
 
@@ -37,4 +37,14 @@ test('the upload of a missing copy fails before any request', async () => {
   const formData = fileStorage.createFormData('file', { uri, name: 'a', mimeType: 'text/plain' });
 
   await expect(formData).rejects.toThrow('does not exist');
+});
+
+test('deleting a user’s files includes the last opened attachment', async () => {
+  const directory = new Directory(Paths.cache, 'opened-attachment');
+  directory.create();
+  new File(directory, 'Budget.pdf').write('content');
+
+  await fileStorage.deleteUserFiles('ana');
+
+  expect(directory.exists).toBe(false);
 });

@@ -4,6 +4,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { StorageWriteError, type FileStorage } from '../storage';
 
 const UPLOAD_DIRECTORY = 'uploads';
+/** Where attachmentOpener.ts and Expo's pickers leave copies of the user's files. */
+const CACHE_DIRECTORIES = [
+  'opened-attachment',
+  'DocumentPicker',
+  'ImagePicker',
+  'ImageManipulator',
+];
 
 function getUserDirectory(userId: string): Directory {
   return new Directory(Paths.document, UPLOAD_DIRECTORY, userId);
@@ -46,7 +53,9 @@ export const fileStorage: FileStorage = {
   },
 
   async deleteUserFiles(userId) {
-    const directory = getUserDirectory(userId);
-    if (directory.exists) directory.delete();
+    const cacheDirectories = CACHE_DIRECTORIES.map((name) => new Directory(Paths.cache, name));
+    for (const directory of [getUserDirectory(userId), ...cacheDirectories]) {
+      if (directory.exists) directory.delete();
+    }
   },
 };

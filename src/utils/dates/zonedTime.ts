@@ -1,7 +1,8 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { TZDate } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { parseDayKey, type DayKey } from './dayKeys';
+import { getOffsetMinutes } from './zoneOffsets';
 
 /** An RFC 3339 string or epoch milliseconds. */
 export type Instant = string | number;
@@ -9,37 +10,28 @@ export type Instant = string | number;
 /** A wall-clock time as `HH:mm`. */
 export type TimeOfDay = string;
 
-const midnightOffsets = new Map<string, number>();
+/** Formatting a date costs more than the rest of `getDayKey`, which runs per item. */
+const dayKeysByEpochDay = new Map<number, DayKey>();
 
-function getOffsetAtUtcMidnight(epochDay: number, timeZone: string): number {
-  const key = `${timeZone} ${epochDay}`;
-  const offset =
-    midnightOffsets.get(key) ?? tzOffset(timeZone, new Date(epochDay * millisecondsInDay));
-  midnightOffsets.set(key, offset);
-  return offset;
-}
-
-/** `tzOffset` calls Intl, which is too slow per item; only days with a transition need it. */
-function getOffsetMinutes(date: Date, timeZone: string): number {
-  const epochDay = Math.floor(date.getTime() / millisecondsInDay);
-  const offset = getOffsetAtUtcMidnight(epochDay, timeZone);
-  const hasTransition = offset !== getOffsetAtUtcMidnight(epochDay + 1, timeZone);
-  return hasTransition ? tzOffset(timeZone, date) : offset;
-}
-
-/** Returns the wall clock of `instant` in `timeZone`, in the layout of `Date.toISOString`. */
-function getWallClock(instant: Instant, timeZone: string): string {
-  const date = new Date(instant);
-  const offsetMs = getOffsetMinutes(date, timeZone) * millisecondsInMinute;
-  return new Date(date.getTime() + offsetMs).toISOString();
+/** Returns the epoch milliseconds whose UTC fields are the wall clock of `instant` in `timeZone`. */
+function getWallClockMs(instant: Instant, timeZone: string): number {
+  const timeMs = typeof instant === 'string' ? Date.parse(instant) : instant;
+  return timeMs + getOffsetMinutes(timeMs, timeZone) * millisecondsInMinute;
 }
 
 export function getDayKey(instant: Instant, timeZone: string): DayKey {
-  return getWallClock(instant, timeZone).slice(0, 10);
+  const wallClockMs = getWallClockMs(instant, timeZone);
+  const epochDay = Math.floor(wallClockMs / millisecondsInDay);
+  let dayKey = dayKeysByEpochDay.get(epochDay);
+  if (!dayKey) {
+    dayKey = new Date(wallClockMs).toISOString().slice(0, 10);
+    dayKeysByEpochDay.set(epochDay, dayKey);
+  }
+  return dayKey;
 }
 
 export function getTimeOfDay(instant: Instant, timeZone: string): TimeOfDay {
-  return getWallClock(instant, timeZone).slice(11, 16);
+  return new Date(getWallClockMs(instant, timeZone)).toISOString().slice(11, 16);
 }
 
 /** Returns the UTC instant of a wall-clock time. A time inside a DST gap moves forward. */
