@@ -108,5 +108,5 @@ func newEnvironment(sink *mailsink.Sink) (*environment, error) {
 		routes:       http.NewServeMux(),
 	}
 	e.addMailRoutes(sink)
-	return e, errors.Join(e.setUpItems(), e.setUpQuickNotes(), e.setUpIntegrations(), e.setUpConnectors(), e.setUpTransfer())
+	return e, errors.Join(e.setUpItems(), e.setUpIntegrations(), e.setUpConnectors(), e.setUpTransfer())
 }

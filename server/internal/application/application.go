@@ -29,7 +29,6 @@ type Dependencies struct {
 	Logger *slog.Logger
 
 	Items        ItemDependencies
-	QuickNotes   QuickNoteDependencies
 	Integrations IntegrationDependencies
 	Connectors   ConnectorDependencies
 	Transfer     TransferDependencies
@@ -109,9 +108,7 @@ func (a *Application) wire(dependencies Dependencies) (err error) {
 	if err := a.wireItems(dependencies.Items); err != nil {
 		return err
 	}
-	if err := a.wireQuickNotes(dependencies.QuickNotes); err != nil {
-		return err
-	}
+	a.wireQuickNotes()
 	if err := a.wireIntegrations(dependencies.Integrations); err != nil {
 		return err
 	}

@@ -37,7 +37,6 @@ type Config struct {
 	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 
 	Items        Items
-	QuickNotes   QuickNotes
 	Integrations Integrations
 	Connectors   Connectors
 	Transfer     Transfer

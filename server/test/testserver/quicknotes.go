@@ -7,12 +7,6 @@ import (
 	"tercet/server/internal/api"
 )
 
-// QuickNoteFakes holds the fakes of quick notes.
-type QuickNoteFakes struct{}
-
-// setUpQuickNotes edits s.Config and s.Dependencies before the application is built.
-func (s *Server) setUpQuickNotes(_ testing.TB) {}
-
 // GetQuickNotePath returns the API path of a quick note.
 func GetQuickNotePath(note api.QuickNote) string {
 	return "/quick-notes/" + note.ID.String()

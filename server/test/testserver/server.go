@@ -34,7 +34,6 @@ type Server struct {
 	HasWorker    bool
 
 	ItemFakes
-	QuickNoteFakes
 	IntegrationFakes
 	ConnectorFakes
 	TransferFakes
@@ -83,7 +82,6 @@ func New(t testing.TB, options ...Option) *Server {
 		Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
 	server.setUpItems(t)
-	server.setUpQuickNotes(t)
 	server.setUpIntegrations(t)
 	server.setUpConnectors(t)
 	server.setUpTransfer(t)
