@@ -18,6 +18,9 @@ import (
 	"tercet/server/internal/database"
 )
 
+// errNotFound is the body of every 404, so that an invisible resource looks like a missing one.
+var errNotFound = apperror.NotFound("resource")
+
 // WriteError ends a request with the RFC 9457 problem for err. Only an apperror.Error reaches the
 // client as it is; the cause of a 5xx goes to the log.
 func WriteError(c *gin.Context, err error) {
@@ -43,15 +46,17 @@ func WriteError(c *gin.Context, err error) {
 }
 
 func classifyError(err error) *apperror.Error {
-	if coded, ok := errors.AsType[*apperror.Error](err); ok {
+	coded, isCoded := errors.AsType[*apperror.Error](err)
+	if errors.Is(err, gorm.ErrRecordNotFound) || (isCoded && coded.Code == errNotFound.Code) {
+		return errNotFound
+	}
+	if isCoded {
 		return coded
 	}
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apperror.New(http.StatusRequestEntityTooLarge, "body_too_large", fmt.Sprintf("the request body exceeds %d bytes", tooLarge.Limit))
 	}
 	switch {
-	case errors.Is(err, gorm.ErrRecordNotFound):
-		return apperror.NotFound("resource")
 	case errors.Is(err, gorm.ErrDuplicatedKey):
 		return apperror.Conflict("id_conflict", "an entity with this id already exists")
 	case database.IsUnavailable(err), errors.Is(err, context.Canceled), errors.Is(err, context.DeadlineExceeded):

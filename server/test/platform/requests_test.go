@@ -140,3 +140,15 @@ func TestServerIsReadyWithoutRedis(t *testing.T) {
 		server.Anonymous().SendToURL(t, "GET", server.URL+path, nil).RequireSuccess(t)
 	}
 }
+
+func TestInvisibleResourceAnswersLikeMissingOne(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	owner, stranger := server.CreateUser(t), server.CreateUser(t)
+	task := owner.CreateItem(t, owner.CreateProject(t, api.ProjectVisibilityPrivate))
+
+	invisible := stranger.Send(t, "PATCH", testserver.GetItemPath(task), testserver.JSON{"title": "Renamed"})
+	missing := stranger.Send(t, "PATCH", "/items/"+uuid.NewString(), testserver.JSON{"title": "Renamed"})
+
+	assert.Equal(t, missing.RequireProblem(t, 404, "not_found"), invisible.RequireProblem(t, 404, "not_found"))
+}
