@@ -219,5 +219,5 @@ components:
       additionalProperties: false
       required: [targetId]
       properties:
-        targetId: { type: string, minLength: 1, maxLength: 1024 }
+        targetId: { type: string, minLength: 1, maxLength: 1024, pattern: '[^./]' }
         itemType: { $ref: '#/components/schemas/ItemType' }

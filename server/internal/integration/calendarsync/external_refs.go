@@ -48,9 +48,9 @@ func (r *syncRun) updateExternalRefs(ctx context.Context) error {
 func (r *syncRun) writeExternalRefs(write *access.Write, linkedIDs, unlinkedIDs []uuid.UUID) error {
 	// The items' new version holds nothing to push, so links that were up to date stay so.
 	err := write.Tx.Exec(`
-		UPDATE calendar_links SET item_version = ? FROM items
-		WHERE items.id = item_id AND item_version = items.version AND items.id IN ?
-			AND calendar_links.kind = ? AND calendar_key = ?`,
+		UPDATE calendar_links SET item_version = ?
+		WHERE item_id IN ? AND kind = ? AND calendar_key = ?
+			AND item_version = (SELECT version FROM items WHERE items.id = item_id)`,
 		write.Version, slices.Concat(linkedIDs, unlinkedIDs), r.session.Kind, r.calendarKey).Error
 	if err != nil {
 		return fmt.Errorf("advance link versions: %w", err)

@@ -1,16 +1,12 @@
 package calendarsync
 
 import (
-	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
-	"tercet/server/internal/database"
 	"tercet/server/internal/integration/calendar"
 	"tercet/server/internal/item"
 )
@@ -34,29 +30,12 @@ func buildDraft(event calendar.Event) item.Draft {
 	}
 }
 
-// omitDuplicateMeetings drops the meetings whose item already has another event in this calendar.
-func (r *syncRun) omitDuplicateMeetings(ctx context.Context, events []calendar.Event) ([]calendar.Event, error) {
-	if len(events) == 0 {
-		return nil, nil
-	}
-	var duplicateKeys []string
-	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
-		return tx.Raw(`
-			SELECT meeting.meeting_key FROM calendar_links meeting
-			JOIN calendar_links own ON own.item_id = meeting.item_id AND own.id <> meeting.id
-			WHERE meeting.project_id = ? AND meeting.meeting_key IN ? AND meeting.state = 'linked'
-				AND own.kind = ? AND own.calendar_key = ? AND own.meeting_key <> meeting.meeting_key`,
-			r.session.ProjectID, listMeetingKeys(events), r.session.Kind, r.calendarKey).Scan(&duplicateKeys).Error
-	})
-	return slices.DeleteFunc(events, func(event calendar.Event) bool { return slices.Contains(duplicateKeys, event.MeetingKey) }), err
-}
-
 // importEvents creates an item for each event, unless another calendar has brought the same meeting.
 func (r *syncRun) importEvents(write *access.Write, events []calendar.Event) error {
 	if len(events) == 0 {
 		return nil
 	}
-	meetingItems, err := r.findMeetingItems(write, events)
+	meetingLinks, err := r.findLinkableMeetings(write, events)
 	if err != nil {
 		return err
 	}
@@ -65,9 +44,9 @@ func (r *syncRun) importEvents(write *access.Write, events []calendar.Event) err
 	var createdIDs []uuid.UUID
 	links := make([]*link, len(events))
 	for index, event := range events {
-		if existing, isKnown := meetingItems[event.MeetingKey]; isKnown {
-			delete(meetingItems, event.MeetingKey)
-			links[index] = r.newLink(existing.ID)
+		if existing, isKnown := meetingLinks[event.MeetingKey]; isKnown {
+			delete(meetingLinks, event.MeetingKey)
+			links[index] = r.newLink(existing.ItemID)
 			links[index].ItemDigest = existing.ItemDigest
 		} else {
 			draft := buildDraft(event)
@@ -88,42 +67,6 @@ func (r *syncRun) importEvents(write *access.Write, events []calendar.Event) err
 		return fmt.Errorf("create calendar links: %w", err)
 	}
 	return write.Tx.Exec(`
-		UPDATE items SET content_updated_at = calendar_links.event_updated_at
-		FROM calendar_links WHERE calendar_links.item_id = items.id AND items.id IN ?`, createdIDs).Error
-}
-
-type meetingItem struct {
-	ID         uuid.UUID
-	MeetingKey string
-	ItemDigest digest `gorm:"serializer:json"`
-}
-
-// findMeetingItems maps meeting keys to the visible items that other calendars have linked.
-func (r *syncRun) findMeetingItems(write *access.Write, events []calendar.Event) (map[string]meetingItem, error) {
-	ownLink := r.selectLinks(write.Tx.Session(&gorm.Session{NewDB: true})).Select("1").Where("calendar_links.item_id = items.id")
-	var rows []meetingItem
-	err := write.Tx.Raw(`
-		SELECT items.id, meeting.meeting_key, meeting.item_digest
-		FROM calendar_links meeting JOIN items ON items.id = meeting.item_id
-		WHERE meeting.project_id = ? AND meeting.meeting_key IN ? AND items.deleted_at IS NULL
-			AND ? AND NOT EXISTS (?)`,
-		write.ProjectID, listMeetingKeys(events), write.Member.VisibleItem(), ownLink).Scan(&rows).Error
-	if err != nil {
-		return nil, fmt.Errorf("find items of the same meetings: %w", err)
-	}
-	meetingItems := map[string]meetingItem{}
-	for _, row := range rows {
-		meetingItems[row.MeetingKey] = row
-	}
-	return meetingItems, nil
-}
-
-func listMeetingKeys(events []calendar.Event) []string {
-	var keys []string
-	for _, event := range events {
-		if event.MeetingKey != "" {
-			keys = append(keys, event.MeetingKey)
-		}
-	}
-	return keys
+		UPDATE items SET content_updated_at = (SELECT event_updated_at FROM calendar_links WHERE item_id = items.id)
+		WHERE id IN ?`, createdIDs).Error
 }

@@ -1,0 +1,91 @@
+package calendarsync
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tercet/server/internal/access"
+	"tercet/server/internal/database"
+	"tercet/server/internal/integration/calendar"
+)
+
+// knownMeetings holds what the project already has of some unlinked events.
+type knownMeetings struct {
+	// links are the project's links with the same meeting keys, in any calendar.
+	links   []link
+	itemIDs []uuid.UUID
+	// ownMeetingKeys maps those links' items to the meeting key of their link in this calendar.
+	ownMeetingKeys map[uuid.UUID]string
+}
+
+// findKnownMeetings uses no join. During a first sync the table's statistics are stale, and the
+// nested loops that PostgreSQL then plans take quadratic time.
+func (r *syncRun) findKnownMeetings(db *gorm.DB, events []calendar.Event) (known knownMeetings, err error) {
+	keys := make([]string, len(events))
+	for index, event := range events {
+		keys[index] = event.MeetingKey
+	}
+	err = db.Where("project_id = ? AND meeting_key IN ? AND meeting_key <> ''", r.session.ProjectID, keys).Find(&known.links).Error
+	if err != nil || len(known.links) == 0 {
+		return known, err
+	}
+
+	for _, meeting := range known.links {
+		known.itemIDs = append(known.itemIDs, meeting.ItemID)
+	}
+	var ownLinks []link
+	err = r.selectLinks(db).Where("item_id IN ?", known.itemIDs).Find(&ownLinks).Error
+	known.ownMeetingKeys = map[uuid.UUID]string{}
+	for _, own := range ownLinks {
+		known.ownMeetingKeys[own.ItemID] = own.MeetingKey
+	}
+	return known, err
+}
+
+// omitDuplicateMeetings drops the meetings whose item Tercet has already copied to this calendar.
+func (r *syncRun) omitDuplicateMeetings(ctx context.Context, events []calendar.Event) ([]calendar.Event, error) {
+	if len(events) == 0 {
+		return nil, nil
+	}
+	var known knownMeetings
+	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) (err error) {
+		known, err = r.findKnownMeetings(tx.DB, events)
+		return err
+	})
+	if err != nil {
+		return nil, fmt.Errorf("find known meetings: %w", err)
+	}
+
+	isCopied := map[string]bool{}
+	for _, meeting := range known.links {
+		if ownKey, hasOwnLink := known.ownMeetingKeys[meeting.ItemID]; hasOwnLink && ownKey != meeting.MeetingKey && meeting.State == stateLinked {
+			isCopied[meeting.MeetingKey] = true
+		}
+	}
+	return slices.DeleteFunc(events, func(event calendar.Event) bool { return isCopied[event.MeetingKey] }), nil
+}
+
+// findLinkableMeetings maps meeting keys to other calendars' links, for the items that the installer
+// sees and that this calendar has not linked.
+func (r *syncRun) findLinkableMeetings(write *access.Write, events []calendar.Event) (map[string]link, error) {
+	known, err := r.findKnownMeetings(write.Tx.DB, events)
+	var visibleIDs []uuid.UUID
+	if err == nil && len(known.itemIDs) > 0 {
+		err = write.Tx.Table("items").Where(write.Member.VisibleItem()).Where("id IN ? AND deleted_at IS NULL", known.itemIDs).Pluck("id", &visibleIDs).Error
+	}
+	if err != nil {
+		return nil, fmt.Errorf("find linkable meetings: %w", err)
+	}
+
+	linkable := map[string]link{}
+	for _, meeting := range known.links {
+		if _, hasOwnLink := known.ownMeetingKeys[meeting.ItemID]; !hasOwnLink && slices.Contains(visibleIDs, meeting.ItemID) {
+			linkable[meeting.MeetingKey] = meeting
+		}
+	}
+	return linkable, nil
+}
