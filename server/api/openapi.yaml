@@ -2626,6 +2626,7 @@ components:
           type: string
           minLength: 1
           maxLength: 1024
+          pattern: "[^./]"
         itemType:
           $ref: "#/components/schemas/ItemType"
     Invitation:
