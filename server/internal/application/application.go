@@ -19,6 +19,7 @@ import (
 	"tercet/server/internal/jobs"
 	"tercet/server/internal/lifecycle"
 	"tercet/server/internal/mail"
+	"tercet/server/internal/metrics"
 	"tercet/server/internal/platform"
 	"tercet/server/internal/realtime"
 )
@@ -68,16 +69,18 @@ func New(configuration config.Config, dependencies Dependencies) (*Application, 
 		return nil, err
 	}
 
+	processMetrics := metrics.New()
 	app := &Application{
 		Redis: redis.NewClient(redisOptions),
 		Platform: &platform.Platform{
-			Config: configuration,
-			DB:     db,
-			Clock:  dependencies.Clock,
-			Logger: dependencies.Logger,
-			Jobs:   jobs.NewQueue(db, dependencies.Clock, dependencies.Logger),
-			Mailer: mailer,
-			Hooks:  &lifecycle.Hooks{},
+			Config:  configuration,
+			DB:      db,
+			Clock:   dependencies.Clock,
+			Logger:  dependencies.Logger,
+			Jobs:    jobs.NewQueue(db, dependencies.Clock, dependencies.Logger, processMetrics),
+			Mailer:  mailer,
+			Metrics: processMetrics,
+			Hooks:   &lifecycle.Hooks{},
 		},
 	}
 	if err := app.wire(dependencies); err != nil {
@@ -100,6 +103,9 @@ func (a *Application) wire(dependencies Dependencies) (err error) {
 	a.Locker = access.NewLocker(a.DB, a.Clock, a.Live)
 	a.API = &httpapi.Server{Platform: a.Platform, Hub: hub}
 	if a.Router, err = httpapi.NewRouter(a.API); err != nil {
+		return err
+	}
+	if err := a.wireMetrics(); err != nil {
 		return err
 	}
 

@@ -12,16 +12,15 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
+	"tercet/server/internal/httpapi"
 	"tercet/server/internal/jobs"
 )
 
 const (
 	readHeaderTimeout = 10 * time.Second
-	// transferTimeout lets a 50 MB file pass at 30 kB/s.
-	transferTimeout = 30 * time.Minute
-	idleTimeout     = 2 * time.Minute
-	shutdownTimeout = 20 * time.Second
-	maxHeaderBytes  = 64 << 10
+	idleTimeout       = 2 * time.Minute
+	shutdownTimeout   = 20 * time.Second
+	maxHeaderBytes    = 64 << 10
 )
 
 // RunOptions selects what a process does.
@@ -42,8 +41,15 @@ func (a *Application) Run(ctx context.Context, options RunOptions) error {
 	defer stopLive()
 
 	group, ctx := errgroup.WithContext(ctx)
+	if a.Config.MetricsAddress != "" {
+		listener, err := net.Listen("tcp", a.Config.MetricsAddress)
+		if err != nil {
+			return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+		}
+		group.Go(func() error { return a.serveHTTP(ctx, "metrics", listener, a.Metrics.NewHandler()) })
+	}
 	if options.Listener != nil {
-		group.Go(func() error { return a.serveHTTP(ctx, options.Listener) })
+		group.Go(func() error { return a.serveHTTP(ctx, "api", options.Listener, a.Router) })
 	}
 	if options.HasWorker {
 		worker := jobs.NewWorker(a.Jobs, a.Redis, a.Namespace, a.Config.WorkerConcurrency)
@@ -52,17 +58,17 @@ func (a *Application) Run(ctx context.Context, options RunOptions) error {
 	return group.Wait()
 }
 
-func (a *Application) serveHTTP(ctx context.Context, listener net.Listener) error {
+func (a *Application) serveHTTP(ctx context.Context, name string, listener net.Listener, handler http.Handler) error {
 	server := &http.Server{
-		Handler:           a.Router,
+		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       transferTimeout,
-		WriteTimeout:      transferTimeout,
+		ReadTimeout:       httpapi.TransferTimeout,
+		WriteTimeout:      httpapi.TransferTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
 		ErrorLog:          slog.NewLogLogger(a.Logger.Handler(), slog.LevelWarn),
 	}
-	a.Logger.Info("listening", "address", listener.Addr().String())
+	a.Logger.Info("listening", "listener", name, "address", listener.Addr().String())
 	failure := make(chan error, 1)
 	go func() { failure <- server.Serve(listener) }()
 	select {

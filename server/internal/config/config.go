@@ -34,6 +34,7 @@ type Config struct {
 	AllowedOrigins         []string   `env:"ALLOWED_ORIGINS"`
 	AuthRequestsPerIP      int        `env:"AUTH_REQUESTS_PER_IP" envDefault:"300"`
 	BcryptCost             int        `env:"BCRYPT_COST" envDefault:"11"`
+	MetricsAddress         string     `env:"METRICS_ADDRESS"`
 	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 
 	Items        Items

@@ -41,7 +41,7 @@ func (r fileResponse) VisitDownloadAttachmentResponse(writer http.ResponseWriter
 	// A file never changes, but access to it can, so a cached copy is revalidated.
 	header.Set("Cache-Control", "private, no-cache")
 	header.Set("ETag", strconv.Quote(r.file.StorageKey.String()))
-	http.ServeContent(writer, r.request, "", time.Time{}, r.content)
+	http.ServeContent(limitWriteStalls(writer), r.request, "", time.Time{}, r.content)
 	return r.content.Close()
 }
 

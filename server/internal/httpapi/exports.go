@@ -39,7 +39,7 @@ func (r exportResponse) VisitExportProjectCsvResponse(writer http.ResponseWriter
 func (r exportResponse) stream(writer http.ResponseWriter) error {
 	writer.Header().Set("Content-Type", r.contentType)
 	writer.Header().Set("Content-Disposition", "attachment")
-	if err := r.write(writer); err != nil {
+	if err := r.write(limitWriteStalls(writer)); err != nil {
 		// The status is already sent. Dropping the connection keeps a partial file from looking whole.
 		r.logger.Warn("export aborted", "error", err)
 		panic(http.ErrAbortHandler)

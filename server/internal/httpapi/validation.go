@@ -9,7 +9,6 @@ import (
 	"slices"
 	"strconv"
 	"strings"
-	"time"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -20,10 +19,7 @@ import (
 	"tercet/server/internal/apperror"
 )
 
-const (
-	jsonBodyTimeout    = 60 * time.Second
-	maxFieldErrorCount = 20
-)
+const maxFieldErrorCount = 20
 
 var fieldErrorCodesByKeyword = map[string]string{
 	"required":  "required",
@@ -44,6 +40,8 @@ func validateRequest(c *gin.Context, requested operation) error {
 		if err := bufferBody(c, requested.maxBodyBytes); err != nil {
 			return classifyDecodingError(err)
 		}
+	} else if request.ContentLength != 0 {
+		request.Body = limitReadStalls(c)
 	}
 
 	pathParameters := make(map[string]string, len(c.Params))
@@ -75,10 +73,6 @@ func validateRequest(c *gin.Context, requested operation) error {
 func bufferBody(c *gin.Context, maxBytes int64) error {
 	if c.Request.ContentLength > maxBytes {
 		return &http.MaxBytesError{Limit: maxBytes}
-	}
-	if c.Request.ContentLength != 0 {
-		// net/http clears the deadline when the body has been read.
-		_ = http.NewResponseController(c.Writer).SetReadDeadline(time.Now().Add(jsonBodyTimeout))
 	}
 	body, err := io.ReadAll(c.Request.Body)
 	c.Request.Body = io.NopCloser(bytes.NewReader(body))

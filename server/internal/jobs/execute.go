@@ -67,7 +67,9 @@ func (q *Queue) executeJob(ctx context.Context, id uuid.UUID) error {
 		return result.Error
 	}
 
+	start := time.Now()
 	handlerErr := q.callHandler(ctx, job)
+	q.metrics.ObserveJob(job.Kind, handlerErr, time.Since(start))
 	// The outcome is recorded during shutdown too, so that a finished job is not repeated.
 	ctx = context.WithoutCancel(ctx)
 	if handlerErr == nil {

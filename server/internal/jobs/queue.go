@@ -14,6 +14,7 @@ import (
 
 	"tercet/server/internal/clock"
 	"tercet/server/internal/database"
+	"tercet/server/internal/metrics"
 )
 
 type handler func(ctx context.Context, payload []byte) error
@@ -29,6 +30,7 @@ type Queue struct {
 	db            *gorm.DB
 	clock         clock.Clock
 	logger        *slog.Logger
+	metrics       *metrics.Metrics
 	handlers      map[string]handler
 	periodicTasks []periodicTask
 	// enqueued wakes this process's worker ahead of its next poll.
@@ -36,8 +38,8 @@ type Queue struct {
 }
 
 // NewQueue returns a Queue without handlers.
-func NewQueue(db *gorm.DB, clock clock.Clock, logger *slog.Logger) *Queue {
-	return &Queue{db: db, clock: clock, logger: logger, handlers: map[string]handler{}, enqueued: make(chan struct{}, 1)}
+func NewQueue(db *gorm.DB, clock clock.Clock, logger *slog.Logger, metrics *metrics.Metrics) *Queue {
+	return &Queue{db: db, clock: clock, logger: logger, metrics: metrics, handlers: map[string]handler{}, enqueued: make(chan struct{}, 1)}
 }
 
 // Register sets the handler of a job kind. A job runs at least once, so handle must tolerate a

@@ -80,13 +80,18 @@ func (s *Store) Save(ctx context.Context, fileName string, content io.Reader) (F
 
 	if err := s.writeFile(&file, content); err != nil {
 		s.DeleteIfUnattached(ctx, file.StorageKey)
-		if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) {
-			s.platform.Logger.ErrorContext(ctx, "media directory is full", "error", err)
-			return File{}, apperror.New(http.StatusServiceUnavailable, "storage_full", "the media directory is full")
-		}
-		return File{}, err
+		return File{}, s.classifyWriteError(ctx, err)
 	}
 	return file, nil
+}
+
+// classifyWriteError turns a full disk, a quota or a file size limit into a status that apps retry.
+func (s *Store) classifyWriteError(ctx context.Context, err error) error {
+	if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) || errors.Is(err, syscall.EFBIG) {
+		s.platform.Logger.ErrorContext(ctx, "media directory is full", "error", err)
+		return apperror.New(http.StatusServiceUnavailable, "storage_full", "the media directory is full")
+	}
+	return err
 }
 
 // writeFile stores content durably, and fills in the fields of file that depend on it.

@@ -61,7 +61,7 @@ func (s *Store) OpenThumbnail(ctx context.Context, file File) (*os.File, error) 
 		return nil, apperror.NotFound("thumbnail")
 	}
 	if err := writeThumbnail(path, original); err != nil {
-		return nil, fmt.Errorf("write thumbnail of %s: %w", file.StorageKey, err)
+		return nil, s.classifyWriteError(ctx, fmt.Errorf("write thumbnail of %s: %w", file.StorageKey, err))
 	}
 	return os.Open(path)
 }

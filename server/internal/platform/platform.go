@@ -12,18 +12,20 @@ import (
 	"tercet/server/internal/jobs"
 	"tercet/server/internal/lifecycle"
 	"tercet/server/internal/mail"
+	"tercet/server/internal/metrics"
 	"tercet/server/internal/realtime"
 )
 
 // Platform is the shared infrastructure of one server process.
 type Platform struct {
-	Config config.Config
-	DB     *gorm.DB
-	Clock  clock.Clock
-	Logger *slog.Logger
-	Locker *access.Locker
-	Jobs   *jobs.Queue
-	Live   *realtime.Broker
-	Mailer mail.Sender
-	Hooks  *lifecycle.Hooks
+	Config  config.Config
+	DB      *gorm.DB
+	Clock   clock.Clock
+	Logger  *slog.Logger
+	Locker  *access.Locker
+	Jobs    *jobs.Queue
+	Live    *realtime.Broker
+	Mailer  mail.Sender
+	Metrics *metrics.Metrics
+	Hooks   *lifecycle.Hooks
 }

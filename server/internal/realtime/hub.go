@@ -70,6 +70,11 @@ func (h *Hub) Run(ctx context.Context) {
 	}
 }
 
+// CountSockets returns the number of authenticated sockets.
+func (h *Hub) CountSockets() int {
+	return len(h.listSockets())
+}
+
 func (h *Hub) register(added *socket) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()

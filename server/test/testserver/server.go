@@ -89,6 +89,12 @@ func New(t testing.TB, options ...Option) *Server {
 	return server
 }
 
+// Attach returns a Server for an application in another process, which mails to sink. It serves
+// clients only: App, DB, Clock and the fakes are nil.
+func Attach(url string, sink *mailsink.Sink) *Server {
+	return &Server{URL: url, Mail: sink, httpClient: newHTTPClient()}
+}
+
 // StartReplica starts a second application on the same database, Redis, clock and fakes.
 func (s *Server) StartReplica(t testing.TB, options ...Option) *Server {
 	t.Helper()
@@ -121,10 +127,7 @@ func (s *Server) start(t testing.TB, listener net.Listener, options []Option) {
 	app, err := application.New(s.Config, s.Dependencies)
 	require.NoError(t, err)
 	s.App, s.DB, s.URL = app, app.DB, "http://"+listener.Addr().String()
-	s.httpClient = &http.Client{
-		Transport:     &http.Transport{DisableKeepAlives: true},
-		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
-	}
+	s.httpClient = newHTTPClient()
 
 	ctx, stop := context.WithCancel(context.Background())
 	outcome := make(chan error, 1)
@@ -134,6 +137,13 @@ func (s *Server) start(t testing.TB, listener net.Listener, options []Option) {
 		assert.NoError(t, <-outcome)
 		assert.NoError(t, app.Close())
 	})
+}
+
+func newHTTPClient() *http.Client {
+	return &http.Client{
+		Transport:     &http.Transport{DisableKeepAlives: true},
+		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+	}
 }
 
 func listen(t testing.TB) net.Listener {
