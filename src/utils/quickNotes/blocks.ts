@@ -42,6 +42,20 @@ export function replaceLeaves(
   );
 }
 
+/** Keeps the first of equal leaves with one ID, and drops the containers that this empties. */
+export function removeRepeatedLeaves(blocks: Block[], keptKeys = new Set<string>()): Block[] {
+  return blocks.flatMap<Block>((block) => {
+    if (isContainer(block)) {
+      const children = removeRepeatedLeaves(block.children, keptKeys);
+      return children.length > 0 ? { ...block, children } : [];
+    }
+    const key = `${block.id} ${block.tag} ${block.inlineHtml}`;
+    if (keptKeys.has(key)) return [];
+    keptKeys.add(key);
+    return block;
+  });
+}
+
 export function hasSameText(first: LeafBlock, second: LeafBlock): boolean {
   return first.tag === second.tag && first.inlineHtml === second.inlineHtml;
 }

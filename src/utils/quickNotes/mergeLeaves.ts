@@ -16,22 +16,41 @@ export interface MergeInput {
   remote: Block[];
 }
 
+/** Every conflict copy of `leaf` has an ID that starts with this. */
+function getConflictCopyPrefix(leaf: LeafBlock): string {
+  return `${deriveBlockId(`copy ${leaf.id}`)}-`;
+}
+
 /**
  * In a conflict the remote leaf keeps its ID, so its author keeps typing undisturbed, and the local
  * leaf moves to this one. It is deterministic so that a later merge recognizes the copy.
  */
 function getConflictCopyId(leaf: LeafBlock): string {
-  return deriveBlockId(`copy ${leaf.id} ${leaf.inlineHtml}`);
+  return getConflictCopyPrefix(leaf) + deriveBlockId(leaf.inlineHtml);
 }
 
-/** Redirects an edit of a leaf that an earlier conflict moved, so that it does not conflict again. */
+/**
+ * Redirects an edit of a leaf that an earlier conflict moved, so that it does not conflict again.
+ * An editor that has not shown the merge yet sends every further save under the old ID, so the copy
+ * is the one that holds the text before this edit, or after it if the edit is being resent.
+ */
 function followConflictCopies({ base, local, remote }: MergeInput): MergeInput {
   const baseLeaves = indexById(listLeaves(base));
+  const localLeaves = indexById(listLeaves(local));
   const remoteLeaves = indexById(listLeaves(remote));
+  const addedLeaves = [...remoteLeaves.values()].filter(({ id }) => !baseLeaves.has(id));
+
   const copyIds = new Map<string, string>();
-  for (const leaf of baseLeaves.values()) {
-    const copyId = getConflictCopyId(leaf);
-    if (remoteLeaves.has(copyId) && !baseLeaves.has(copyId)) copyIds.set(leaf.id, copyId);
+  for (const baseLeaf of baseLeaves.values()) {
+    const remoteLeaf = remoteLeaves.get(baseLeaf.id);
+    if (remoteLeaf && hasSameText(baseLeaf, remoteLeaf)) continue;
+    const localLeaf = localLeaves.get(baseLeaf.id) ?? baseLeaf;
+    const prefix = getConflictCopyPrefix(baseLeaf);
+    const copy = addedLeaves.find(
+      (leaf) =>
+        leaf.id.startsWith(prefix) && (hasSameText(leaf, baseLeaf) || hasSameText(leaf, localLeaf)),
+    );
+    if (copy) copyIds.set(baseLeaf.id, copy.id);
   }
   const renameLeaf = (leaf: LeafBlock) => ({ ...leaf, id: copyIds.get(leaf.id) ?? leaf.id });
   return { base: replaceLeaves(base, renameLeaf), local: replaceLeaves(local, renameLeaf), remote };
@@ -63,7 +82,7 @@ export function mergeLeaves(input: MergeInput): MergeInput {
     const remoteLeaf = remoteLeaves.get(localLeaf.id);
     if (!remoteLeaf) continue;
     const leaves = mergeLeaf(baseLeaves.get(localLeaf.id), localLeaf, remoteLeaf);
-    // A save that is resent after a lost response finds its conflict copy already there.
+    // A save that is resent after a lost response finds its conflict copy there, since edited.
     const isStoredCopy = (leaf: LeafBlock) => leaf.id !== localLeaf.id && remoteLeaves.has(leaf.id);
     mergedLeaves.set(localLeaf.id, leaves.some(isStoredCopy) ? [remoteLeaf] : leaves);
   }

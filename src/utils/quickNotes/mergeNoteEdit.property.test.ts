@@ -89,6 +89,17 @@ describe('mergeNoteHtml on random concurrent edits', () => {
     );
   });
 
+  it('never repeats a word that either side typed', () => {
+    fc.assert(
+      fc.property(concurrentEdits, ({ merged }) => {
+        const typedWords = listWords(merged).filter((word) => !word.startsWith('base'));
+
+        expect(typedWords).toEqual([...new Set(typedWords)]);
+      }),
+      runOptions,
+    );
+  });
+
   it('never brings back a word that both sides deleted', () => {
     fc.assert(
       fc.property(concurrentEdits, ({ local, remote, merged }) => {

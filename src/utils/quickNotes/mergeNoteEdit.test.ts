@@ -160,6 +160,40 @@ describe('mergeNoteHtml', () => {
     expect(listLines(merged)).toEqual(['!A remote', '!A local']);
   });
 
+  it('keeps one conflict copy however many saves continue it', () => {
+    const [base, ...saves] = ['A', 'A l', 'A lo', 'A loc', 'A local'].map((a) =>
+      createParagraphs({ a }),
+    );
+
+    const merged = saves.reduce(
+      (remote, save, index) => mergeNoteHtml(saves[index - 1] ?? base, save, remote),
+      createParagraphs({ a: 'A remote' }),
+    );
+
+    expect(listLines(merged)).toEqual(['!A remote', '!A local']);
+  });
+
+  it('does not repeat a continued conflict when its save is merged twice', () => {
+    const [base, firstSave, secondSave, remote] = ['A', 'A l', 'A local', 'A remote'].map((a) =>
+      createParagraphs({ a }),
+    );
+    const continued = mergeNoteHtml(firstSave, secondSave, mergeNoteHtml(base, firstSave, remote));
+
+    expect(mergeNoteHtml(firstSave, secondSave, continued)).toBe(continued);
+  });
+
+  it('keeps one copy of a paragraph that both sides moved into a different block', () => {
+    const base = createParagraphs({ a: 'A' });
+
+    const merged = mergeNoteHtml(
+      base,
+      createList({ a: 'A' }),
+      `<blockquote data-id="quote">${base}</blockquote>`,
+    );
+
+    expect(listLines(merged)).toEqual(['A']);
+  });
+
   it('does not repeat a conflict when the same save is merged twice', () => {
     const [base, local, remote] = ['A', 'local', 'remote'].map((a) => createParagraphs({ a }));
     const conflicted = mergeNoteHtml(base, local, remote);
@@ -186,6 +220,19 @@ describe('mergeNoteEdit', () => {
 
     expect(merged.title).toBe('Local plan');
     expect(listLines(merged.contentHtml)).toEqual(['!Remote &lt;plan&gt;', 'A']);
+  });
+
+  it('continues a displaced title in its marked paragraph', () => {
+    const remote = { ...base, title: 'Remote' };
+    const conflicted = mergeNoteEdit({ base, content: { ...base, title: 'Local plan' } }, remote);
+
+    const merged = mergeNoteEdit(
+      { base: remote, content: { ...base, title: 'Remote plan' } },
+      conflicted,
+    );
+
+    expect(merged.title).toBe('Local plan');
+    expect(listLines(merged.contentHtml)).toEqual(['!Remote plan', 'A']);
   });
 });
 

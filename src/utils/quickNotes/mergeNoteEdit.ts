@@ -1,5 +1,13 @@
 import type { QuickNoteContent } from '../../api/schema.gen';
-import { assignUniqueIds, deriveBlockId, markConflict } from './blocks';
+import {
+  assignUniqueIds,
+  deriveBlockId,
+  listLeaves,
+  markConflict,
+  removeRepeatedLeaves,
+  replaceLeaves,
+  type LeafBlock,
+} from './blocks';
 import { mergeLeaves } from './mergeLeaves';
 import { mergeStructure } from './mergeStructure';
 import { createParagraph, escapeText, parseBlocks, serializeBlocks } from './noteHtml';
@@ -30,10 +38,32 @@ export function mergeNoteHtml(baseHtml: string, localHtml: string, remoteHtml: s
     local: parseBlocks(localHtml),
     remote: parseBlocks(remoteHtml),
   };
-  return serializeBlocks(assignUniqueIds(mergeStructure(mergeLeaves(input))));
+  // A leaf that each side moved into a different list or quote is in both of them.
+  const merged = removeRepeatedLeaves(mergeStructure(mergeLeaves(input)));
+  return serializeBlocks(assignUniqueIds(merged));
 }
 
-/** Applies `edit` to `remote`. If both renamed the note, the remote title moves into the text. */
+function createTitleCopy(title: string): LeafBlock {
+  return markConflict(createParagraph(escapeText(title), deriveBlockId(title)));
+}
+
+function hasTitleCopy(html: string, title: string): boolean {
+  const copy = createTitleCopy(title);
+  return listLeaves(parseBlocks(html)).some(
+    ({ id, inlineHtml }) => id === copy.id && inlineHtml === copy.inlineHtml,
+  );
+}
+
+function replaceTitleCopy(html: string, previousTitle: string, title: string): string {
+  const previousId = createTitleCopy(previousTitle).id;
+  const replaceLeaf = (leaf: LeafBlock) => (leaf.id === previousId ? createTitleCopy(title) : leaf);
+  return serializeBlocks(replaceLeaves(parseBlocks(html), replaceLeaf));
+}
+
+/**
+ * Applies `edit` to `remote`. If both renamed the note, the remote title moves into the text, and
+ * its author's further typing continues there.
+ */
 export function mergeNoteEdit(
   { base, content }: NoteEdit,
   remote: QuickNoteContent,
@@ -43,10 +73,16 @@ export function mergeNoteEdit(
   if ([base.title, content.title, ''].includes(remote.title)) {
     return { title: content.title, contentHtml };
   }
-  const remoteTitle = createParagraph(escapeText(remote.title), deriveBlockId(remote.title));
+  if (hasTitleCopy(contentHtml, content.title)) return { title: remote.title, contentHtml };
+  if (hasTitleCopy(contentHtml, base.title)) {
+    return {
+      title: remote.title,
+      contentHtml: replaceTitleCopy(contentHtml, base.title, content.title),
+    };
+  }
   return {
     title: content.title,
-    contentHtml: serializeBlocks([markConflict(remoteTitle)]) + contentHtml,
+    contentHtml: serializeBlocks([createTitleCopy(remote.title)]) + contentHtml,
   };
 }
 
