@@ -23,10 +23,22 @@ func shouldArchive(note quickNote, content api.QuickNoteContent, authorID *uuid.
 	if note.Title == "" && note.Excerpt == "" {
 		return false
 	}
-	deletedBytes := len(note.ContentHTML) - len(content.ContentHTML)
+	deletedBytes := countReplacedBytes(note.ContentHTML, content.ContentHTML)
 	return valueOr(note.UpdatedBy, uuid.Nil) != valueOr(authorID, uuid.Nil) ||
 		now.Sub(note.ArchivedAt) >= archiveInterval ||
 		deletedBytes >= min(largeDeletionBytes, len(note.ContentHTML)/2)
+}
+
+// countReplacedBytes returns the length of previous without the prefix and the suffix that next
+// shares with it. A difference in length would miss text that is overwritten by as much other text.
+func countReplacedBytes(previous, next string) int {
+	for previous != "" && next != "" && previous[0] == next[0] {
+		previous, next = previous[1:], next[1:]
+	}
+	for previous != "" && next != "" && previous[len(previous)-1] == next[len(next)-1] {
+		previous, next = previous[:len(previous)-1], next[:len(next)-1]
+	}
+	return len(previous)
 }
 
 // archiveVersion copies the note's current state into its history, which keeps the most recent

@@ -18,6 +18,10 @@ const maxContentBytes = 1 << 20
 var (
 	blockElements = []string{"p", "h1", "h2", "h3", "pre", "hr", "blockquote", "ul", "ol", "li"}
 	editorPolicy  = newEditorPolicy()
+
+	textEscaper = strings.NewReplacer("&", "&amp;", "<", "&lt;", ">", "&gt;")
+	// Text and attribute values have every "&" and ">" escaped, and the values are in double quotes.
+	tagShortener = strings.NewReplacer("/>", ">", "&#39;", "'")
 )
 
 // newEditorPolicy allows exactly the markup of editor/extensions.ts.
@@ -41,11 +45,11 @@ func newEditorPolicy() *bluemonday.Policy {
 	return policy
 }
 
-// sanitizeHTML returns balanced HTML without the markup that the editor cannot produce.
+// sanitizeHTML returns balanced HTML without the markup that the editor cannot produce. The result
+// is within maxContentBytes too, so a client can always send stored content back.
 func sanitizeHTML(contentHTML string) (string, error) {
-	if len(contentHTML) > maxContentBytes {
-		return "", apperror.InvalidField("contentHtml", "too_long",
-			fmt.Sprintf("has %d bytes; the maximum is %d", len(contentHTML), maxContentBytes))
+	if err := validateContentSize(contentHTML); err != nil {
+		return "", err
 	}
 	parent := &html.Node{Type: html.ElementNode, DataAtom: atom.Div, Data: "div"}
 	// The parser refuses nesting deep enough to overflow a client's stack.
@@ -53,13 +57,41 @@ func sanitizeHTML(contentHTML string) (string, error) {
 	if err != nil {
 		return "", apperror.InvalidField("contentHtml", "invalid", err.Error())
 	}
-	var sanitized strings.Builder
+	sanitized, err := renderNodes(nodes)
+	if err != nil {
+		return "", err
+	}
+	return sanitized, validateContentSize(sanitized)
+}
+
+func validateContentSize(contentHTML string) error {
+	if len(contentHTML) > maxContentBytes {
+		return apperror.InvalidField("contentHtml", "too_long",
+			fmt.Sprintf("has %d bytes; the maximum is %d", len(contentHTML), maxContentBytes))
+	}
+	return nil
+}
+
+// renderNodes writes no more bytes than a browser does for the same nodes. html.Render alone would
+// spend five bytes on each quotation mark and apostrophe, and write <br/> for <br>.
+func renderNodes(nodes []*html.Node) (string, error) {
+	var rendered strings.Builder
 	for _, node := range nodes {
-		if err := html.Render(&sanitized, node); err != nil {
+		escapeTextNodes(node)
+		if err := html.Render(&rendered, node); err != nil {
 			return "", fmt.Errorf("render contentHtml: %w", err)
 		}
 	}
-	return sanitized.String(), nil
+	return tagShortener.Replace(rendered.String()), nil
+}
+
+func escapeTextNodes(node *html.Node) {
+	if node.Type == html.TextNode {
+		node.Type, node.Data = html.RawNode, textEscaper.Replace(node.Data)
+	}
+	for child := range node.ChildNodes() {
+		escapeTextNodes(child)
+	}
 }
 
 // extractText returns the text of sanitized HTML, with a newline between blocks.

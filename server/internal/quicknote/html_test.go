@@ -70,3 +70,25 @@ func TestExtractedTextSeparatesBlocksButNotMarks(t *testing.T) {
 
 	assert.Equal(t, []string{"Tea&cake", "one", "two"}, strings.Fields(text))
 }
+
+func TestSanitizerKeepsBrowsersEscaping(t *testing.T) {
+	const browserOutput = `<p>It's "a/&gt;" &amp;#39; &lt;b&gt;<br><a href="https://example.com/it's?a&amp;b">link</a></p><hr>`
+
+	sanitized, err := sanitizeHTML(browserOutput)
+
+	require.NoError(t, err)
+	assert.Equal(t, browserOutput, sanitized)
+}
+
+func TestSanitizerKeepsQuotationMarkInsideAttribute(t *testing.T) {
+	sanitized, err := sanitizeHTML(`<a href='https://example.com/" onclick="alert(1)'>a</a>`)
+
+	require.NoError(t, err)
+	assert.Equal(t, `<a href="https://example.com/&#34; onclick=&#34;alert(1)">a</a>`, sanitized)
+}
+
+func TestSanitizerRefusesContentThatEscapingTakesPastLimit(t *testing.T) {
+	_, err := sanitizeHTML(strings.Repeat("&", maxContentBytes/2))
+
+	assert.ErrorContains(t, err, "maximum")
+}

@@ -84,6 +84,16 @@ func TestContentLimitIsOneMebibyte(t *testing.T) {
 	assert.Equal(t, "too_long", fieldError.Code)
 }
 
+func TestNoteAtLimitCanBeRenamedWithItsStoredContent(t *testing.T) {
+	f := newFixture(t)
+	largestContent := "<p>" + strings.Repeat("'", 1<<20-len("<p></p>")) + "</p>"
+	note := f.author.CreateQuickNote(t, f.project, JSON{"contentHtml": largestContent})
+
+	renamed := f.author.UpdateQuickNote(t, note, JSON{"version": note.Version, "title": "Renamed", "contentHtml": note.ContentHTML})
+
+	assert.Equal(t, "Renamed", renamed.Title)
+}
+
 func TestListPagesByMostRecentEdit(t *testing.T) {
 	f := newFixture(t)
 	oldest := f.createNote(t, "project", "owner")

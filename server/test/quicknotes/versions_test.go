@@ -82,6 +82,16 @@ func TestOwnLargeDeletionIsArchived(t *testing.T) {
 	assert.Equal(t, []string{"Arrive by eight"}, f.listVersionExcerpts(t, note))
 }
 
+func TestVisitorsTextIsArchivedWhenAnotherVisitorOverwritesIt(t *testing.T) {
+	f := newFixture(t)
+	note := f.createNote(t, "link", "link")
+	f.saveText(t, f.visitor, note, "Bring a tent").RequireSuccess(t)
+
+	f.saveText(t, f.visitor, note, "Unrelated text that is longer").RequireSuccess(t)
+
+	assert.Contains(t, f.listVersionExcerpts(t, note), "Bring a tent")
+}
+
 func TestVisitorCannotPushMembersVersionOutOfHistory(t *testing.T) {
 	f := newFixture(t)
 	note := f.createNote(t, "link", "link")
