@@ -10,12 +10,13 @@ import (
 )
 
 var (
-	clockPattern    = regexp.MustCompile(`(?i)(?:^|,? (?:at )?|t)(\d{1,2}(?::\d\d){1,2}(?:\.\d+)?(?: ?[ap]m)?|\d{1,2} ?[ap]m) ?(z|utc|gmt|[+-]\d\d:?\d\d)?$`)
-	weekdayPrefix   = regexp.MustCompile(`(?i)^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? `)
-	ordinalSuffix   = regexp.MustCompile(`(?i)(\d)(st|nd|rd|th)( of)?\b`)
-	dateSeparators  = regexp.MustCompile(`[\s,./-]+`)
-	serialDate      = regexp.MustCompile(`^[3-6]\d{4}(\.\d+)?$`)
-	serialDateEpoch = time.Date(1899, time.December, 30, 0, 0, 0, 0, time.UTC)
+	clockPattern          = regexp.MustCompile(`(?i)(?:^|,? (?:at )?|t)(\d{1,2}(?::\d\d){1,2}(?:\.\d+)?(?: ?[ap]m)?|\d{1,2} ?[ap]m) ?(z|utc|gmt|[+-]\d\d:?\d\d)?$`)
+	weekdayPrefix         = regexp.MustCompile(`(?i)^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? `)
+	ordinalSuffix         = regexp.MustCompile(`(?i)(\d)(st|nd|rd|th)( of)?\b`)
+	septemberAbbreviation = regexp.MustCompile(`(?i)\bsept\b`)
+	dateSeparators        = regexp.MustCompile(`[\s,./-]+`)
+	serialDate            = regexp.MustCompile(`^[3-6]\d{4}(\.\d+)?$`)
+	serialDateEpoch       = time.Date(1899, time.December, 30, 0, 0, 0, 0, time.UTC)
 
 	clockLayouts = []string{"15:04", "15:04:05", "3:04PM", "3:04:05PM", "3PM"}
 	// The date layouts apply after every separator is replaced by a space.
@@ -109,12 +110,15 @@ func (p *dateParser) parseDay(text string) (time.Time, bool) {
 		return getCalendarDate(p.now).AddDate(0, 0, dayOffset), true
 	}
 	normalized := ordinalSuffix.ReplaceAllString(weekdayPrefix.ReplaceAllString(text, ""), "$1")
+	normalized = septemberAbbreviation.ReplaceAllString(normalized, "Sep")
 	normalized = strings.TrimSpace(dateSeparators.ReplaceAllString(normalized, " "))
 	if day, isValid := parseLayouts(normalized, unambiguousLayouts); isValid {
-		if day.Year() == 0 {
-			day = day.AddDate(p.now.Year(), 0, 0)
+		if day.Year() != 0 {
+			return day, true
 		}
-		return day, true
+		// 29 February rolls over in a common year.
+		dayInCurrentYear := day.AddDate(p.now.Year(), 0, 0)
+		return dayInCurrentYear, dayInCurrentYear.Day() == day.Day()
 	}
 
 	dayFirst, isDayFirst := parseLayouts(normalized, dayFirstLayouts)

@@ -7,6 +7,8 @@ import (
 	"unicode/utf8"
 
 	"tercet/server/internal/api"
+	"tercet/server/internal/comment"
+	"tercet/server/internal/item"
 )
 
 // MaxTagLength is the limit of a tag's name, in code points.
@@ -14,12 +16,12 @@ const MaxTagLength = 30
 
 // The limits of an item, in code points or entries.
 const (
-	maxTitleLength         = 200
-	maxBodyLength          = 20_000
-	maxCommentLength       = 4_000
+	maxTitleLength         = item.MaxTitleLength
+	maxBodyLength          = item.MaxBodyLength
+	maxCommentLength       = comment.MaxTextLength
 	maxTagCount            = 100
-	maxChecklistLength     = 200
-	maxChecklistTextLength = 500
+	maxChecklistLength     = item.MaxChecklistLength
+	maxChecklistTextLength = item.MaxChecklistTextLength
 )
 
 // Draft is an item that a file describes.
@@ -81,6 +83,7 @@ func (d *Draft) addSubtask(subtask *Draft) {
 	}
 	d.appendToBody(subtask.Title, strings.Join(details, ", "))
 	d.Tags = append(d.Tags, subtask.Tags...)
+	d.Adjustments = append(d.Adjustments, subtask.Adjustments...)
 }
 
 func formatDate(date time.Time, isAllDay bool) string {

@@ -4,6 +4,7 @@ package importfile
 
 import (
 	"bytes"
+	"encoding/json"
 	"fmt"
 	"time"
 
@@ -19,6 +20,8 @@ const (
 	MaxSizeBytes = 20 << 20
 	// MaxRowCount is the limit on data rows, cards or items in a file.
 	MaxRowCount = 20_000
+	// maxCommentCount bounds how long an import holds the project lock.
+	maxCommentCount = 100_000
 )
 
 // Options holds what a file does not say about itself.
@@ -68,13 +71,17 @@ func Parse(content []byte, options Options) (*Result, error) {
 	switch trimmed := bytes.TrimSpace(text); {
 	case len(trimmed) == 0:
 		return nil, newFileError("import_empty", "file is empty")
-	case trimmed[0] == '{' || trimmed[0] == '[':
+	// A spreadsheet can start with a title such as "[Draft] Plan".
+	case trimmed[0] == '{' || (trimmed[0] == '[' && json.Valid(trimmed)):
 		result, err = parseJSON(trimmed)
 	default:
 		result, err = parseCSV(string(text), options)
 	}
 	if err != nil {
 		return nil, err
+	}
+	if result.countComments() > maxCommentCount {
+		return nil, newFileError("import_too_many_rows", "file has more than %d comments", maxCommentCount)
 	}
 	result.applyLimits()
 	return result, nil
@@ -83,4 +90,11 @@ func Parse(content []byte, options Options) (*Result, error) {
 // SkipRow records that a row is not imported.
 func (r *Result) SkipRow(row int, title string, code api.ImportProblemCode) {
 	r.SkippedRows = append(r.SkippedRows, newProblem(row, title, code, ""))
+}
+
+func (r *Result) countComments() (commentCount int) {
+	for _, draft := range r.Drafts {
+		commentCount += len(draft.Comments)
+	}
+	return commentCount
 }

@@ -46,17 +46,20 @@ func formatUTC(date *time.Time) string {
 
 func TestUnreadableFileNamesItsCause(t *testing.T) {
 	cases := map[string]struct{ content, expectedCode string }{
-		"blank":           {" \n", "import_empty"},
-		"Windows-1252":    {"Title\nCaf\xe9\n", "import_not_utf8"},
-		"NUL byte":        {"Title\na\x00b\n", "import_not_utf8"},
-		"no title column": {"Price,Colour\n1,red\n", "import_no_title_column"},
-		"unclosed quote":  {"Title\n\"First\nSecond\n", "import_malformed"},
-		"truncated JSON":  {`{"cards": [`, "import_malformed"},
-		"escaped NUL":     {`{"cards": [{"name": "a\u0000"}]}`, "import_malformed"},
-		"other JSON":      {`{"todos": []}`, "import_unknown_format"},
-		"newer export":    {`{"tercetExportVersion": 2}`, "import_newer_version"},
-		"too many rows":   {"Title\n" + strings.Repeat("a\n", importfile.MaxRowCount+1), "import_too_many_rows"},
-		"too many cards":  {`{"cards": [` + strings.Repeat("{},", importfile.MaxRowCount) + "{}]}", "import_too_many_rows"},
+		"blank":             {" \n", "import_empty"},
+		"Windows-1252":      {"Title\nCaf\xe9\n", "import_not_utf8"},
+		"NUL byte":          {"Title\na\x00b\n", "import_not_utf8"},
+		"no title column":   {"Price,Colour\n1,red\n", "import_no_title_column"},
+		"unclosed quote":    {"Title\n\"First\nSecond\n", "import_malformed"},
+		"truncated JSON":    {`{"cards": [`, "import_malformed"},
+		"escaped NUL":       {`{"cards": [{"name": "a\u0000"}]}`, "import_malformed"},
+		"other JSON":        {`{"todos": []}`, "import_unknown_format"},
+		"newer export":      {`{"tercetExportVersion": 2}`, "import_newer_version"},
+		"too many rows":     {"Title\n" + strings.Repeat("a\n", importfile.MaxRowCount+1), "import_too_many_rows"},
+		"too many columns":  {"Title" + strings.Repeat(",a", 1000), "import_malformed"},
+		"too many comments": {`{"tercetExportVersion": 1, "items": [{"comments": [` + strings.Repeat("{},", 100_000) + "{}]}]}", "import_too_many_rows"},
+		"JSON array":        {`[{"name": "a"}]`, "import_unknown_format"},
+		"too many cards":    {`{"cards": [` + strings.Repeat("{},", importfile.MaxRowCount) + "{}]}", "import_too_many_rows"},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {

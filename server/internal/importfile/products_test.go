@@ -87,3 +87,11 @@ func TestTrelloCardInArchivedListIsSkipped(t *testing.T) {
 
 	assert.Equal(t, []api.ImportProblem{{Row: 2, Title: "Last year's plan", Code: api.ImportProblemCodeArchived}}, result.SkippedRows)
 }
+
+func TestUnreadableDateOfSubtaskIsReported(t *testing.T) {
+	result := parseText(t, "TYPE,CONTENT,INDENT,DATE\ntask,Book the hall,1,\ntask,Call,2,someday")
+
+	assert.Equal(t,
+		[]api.ImportProblem{{Row: 3, Title: "Call", Code: api.ImportProblemCodeUnreadableDate, Value: "someday"}},
+		result.Drafts[0].Adjustments)
+}

@@ -38,6 +38,7 @@ func TestSavedVariantsReadLikeCleanFile(t *testing.T) {
 		"empty rows":            strings.ReplaceAll(clean, "\n", "\n,\n\n"),
 		"empty columns":         strings.ReplaceAll(clean, "\n", ",,\n"),
 		"title above header":    "Task,\nName,Spring Fair\n\n" + clean,
+		"title in brackets":     "[Draft] Spring Fair\n" + clean,
 		"repeated header":       clean + "Title,Due date\n",
 	}
 	for name, variant := range variants {
@@ -57,6 +58,7 @@ func TestDateSpellings(t *testing.T) {
 		"15.3.2027":                 "2027-03-15T00:00:00Z",
 		"15-Mar-27":                 "2027-03-15T00:00:00Z",
 		"Monday, March 15th, 2027":  "2027-03-15T00:00:00Z",
+		"15 Sept. 2027":             "2027-09-15T00:00:00Z",
 		"15 march":                  "2027-03-15T00:00:00Z",
 		"46461":                     "2027-03-15T00:00:00Z",
 		"tomorrow":                  "2027-03-11T00:00:00Z",
@@ -74,6 +76,12 @@ func TestDateSpellings(t *testing.T) {
 			assert.Equal(t, expected, formatUTC(draft.DueAt))
 		})
 	}
+}
+
+func TestLeapDayWithoutYearIsUnreadableInCommonYear(t *testing.T) {
+	draft := parseText(t, "Title,Due\nTask one,29 Feb").Drafts[0]
+
+	assert.Nil(t, draft.DueAt)
 }
 
 func TestAmbiguousDateIsReported(t *testing.T) {

@@ -12,6 +12,9 @@ import (
 // maxHeaderIndex bounds the search for a header below a title or other preamble.
 const maxHeaderIndex = 20
 
+// maxColumnCount bounds the cost of looking a column up by name, which is paid for every row.
+const maxColumnCount = 1000
+
 var (
 	delimiters       = []rune{',', ';', '\t', '|'}
 	newlineReplacer  = strings.NewReplacer("\r\n", "\n", "\r", "\n")
@@ -81,6 +84,10 @@ func readTable(text string) (*table, error) {
 	}
 	if len(records) > maxRecordCount {
 		return nil, errTooManyRows
+	}
+
+	if len(records[headerIndex].cells) > maxColumnCount {
+		return nil, newFileError("import_malformed", "header has more than %d columns", maxColumnCount)
 	}
 
 	result := &table{headings: records[headerIndex].cells}
