@@ -42,7 +42,8 @@ func queryVisible(db *gorm.DB, userID uuid.UUID) *gorm.DB {
 	return db.Table("filters").
 		Select(`filters.*, projects.owner_id AS project_owner_id, memberships.can_manage_project_filters,
 			default_filters.user_id IS NOT NULL AS is_default,
-			ARRAY(SELECT name FROM tags WHERE id = ANY(filters.tag_ids) ORDER BY normalized_name) AS tag_names`).
+			ARRAY(SELECT name FROM tags WHERE id = ANY(filters.tag_ids) AND project_id = ANY(?)
+				ORDER BY normalized_name) AS tag_names`, access.ProjectIDsOf(userID)).
 		Joins("LEFT JOIN projects ON projects.id = filters.project_id").
 		Joins("LEFT JOIN memberships ON memberships.project_id = filters.project_id AND memberships.user_id = ?", userID).
 		Joins("LEFT JOIN default_filters ON default_filters.filter_id = filters.id AND default_filters.user_id = ?", userID).

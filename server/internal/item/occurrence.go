@@ -8,13 +8,14 @@ import (
 	"gorm.io/gorm"
 
 	"tercet/server/internal/access"
+	"tercet/server/internal/api"
 )
 
 // saveStatusChange stores a change of status, and creates or retracts the next occurrence of a
 // repeating task. NextOccurrenceID is read and set under the project lock, so a task has at most one.
 func (w *Writer) saveStatusChange(write *access.Write, change Change) error {
 	task := change.After
-	if !task.IsDone && task.NextOccurrenceID != nil {
+	if task.Type == api.ItemTypeTask && !task.IsDone && task.NextOccurrenceID != nil {
 		if err := w.retractNextOccurrence(write, task, change.Origin); err != nil {
 			return err
 		}

@@ -13,6 +13,7 @@ import (
 func (w *Writer) Update(
 	write *access.Write, target *Item, request api.UpdateItemRequest, origin Origin,
 ) (Skipped, error) {
+	request = target.adaptStaleUpdate(request)
 	before, updated := *target, *target
 	actorID := write.Member.UserID
 	if request.Type != nil {

@@ -39,11 +39,8 @@ func (s *Service) RecordItemChange(write *access.Write, change item.Change) erro
 	return s.Record(write.Tx, write.Now, drafts)
 }
 
-// RecordInvitation alerts an invitee. A resent invitation replaces its earlier entry.
+// RecordInvitation alerts an invitee.
 func (s *Service) RecordInvitation(write *access.Write, invitation lifecycle.Invitation) error {
-	if err := write.Tx.Exec("DELETE FROM notifications WHERE invitation_id = ?", invitation.ID).Error; err != nil {
-		return err
-	}
 	return s.Record(write.Tx, write.Now, []Draft{{
 		UserID:       invitation.InviteeID,
 		Kind:         api.NotificationKindInvited,

@@ -22,6 +22,9 @@ func FollowItemChange(write *access.Write, change item.Change) error {
 		return copyToOccurrence(write, change.PreviousOccurrence, change.After)
 	case change.IsRescheduled() && change.After.Date() != nil:
 		return moveWithItem(write, change.After)
+	case change.IsRescheduled():
+		// Without a date there is nothing to count back from. A new date makes them fire again.
+		return write.Tx.Exec("UPDATE reminders SET sent = true WHERE item_id = ? AND offset_minutes IS NOT NULL", change.After.ID).Error
 	default:
 		return nil
 	}
@@ -50,7 +53,7 @@ func moveWithItem(write *access.Write, moved *item.Item) error {
 		fireAt := computeFireAt(moved.Schedule, *current.OffsetMinutes, location)
 		hasDatePassed := !computeFireAt(moved.Schedule, 0, location).After(write.Now)
 		// sent is derived in SQL, since a worker can fire the reminder after it was read above.
-		err := write.Tx.Exec("UPDATE reminders SET fire_at = ?, sent = ? AND (sent OR ?) WHERE id = ? AND fire_at <> ?",
+		err := write.Tx.Exec("UPDATE reminders SET fire_at = ?, sent = ? AND (sent OR ?) WHERE id = ? AND (sent OR fire_at <> ?)",
 			fireAt, !fireAt.After(write.Now), hasDatePassed, current.ID, fireAt).Error
 		if err != nil {
 			return fmt.Errorf("move reminder %s: %w", current.ID, err)
@@ -74,6 +77,9 @@ func copyToOccurrence(write *access.Write, previous, next *item.Item) error {
 			copied.FireAt = computeFireAt(next.Schedule, *copied.OffsetMinutes, location)
 		} else {
 			copied.FireAt = shiftByDays(copied.FireAt, next.DueAt.Sub(*previous.DueAt), location)
+		}
+		if item.ValidateYear("fireAt", copied.FireAt) != nil {
+			continue
 		}
 		copied.ID, copied.ItemID, copied.Sent = uuid.New(), next.ID, !copied.FireAt.After(write.Now)
 		copies = append(copies, copied)

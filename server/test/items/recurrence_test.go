@@ -144,3 +144,24 @@ func TestNextOccurrenceHasShiftedRemindersButNoSnooze(t *testing.T) {
 		optional.MapList(reminders, func(reminder api.Reminder) time.Time { return reminder.FireAt }))
 	assert.Equal(t, next.ID, reminders[0].ItemID)
 }
+
+func TestReadingFormerTaskKeepsItsNextOccurrence(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.createWeeklyTask(t, nil)
+	next := f.completeOccurrence(t, task)
+	f.owner.UpdateItem(t, task, JSON{"type": "note"})
+
+	f.other.UpdateItem(t, task, JSON{"status": "read"})
+
+	assert.Equal(t, []api.Item{next}, f.owner.ListItems(t, f.project, "type=task"))
+}
+
+func TestReminderIsNotCopiedPastLastValidYear(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.createWeeklyTask(t, JSON{"recurrence": JSON{"frequency": "yearly", "interval": 2}})
+	createReminder(t, f.owner, task, JSON{"fireAt": "9998-06-01T00:00:00Z"})
+
+	next := f.completeOccurrence(t, task)
+
+	assert.Empty(t, listReminders(t, f.owner, getRemindersPath(next)))
+}

@@ -155,6 +155,29 @@ func TestOnlyRelativeReminderMovesWithItsItem(t *testing.T) {
 	assert.Equal(t, parseTime(t, "2027-03-08T11:30:00Z"), reminders[1].FireAt)
 }
 
+func TestRelativeReminderDoesNotFireAfterItsDateIsRemoved(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.owner.CreateItem(t, f.project, JSON{"dueAt": "2027-03-02T10:00:00Z"})
+	createReminder(t, f.owner, task, JSON{"offsetMinutes": 0})
+	f.owner.UpdateItem(t, task, JSON{"dueAt": nil})
+
+	f.runJobsAt(t, "2027-03-02T10:00:00Z")
+
+	assert.Empty(t, listAlertKinds(t, f.owner))
+}
+
+func TestRelativeReminderFiresAfterDateRemovalIsUndone(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.owner.CreateItem(t, f.project, JSON{"dueAt": "2027-03-02T10:00:00Z"})
+	createReminder(t, f.owner, task, JSON{"offsetMinutes": 0})
+	f.owner.UpdateItem(t, task, JSON{"dueAt": nil})
+	f.owner.UpdateItem(t, task, JSON{"dueAt": "2027-03-02T10:00:00Z"})
+
+	f.runJobsAt(t, "2027-03-02T10:00:00Z")
+
+	assert.Equal(t, []string{"reminder"}, listAlertKinds(t, f.owner))
+}
+
 func TestSentReminderFiresAgainAfterItsItemIsPostponed(t *testing.T) {
 	f := newTransparentFixture(t)
 	task := f.owner.CreateItem(t, f.project, JSON{"dueAt": "2027-03-02T10:00:00Z"})

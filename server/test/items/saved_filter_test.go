@@ -127,3 +127,13 @@ func TestProjectScopeRequiresProject(t *testing.T) {
 
 	f.owner.Send(t, "POST", "/filters", JSON{"scope": "project", "name": "Shared"}).RequireFieldError(t, "projectId")
 }
+
+func TestFilterAcrossProjectsHidesTagNamesOfLostProject(t *testing.T) {
+	f := newTransparentFixture(t)
+	venue := f.owner.CreateTag(t, f.project, "venue")
+	f.createFilter(t, f.contributor, JSON{"projectId": nil, "tagIds": []uuid.UUID{venue.ID}})
+
+	f.owner.RemoveMember(t, f.project, f.contributor)
+
+	assert.Empty(t, listFilters(t, f.contributor)[0].TagNames)
+}

@@ -1,0 +1,77 @@
+package items_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"tercet/server/internal/api"
+	"tercet/server/test/testserver"
+)
+
+// createDueTask returns a task that is assigned to the contributor and due later today.
+func (f fixture) createDueTask(t *testing.T) api.Item {
+	t.Helper()
+	return f.owner.CreateItem(t, f.project, JSON{"title": "Book the hall", "dueAt": "2027-03-01T18:00:00Z", "assigneeIds": listIDs(f.contributor)})
+}
+
+func (f fixture) deleteProject(t *testing.T) {
+	t.Helper()
+	f.owner.Send(t, "DELETE", testserver.GetProjectPath(f.project), nil).RequireSuccess(t)
+}
+
+func TestDeletedProjectIsAbsentFromFocus(t *testing.T) {
+	f := newTransparentFixture(t)
+	f.createDueTask(t)
+
+	f.deleteProject(t)
+
+	assert.Zero(t, getFocus(t, f.contributor).TodayCount)
+}
+
+func TestDeletedProjectIsAbsentFromSearch(t *testing.T) {
+	f := newTransparentFixture(t)
+	f.createDueTask(t)
+
+	f.deleteProject(t)
+
+	assert.Empty(t, search(t, f.contributor, "hall", "").Items.Data)
+}
+
+func TestDeletedProjectIsAbsentFromInbox(t *testing.T) {
+	f := newTransparentFixture(t)
+	f.createDueTask(t)
+
+	f.deleteProject(t)
+
+	assert.Empty(t, listAlertKinds(t, f.contributor))
+}
+
+func TestDeletedProjectsFiltersAreNotListed(t *testing.T) {
+	f := newTransparentFixture(t)
+	f.createFilter(t, f.contributor, nil)
+
+	f.deleteProject(t)
+
+	assert.Empty(t, listFilters(t, f.contributor))
+}
+
+func TestDeletedProjectsFilesAreNotFound(t *testing.T) {
+	f := newTransparentFixture(t)
+	attached := uploadText(t, f.owner, f.createDueTask(t))
+
+	f.deleteProject(t)
+
+	f.owner.Send(t, "GET", getAttachmentPath(attached)+"/content", nil).RequireProblem(t, 404, "not_found")
+}
+
+func TestReminderDoesNotFireWhileProjectIsDeleted(t *testing.T) {
+	f := newTransparentFixture(t)
+	createReminder(t, f.owner, f.createDueTask(t), JSON{"offsetMinutes": 0})
+	f.deleteProject(t)
+
+	f.runJobsAt(t, "2027-03-01T18:00:00Z")
+
+	f.owner.Send(t, "POST", testserver.GetProjectPath(f.project)+"/restore", nil).RequireSuccess(t)
+	assert.Empty(t, listAlertKinds(t, f.owner))
+}
