@@ -77,7 +77,7 @@ export function ChannelPicker({ integration, project }: TargetPickerProps) {
             inline
             drawing="search"
             title="No channels found"
-            message="To use a private channel, invite Tercet to it in Slack first."
+            message="Only public channels can be connected."
           >
             <TextButton label="Refresh" loading={query.isRefreshing} onPress={query.refresh} />
           </EmptyState>

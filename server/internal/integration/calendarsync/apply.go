@@ -13,6 +13,7 @@ import (
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
 	"tercet/server/internal/database"
+	"tercet/server/internal/integration"
 	"tercet/server/internal/integration/calendar"
 	"tercet/server/internal/item"
 )
@@ -26,7 +27,7 @@ func (r *syncRun) checkLinks(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list links to check: %w", err)
 	}
-	return processEach(ctx, itemIDs, func(ctx context.Context, itemID uuid.UUID) error {
+	return integration.ProcessEach(ctx, itemIDs, func(ctx context.Context, itemID uuid.UUID) error {
 		var flagged *link
 		err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) (err error) {
 			flagged, err = r.findLink(tx.DB, itemID)

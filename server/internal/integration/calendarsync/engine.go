@@ -11,8 +11,6 @@ import (
 	"log/slog"
 	"time"
 
-	"github.com/google/uuid"
-
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/integration"
@@ -26,8 +24,6 @@ const (
 	pollInterval = 5 * time.Minute
 	// batchSize bounds the events that one hold of the project lock applies.
 	batchSize = 200
-	// maxConsecutiveFailures tells an outage from events that fail on their own.
-	maxConsecutiveFailures = 5
 )
 
 var providerNames = map[api.IntegrationProvider]string{
@@ -114,25 +110,4 @@ func (e *Engine) sync(ctx context.Context, session *integration.Session) error {
 		err = errors.Join(err, run.pushChanges(ctx))
 	}
 	return errors.Join(err, run.updateExternalRefs(ctx))
-}
-
-// processEach continues past an ID that fails, unless the failure will affect the others too.
-func processEach(ctx context.Context, ids []uuid.UUID, process func(context.Context, uuid.UUID) error) error {
-	var firstFailure error
-	consecutiveFailures := 0
-	for _, id := range ids {
-		err := process(ctx, id)
-		if err == nil {
-			consecutiveFailures = 0
-			continue
-		}
-		consecutiveFailures++
-		if provider.IsIntegrationWide(err) || consecutiveFailures == maxConsecutiveFailures {
-			return err
-		}
-		if firstFailure == nil {
-			firstFailure = err
-		}
-	}
-	return firstFailure
 }

@@ -13,6 +13,7 @@ import (
 	"tercet/server/internal/api"
 	"tercet/server/internal/integration/calendar"
 	"tercet/server/internal/item"
+	"tercet/server/internal/validation"
 )
 
 const untitledEventTitle = "(No title)"
@@ -65,16 +66,9 @@ func normalizeEvent(event calendar.Event) calendar.Event {
 
 // fitToItem returns a provider's fields as an item can hold them.
 func fitToItem(fields calendar.Fields) calendar.Fields {
-	fields.Title = cmp.Or(truncateText(fields.Title, item.MaxTitleLength), untitledEventTitle)
-	fields.Body = truncateText(fields.Body, item.MaxBodyLength)
+	fields.Title = cmp.Or(validation.TruncateText(fields.Title, item.MaxTitleLength), untitledEventTitle)
+	fields.Body = validation.TruncateText(fields.Body, item.MaxBodyLength)
 	return fields
-}
-
-func truncateText(text string, maxLength int) string {
-	if codePoints := []rune(text); len(codePoints) > maxLength {
-		return string(codePoints[:maxLength-1]) + "…"
-	}
-	return text
 }
 
 // getItemFields requires an item of type event.

@@ -9,6 +9,7 @@ import (
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/database"
+	"tercet/server/internal/integration"
 	"tercet/server/internal/integration/calendar"
 	"tercet/server/internal/integration/provider"
 	"tercet/server/internal/item"
@@ -34,7 +35,7 @@ func (r *syncRun) pushChanges(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list items to push: %w", err)
 	}
-	return processEach(ctx, itemIDs, r.pushItem)
+	return integration.ProcessEach(ctx, itemIDs, r.pushItem)
 }
 
 // pushItem takes one step at a time, each from freshly loaded state, until the link is up to date.

@@ -67,11 +67,8 @@ func (p *Provider) OAuth() provider.OAuth {
 
 // IdentifyAccount uses the primary calendar's ID, which is the account's email address.
 func (p *Provider) IdentifyAccount(ctx context.Context, client *http.Client, token *oauth2.Token) (provider.Account, error) {
-	grantedScopes, _ := token.Extra("scope").(string)
-	for _, scope := range requiredScopes {
-		if !slices.Contains(strings.Fields(grantedScopes), scope) {
-			return provider.Account{}, fmt.Errorf("%w: %s", provider.ErrScopeMissing, scope)
-		}
+	if err := provider.RequireScopes(token, requiredScopes); err != nil {
+		return provider.Account{}, err
 	}
 	primary, err := p.PrepareTarget(ctx, client, "primary")
 	return provider.Account{ID: primary.ID, Name: primary.ID}, err
