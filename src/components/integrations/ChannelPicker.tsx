@@ -27,8 +27,8 @@ export function ChannelPicker({ integration, project }: TargetPickerProps) {
   const header = (
     <>
       <TargetNotice>
-        New messages become items that are visible to {describeAudience(project)}. Edits to an item
-        are posted in its thread.
+        New messages become Taks that are visible to {describeAudience(project)}. Edits to a Tak are
+        posted in its thread.
       </TargetNotice>
       <View style={styles.fields}>
         <View>
