@@ -34,7 +34,8 @@ func validateDateTime(value string) error {
 	if err := parsed.UnmarshalText([]byte(value)); err != nil {
 		return errors.New("must be an RFC 3339 time")
 	}
-	if parsed.Year() < minYear || parsed.Year() > maxYear {
+	// Responses are in UTC, and a value that was returned must be accepted again.
+	if year := parsed.UTC().Year(); year < minYear || year > maxYear {
 		return errors.New("year must be between 1000 and 9998")
 	}
 	return nil
