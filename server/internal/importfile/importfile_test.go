@@ -58,6 +58,8 @@ func TestUnreadableFileNamesItsCause(t *testing.T) {
 		"too many rows":     {"Title\n" + strings.Repeat("a\n", importfile.MaxRowCount+1), "import_too_many_rows"},
 		"too many columns":  {"Title" + strings.Repeat(",a", 1000), "import_malformed"},
 		"too many comments": {`{"tercetExportVersion": 1, "items": [{"comments": [` + strings.Repeat("{},", 100_000) + "{}]}]}", "import_too_many_rows"},
+		"too many cells":    {"Title\n" + strings.Repeat(",", 5_000_001), "import_too_many_rows"},
+		"too many values":   {`{"cards": [], "actions": [` + strings.Repeat("{},", 2_000_000) + "{}]}", "import_too_many_rows"},
 		"JSON array":        {`[{"name": "a"}]`, "import_unknown_format"},
 		"too many cards":    {`{"cards": [` + strings.Repeat("{},", importfile.MaxRowCount) + "{}]}", "import_too_many_rows"},
 	}

@@ -13,6 +13,10 @@ import (
 // ExportVersion is the format version of Tercet's JSON export.
 const ExportVersion = 1
 
+// maxJSONValueCount bounds the memory of decoding, where each "{}," becomes a struct of about 100
+// bytes. A real export of MaxSizeBytes has fewer values.
+const maxJSONValueCount = 2_000_000
+
 var (
 	errUnknownFormat = newFileError("import_unknown_format", "JSON file is neither a Trello board nor a Tercet export")
 	// escapedNUL matches \u0000 unless its backslash is itself escaped.
@@ -26,6 +30,10 @@ func parseJSON(text []byte) (*Result, error) {
 	if bytes.Contains(text, []byte(`\u0000`)) && escapedNUL.Match(text) {
 		return nil, newFileError("import_malformed", "JSON file contains a NUL character")
 	}
+	if bytes.Count(text, []byte(",")) > maxJSONValueCount {
+		return nil, newFileError("import_too_many_rows", "file has more than %d values", maxJSONValueCount)
+	}
+
 	// The empty structs count the rows without holding them.
 	var outline struct {
 		TercetExportVersion      int

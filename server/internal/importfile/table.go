@@ -15,6 +15,9 @@ const maxHeaderIndex = 20
 // maxColumnCount bounds the cost of looking a column up by name, which is paid for every row.
 const maxColumnCount = 1000
 
+// maxCellCount bounds the memory of reading, where each delimiter costs about 40 bytes.
+const maxCellCount = 5_000_000
+
 var (
 	delimiters       = []rune{',', ';', '\t', '|'}
 	newlineReplacer  = strings.NewReplacer("\r\n", "\n", "\r", "\n")
@@ -63,6 +66,9 @@ func readTable(text string) (*table, error) {
 	var delimiter rune
 	var headerIndex, bestColumnCount int
 	for _, candidate := range delimiters {
+		if strings.Count(text, string(candidate)) > maxCellCount {
+			return nil, newFileError("import_too_many_rows", "file has more than %d cells", maxCellCount)
+		}
 		records, _ := readRecords(text, candidate, true, maxHeaderIndex)
 		if index, columnCount := findHeader(records); columnCount > bestColumnCount {
 			delimiter, headerIndex, bestColumnCount = candidate, index, columnCount
