@@ -69,7 +69,7 @@ func (a *Application) registerItemCallbacks(services httpapi.ItemServices) {
 	hooks.MemberRemoved = append(hooks.MemberRemoved,
 		item.UnassignMember, reminder.DeleteForMember, filter.DeleteForMember, services.Notifications.DeleteForMember)
 	hooks.RemovalPreview = append(hooks.RemovalPreview, item.PreviewRemoval, reminder.PreviewRemoval, filter.PreviewRemoval)
-	hooks.TagDeleted = append(hooks.TagDeleted, item.RemoveTag, filter.MarkTagDeleted)
+	hooks.TagDeleted = append(hooks.TagDeleted, item.RemoveTag)
 	hooks.AccountDeleted = append(hooks.AccountDeleted, filter.DeleteForAccount, notification.DeleteForAccount)
 	hooks.ProjectPurging = append(hooks.ProjectPurging, services.Items.PurgeProject)
 

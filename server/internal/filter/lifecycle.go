@@ -35,8 +35,3 @@ func PreviewRemoval(db *gorm.DB, member access.Member, preview *api.RemovalPrevi
 func DeleteForAccount(tx *database.Tx, userID uuid.UUID) error {
 	return tx.Exec("DELETE FROM filters WHERE "+personalCondition, userID).Error
 }
-
-// MarkTagDeleted makes members refetch filters, whose tag names have changed.
-func MarkTagDeleted(write *access.Write, _ uuid.UUID) error {
-	return write.MarkChanged(api.ProjectResourceFilters)
-}

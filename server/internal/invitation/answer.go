@@ -10,7 +10,6 @@ import (
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
-	"tercet/server/internal/lifecycle"
 )
 
 // Accept makes the invitee a contributor without permissions. Accepting again returns the project.
@@ -51,11 +50,11 @@ func (s *Service) answer(ctx context.Context, actor access.Actor, invitationID u
 	})
 }
 
-func (s *Service) addMember(write *access.Write, actor access.Actor, invitationID uuid.UUID) (err error) {
+func (s *Service) addMember(write *access.Write, actor access.Actor, invitationID uuid.UUID) error {
 	if err := actor.LockAccount(write.Tx); err != nil {
 		return err
 	}
-	err = write.Tx.Exec(`
+	err := write.Tx.Exec(`
 		INSERT INTO memberships (project_id, user_id, status, reset_version, invitation_id, joined_at)
 		VALUES (?, ?, 'active', ?, ?, ?)
 		ON CONFLICT (project_id, user_id) DO UPDATE SET status = 'active', reset_version = excluded.reset_version,
@@ -65,12 +64,6 @@ func (s *Service) addMember(write *access.Write, actor access.Actor, invitationI
 	if err != nil {
 		return fmt.Errorf("add member %s: %w", actor.ID, err)
 	}
-	if write.Member, err = access.LoadMember(write.Tx.DB, write.ProjectID, actor.ID); err != nil {
-		return err
-	}
 	write.Tx.AfterCommit(func() { s.Live.PublishResourceChange(actor.ID, api.UserResourceProjects) })
-	if err := write.MarkChanged(api.ProjectResourceMembers, api.ProjectResourceProject); err != nil {
-		return err
-	}
-	return lifecycle.Run(s.Hooks.MemberJoined, write, actor.ID)
+	return write.MarkChanged(api.ProjectResourceMembers, api.ProjectResourceProject)
 }

@@ -18,8 +18,6 @@ import (
 type Hooks struct {
 	// UserInvited runs when a new invitation's email has an account.
 	UserInvited []func(write *access.Write, invitation Invitation) error
-	// MemberJoined runs when a user accepts an invitation.
-	MemberJoined []func(write *access.Write, userID uuid.UUID) error
 	// MemberRemoved runs when a contributor is removed, leaves, or deletes their account. The
 	// project may be deleted. write.Member is the acting member.
 	MemberRemoved []func(write *access.Write, removal MemberRemoval) error
