@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 import { androidConfigPath, hasFirebaseConfig, iosConfigPath } from './firebase.config.js';
 
 const APPLICATION_ID = 'app.tercet';
+/** Each upload to a store needs a higher number. */
+const BUILD_NUMBER = 1;
 const BACKGROUND_COLOR = '#0A3649';
 const ACCENT_COLOR = '#08717A';
 
@@ -16,6 +18,38 @@ const firebasePlugins: ExpoConfig['plugins'] = [
   ],
 ];
 
+/** What the server stores for an account, as Apple names it. */
+const accountDataTypes = [
+  'Name',
+  'EmailAddress',
+  'UserID',
+  'DeviceID',
+  'PhotosorVideos',
+  'OtherUserContent',
+  'PurchaseHistory',
+];
+
+// Crashlytics declares its data in a manifest of its own.
+const privacyManifests = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: accountDataTypes.map((dataType) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+  // Apple does not reliably read these reasons from the manifests of statically linked libraries.
+  NSPrivacyAccessedAPITypes: Object.entries({
+    UserDefaults: ['CA92.1'],
+    FileTimestamp: ['C617.1', '3B52.1'],
+    DiskSpace: ['E174.1', '85F4.1'],
+    SystemBootTime: ['35F9.1'],
+  }).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+};
+
 const config: ExpoConfig = {
   name: 'Tercet',
   slug: 'tercet',
@@ -26,12 +60,15 @@ const config: ExpoConfig = {
   icon: './src/assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     userInterfaceStyle: 'automatic',
     googleServicesFile: hasFirebaseConfig ? iosConfigPath : undefined,
     config: { usesNonExemptEncryption: false },
+    privacyManifests,
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     googleServicesFile: hasFirebaseConfig ? androidConfigPath : undefined,
     // A restored backup would replay another device's queue of pending changes.
     allowBackup: false,
@@ -45,6 +82,8 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
@@ -66,6 +105,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    // The app is in English, so a right-to-left system language must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     ...(hasFirebaseConfig ? firebasePlugins : []),

@@ -14,6 +14,7 @@ export function createFakeItemServices() {
       pickFiles: jest.fn().mockResolvedValue([]),
       pickPhotos: jest.fn().mockResolvedValue([]),
       takePhoto: jest.fn().mockResolvedValue([]),
+      getPendingPhoto: jest.fn().mockResolvedValue([]),
     },
     attachmentOpener: { openFile: jest.fn().mockResolvedValue(undefined) },
   };

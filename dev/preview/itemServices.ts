@@ -29,6 +29,7 @@ export const previewItemServices: ItemServices = {
       if (state === 'denied') throw new CameraPermissionError();
       return pickFromDisk('image/*');
     },
+    getPendingPhoto: async () => [],
   },
 
   attachmentOpener: {

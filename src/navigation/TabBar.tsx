@@ -1,10 +1,12 @@
 import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '../components/ui';
 import { COMPACT_FONT_SCALE, createThemedStyles, radii, sizes } from '../theme';
 
 const MAX_BADGE_COUNT = 99;
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function createTabOptions(
   title: string,
@@ -42,7 +44,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={unreadCount > 0 ? `${title}, ${unreadCount} unread` : title}
             aria-selected={isSelected}
             onPress={selectTab}

@@ -5,7 +5,12 @@ import { TRANSITION_DURATION_MS } from '../theme';
 
 /** Screens draw their own `Header`. */
 export function useStackScreenOptions(): NativeStackNavigationOptions {
-  return { headerShown: false, animation: useReducedMotion() ? 'none' : 'default' };
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'default',
+    // iOS 26 would take a swipe to the right on a row or a month for the back gesture.
+    fullScreenGestureEnabled: false,
+  };
 }
 
 /** Editors are cards, not native modals: on iOS a modal would cover sheets and dialogs. */

@@ -33,6 +33,8 @@ export interface AttachmentPicker {
   pickPhotos(): Promise<PickedFile[]>;
   /** Resolves with a compressed photo, or rejects with `CameraPermissionError`. */
   takePhoto(): Promise<PickedFile[]>;
+  /** Resolves, once, with the result of a `takePhoto` during which Android ended the app. */
+  getPendingPhoto(): Promise<PickedFile[]>;
 }
 
 /** A local file, or a URL with the headers that authorize its download. */

@@ -2,19 +2,22 @@ import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFilePicker } from '../../hooks/attachments/useFilePicker';
+import type { CameraTarget } from '../../offline/cameraTarget';
 import type { PickedFile } from '../../services/itemServices';
 import { spacing } from '../../theme';
 import { ActionMenu, FieldError, Icon, IconButton, ListRow, Text } from '../ui';
 
 interface AttachmentsRowProps extends PropsWithChildren {
   isEmpty: boolean;
+  /** Omitted for an item that is not saved yet. */
+  cameraTarget?: CameraTarget;
   onPick: (files: PickedFile[]) => void;
 }
 
 /** Shows `children` beside the control that adds files, and why any picked file was refused. */
-export function AttachmentsRow({ isEmpty, onPick, children }: AttachmentsRowProps) {
+export function AttachmentsRow({ isEmpty, cameraTarget, onPick, children }: AttachmentsRowProps) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { pickFrom, error } = useFilePicker(onPick);
+  const { takePhoto, pickPhotos, pickFiles, error } = useFilePicker(onPick, cameraTarget);
   const openMenu = () => setIsMenuOpen(true);
 
   return (
@@ -49,9 +52,9 @@ export function AttachmentsRow({ isEmpty, onPick, children }: AttachmentsRowProp
         title="Attach"
         onClose={() => setIsMenuOpen(false)}
         actions={[
-          { label: 'Take a photo', icon: 'camera-outline', onPress: () => pickFrom('takePhoto') },
-          { label: 'Choose photos', icon: 'images-outline', onPress: () => pickFrom('pickPhotos') },
-          { label: 'Choose files', icon: 'document-outline', onPress: () => pickFrom('pickFiles') },
+          { label: 'Take a photo', icon: 'camera-outline', onPress: takePhoto },
+          { label: 'Choose photos', icon: 'images-outline', onPress: pickPhotos },
+          { label: 'Choose files', icon: 'document-outline', onPress: pickFiles },
         ]}
       />
     </>

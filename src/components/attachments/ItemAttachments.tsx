@@ -39,6 +39,7 @@ export function ItemAttachments({ item }: { item: Item }) {
   return (
     <AttachmentsRow
       isEmpty={attachments.length === 0 && !hasUnloadedFiles}
+      cameraTarget={{ projectId, itemId }}
       onPick={(files) => void runReportingErrors(attachFiles(itemId, files))}
     >
       {hasUnloadedFiles && isLoading && (

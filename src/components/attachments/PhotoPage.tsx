@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { Item } from '../../api/schema.gen';
 import { useAttachmentSource } from '../../hooks/attachments/useAttachmentSource';
@@ -10,6 +10,12 @@ import { formatFileSize } from '../../utils/attachments/files';
 import { EmptyState, Header, IconButton, Spinner } from '../ui';
 import { AttachmentMenuButton } from './AttachmentMenuButton';
 import { ZoomableView } from './ZoomableView';
+
+/**
+ * Android crashes when it draws a bitmap of over 100 MB, so it decodes a photo to fit this size.
+ * iOS would downscale to the view's size instead, which would blur a zoomed photo.
+ */
+const MAX_DECODED_SIZE = { width: 4096, height: 4096 };
 
 interface PhotoPageProps {
   item: Item;
@@ -48,14 +54,13 @@ export function PhotoPage({ item, photo, onSwipe }: PhotoPageProps) {
         />
       ) : (
         <ZoomableView onSwipe={onSwipe}>
-          {/* Without downscaling, a zoomed photo keeps its detail. */}
           <Image
-            source={source}
+            source={{ ...source, ...MAX_DECODED_SIZE }}
             accessible
             accessibilityLabel={photo.fileName}
             contentFit="contain"
             cachePolicy="memory"
-            allowDownscaling={false}
+            allowDownscaling={Platform.OS === 'android'}
             onLoad={() => setStatus('loaded')}
             onError={() => setStatus('failed')}
             style={StyleSheet.absoluteFill}

@@ -1,4 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+// On Android, a sheet's pan gesture would take the drags of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import type { CommentDraft } from '../../hooks/comments/useCommentDraft';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';

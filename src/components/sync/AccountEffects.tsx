@@ -1,3 +1,4 @@
+import { usePendingPhoto } from '../../hooks/attachments/usePendingPhoto';
 import { useAlertResponses } from '../../hooks/inbox/useAlertResponses';
 import { useDeviceAlerts } from '../../hooks/inbox/useDeviceAlerts';
 import { useUserRefresh } from '../../hooks/session/useUserRefresh';
@@ -9,5 +10,6 @@ export function AccountEffects() {
   useRefusalMessages();
   useDeviceAlerts();
   useAlertResponses();
+  usePendingPhoto();
   return null;
 }

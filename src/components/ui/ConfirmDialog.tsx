@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { resolveConfirmation, type ConfirmationOptions } from '../../stores/confirmation';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { Button } from './Button';
@@ -16,6 +17,7 @@ export function ConfirmDialog({
 }: ConfirmationOptions) {
   const { colors } = useTheme();
   const styles = useStyles();
+  useAnnouncement(title);
 
   return (
     <Modal

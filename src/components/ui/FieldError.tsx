@@ -1,15 +1,13 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** An inline error that screen readers announce. Renders nothing without `message`. */
 export function FieldError({ message }: { message?: string | null }) {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { renderScreen } from '../../../test/renderScreen';
 import { Button, Sheet, Text } from '.';
@@ -28,6 +28,12 @@ test('an open sheet hides the screen from screen readers', async () => {
   await openSheet();
 
   expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});
+
+test('a sheet is announced to screen readers when it opens', async () => {
+  await openSheet({ title: 'Assignees' });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Assignees');
 });
 
 test('the back button closes the sheet', async () => {

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { confirmDiscard } from '../../stores/confirmation';
 import { useOverlayStore } from '../../stores/overlays';
 import { createThemedStyles, radii, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme';
@@ -50,6 +51,8 @@ export function SheetFrame({
   const isClosing = useStore(state, (overlays) =>
     overlays.some((overlay) => overlay.id === overlayId && overlay.isClosing),
   );
+
+  useAnnouncement(label);
 
   async function requestClose() {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();

@@ -9,5 +9,6 @@ interface SpinnerProps extends Omit<ActivityIndicatorProps, 'color'> {
 export function Spinner({ color = 'accent', ...props }: SpinnerProps) {
   const { colors } = useTheme();
 
-  return <ActivityIndicator aria-label="Loading" color={colors[color]} {...props} />;
+  // ActivityIndicator does not map `aria-label` to the native view.
+  return <ActivityIndicator accessibilityLabel="Loading" color={colors[color]} {...props} />;
 }

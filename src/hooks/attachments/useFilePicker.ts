@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { Linking } from 'react-native';
 
-import {
-  CameraPermissionError,
-  type AttachmentPicker,
-  type PickedFile,
-} from '../../services/itemServices';
+import { createCameraTargetStore, type CameraTarget } from '../../offline/cameraTarget';
+import { CameraPermissionError, type PickedFile } from '../../services/itemServices';
 import { useServices } from '../../services/ServicesContext';
 import { confirmAction } from '../../stores/confirmation';
 import { getFileError } from '../../utils/attachments/files';
+import { useAccount } from '../useAccount';
 
 async function offerCameraSettings() {
   const isConfirmed = await confirmAction({
@@ -20,15 +18,29 @@ async function offerCameraSettings() {
   if (isConfirmed) await Linking.openSettings();
 }
 
-/** Passes acceptable files to `onPick`, and explains each refused one in `error`. */
-export function useFilePicker(onPick: (files: PickedFile[]) => void) {
-  const { attachmentPicker } = useServices();
+/**
+ * Passes acceptable files to `onPick`, and explains each refused one in `error`. `cameraTarget`
+ * receives the photo instead if the app has to restart after the camera.
+ */
+export function useFilePicker(onPick: (files: PickedFile[]) => void, cameraTarget?: CameraTarget) {
+  const { attachmentPicker, keyValueStorage } = useServices();
+  const targetStore = createCameraTargetStore(keyValueStorage, useAccount().userId);
   const [error, setError] = useState('');
 
-  async function pickFrom(method: keyof AttachmentPicker) {
+  async function takePhoto() {
+    if (!cameraTarget) return attachmentPicker.takePhoto();
+    await targetStore.save(cameraTarget);
+    try {
+      return await attachmentPicker.takePhoto();
+    } finally {
+      await targetStore.clear();
+    }
+  }
+
+  async function runPicker(pick: () => Promise<PickedFile[]>) {
     setError('');
     try {
-      const files = await attachmentPicker[method]();
+      const files = await pick();
       setError(files.flatMap((file) => getFileError(file) ?? []).join('\n'));
       const acceptedFiles = files.filter((file) => !getFileError(file));
       if (acceptedFiles.length > 0) onPick(acceptedFiles);
@@ -38,5 +50,10 @@ export function useFilePicker(onPick: (files: PickedFile[]) => void) {
     }
   }
 
-  return { pickFrom, error };
+  return {
+    takePhoto: () => runPicker(takePhoto),
+    pickPhotos: () => runPicker(() => attachmentPicker.pickPhotos()),
+    pickFiles: () => runPicker(() => attachmentPicker.pickFiles()),
+    error,
+  };
 }

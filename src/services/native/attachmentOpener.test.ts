@@ -34,3 +34,11 @@ test('a file name cannot leave the download directory', async () => {
 
   expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/opened-attachment/.._notes.txt');
 });
+
+test('a file name loses the characters that Android rejects in a URI', async () => {
+  await attachmentOpener.openFile(source, 'Plan [final] a|b^c.pdf', 'application/pdf');
+
+  expect(shareAsync.mock.lastCall[0]).toBe(
+    'file:///cache/opened-attachment/Plan _final_ a_b_c.pdf',
+  );
+});

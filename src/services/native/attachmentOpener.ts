@@ -11,10 +11,17 @@ function createEmptyDirectory(): Directory {
   return directory;
 }
 
+/**
+ * `fileName` comes from another user, so it must not be able to name another directory. Android
+ * also rejects a file URI with brackets, `|` or `^`, which expo-file-system does not encode.
+ */
+function sanitizeFileName(fileName: string): string {
+  return fileName.replace(/[/\\[\]|^]|^\.+$/g, '_');
+}
+
 export const attachmentOpener: AttachmentOpener = {
   async openFile({ uri, headers }, fileName, mimeType) {
-    // `fileName` comes from another user, so it must not be able to name another directory.
-    const file = new File(createEmptyDirectory(), fileName.replace(/[/\\]|^\.+$/g, '_'));
+    const file = new File(createEmptyDirectory(), sanitizeFileName(fileName));
     if (headers) await File.downloadFileAsync(uri, file, { headers });
     else await new File(uri).copy(file);
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -69,3 +70,22 @@ test('cancelling picks no files', async () => {
 
   expect(await attachmentPicker.pickFiles()).toEqual([]);
 });
+
+test('a photo taken while Android ended the app is compressed like any other', async () => {
+  getPendingResultAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///raw.jpg', width: 3000, height: 4000 }],
+  });
+
+  expect(await attachmentPicker.getPendingPhoto()).toMatchObject([
+    { uri: 'file:///compressed.jpg' },
+  ]);
+});
+
+test.each([null, { code: 'E_PICKER', message: 'failed' }])(
+  'the pending result %j has no photo',
+  async (result) => {
+    getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await attachmentPicker.getPendingPhoto()).toEqual([]);
+  },
+);

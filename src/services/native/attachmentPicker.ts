@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -62,6 +63,12 @@ export const attachmentPicker: AttachmentPicker = {
     const { granted } = await requestCameraPermissionsAsync();
     if (!granted) throw new CameraPermissionError();
     const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+    return Promise.all((assets ?? []).map(compressPhoto));
+  },
+
+  async getPendingPhoto() {
+    const result = await getPendingResultAsync();
+    const assets = result && 'assets' in result ? result.assets : null;
     return Promise.all((assets ?? []).map(compressPhoto));
   },
 };

@@ -1,10 +1,15 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { push } from './push';
 
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -54,4 +59,24 @@ test('the response that started the app is reported once, also when it is emitte
   Notifications.addNotificationResponseReceivedListener.mock.calls[0][0](response);
 
   expect(listener.mock.calls).toEqual([[{ alert, action: 'snooze' }]]);
+});
+
+test.each([
+  [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: false, canAskAgain: true }, 'undetermined'],
+  [{ granted: false, canAskAgain: false }, 'denied'],
+])('the permission status %j is %s', async (status, expected) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(status);
+
+  expect(await push.getPermission()).toBe(expected);
+});
+
+test('only Android gets the channel that the server’s pushes name', async () => {
+  Notifications.setNotificationChannelAsync.mockClear();
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+
+  await push.getPermission();
+
+  const channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+  expect(channelIds).toEqual(Platform.OS === 'android' ? ['alerts'] : []);
 });

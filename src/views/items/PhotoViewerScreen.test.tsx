@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createItemBackend, pressControl } from '../../../test/itemScreens';
@@ -36,4 +37,13 @@ test('a photo that the phone cannot decode is offered to another app', async () 
   });
 
   expect(screen.getByRole('button', { name: 'Open in another app' })).toBeOnTheScreen();
+});
+
+test('only Android downscales a photo, to a size that it can draw', async () => {
+  await renderViewer();
+
+  const { source, allowDownscaling } = (await screen.findByLabelText('hall.heic')).props;
+
+  expect(allowDownscaling).toBe(Platform.OS === 'android');
+  expect(source).toMatchObject([{ width: 4096, height: 4096 }]);
 });

@@ -1,0 +1,46 @@
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+/** Loads the module anew, since it keeps its connection. `calls` records the database's use. */
+function loadStorage() {
+  jest.resetModules();
+  const calls = [];
+  const { openDatabaseAsync } = require('expo-sqlite');
+  openDatabaseAsync.mockResolvedValue({
+    execAsync: async () => undefined,
+    runAsync: async (sql, parameter) => calls.push(`${sql.split(' ')[0]} ${parameter}`),
+    getFirstAsync: async () => void calls.push('SELECT'),
+    async withTransactionAsync(runStatements) {
+      calls.push('BEGIN');
+      await runStatements();
+      calls.push('COMMIT');
+    },
+  });
+  return { storage: require('./keyValueStorage').keyValueStorage, openDatabaseAsync, calls };
+}
+
+test('a batch removes and writes its keys in one transaction', async () => {
+  const { storage, calls } = loadStorage();
+
+  await storage.writeBatch([
+    ['kept', '1'],
+    ['removed', null],
+  ]);
+
+  expect(calls).toEqual(['BEGIN', 'DELETE ["removed"]', 'INSERT [["kept","1"]]', 'COMMIT']);
+});
+
+test('a read waits for the write that was called before it', async () => {
+  const { storage, calls } = loadStorage();
+
+  await Promise.all([storage.setItem('key', '1'), storage.getItem('key')]);
+
+  expect(calls.slice(-2)).toEqual(['COMMIT', 'SELECT']);
+});
+
+test('a database that failed to open is opened again by the next call', async () => {
+  const { storage, openDatabaseAsync } = loadStorage();
+  openDatabaseAsync.mockRejectedValueOnce(new Error('disk is full'));
+  await expect(storage.getItem('key')).rejects.toThrow('disk is full');
+
+  expect(await storage.getItem('key')).toBeNull();
+});
