@@ -1,17 +1,14 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager } from '@tanstack/react-query';
-import { act, render, waitFor } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 
 import { AppProviders } from '../src/AppProviders';
 import { OverlayHost } from '../src/components/ui/OverlayHost';
 import { hideSnackbar } from '../src/stores/snackbar';
 import { createFakeServices } from './fakeServices';
+import './wrapQueryUpdatesInAct';
 
 beforeEach(hideSnackbar);
-
-// react-query notifies its observers from a timer, which is outside the test's own `act`.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;

@@ -3,6 +3,8 @@ import type { Account } from './Account';
 import { upsertRow } from './queryRows';
 import { getQuickNoteListOptions, getQuickNoteOptions } from './quickNoteQueries';
 
+const EMPTY_LIST = { pages: [{ data: [], nextCursor: null }], pageParams: [''] };
+
 /** Caches a note from a response, unless a fetch has brought a later version meanwhile. */
 export function storeQuickNote(account: Account, note: QuickNote): void {
   const { queryClient } = account;
@@ -18,5 +20,10 @@ export function storeQuickNote(account: Account, note: QuickNote): void {
       .then(() => queryClient.invalidateQueries({ queryKey }));
   }
   const { contentHtml: _contentHtml, ...summary } = note;
-  upsertRow(queryClient, getQuickNoteListOptions(account, note.projectId).queryKey, summary);
+  upsertRow(
+    queryClient,
+    getQuickNoteListOptions(account, note.projectId).queryKey,
+    summary,
+    EMPTY_LIST,
+  );
 }

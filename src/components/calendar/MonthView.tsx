@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -23,7 +24,12 @@ interface MonthViewProps {
   onPressDay: (day: DayKey) => void;
 }
 
-export function MonthView({ grid, itemsByDay, onShiftMonth, onPressDay }: MonthViewProps) {
+export const MonthView = memo(function MonthView({
+  grid,
+  itemsByDay,
+  onShiftMonth,
+  onPressDay,
+}: MonthViewProps) {
   const dateContext = useDateContext();
   const offset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
@@ -83,7 +89,7 @@ export function MonthView({ grid, itemsByDay, onShiftMonth, onPressDay }: MonthV
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   month: { paddingHorizontal: spacing.md, overflow: 'hidden' },

@@ -4,6 +4,7 @@ import type { FocusSection } from '../../api/schema.gen';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import type { Focus } from '../../hooks/focus/useFocus';
 import { useMoveOverdueItems } from '../../hooks/focus/useMoveOverdueItems';
+import { IncompleteListNotice } from '../items/IncompleteListNotice';
 import { ItemSectionList, type ItemSection } from '../items/ItemSectionList';
 import { EmptyState, PullToRefresh, TextButton } from '../ui';
 
@@ -58,6 +59,7 @@ export function FocusList({ focus }: { focus: Focus }) {
         contentContainerStyle={styles.centered}
       >
         <FinishedState hasDoneItems={false} />
+        {focus.isIncomplete && <IncompleteListNotice />}
       </ScrollView>
     );
   }
@@ -67,6 +69,7 @@ export function FocusList({ focus }: { focus: Focus }) {
       showProject
       sections={sections}
       onRefresh={focus.refresh}
+      ListFooterComponent={focus.isIncomplete ? <IncompleteListNotice /> : null}
       ListHeaderComponent={
         focus.toDoCount === 0 ? <FinishedState hasDoneItems={focus.doneCount > 0} /> : null
       }

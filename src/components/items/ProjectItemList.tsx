@@ -8,7 +8,8 @@ import type { ItemFilter } from '../../offline/items/itemFilter';
 import { sizes, spacing, type ColorName } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { groupItems, type SectionKey } from '../../utils/items/sections';
-import { ErrorState, PullToRefresh, SkeletonRows, Spinner, Text, TextButton } from '../ui';
+import { ErrorState, PullToRefresh, SkeletonRows, Spinner, TextButton } from '../ui';
+import { IncompleteListNotice } from './IncompleteListNotice';
 import { ItemSectionList, type ItemSection } from './ItemSectionList';
 
 const SECTION_HEADERS: Record<SectionKey, { title: string; color?: ColorName }> = {
@@ -51,11 +52,7 @@ export function ProjectItemList({ projectId, filter, emptyState }: ProjectItemLi
     return <ErrorState message={getErrorMessage(list.error)} onRetry={list.refresh} />;
   }
 
-  const incompleteNotice = list.isIncomplete && (
-    <Text variant="secondary" color="textSecondary" align="center" style={styles.footer}>
-      Showing what’s saved on this phone, so this list may be incomplete.
-    </Text>
-  );
+  const incompleteNotice = list.isIncomplete && <IncompleteListNotice />;
 
   if (items.length === 0 && !hasNextPage) {
     return (

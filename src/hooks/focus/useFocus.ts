@@ -71,6 +71,7 @@ export function useFocus() {
     hiddenCount: totals?.hidden ?? sections.hiddenCount,
     isLoading: isEmpty && isOnline && query.isPending,
     error: isEmpty && isOnline && !query.data ? query.error : null,
+    isIncomplete: (!query.data || query.hasNextPage) && (!isOnline || query.isError),
     isFetchingNextPage: query.isFetchingNextPage,
     fetchNextPage: query.fetchNextPage,
     refresh: query.refetch,

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { UpdateMeRequest } from '../../api/schema.gen';
 import { confirmAction } from '../../stores/confirmation';
-import { hideSnackbar, showSnackbar } from '../../stores/snackbar';
+import { showSnackbar } from '../../stores/snackbar';
 import { formatCount } from '../../utils/text';
 import { useSessionActions } from '../session/useSessionActions';
 import { usePendingCount } from '../sync/usePendingCount';
@@ -26,7 +26,6 @@ export function useSignOut() {
   const sessionActions = useSessionActions();
   const { mutate, isPending } = useMutation({
     mutationFn: () => sessionActions.signOut(),
-    onSuccess: hideSnackbar,
     onError: showErrorSnackbar,
   });
 

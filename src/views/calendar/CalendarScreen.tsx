@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { AgendaList } from '../../components/calendar/AgendaList';
@@ -33,9 +33,15 @@ export function CalendarScreen() {
   const defaultDay = month === currentMonth ? today : month;
 
   const addEvent = (day: DayKey) => setSheet({ day, autoFocus: true });
-  const shiftMonth = (monthCount: number) => setMonth(addMonthsToKey(month, monthCount));
+  const shiftMonth = useCallback(
+    (monthCount: number) => setMonth((current) => addMonthsToKey(current, monthCount)),
+    [],
+  );
   // The keyboard would cover the items of a day that has any.
-  const openDay = (day: DayKey) => setSheet({ day, autoFocus: !itemsByDay.get(day)?.length });
+  const openDay = useCallback(
+    (day: DayKey) => setSheet({ day, autoFocus: !itemsByDay.get(day)?.length }),
+    [itemsByDay],
+  );
 
   function getListAction() {
     if (month !== currentMonth) {

@@ -118,3 +118,15 @@ test('“Move to today” asks the server when own overdue items are not loaded'
 
   expect(await screen.findByText('Rescheduled 300 Taks')).toBeOnTheScreen();
 });
+
+test('after a start without a connection, Focus says that it may be incomplete', async () => {
+  const backend = createPlanningBackend();
+  const { services } = await renderScreen(FocusScreen, { backend, user });
+  await screen.findByText('Nothing to do today');
+  screen.unmount();
+  backend.setOnline(false);
+
+  await renderScreen(FocusScreen, { services });
+
+  expect(await screen.findByText(/may be incomplete/)).toBeOnTheScreen();
+});
