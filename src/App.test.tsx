@@ -5,6 +5,7 @@ import { buildProject, buildUser, DEFAULT_PROJECT_ID } from '../test/builders';
 import { createFakeBackend } from '../test/fakeBackend';
 import { createFakeServices } from '../test/fakeServices';
 import { fillField, pressControl } from '../test/interactions';
+import '../test/wrapQueryUpdatesInAct';
 import { createApp } from './App';
 
 function startApp({ initialUrl, user }) {
