@@ -32,6 +32,10 @@ CREATE TABLE items (
     attachment_count   integer NOT NULL DEFAULT 0,
     external_refs      jsonb NOT NULL DEFAULT '[]',
     created_by         uuid NOT NULL REFERENCES users,
+    -- The only assignee, the creator of an unassigned item, or the nil UUID for several assignees.
+    responsible_id     uuid NOT NULL GENERATED ALWAYS AS (CASE WHEN cardinality(assignee_ids) > 1
+        THEN '00000000-0000-0000-0000-000000000000' ELSE coalesce(assignee_ids[1], created_by) END
+    ) STORED,
     created_at         timestamptz NOT NULL,
     updated_at         timestamptz NOT NULL,
     -- The last change to the title, body, start, end or all_day.
@@ -51,6 +55,8 @@ CREATE INDEX items_newest ON items (project_id, sort_key, id) WHERE deleted_at I
 CREATE INDEX items_pending ON items (project_id, sort_at, sort_key, id)
     WHERE NOT is_done AND deleted_at IS NULL;
 CREATE INDEX items_pending_by_type ON items (project_id, type, sort_at, sort_key, id)
+    WHERE NOT is_done AND deleted_at IS NULL;
+CREATE INDEX items_pending_by_responsible ON items (project_id, responsible_id, sort_at, sort_key, id)
     WHERE NOT is_done AND deleted_at IS NULL;
 CREATE INDEX items_done ON items (project_id, actioned_at, id)
     WHERE (is_done OR read_by_ids <> '{}') AND deleted_at IS NULL;

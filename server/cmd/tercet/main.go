@@ -10,6 +10,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -37,7 +38,15 @@ var commands = map[string]command{
 	"subscription": runSubscriptionCommand,
 }
 
+// heapBallastBytes is allocated and never touched, so it takes no physical memory. Without it the
+// live heap is so small that garbage collection takes a fifth of the CPU time under load. A higher
+// GOGC would also multiply the memory of open sockets.
+const heapBallastBytes = 32 << 20
+
 func main() {
+	heapBallast := make([]byte, heapBallastBytes)
+	defer runtime.KeepAlive(heapBallast)
+
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	// After the first signal, a second one ends the process at once.
 	context.AfterFunc(ctx, stop)

@@ -37,7 +37,7 @@ const selectMember = `SELECT ` + MemberColumns + `
 
 // LoadMember returns a 404 error unless the user is an active member and the project is not deleted.
 func LoadMember(db *gorm.DB, projectID, userID uuid.UUID) (Member, error) {
-	return scanMember(db.Raw(selectMember+" AND projects.deleted_at IS NULL", projectID, userID))
+	return scanMember(database.CachePlans(db).Raw(selectMember+" AND projects.deleted_at IS NULL", projectID, userID))
 }
 
 // LoadMemberIncludingDeleted is LoadMember for a project that may be deleted.

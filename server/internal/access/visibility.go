@@ -10,9 +10,9 @@ import (
 )
 
 // The item visibility rule: the owner and the members of a transparent project see every item, and
-// other members see the items that they created or are assigned to. This file states it in the form
-// that each kind of query needs. Every form refers to the table name "items", and none tests
-// items.deleted_at.
+// other members see the items that they created or are assigned to. This file and scope.go state it
+// in the form that each kind of query needs. Every form refers to the table name "items", and none
+// tests items.deleted_at.
 
 // SeesAllItems reports whether no item of the project is hidden from the member.
 func (m Member) SeesAllItems() bool {
@@ -33,8 +33,11 @@ func (m Member) VisibleItem() clause.Expr {
 	if m.SeesAllItems() {
 		return m.VisibleItems()
 	}
-	return gorm.Expr("(items.project_id = ? AND (items.created_by = ? OR ? = ANY(items.assignee_ids)))",
-		m.ProjectID, m.UserID, m.UserID)
+	return gorm.Expr("(items.project_id = ? AND ?)", m.ProjectID, isParticipant(m.UserID))
+}
+
+func isParticipant(userID uuid.UUID) clause.Expr {
+	return gorm.Expr("(items.created_by = ? OR ? = ANY(items.assignee_ids))", userID, userID)
 }
 
 // ItemsVisibleTo is the condition for queries across projects. It also requires an active
@@ -61,27 +64,6 @@ func ItemsHiddenFromAnyMember(member Member) clause.Expr {
 	return gorm.Expr(`(items.project_id = ? AND NOT (items.assignee_ids || items.created_by) @> ARRAY(
 		SELECT user_id FROM memberships WHERE project_id = ? AND status = 'active' AND user_id <> ?))`,
 		member.ProjectID, member.ProjectID, member.OwnerID)
-}
-
-// PartitionVisibleItems is VisibleItems for several memberships of one user. It returns up to two
-// disjoint conditions, because PostgreSQL plans their disjunction as a scan of every project.
-func PartitionVisibleItems(members []Member) []clause.Expr {
-	var unrestrictedIDs, restrictedIDs database.UUIDArray
-	for _, member := range members {
-		if member.SeesAllItems() {
-			unrestrictedIDs = append(unrestrictedIDs, member.ProjectID)
-		} else {
-			restrictedIDs = append(restrictedIDs, member.ProjectID)
-		}
-	}
-	var conditions []clause.Expr
-	if len(unrestrictedIDs) > 0 {
-		conditions = append(conditions, gorm.Expr("items.project_id = ANY(?)", unrestrictedIDs))
-	}
-	if len(restrictedIDs) > 0 {
-		conditions = append(conditions, isCreatedOrAssigned(members[0].UserID, restrictedIDs))
-	}
-	return conditions
 }
 
 func isCreatedOrAssigned(userID uuid.UUID, projectIDs database.UUIDArray) clause.Expr {

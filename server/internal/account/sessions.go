@@ -36,7 +36,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (access.Actor,
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	actor := access.Actor{SessionID: sessionID}
 	var expiresAt time.Time
-	err := db.Raw(`
+	err := database.CachePlans(db).Raw(`
 		SELECT users.id, users.email, users.display_name, users.time_zone, sessions.expires_at
 		FROM sessions JOIN users ON users.id = sessions.user_id
 		WHERE sessions.id = ? AND sessions.expires_at > ?`, sessionID, now).

@@ -52,7 +52,7 @@ func (c Comment) toAPI() api.Comment {
 		ConflictField: c.ConflictField,
 		Activity:      c.Activity,
 		CreatedAt:     c.CreatedAt,
-		EditedAt:      optional.ToNullable(c.EditedAt),
+		EditedAt:      optional.ToNullableTime(c.EditedAt),
 	}
 }
 
@@ -113,6 +113,16 @@ func Query(db *gorm.DB) *gorm.DB {
 			comments.author_id, authors.display_name AS author_name, comments.kind, comments.text,
 			comments.mentions, comments.conflict_field, comments.activity, comments.created_at,
 			comments.edited_at`)
+}
+
+// listFields returns the scan destinations of the columns of Query, in the same order.
+func (c *Comment) listFields() []any {
+	return []any{
+		&c.ID, &c.SequenceNumber, &c.ItemID, &c.ProjectID,
+		&c.AuthorID, &c.AuthorName, &c.Kind, &c.Text,
+		database.NewJSONScanner(&c.Mentions), &c.ConflictField, database.NewJSONScanner(&c.Activity), &c.CreatedAt,
+		&c.EditedAt,
+	}
 }
 
 func load(db *gorm.DB, commentID uuid.UUID) (Comment, error) {

@@ -42,12 +42,12 @@ func (s *Service) List(ctx context.Context, actor access.Actor, itemID uuid.UUID
 		return api.CommentPage{}, err
 	}
 
-	query := Query(db).Where("comments.item_id = ?", itemID)
+	query := Query(database.CachePlans(db)).Where("comments.item_id = ?", itemID)
 	if after != nil {
 		query = query.Where("comments.sequence_number < ?", *after)
 	}
-	var comments []Comment
-	err = query.Order("comments.sequence_number DESC").Limit(database.PageSize + 1).Find(&comments).Error
+	query = query.Order("comments.sequence_number DESC").Limit(database.PageSize + 1)
+	comments, err := database.ScanRows(query, database.PageSize+1, (*Comment).listFields)
 	if err != nil {
 		return api.CommentPage{}, fmt.Errorf("list comments of item %s: %w", itemID, err)
 	}

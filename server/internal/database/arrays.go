@@ -1,6 +1,7 @@
 package database
 
 import (
+	"context"
 	"database/sql/driver"
 	"fmt"
 	"strings"
@@ -8,6 +9,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgtype"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 // UUIDArray is a uuid[] column or parameter. GORM would expand a plain slice into a value list.
@@ -18,7 +21,16 @@ func (UUIDArray) GormDataType() string { return "uuid[]" }
 
 // Value implements driver.Valuer. A nil slice is the empty array.
 func (a UUIDArray) Value() (driver.Value, error) {
-	return "{" + strings.Join(uuid.UUIDs(a).Strings(), ",") + "}", nil
+	return a.formatLiteral(), nil
+}
+
+// GormValue implements gorm.Valuer. pgx sends a string as it is, but parses the result of Value again.
+func (a UUIDArray) GormValue(context.Context, *gorm.DB) clause.Expr {
+	return gorm.Expr("?", a.formatLiteral())
+}
+
+func (a UUIDArray) formatLiteral() string {
+	return "{" + strings.Join(uuid.UUIDs(a).Strings(), ",") + "}"
 }
 
 // Scan implements sql.Scanner. The result is never nil, so it encodes as a JSON array.

@@ -18,10 +18,11 @@ func (tx *Tx) AfterCommit(callback func()) {
 }
 
 // Transact runs operation in a transaction, which commits unless operation returns an error.
+// Writes address rows by key, so its statements reuse their plans.
 func Transact(ctx context.Context, db *gorm.DB, operation func(tx *Tx) error) error {
 	var tx Tx
 	err := db.WithContext(ctx).Transaction(func(handle *gorm.DB) error {
-		tx.DB = handle
+		tx.DB = CachePlans(handle)
 		return operation(&tx)
 	})
 	if err != nil {

@@ -31,7 +31,7 @@ func (s *Service) MoveOverdue(ctx context.Context, actor access.Actor) (int, err
 	isMovable := sqlexpr.And(
 		item.BuildVisibleCondition(actor.ID),
 		selected.buildSectionCondition(api.FocusSectionOverdue),
-		selected.buildOwnCondition(),
+		item.BuildOwnCondition(actor.ID),
 		selected.criteria.BuildCondition(selected.viewer),
 	)
 	var projects []struct {

@@ -18,30 +18,39 @@ import (
 // selection decides which items belong to one user's Focus.
 type selection struct {
 	viewer item.Viewer
+	scope  access.Scope
 	// defaultFilter is nil if the user has none; Focus then holds their own items.
 	defaultFilter *api.Filter
 	criteria      item.Criteria
 }
 
 func loadSelection(db *gorm.DB, viewer item.Viewer) (selection, error) {
+	scope, err := access.LoadScope(db, viewer.ID)
+	if err != nil {
+		return selection{}, err
+	}
+	loaded := selection{viewer: viewer, scope: scope}
 	defaultFilter, exists, err := filter.FindDefault(db, viewer.ID)
 	if err != nil || !exists {
-		return selection{viewer: viewer}, err
+		return loaded, err
 	}
-	criteria, err := defaultFilter.BuildCriteria(db, viewer.ID)
-	return selection{viewer: viewer, defaultFilter: new(defaultFilter.ToAPI(viewer.ID)), criteria: criteria}, err
+	loaded.defaultFilter = new(defaultFilter.ToAPI(viewer.ID))
+	loaded.criteria, err = defaultFilter.BuildCriteria(db, viewer.ID)
+	return loaded, err
 }
 
-// buildOwnCondition selects the items assigned to the user, and unassigned ones that they created.
-func (s selection) buildOwnCondition() clause.Expr {
-	return gorm.Expr("? = ANY(items.assignee_ids) OR (items.assignee_ids = '{}' AND items.created_by = ?)",
-		s.viewer.ID, s.viewer.ID)
+// cachePlans applies to a user's own items only, which are one index range in each project.
+func (s selection) cachePlans(db *gorm.DB) *gorm.DB {
+	if s.defaultFilter == nil {
+		return database.CachePlans(db)
+	}
+	return db
 }
 
 // buildScope narrows the visible items to the candidates, before the default filter's criteria.
 func (s selection) buildScope(visible clause.Expr) clause.Expr {
 	if s.defaultFilter == nil {
-		return sqlexpr.And(visible, s.buildOwnCondition())
+		return sqlexpr.And(visible, item.BuildOwnCondition(s.viewer.ID))
 	}
 	return visible
 }
@@ -52,7 +61,7 @@ func (s selection) buildSectionCondition(section api.FocusSection) clause.Expr {
 	case api.FocusSectionOverdue:
 		return sqlexpr.And(item.BuildDoneCondition(s.viewer.ID, false), item.BuildPastDueCondition(today))
 	case api.FocusSectionToday:
-		projects := gorm.Expr("items.project_id = ANY(?)", access.ProjectIDsOf(s.viewer.ID))
+		projects := gorm.Expr("items.project_id = ANY(?)", s.scope.ProjectIDs)
 		return sqlexpr.And(item.BuildDoneCondition(s.viewer.ID, false), item.BuildIndexedDaysCondition(projects, today))
 	default:
 		return gorm.Expr("items.actioned_at >= ? AND items.actioned_at < ?", today.Start, today.End)
@@ -68,19 +77,20 @@ func (s selection) getDoneCriteria() item.Criteria {
 
 func (s selection) listSection(db *gorm.DB, section api.FocusSection, cursor *string) (api.ItemPage, error) {
 	query := item.ListQuery{
-		Viewer:        s.viewer,
-		Scope:         sqlexpr.And(s.buildScope(access.ItemsVisibleTo(s.viewer.ID)), s.buildSectionCondition(section)),
-		SpansProjects: true,
-		Criteria:      s.criteria,
-		Cursor:        cursor,
-		PageSize:      database.PageSize,
+		Viewer:     s.viewer,
+		Scope:      sqlexpr.And(s.buildScope(s.scope.VisibleItem()), s.buildSectionCondition(section)),
+		ProjectIDs: &s.scope.ProjectIDs,
+		IsOwnOnly:  s.defaultFilter == nil,
+		Criteria:   s.criteria,
+		Cursor:     cursor,
+		PageSize:   database.PageSize,
 	}
 	if section == api.FocusSectionDoneToday {
 		query.Criteria = s.getDoneCriteria()
 	} else {
 		query.Criteria.ExcludesDone = true
 	}
-	return item.ListPage(db, query)
+	return item.ListPage(s.cachePlans(db), query)
 }
 
 type sectionCounts struct {
@@ -88,8 +98,9 @@ type sectionCounts struct {
 }
 
 func (s selection) countSections(db *gorm.DB) (sectionCounts, error) {
+	db = s.cachePlans(db)
 	today := s.viewer.Today
-	scope := s.buildScope(access.ItemsInProjectsOf(s.viewer.ID))
+	scope := s.buildScope(s.scope.VisibleItems())
 	isPastDue := item.BuildPastDueCondition(today)
 	isDue := sqlexpr.And(
 		item.BuildDoneCondition(s.viewer.ID, false),
@@ -105,7 +116,7 @@ func (s selection) countSections(db *gorm.DB) (sectionCounts, error) {
 		FROM (
 			SELECT ? AS is_match, ? IS TRUE AS is_overdue, (?) AS is_own FROM items
 			WHERE items.deleted_at IS NULL AND ? AND ?) AS due_items`,
-		s.criteria.BuildCondition(s.viewer), isPastDue, s.buildOwnCondition(), scope, isDue,
+		s.criteria.BuildCondition(s.viewer), isPastDue, item.BuildOwnCondition(s.viewer.ID), scope, isDue,
 	).Scan(&counts).Error
 	if err != nil {
 		return counts, fmt.Errorf("count focus items: %w", err)

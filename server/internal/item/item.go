@@ -28,6 +28,19 @@ const Columns = `items.id, items.project_id, items.version, items.type, items.ti
 	items.updated_at, items.content_updated_at, items.actioned_at, items.deleted_at,
 	items.is_retracted`
 
+// ListFields returns the scan destinations of Columns, in the same order.
+func (i *Item) ListFields() []any {
+	return []any{
+		&i.ID, &i.ProjectID, &i.Version, &i.Type, &i.Title, &i.Body,
+		&i.IsDone, &i.DueAt, &i.StartAt, &i.EndAt, &i.AllDay, &i.Pinned,
+		&i.SortKey, &i.AssigneeIDs, &i.TagIDs, &i.ReadByIDs, database.NewJSONScanner(&i.Checklist),
+		database.NewJSONScanner(&i.Recurrence), &i.NextOccurrenceID, &i.NextOccurrenceVersion, &i.CommentCount,
+		&i.AttachmentCount, database.NewJSONScanner(&i.ExternalRefs), &i.CreatedBy, &i.CreatedAt,
+		&i.UpdatedAt, &i.ContentUpdatedAt, &i.ActionedAt, &i.DeletedAt,
+		&i.IsRetracted,
+	}
+}
+
 // Item is a row of the items table.
 type Item struct {
 	ID        uuid.UUID
@@ -79,9 +92,9 @@ func (i *Item) ToAPI(viewerID uuid.UUID) api.Item {
 		Title:            i.Title,
 		Body:             i.Body,
 		Status:           getStatus(i.Type, i.IsDoneFor(viewerID)),
-		DueAt:            optional.ToNullable(i.DueAt),
-		StartAt:          optional.ToNullable(i.StartAt),
-		EndAt:            optional.ToNullable(i.EndAt),
+		DueAt:            optional.ToNullableTime(i.DueAt),
+		StartAt:          optional.ToNullableTime(i.StartAt),
+		EndAt:            optional.ToNullableTime(i.EndAt),
 		AllDay:           i.AllDay,
 		SortKey:          i.SortKey,
 		Pinned:           i.Pinned,
@@ -97,8 +110,8 @@ func (i *Item) ToAPI(viewerID uuid.UUID) api.Item {
 		CreatedBy:        i.CreatedBy,
 		CreatedAt:        i.CreatedAt,
 		UpdatedAt:        i.UpdatedAt,
-		ActionedAt:       optional.ToNullable(i.ActionedAt),
-		DeletedAt:        optional.ToNullable(i.DeletedAt),
+		ActionedAt:       optional.ToNullableTime(i.ActionedAt),
+		DeletedAt:        optional.ToNullableTime(i.DeletedAt),
 	}
 }
 

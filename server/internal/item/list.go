@@ -8,7 +8,6 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/database"
 	"tercet/server/internal/sqlexpr"
@@ -19,11 +18,13 @@ type ListQuery struct {
 	Viewer Viewer
 	// Scope must restrict the items to those that the viewer sees.
 	Scope clause.Expr
-	// SpansProjects lists all of the viewer's projects. Otherwise Scope must name one.
-	SpansProjects bool
-	Criteria      Criteria
-	Cursor        *string
-	PageSize      int
+	// ProjectIDs is set for a list across projects. Otherwise Scope must name one.
+	ProjectIDs *database.UUIDArray
+	// IsOwnOnly promises that Scope implies BuildOwnCondition, whose index a list across projects uses.
+	IsOwnOnly bool
+	Criteria  Criteria
+	Cursor    *string
+	PageSize  int
 }
 
 // listKey is the position of an item in a list.
@@ -99,16 +100,22 @@ func listGroup(db *gorm.DB, query ListQuery, isDone bool, after *listKey, limit 
 
 	condition := sqlexpr.And(conditions...)
 	source := gorm.Expr("items WHERE ? AND ?", condition, query.Criteria.buildLinkCondition())
-	if query.SpansProjects {
-		// An index is in list order only within a project, so each project supplies one page.
-		source = gorm.Expr(`unnest(?) AS listed (project_id), LATERAL (
+	if query.ProjectIDs != nil {
+		// An index is in list order only within a partition, so each partition supplies one page.
+		partitions := gorm.Expr("unnest(?::uuid[]) AS listed (project_id)", *query.ProjectIDs)
+		if query.IsOwnOnly && !isDone {
+			partitions = gorm.Expr("?, unnest(?::uuid[]) AS responsible (id)", partitions, listResponsibleIDs(query.Viewer.ID))
+			condition = sqlexpr.And(condition, gorm.Expr("items.responsible_id = responsible.id"))
+		}
+		source = gorm.Expr(`?, LATERAL (
 			SELECT * FROM items WHERE items.project_id = listed.project_id AND ? AND ?
 			ORDER BY `+order+` LIMIT ?) AS items`,
-			access.ProjectIDsOf(query.Viewer.ID), condition, query.Criteria.buildArrayCondition(), limit)
+			partitions, condition, query.Criteria.buildArrayCondition(), limit)
 	}
 
-	items := make([]Item, 0, limit)
-	if err := db.Raw("SELECT "+Columns+" FROM ? ORDER BY "+order+" LIMIT ?", source, limit).Find(&items).Error; err != nil {
+	rows := db.Raw("SELECT "+Columns+" FROM ? ORDER BY "+order+" LIMIT ?", source, limit)
+	items, err := database.ScanRows(rows, limit, (*Item).ListFields)
+	if err != nil {
 		return nil, fmt.Errorf("list items: %w", err)
 	}
 	return items, nil

@@ -9,6 +9,7 @@ import (
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/apperror"
+	"tercet/server/internal/database"
 	"tercet/server/internal/sqlexpr"
 )
 
@@ -27,7 +28,7 @@ func LoadVisible(db *gorm.DB, userID, itemID uuid.UUID) (*Item, error) {
 // RequireVisible is LoadVisible for a caller that needs none of the item's fields.
 func RequireVisible(db *gorm.DB, userID, itemID uuid.UUID) error {
 	var isVisible bool
-	err := db.Raw("SELECT EXISTS (SELECT FROM items WHERE items.id = ? AND ?)",
+	err := database.CachePlans(db).Raw("SELECT EXISTS (SELECT FROM items WHERE items.id = ? AND ?)",
 		itemID, BuildVisibleCondition(userID)).Scan(&isVisible).Error
 	if err != nil {
 		return fmt.Errorf("check visibility of item %s: %w", itemID, err)
@@ -50,11 +51,13 @@ func LoadIncludingDeleted(write *access.Write, itemID uuid.UUID) (*Item, error) 
 
 // load returns an error that wraps gorm.ErrRecordNotFound if the item does not satisfy condition.
 func load(db *gorm.DB, itemID uuid.UUID, condition clause.Expr) (*Item, error) {
-	var loaded Item
-	err := db.Raw("SELECT "+Columns+" FROM items WHERE items.id = ? AND (?)", itemID, condition).
-		Take(&loaded).Error
+	query := database.CachePlans(db).Raw("SELECT "+Columns+" FROM items WHERE items.id = ? AND (?)", itemID, condition)
+	loaded, err := database.ScanRows(query, 1, (*Item).ListFields)
+	if err == nil && len(loaded) == 0 {
+		err = gorm.ErrRecordNotFound
+	}
 	if err != nil {
 		return nil, fmt.Errorf("load item %s: %w", itemID, err)
 	}
-	return &loaded, nil
+	return &loaded[0], nil
 }

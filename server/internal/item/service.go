@@ -62,7 +62,8 @@ func (s *Service) lockProjectOf(
 	ctx context.Context, userID, itemID uuid.UUID, apply func(*access.Write) error,
 ) error {
 	var row struct{ ProjectID uuid.UUID }
-	err := s.platform.DB.WithContext(ctx).Raw("SELECT project_id FROM items WHERE id = ?", itemID).Take(&row).Error
+	db := database.CachePlans(s.platform.DB.WithContext(ctx))
+	err := db.Raw("SELECT project_id FROM items WHERE id = ?", itemID).Take(&row).Error
 	if err != nil {
 		return fmt.Errorf("load project ID of item %s: %w", itemID, err)
 	}
@@ -109,6 +110,10 @@ func (s *Service) List(
 		}
 		days := localday.NewRange(params.From.Time, params.To.Time, actor.Location())
 		query.Scope = sqlexpr.And(query.Scope, BuildIndexedDaysCondition(gorm.Expr("items.project_id = ?", projectID), days))
+	}
+	if member.SeesAllItems() && params.TagID == nil && params.AssigneeID == nil && params.From == nil {
+		// Such a page is one index range, whatever the size of the project.
+		db = database.CachePlans(db)
 	}
 	return ListPage(db, query)
 }

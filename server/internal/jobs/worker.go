@@ -2,6 +2,7 @@ package jobs
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"sync"
 	"time"
@@ -13,7 +14,6 @@ import (
 )
 
 const (
-	taskType          = "outbox"
 	pollInterval      = 250 * time.Millisecond
 	taskCheckInterval = 100 * time.Millisecond
 	enqueueTimeout    = time.Second
@@ -22,6 +22,10 @@ const (
 	// redispatchDelay is how long a job that Redis has lost waits to be dispatched again.
 	redispatchDelay   = 10 * time.Second
 	dispatchBatchSize = 200
+	// uniquenessPeriod is how long an attempt that still waits in Redis is not queued a second time.
+	uniquenessPeriod = time.Minute
+	// coalescingDelay lets the jobs of many requests share one dispatch.
+	coalescingDelay = 20 * time.Millisecond
 )
 
 // Worker runs a queue's jobs and periodic tasks. Any number of workers can share a database.
@@ -84,45 +88,56 @@ func (w *Worker) repeat(ctx context.Context, interval time.Duration, signal <-ch
 	}
 }
 
+type dueJob struct {
+	ID           uuid.UUID
+	AttemptCount int
+}
+
 func (w *Worker) dispatchDueJobs(ctx context.Context) error {
 	for {
-		var ids []uuid.UUID
+		var dueJobs []dueJob
 		err := w.queue.db.WithContext(ctx).Raw(`
 			UPDATE outbox SET dispatched_at = now() WHERE id = ANY(ARRAY(
 				SELECT id FROM outbox
 				WHERE run_at <= ? AND failed_at IS NULL
 					AND (dispatched_at IS NULL OR dispatched_at < now() - make_interval(secs => ?))
 				ORDER BY run_at LIMIT ? FOR UPDATE SKIP LOCKED))
-			RETURNING id`, w.queue.clock.Now(), redispatchDelay.Seconds(), dispatchBatchSize).Scan(&ids).Error
+			RETURNING id, attempt_count`, w.queue.clock.Now(), redispatchDelay.Seconds(), dispatchBatchSize).Scan(&dueJobs).Error
 		if err != nil {
 			return fmt.Errorf("select due jobs: %w", err)
 		}
-		w.dispatch(ctx, ids)
-		if len(ids) < dispatchBatchSize {
+		w.dispatch(ctx, dueJobs)
+		if len(dueJobs) < dispatchBatchSize {
+			time.Sleep(coalescingDelay)
 			return nil
 		}
 	}
 }
 
 // dispatch hands jobs to asynq, and runs them in this process while Redis is unavailable.
-func (w *Worker) dispatch(ctx context.Context, ids []uuid.UUID) {
+func (w *Worker) dispatch(ctx context.Context, dueJobs []dueJob) {
 	var localJobs errgroup.Group
 	localJobs.SetLimit(w.concurrency)
-	for _, id := range ids {
-		if !w.tryEnqueue(ctx, id) {
-			localJobs.Go(func() error { return w.runJob(ctx, id) })
+	for _, job := range dueJobs {
+		if !w.tryEnqueue(ctx, job) {
+			localJobs.Go(func() error { return w.runJob(ctx, job.ID) })
 		}
 	}
 	_ = localJobs.Wait() // runJob logs its errors.
 }
 
-func (w *Worker) tryEnqueue(ctx context.Context, id uuid.UUID) bool {
+func (w *Worker) tryEnqueue(ctx context.Context, job dueJob) bool {
 	if time.Now().Before(w.redisRetryAt) {
 		return false
 	}
 	ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
 	defer cancel()
-	_, err := w.client.EnqueueContext(ctx, asynq.NewTask(taskType, id[:]), asynq.Queue(w.queueName), asynq.MaxRetry(0))
+	// The type is part of a task's identity, so the attempt after a killed worker's is no duplicate.
+	task := asynq.NewTask(fmt.Sprint("outbox:", job.AttemptCount), job.ID[:])
+	_, err := w.client.EnqueueContext(ctx, task, asynq.Queue(w.queueName), asynq.MaxRetry(0), asynq.Unique(uniquenessPeriod))
+	if errors.Is(err, asynq.ErrDuplicateTask) {
+		return true
+	}
 	if err != nil {
 		w.queue.logger.Warn("Redis is unavailable; running jobs locally", "error", err)
 		w.redisRetryAt = time.Now().Add(redisRetryDelay)

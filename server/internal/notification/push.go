@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"tercet/server/internal/api"
+	"tercet/server/internal/database"
 	"tercet/server/internal/optional"
 )
 
@@ -28,7 +29,7 @@ var statusActions = map[api.ItemStatus]string{
 // sendPush sends a notification, unless its user has since read it, muted its kind or lost access.
 func (s *Service) sendPush(ctx context.Context, job pushJob) error {
 	var entries []entry
-	err := queryEntries(s.platform.DB.WithContext(ctx), job.UserID).
+	err := queryEntries(database.CachePlans(s.platform.DB.WithContext(ctx)), job.UserID).
 		Where("notifications.id = ? AND NOT notifications.read", job.NotificationID).Find(&entries).Error
 	if err != nil {
 		return fmt.Errorf("load notification %s: %w", job.NotificationID, err)

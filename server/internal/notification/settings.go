@@ -10,6 +10,7 @@ import (
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
+	"tercet/server/internal/database"
 	"tercet/server/internal/optional"
 )
 
@@ -27,7 +28,8 @@ func newSettings(userID uuid.UUID) notificationSettings {
 // GetSettings returns the push preferences of userID.
 func (s *Service) GetSettings(ctx context.Context, userID uuid.UUID) (api.NotificationSettings, error) {
 	settings := newSettings(userID)
-	err := s.platform.DB.WithContext(ctx).Raw("SELECT * FROM notification_settings WHERE user_id = ?", userID).
+	err := database.CachePlans(s.platform.DB.WithContext(ctx)).
+		Raw("SELECT push_enabled, muted_kinds FROM notification_settings WHERE user_id = ?", userID).
 		Find(&settings).Error
 	if err != nil {
 		return api.NotificationSettings{}, fmt.Errorf("load notification settings: %w", err)

@@ -1,7 +1,11 @@
 // Package optional converts between the representations of absent and null values in API types.
 package optional
 
-import "github.com/oapi-codegen/nullable"
+import (
+	"time"
+
+	"github.com/oapi-codegen/nullable"
+)
 
 // Get returns the value of pointer, or the zero value for nil.
 func Get[T any](pointer *T) T {
@@ -36,6 +40,17 @@ func FromNullable[T any](source nullable.Nullable[T]) *T {
 func ToNullable[T any](pointer *T) nullable.Nullable[T] {
 	if pointer == nil {
 		return nullable.NewNullNullable[T]()
+	}
+	return nullable.NewNullableWithValue(*pointer)
+}
+
+// nullTime is shared: the methods of a Nullable replace its map, and never write to it.
+var nullTime = nullable.NewNullNullable[time.Time]()
+
+// ToNullableTime is ToNullable without an allocation for nil, for the rows of hot lists.
+func ToNullableTime(pointer *time.Time) nullable.Nullable[time.Time] {
+	if pointer == nil {
+		return nullTime
 	}
 	return nullable.NewNullableWithValue(*pointer)
 }

@@ -30,7 +30,7 @@ func countItems(db *gorm.DB, actor access.Actor, members []access.Member, now ti
 	isOverdue := sqlexpr.And(isOpen, item.BuildPastDueCondition(viewer.Today))
 
 	countsByProject := map[uuid.UUID]itemCounts{}
-	for _, isVisible := range access.PartitionVisibleItems(members) {
+	for _, isVisible := range access.NewScope(actor.ID, members...).PartitionVisibleItems() {
 		var rows []itemCounts
 		err := db.Raw(`
 			SELECT project_id, count(*) AS total_count, count(*) FILTER (WHERE ?) AS done_count,

@@ -9,28 +9,20 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/database"
 	"tercet/server/internal/item"
 	"tercet/server/internal/optional"
 	"tercet/server/internal/searchtext"
-	"tercet/server/internal/sqlexpr"
 )
 
-// searcher runs one query. Items and comments are read newest first within each project, so that a
-// common word stops after one page per project.
+// searcher runs one query.
 type searcher struct {
 	db     *gorm.DB
-	userID uuid.UUID
-	// projectIDs is a uuid[] value or expression.
-	projectIDs any
-	query      searchtext.Query
-	cursor     *string
-}
-
-func (s searcher) buildMatchCondition(column string) clause.Expr {
-	condition, patterns := s.query.BuildCondition(column)
-	return gorm.Expr(condition, patterns...)
+	scope  access.Scope
+	query  searchtext.Query
+	cursor *string
 }
 
 // findProjects matches in Go, since a user has few enough projects and they have no search_text.
@@ -44,7 +36,7 @@ func (s searcher) findProjects() (api.SearchHitPage, error) {
 		Name, Description string
 		CreatedAt         time.Time
 	}
-	query := s.db.Select("id, name, description, created_at").Where("id = ANY(?)", s.projectIDs)
+	query := s.db.Select("id, name, description, created_at").Where("id = ANY(?)", s.scope.ProjectIDs)
 	if after != nil {
 		query = query.Where("(created_at, id) < (?, ?)", after.Time, after.ID)
 	}
@@ -75,24 +67,19 @@ func (s searcher) findItems() (api.ItemPage, error) {
 	if err != nil {
 		return api.ItemPage{}, err
 	}
-	condition := sqlexpr.And(item.BuildVisibleCondition(s.userID), s.buildMatchCondition("items.search_text"))
+	var conditions []clause.Expr
 	if after != nil {
-		condition = sqlexpr.And(condition, gorm.Expr("(items.sort_key, items.id) > (?, ?)", after.SortKey, after.ID))
+		conditions = append(conditions, gorm.Expr("(items.sort_key, items.id) > (?, ?)", after.SortKey, after.ID))
 	}
-	var items []item.Item
-	err = s.db.Raw(`
-		SELECT matches.* FROM unnest(?::uuid[]) AS searched (project_id), LATERAL (
-			SELECT `+item.Columns+` FROM items WHERE items.project_id = searched.project_id AND ?
-			ORDER BY items.sort_key, items.id LIMIT ?) AS matches
-		ORDER BY matches.sort_key, matches.id LIMIT ?`,
-		s.projectIDs, condition, PageSize+1, PageSize+1).Find(&items).Error
+	query := s.selectMatches(itemSource, conditions)
+	items, err := database.ScanRows(query, PageSize+1, (*item.Item).ListFields)
 	if err != nil {
 		return api.ItemPage{}, fmt.Errorf("search items: %w", err)
 	}
 	items, nextCursor := database.CutPageAt(items, PageSize, func(last item.Item) itemKey {
 		return itemKey{SortKey: last.SortKey, ID: last.ID}
 	})
-	return api.ItemPage{Data: item.ToAPIList(items, s.userID), NextCursor: nextCursor}, nil
+	return api.ItemPage{Data: item.ToAPIList(items, s.scope.UserID), NextCursor: nextCursor}, nil
 }
 
 func (s searcher) findComments() (api.SearchHitPage, error) {
@@ -100,9 +87,9 @@ func (s searcher) findComments() (api.SearchHitPage, error) {
 	if err != nil {
 		return api.SearchHitPage{}, err
 	}
-	condition := sqlexpr.And(item.BuildVisibleCondition(s.userID), s.buildMatchCondition("comments.search_text"))
+	conditions := []clause.Expr{gorm.Expr("comments.kind <> 'activity'")}
 	if after != nil {
-		condition = sqlexpr.And(condition, gorm.Expr("comments.sequence_number < ?", *after))
+		conditions = append(conditions, gorm.Expr("comments.sequence_number < ?", *after))
 	}
 	type match struct {
 		ID, ProjectID, ItemID uuid.UUID
@@ -110,14 +97,7 @@ func (s searcher) findComments() (api.SearchHitPage, error) {
 		Title, Text           string
 	}
 	var matches []match
-	err = s.db.Raw(`
-		SELECT matches.* FROM unnest(?::uuid[]) AS searched (project_id), LATERAL (
-			SELECT comments.id, comments.project_id, comments.item_id, comments.sequence_number, items.title, comments.text
-			FROM comments JOIN items ON items.id = comments.item_id
-			WHERE comments.project_id = searched.project_id AND comments.kind <> 'activity' AND ?
-			ORDER BY comments.sequence_number DESC LIMIT ?) AS matches
-		ORDER BY matches.sequence_number DESC LIMIT ?`,
-		s.projectIDs, condition, PageSize+1, PageSize+1).Scan(&matches).Error
+	err = s.selectMatches(commentSource, conditions).Scan(&matches).Error
 	if err != nil {
 		return api.SearchHitPage{}, fmt.Errorf("search comments: %w", err)
 	}

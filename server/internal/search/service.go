@@ -6,11 +6,11 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
+	"gorm.io/gorm"
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
-	"tercet/server/internal/database"
 	"tercet/server/internal/platform"
 	"tercet/server/internal/searchtext"
 )
@@ -42,25 +42,17 @@ func (s *Service) Search(ctx context.Context, actor access.Actor, params api.Sea
 	if params.Cursor != nil && params.Section == nil {
 		return api.SearchResults{}, apperror.InvalidField("section", "required", "cursor requires section")
 	}
-	current := searcher{
-		db:         s.platform.DB.WithContext(ctx),
-		userID:     actor.ID,
-		projectIDs: access.ProjectIDsOf(actor.ID),
-		query:      searchtext.ParseQuery(params.Query),
-		cursor:     params.Cursor,
+	db := s.platform.DB.WithContext(ctx)
+	scope, err := loadScope(db, actor.ID, params.ProjectID)
+	if err != nil {
+		return api.SearchResults{}, err
 	}
-	if params.ProjectID != nil {
-		if _, err := access.LoadMember(current.db, *params.ProjectID, actor.ID); err != nil {
-			return api.SearchResults{}, err
-		}
-		current.projectIDs = database.UUIDArray{*params.ProjectID}
-	}
+	current := searcher{db: db, scope: scope, query: searchtext.ParseQuery(params.Query), cursor: params.Cursor}
 	includes := func(section api.SearchSection) bool {
 		return len(current.query) > 0 && (params.Section == nil || *params.Section == section)
 	}
 
 	results := newEmptyResults()
-	var err error
 	if includes(api.SearchSectionProjects) && params.ProjectID == nil {
 		results.Projects, err = current.findProjects()
 	}
@@ -74,6 +66,14 @@ func (s *Service) Search(ctx context.Context, actor access.Actor, params api.Sea
 		results.QuickNotes, err = s.QuickNotes.Search(ctx, actor, current.query, params.ProjectID, params.Cursor)
 	}
 	return results, err
+}
+
+func loadScope(db *gorm.DB, userID uuid.UUID, projectID *uuid.UUID) (access.Scope, error) {
+	if projectID == nil {
+		return access.LoadScope(db, userID)
+	}
+	member, err := access.LoadMember(db, *projectID, userID)
+	return access.NewScope(userID, member), err
 }
 
 func newEmptyResults() api.SearchResults {

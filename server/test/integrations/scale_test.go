@@ -3,31 +3,14 @@ package integrations_test
 import (
 	"fmt"
 	"net/http"
-	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"tercet/server/internal/api"
 	"tercet/server/test/testserver"
 )
-
-// countStatements counts the SQL statements that the server runs from now on.
-func countStatements(t *testing.T, db *gorm.DB) *atomic.Int64 {
-	var count atomic.Int64
-	increment := func(*gorm.DB) { count.Add(1) }
-	callbacks := db.Callback()
-	for _, register := range []func(string, func(*gorm.DB)) error{
-		callbacks.Query().Register, callbacks.Row().Register, callbacks.Raw().Register,
-		callbacks.Create().Register, callbacks.Update().Register, callbacks.Delete().Register,
-	} {
-		require.NoError(t, register("test:count", increment))
-	}
-	return &count
-}
 
 func (c *connection) addEvents(eventCount int) {
 	for index := range eventCount {
@@ -40,7 +23,7 @@ func TestFirstSyncOf5000EventsWorksInBatches(t *testing.T) {
 		const eventCount = 5000
 		c.addEvents(eventCount)
 		c.fake.ExpireCursors()
-		statementCount, writeCount := countStatements(t, c.server.DB), c.countProviderWrites()
+		statementCount, writeCount := c.server.CountStatements(t), c.countProviderWrites()
 
 		c.sync(t)
 
