@@ -51,6 +51,10 @@ func moveWithItem(write *access.Write, moved *item.Item) error {
 		}
 		location := access.GetLocation(current.TimeZone)
 		fireAt := computeFireAt(moved.Schedule, *current.OffsetMinutes, location)
+		if item.ValidateYear("fireAt", fireAt) != nil {
+			// The offset reaches back past the earliest time that the API returns.
+			fireAt = *moved.Date()
+		}
 		hasDatePassed := !computeFireAt(moved.Schedule, 0, location).After(write.Now)
 		// sent is derived in SQL, since a worker can fire the reminder after it was read above.
 		err := write.Tx.Exec("UPDATE reminders SET fire_at = ?, sent = ? AND (sent OR ?) WHERE id = ? AND (sent OR fire_at <> ?)",
