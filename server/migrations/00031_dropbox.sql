@@ -10,14 +10,14 @@ CREATE TABLE dropbox_files (
 
 -- Attachments that are not uploaded yet. content_hash is set before the first attempt, and
 -- identifies the file if the response is lost. That must also work after the attachment is deleted,
--- so attachment_id has no foreign key.
+-- so attachment_id has no foreign key. Rows name no folder, so that they follow a change of folder.
 CREATE TABLE dropbox_uploads (
     project_id    uuid NOT NULL REFERENCES projects ON DELETE CASCADE,
-    folder_id     text NOT NULL,
+    installed_by  uuid NOT NULL REFERENCES users,
     attachment_id uuid NOT NULL,
     file_name     text NOT NULL,
     content_hash  text,
-    PRIMARY KEY (project_id, folder_id, attachment_id)
+    PRIMARY KEY (project_id, installed_by, attachment_id)
 );
 
 CREATE TABLE dropbox_inboxes (

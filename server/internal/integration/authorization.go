@@ -90,7 +90,8 @@ func (s *Service) BeginAuthorization(ctx context.Context, actor access.Actor, pr
 // intercepts the URL cannot use it with a state of its own.
 func (s *Service) BuildReturnURL(ctx context.Context, callback url.Values) (string, error) {
 	var pending []authorization
-	if err := s.platform.DB.WithContext(ctx).Find(&pending, "state = ?", callback.Get("state")).Error; err != nil {
+	// PostgreSQL refuses NUL and invalid UTF-8. Escaping removes both, and changes no state that we issue.
+	if err := s.platform.DB.WithContext(ctx).Find(&pending, "state = ?", url.QueryEscape(callback.Get("state"))).Error; err != nil {
 		return "", fmt.Errorf("load authorization: %w", err)
 	}
 	if len(pending) == 0 {

@@ -101,7 +101,9 @@ func planNextSync(integration Integration, syncErr error, now time.Time) (change
 		return map[string]any{"last_sync_at": now, "failure_count": 0}, nil
 	}
 	retryAt := now.Add(min(minRetryDelay<<min(integration.FailureCount, 16), maxRetryDelay))
-	changes = map[string]any{"failure_count": integration.FailureCount + 1, "next_sync_at": retryAt}
+	// An earlier next_sync_at is the next poll, or a request made during this sync. Keeping it stops
+	// one event that always fails from delaying the others.
+	changes = map[string]any{"failure_count": integration.FailureCount + 1, "next_sync_at": gorm.Expr("least(next_sync_at, ?)", retryAt)}
 	if rateLimit, isRateLimit := errors.AsType[*provider.RateLimitError](syncErr); isRateLimit {
 		if rateLimit.RetryAfter > 0 {
 			retryAt = now.Add(rateLimit.RetryAfter)

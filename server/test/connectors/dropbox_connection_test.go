@@ -80,6 +80,17 @@ func TestDropboxRevokedGrantRequiresReconnectAndLosesNoUpload(t *testing.T) {
 	assert.Contains(t, c.readFolder(), "plan.txt")
 }
 
+func TestDropboxMissingScopeRequiresReconnect(t *testing.T) {
+	c := newDropboxConnection(t)
+	c.fake.OverrideRoute("files/list_folder/continue", fakedropbox.Response{
+		Status: http.StatusUnauthorized, Body: JSON{"error": JSON{".tag": "missing_scope", "required_scope": "files.metadata.read"}},
+	})
+
+	c.notify(t)
+
+	c.requireStatus(t, api.IntegrationStateError, api.IntegrationErrorReasonGrantRevoked)
+}
+
 func TestDropboxDeletedFolderIsReportedAsMissing(t *testing.T) {
 	c := newDropboxConnection(t)
 

@@ -91,6 +91,17 @@ func TestDropboxUploadWaitsUntilInstallerSeesItem(t *testing.T) {
 	assert.Contains(t, c.readFolder(), "salaries.txt")
 }
 
+func TestDropboxUploadForDeletedFolderReachesItsReplacement(t *testing.T) {
+	c := newDropboxConnection(t)
+	c.fake.DeleteEntry(account, folderPath)
+	c.attachFile(t, "plan.txt", "plan")
+
+	replacement := c.fake.AddEntry(fakedropbox.Entry{Account: account, Path: folderPath, IsFolder: true})
+	c.configure(t, JSON{"targetId": replacement.ID})
+
+	assert.Equal(t, map[string]string{"plan.txt": "plan"}, c.readFolder())
+}
+
 func TestDropboxUploadIsRetriedAfterFailure(t *testing.T) {
 	cases := map[string]struct {
 		response fakedropbox.Response

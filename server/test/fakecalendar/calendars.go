@@ -12,6 +12,8 @@ type Calendar struct {
 	Account    string `json:"account"`
 	Name       string `json:"name"`
 	IsReadOnly bool   `json:"isReadOnly"`
+	// IsFreeBusyOnly applies to Google only, which then lists events without their text.
+	IsFreeBusyOnly bool `json:"-"`
 
 	// replays are old event versions that the next incremental list repeats.
 	replays []Event
@@ -22,6 +24,17 @@ func (s *Server) AddCalendar(calendar Calendar) string {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	return s.addCalendar(calendar).ID
+}
+
+// EditCalendar changes a calendar as its owner would.
+func (s *Server) EditCalendar(calendarID string, edit func(*Calendar)) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	for _, calendar := range s.calendars {
+		if calendar.ID == calendarID {
+			edit(calendar)
+		}
+	}
 }
 
 // DeleteCalendar removes a calendar and its events, without tombstones.

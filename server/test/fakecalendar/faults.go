@@ -9,12 +9,13 @@ import (
 // Effect is how a request fails.
 type Effect int
 
-// The effects. LostResponse applies the request and then answers like Outage.
+// The effects. LostResponse applies the request and then answers like Outage. Rejection is a 400.
 const (
 	NoEffect Effect = iota
 	Outage
 	RateLimit
 	LostResponse
+	Rejection
 )
 
 // Fault affects the next API request that matches Method and PathSuffix. An empty value matches all.

@@ -31,6 +31,7 @@ func NewGoogle(baseURL string, now func() time.Time) (*Server, googlecalendar.En
 		writeUnauthorized: func(w http.ResponseWriter) { writeGoogleError(w, http.StatusUnauthorized, "authError") },
 		writeRateLimit:    func(w http.ResponseWriter) { writeGoogleError(w, http.StatusForbidden, "rateLimitExceeded") },
 		writeOutage:       func(w http.ResponseWriter) { writeGoogleError(w, http.StatusInternalServerError, "backendError") },
+		writeRejection:    func(w http.ResponseWriter) { writeGoogleError(w, http.StatusBadRequest, "invalid") },
 		notify:            func(subscription Subscription) error { return notifyGoogleChannel(subscription, "exists") },
 	})}
 
@@ -146,11 +147,18 @@ func notifyGoogleChannel(subscription Subscription, resourceState string) error 
 }
 
 func encodeGoogleCalendar(calendar *Calendar) object {
-	resource := object{"id": calendar.ID, "summary": calendar.Name, "primary": calendar.ID == calendar.Account, "accessRole": "owner"}
-	if calendar.IsReadOnly {
-		resource["accessRole"] = "reader"
+	return object{"id": calendar.ID, "summary": calendar.Name, "primary": calendar.ID == calendar.Account, "accessRole": getGoogleAccessRole(calendar)}
+}
+
+func getGoogleAccessRole(calendar *Calendar) string {
+	switch {
+	case calendar.IsFreeBusyOnly:
+		return "freeBusyReader"
+	case calendar.IsReadOnly:
+		return "reader"
+	default:
+		return "owner"
 	}
-	return resource
 }
 
 func writeGoogleError(w http.ResponseWriter, status int, reason string) {

@@ -59,6 +59,9 @@ func (g googleAPI) listChanges(w http.ResponseWriter, request *http.Request, cal
 	events, next, isLastPage := g.readPage(calendar, position)
 	items := []object{}
 	for _, event := range events {
+		if calendar.IsFreeBusyOnly {
+			event.Title, event.Body = "", ""
+		}
 		if !event.isMaster {
 			items = append(items, encodeGoogleEvent(event))
 		}
@@ -67,7 +70,7 @@ func (g googleAPI) listChanges(w http.ResponseWriter, request *http.Request, cal
 	if isLastPage {
 		tokenKey = "nextSyncToken"
 	}
-	fakeoauth.WriteJSON(w, http.StatusOK, object{"items": items, tokenKey: next.encode()})
+	fakeoauth.WriteJSON(w, http.StatusOK, object{"accessRole": getGoogleAccessRole(calendar), "items": items, tokenKey: next.encode()})
 }
 
 func (g googleAPI) getEvent(w http.ResponseWriter, _ *http.Request, event *Event) {

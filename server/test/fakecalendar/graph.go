@@ -35,7 +35,8 @@ func NewOutlook(baseURL string, now func() time.Time) (*Server, outlookcalendar.
 			w.Header().Set("Retry-After", "2.128")
 			writeGraphError(w, http.StatusTooManyRequests, "TooManyRequests")
 		},
-		writeOutage: func(w http.ResponseWriter) { http.Error(w, "Bad Gateway", http.StatusBadGateway) },
+		writeOutage:    func(w http.ResponseWriter) { http.Error(w, "Bad Gateway", http.StatusBadGateway) },
+		writeRejection: func(w http.ResponseWriter) { writeGraphError(w, http.StatusBadRequest, "BadRequest") },
 		notify: func(subscription Subscription) error {
 			return PostGraphNotifications(subscription.URL, object{
 				"subscriptionId": subscription.ID, "clientState": subscription.Token, "changeType": "updated",

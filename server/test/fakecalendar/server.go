@@ -43,6 +43,7 @@ type dialect struct {
 	writeUnauthorized     func(w http.ResponseWriter)
 	writeRateLimit        func(w http.ResponseWriter)
 	writeOutage           func(w http.ResponseWriter)
+	writeRejection        func(w http.ResponseWriter)
 	notify                func(subscription Subscription) error
 }
 
@@ -99,6 +100,8 @@ func (s *Server) handleAPI(pattern string, handler apiHandler) {
 		case LostResponse:
 			handler(httptest.NewRecorder(), request, account)
 			s.dialect.writeOutage(w)
+		case Rejection:
+			s.dialect.writeRejection(w)
 		case NoEffect:
 			handler(w, request, account)
 		}

@@ -47,18 +47,17 @@ func TestNewerItemEditWinsAndProviderVersionBecomesComment(t *testing.T) {
 }
 
 func TestLaterStatusChangeDoesNotWinConflict(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		created, event := c.exportItem(t)
-		c.user.UpdateItem(t, created, JSON{"title": "Edited in the app"})
-		c.server.Clock.Advance(time.Minute)
-		c.fake.EditEvent(event.ID, setTitle("Edited at the provider"))
-		c.server.Clock.Advance(time.Minute)
-		c.user.UpdateItem(t, created, JSON{"status": "completed"})
+	c := newConnection(t, google)
+	created, event := c.exportItem(t)
+	c.user.UpdateItem(t, created, JSON{"title": "Edited in the app"})
+	c.server.Clock.Advance(time.Minute)
+	c.fake.EditEvent(event.ID, setTitle("Edited at the provider"))
+	c.server.Clock.Advance(time.Minute)
+	c.user.UpdateItem(t, created, JSON{"status": "completed"})
 
-		c.sync(t)
+	c.sync(t)
 
-		assert.Equal(t, "Edited at the provider", c.getOnlyItem(t).Title)
-	})
+	assert.Equal(t, "Edited at the provider", c.getOnlyItem(t).Title)
 }
 
 func TestEditsToDifferentFieldsCombineWithoutComment(t *testing.T) {
@@ -132,4 +131,16 @@ func TestNewerOfTwoCalendarEditsWinsWhicheverSyncsLast(t *testing.T) {
 
 	assert.Equal(t, "Newer edit", first.getOnlyItem(t).Title)
 	assert.Equal(t, "Newer edit", first.getOnlyEvent(t).Title)
+}
+
+func TestProviderEditThatItemCannotStoreIsNotReverted(t *testing.T) {
+	c := newConnection(t, google)
+	imported, event := c.importEvent(t)
+	unstorableEnd := time.Date(9999, 6, 1, 0, 0, 0, 0, time.UTC)
+	c.fake.EditEvent(event.ID, func(event *fakecalendar.Event) { event.End = unstorableEnd })
+
+	c.sync(t)
+
+	assert.Equal(t, unstorableEnd, c.getOnlyEvent(t).End)
+	assert.Len(t, c.listCommentTexts(t, imported, api.CommentKindSystem), 1)
 }

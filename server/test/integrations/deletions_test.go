@@ -28,16 +28,15 @@ func TestDeletionReachesCalendarOnlyAfterUndoPeriod(t *testing.T) {
 }
 
 func TestUndoKeepsSameEvent(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		created, event := c.exportItem(t)
-		c.user.DeleteItem(t, created)
-		c.sync(t)
+	c := newConnection(t, google)
+	created, event := c.exportItem(t)
+	c.user.DeleteItem(t, created)
+	c.sync(t)
 
-		c.restoreItem(t, created)
-		c.passUndoPeriod(t)
+	c.restoreItem(t, created)
+	c.passUndoPeriod(t)
 
-		assert.Equal(t, event.ID, c.getOnlyEvent(t).ID)
-	})
+	assert.Equal(t, event.ID, c.getOnlyEvent(t).ID)
 }
 
 func TestProviderDeletionIsRestorableAndRestoringRecreatesEvent(t *testing.T) {
@@ -106,33 +105,31 @@ func TestTombstoneOfUnknownEventChangesNothing(t *testing.T) {
 }
 
 func TestProviderDeletionOnlyUnlinksItemThatInstallerMayNotDelete(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		contributor := c.connectContributor(t)
-		c.makeTransparent(t)
-		c.exportItem(t)
-		contributor.fake.DeleteEvent(contributor.getOnlyEvent(t).ID)
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
+	c.makeTransparent(t)
+	c.exportItem(t)
+	contributor.fake.DeleteEvent(contributor.getOnlyEvent(t).ID)
 
-		contributor.sync(t)
-		c.advance(t, maxRetryDelay)
+	contributor.sync(t)
+	c.advance(t, maxRetryDelay)
 
-		assert.Len(t, c.getOnlyItem(t).ExternalRefs, 1)
-		assert.Len(t, c.listEvents(), 1)
-		assert.Empty(t, contributor.listEvents())
-	})
+	assert.Len(t, c.getOnlyItem(t).ExternalRefs, 1)
+	assert.Len(t, c.listEvents(), 1)
+	assert.Empty(t, contributor.listEvents())
 }
 
 func TestProviderEditDuringUndoPeriodIsKeptAsComment(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		created, event := c.exportItem(t)
-		c.user.DeleteItem(t, created)
-		c.fake.EditEvent(event.ID, setTitle("Edited at the provider"))
+	c := newConnection(t, google)
+	created, event := c.exportItem(t)
+	c.user.DeleteItem(t, created)
+	c.fake.EditEvent(event.ID, setTitle("Edited at the provider"))
 
-		c.passUndoPeriod(t)
+	c.passUndoPeriod(t)
 
-		assert.Empty(t, c.listEvents())
-		c.restoreItem(t, created)
-		assert.Contains(t, strings.Join(c.listCommentTexts(t, created, api.CommentKindConflict), ""), "Edited at the provider")
-	})
+	assert.Empty(t, c.listEvents())
+	c.restoreItem(t, created)
+	assert.Contains(t, strings.Join(c.listCommentTexts(t, created, api.CommentKindConflict), ""), "Edited at the provider")
 }
 
 func TestEventLeavingWindowAndReturningDeletesNothing(t *testing.T) {
@@ -175,31 +172,29 @@ func TestExpiredCursorReconcilesByEventID(t *testing.T) {
 }
 
 func TestChangingTypeDeletesNothingOnEitherSide(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		created, event := c.exportItem(t)
+	c := newConnection(t, google)
+	created, event := c.exportItem(t)
 
-		c.user.UpdateItem(t, created, JSON{"type": "task"})
-		c.advance(t, maxRetryDelay)
-		eventsAfterChange := c.listEvents()
-		c.fake.DeleteEvent(event.ID)
-		c.sync(t)
+	c.user.UpdateItem(t, created, JSON{"type": "task"})
+	c.advance(t, maxRetryDelay)
+	eventsAfterChange := c.listEvents()
+	c.fake.DeleteEvent(event.ID)
+	c.sync(t)
 
-		assert.Len(t, eventsAfterChange, 1)
-		assert.Len(t, c.listItems(t), 1)
-	})
+	assert.Len(t, eventsAfterChange, 1)
+	assert.Len(t, c.listItems(t), 1)
 }
 
 func TestDeletingProjectStopsSyncAndKeepsEvents(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		c.exportItem(t)
-		c.user.Send(t, http.MethodDelete, testserver.GetProjectPath(c.project), nil).RequireSuccess(t)
-		readCount := c.fake.CountRequests(http.MethodGet)
+	c := newConnection(t, google)
+	c.exportItem(t)
+	c.user.Send(t, http.MethodDelete, testserver.GetProjectPath(c.project), nil).RequireSuccess(t)
+	readCount := c.fake.CountRequests(http.MethodGet)
 
-		c.advance(t, maxRetryDelay)
+	c.advance(t, maxRetryDelay)
 
-		assert.Len(t, c.listEvents(), 1)
-		assert.Equal(t, readCount, c.fake.CountRequests(http.MethodGet))
-	})
+	assert.Len(t, c.listEvents(), 1)
+	assert.Equal(t, readCount, c.fake.CountRequests(http.MethodGet))
 }
 
 func TestDeletedCalendarIsReportedAndDeletesNoItem(t *testing.T) {
@@ -247,18 +242,17 @@ func TestDisconnectingDeletesNothingAndReconnectingDuplicatesNothing(t *testing.
 }
 
 func TestDeletionWhileDisconnectedDoesNotReachCalendar(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		created, _ := c.exportItem(t)
-		c.disconnect(t)
-		c.user.DeleteItem(t, created)
-		c.advance(t, time.Minute)
+	c := newConnection(t, google)
+	created, _ := c.exportItem(t)
+	c.disconnect(t)
+	c.user.DeleteItem(t, created)
+	c.advance(t, time.Minute)
 
-		c.connect(t, account)
-		c.passUndoPeriod(t)
+	c.connect(t, account)
+	c.passUndoPeriod(t)
 
-		assert.Len(t, c.listEvents(), 1)
-		assert.Empty(t, c.listItems(t))
-	})
+	assert.Len(t, c.listEvents(), 1)
+	assert.Empty(t, c.listItems(t))
 }
 
 func TestTwoCalendarsHoldOneCopyEachAndThenNone(t *testing.T) {

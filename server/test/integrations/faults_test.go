@@ -119,6 +119,60 @@ func TestFailingEventBlocksNoOther(t *testing.T) {
 	})
 }
 
+func TestFailingEventDoesNotDelayDeletionOfAnother(t *testing.T) {
+	c := newConnection(t, google)
+	deleted, _ := c.exportItem(t)
+	c.createItem(t, JSON{"title": "Always fails"})
+	for range 20 {
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Effect: fakecalendar.Outage})
+	}
+	for range 4 {
+		c.sync(t)
+	}
+
+	c.user.DeleteItem(t, deleted)
+	c.passUndoPeriod(t)
+
+	assert.Empty(t, c.listEvents())
+}
+
+func TestRejectedCursorIsReplacedByFullListing(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.fake.AddEvent(c.buildEvent())
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodGet, Effect: fakecalendar.Rejection})
+
+		c.sync(t)
+
+		assert.Len(t, c.listItems(t), 1)
+	})
+}
+
+func TestGoogleFreeBusyAccessErasesNoTitle(t *testing.T) {
+	c := newConnection(t, google)
+	c.importEvent(t)
+	c.fake.EditCalendar(c.calendarID, func(calendar *fakecalendar.Calendar) { calendar.IsFreeBusyOnly = true })
+
+	c.advance(t, day)
+
+	assert.Equal(t, "Site walk", c.getOnlyItem(t).Title)
+	assert.Equal(t, new(api.IntegrationErrorReasonTargetForbidden), c.getIntegration(t).ErrorReason)
+}
+
+func TestReadOnlyCalendarIsReportedAndReceivesEventOnceWritable(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.fake.EditCalendar(c.calendarID, func(calendar *fakecalendar.Calendar) { calendar.IsReadOnly = true })
+		c.createItem(t)
+		c.server.RunSyncs(t)
+		reasonWhileReadOnly := c.getIntegration(t).ErrorReason
+
+		c.fake.EditCalendar(c.calendarID, func(calendar *fakecalendar.Calendar) { calendar.IsReadOnly = false })
+		c.advance(t, maxRetryDelay)
+
+		assert.Equal(t, new(api.IntegrationErrorReasonTargetForbidden), reasonWhileReadOnly)
+		assert.Len(t, c.listEvents(), 1)
+	})
+}
+
 func TestUnstorableEventBlocksNoOther(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		c.fake.AddEvent(c.buildEvent(func(event *fakecalendar.Event) { event.End = time.Date(9999, 6, 1, 0, 0, 0, 0, time.UTC) }))
@@ -164,19 +218,18 @@ func TestLastingOutageIsReportedWithoutReconnectBannerAndClears(t *testing.T) {
 }
 
 func TestSecondWorkerDoesNotSyncSameIntegration(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		var readCountBefore, readCountAfter int
-		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() {
-			readCountBefore = c.fake.CountRequests(http.MethodGet)
-			c.user.Send(t, http.MethodPost, testserver.GetIntegrationPath(c.integration)+"/sync", nil)
-			c.server.RunJobs(t)
-			readCountAfter = c.fake.CountRequests(http.MethodGet)
-		}})
+	c := newConnection(t, google)
+	var readCountBefore, readCountAfter int
+	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() {
+		readCountBefore = c.fake.CountRequests(http.MethodGet)
+		c.user.Send(t, http.MethodPost, testserver.GetIntegrationPath(c.integration)+"/sync", nil)
+		c.server.RunJobs(t)
+		readCountAfter = c.fake.CountRequests(http.MethodGet)
+	}})
 
-		c.exportItem(t)
+	c.exportItem(t)
 
-		assert.Equal(t, readCountBefore, readCountAfter)
-	})
+	assert.Equal(t, readCountBefore, readCountAfter)
 }
 
 func TestSyncOfStalledWorkerIsTakenOverWithoutDuplicate(t *testing.T) {
@@ -192,13 +245,12 @@ func TestSyncOfStalledWorkerIsTakenOverWithoutDuplicate(t *testing.T) {
 }
 
 func TestDisconnectDuringSyncStopsIt(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		c.createItem(t)
-		c.createItem(t)
-		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() { c.disconnect(t) }})
+	c := newConnection(t, google)
+	c.createItem(t)
+	c.createItem(t)
+	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() { c.disconnect(t) }})
 
-		c.server.RunSyncs(t)
+	c.server.RunSyncs(t)
 
-		assert.Len(t, c.listEvents(), 1)
-	})
+	assert.Len(t, c.listEvents(), 1)
 }

@@ -1,5 +1,6 @@
 // Package integrations_test runs the production clients and the sync engine against the fake
-// providers. A test inside forEachProvider is part of the contract that both providers meet.
+// providers. A test inside forEachProvider is part of the contract that both providers meet. A rule
+// that the engine decides without the provider is tested against one of them.
 package integrations_test
 
 import (
@@ -205,6 +206,10 @@ func (c *connection) getProjectVersion(t *testing.T) int64 {
 
 func setTitle(title string) func(*fakecalendar.Event) {
 	return func(event *fakecalendar.Event) { event.Title = title }
+}
+
+func setBody(body string) func(*fakecalendar.Event) {
+	return func(event *fakecalendar.Event) { event.Body = body }
 }
 
 func setStart(start time.Time) func(*fakecalendar.Event) {

@@ -94,6 +94,15 @@ func TestDeniedConsentReturnsToAppWithError(t *testing.T) {
 	assert.Equal(t, "access_denied", result.Get("error"))
 }
 
+func TestMalformedStateReturnsToAppWithError(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+
+	response := server.Anonymous().SendToURL(t, http.MethodGet, server.URL+"/oauth/callback?code=x&state=%00%ff", nil)
+
+	assert.Equal(t, "tercet://oauth-complete?error=authorization_invalid", response.Header.Get("Location"))
+}
+
 func TestStateIsSingleUse(t *testing.T) {
 	owner, project := newProProject(t)
 	result := owner.SubmitConsent(t, project, google, account, fakeoauth.DecisionAllow)

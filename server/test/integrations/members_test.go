@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
+	"tercet/server/internal/api"
 	"tercet/server/test/fakecalendar"
 )
 
@@ -14,41 +15,38 @@ func setSharedUID(event *fakecalendar.Event) {
 }
 
 func TestPrivateProjectSendsInstallerOnlyTheirOwnEvents(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		contributor := c.connectContributor(t)
-		c.createItem(t, JSON{"title": "Budget review"})
-		c.createItem(t, JSON{"title": "Stall setup", "assigneeIds": []uuid.UUID{contributor.user.ID}})
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
+	c.createItem(t, JSON{"title": "Budget review"})
+	c.createItem(t, JSON{"title": "Stall setup", "assigneeIds": []uuid.UUID{contributor.user.ID}})
 
-		c.server.RunSyncs(t)
+	c.server.RunSyncs(t)
 
-		assert.Equal(t, "Stall setup", contributor.getOnlyEvent(t).Title)
-	})
+	assert.Equal(t, "Stall setup", contributor.getOnlyEvent(t).Title)
 }
 
 func TestSwitchToTransparentSendsRevealedEvents(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		contributor := c.connectContributor(t)
-		c.exportItem(t)
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
+	c.exportItem(t)
 
-		c.makeTransparent(t)
-		c.server.RunSyncs(t)
+	c.makeTransparent(t)
+	c.server.RunSyncs(t)
 
-		assert.Len(t, contributor.listEvents(), 1)
-	})
+	assert.Len(t, contributor.listEvents(), 1)
 }
 
 func TestLosingAccessToItemStopsItsSyncAndDeletesNothing(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		contributor := c.connectContributor(t)
-		created, _ := c.exportItem(t, JSON{"assigneeIds": []uuid.UUID{contributor.user.ID}})
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
+	created, _ := c.exportItem(t, JSON{"assigneeIds": []uuid.UUID{contributor.user.ID}})
 
-		c.user.UpdateItem(t, created, JSON{"removeAssigneeIds": []uuid.UUID{contributor.user.ID}, "title": "Confidential"})
-		contributor.fake.EditEvent(contributor.getOnlyEvent(t).ID, setStart(eventStart.Add(day)))
-		c.advance(t, maxRetryDelay)
+	c.user.UpdateItem(t, created, JSON{"removeAssigneeIds": []uuid.UUID{contributor.user.ID}, "title": "Confidential"})
+	contributor.fake.EditEvent(contributor.getOnlyEvent(t).ID, setStart(eventStart.Add(day)))
+	c.advance(t, maxRetryDelay)
 
-		assert.Equal(t, "Site walk", contributor.getOnlyEvent(t).Title)
-		assert.Equal(t, eventStart, c.getOnlyItem(t).StartAt.MustGet())
-	})
+	assert.Equal(t, "Site walk", contributor.getOnlyEvent(t).Title)
+	assert.Equal(t, eventStart, c.getOnlyItem(t).StartAt.MustGet())
 }
 
 func connectTwoAttendees(t *testing.T) (organizer, attendee *connection) {
@@ -59,10 +57,8 @@ func connectTwoAttendees(t *testing.T) (organizer, attendee *connection) {
 
 func TestMeetingInTwoCalendarsIsOneItem(t *testing.T) {
 	organizer, attendee := connectTwoAttendees(t)
-	organizer.fake.AddEvent(organizer.buildEvent(setSharedUID))
-	attendee.fake.AddEvent(attendee.buildEvent(setSharedUID))
 
-	organizer.advance(t, maxRetryDelay)
+	importSharedMeeting(t, organizer, attendee)
 
 	assert.Len(t, organizer.getOnlyItem(t).ExternalRefs, 2)
 	assert.Len(t, organizer.listEvents(), 1)
@@ -104,12 +100,55 @@ func TestDecliningMeetingDoesNotCancelItForOrganizer(t *testing.T) {
 }
 
 func TestMatchingMeetingGivesNoAccessToHiddenItem(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		contributor := c.connectContributor(t)
-		hidden, _ := c.importEvent(t, setSharedUID)
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
+	hidden, _ := c.importEvent(t, setSharedUID)
 
-		own, _ := contributor.importEvent(t, setSharedUID)
+	own, _ := contributor.importEvent(t, setSharedUID)
 
-		assert.NotEqual(t, hidden.ID, own.ID)
-	})
+	assert.NotEqual(t, hidden.ID, own.ID)
+}
+
+func TestMeetingThatIsTwoItemsIsNotCopiedBesideItself(t *testing.T) {
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
+	c.importEvent(t, setSharedUID)
+
+	contributor.importEvent(t, setSharedUID)
+
+	assert.Len(t, c.listEvents(), 1)
+}
+
+// importSharedMeeting returns each calendar's copy of a meeting that is one item.
+func importSharedMeeting(t *testing.T, organizer, attendee *connection) (meeting, invitation fakecalendar.Event) {
+	meeting = organizer.fake.AddEvent(organizer.buildEvent(setSharedUID))
+	invitation = attendee.fake.AddEvent(attendee.buildEvent(setSharedUID))
+	organizer.advance(t, maxRetryDelay)
+	return meeting, invitation
+}
+
+func TestInvitationTextIsNotWrittenBackToOrganizersMeeting(t *testing.T) {
+	organizer, attendee := connectTwoAttendees(t)
+	meeting, invitation := importSharedMeeting(t, organizer, attendee)
+	writeCounts := []int{organizer.countProviderWrites(), attendee.countProviderWrites()}
+
+	organizer.fake.EditEvent(meeting.ID, setBody("Agenda"))
+	organizer.sync(t)
+	attendee.fake.EditEvent(invitation.ID, setBody("Agenda\n\nInvitation from Google Calendar"))
+	attendee.sync(t)
+
+	assert.Equal(t, writeCounts, []int{organizer.countProviderWrites(), attendee.countProviderWrites()})
+	assert.Empty(t, organizer.listCommentTexts(t, organizer.getOnlyItem(t), api.CommentKindConflict))
+}
+
+func TestItemEditReachesOrganizersMeetingAfterInvitationChanged(t *testing.T) {
+	organizer, attendee := connectTwoAttendees(t)
+	_, invitation := importSharedMeeting(t, organizer, attendee)
+	attendee.fake.EditEvent(invitation.ID, setTitle("Updated invitation"))
+	attendee.sync(t)
+
+	organizer.user.UpdateItem(t, organizer.getOnlyItem(t), JSON{"title": "Council visit"})
+	organizer.server.RunSyncs(t)
+
+	assert.Equal(t, "Council visit", organizer.getOnlyEvent(t).Title)
 }

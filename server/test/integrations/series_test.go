@@ -96,14 +96,16 @@ func TestItemEditChangesOnlyItsOccurrence(t *testing.T) {
 	})
 }
 
-func TestSingleEventMadeRecurringIsReplacedByItsOccurrences(t *testing.T) {
+func TestSingleEventMadeRecurringKeepsItsItemAsFirstOccurrence(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		_, event := c.importEvent(t)
+		imported, event := c.importEvent(t)
 		c.fake.AddWeeklySeries(event, 3)
 
 		c.advance(t, day)
 
-		assert.Len(t, c.listItems(t), 3)
+		items := c.listItems(t)
+		require.Len(t, items, 3)
+		assert.Equal(t, imported.ID, items[0].ID)
 	})
 }
 

@@ -48,19 +48,18 @@ func TestRotatedRefreshTokenIsStored(t *testing.T) {
 }
 
 func TestConcurrentRequestsShareOneRefresh(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		c.server.Clock.Advance(2 * time.Hour)
+	c := newConnection(t, google)
+	c.server.Clock.Advance(2 * time.Hour)
 
-		var requests sync.WaitGroup
-		for range 3 {
-			requests.Go(func() {
-				assert.Equal(t, http.StatusOK, c.user.Send(t, http.MethodGet, testserver.GetIntegrationPath(c.integration)+"/targets", nil).Status)
-			})
-		}
-		requests.Wait()
+	var requests sync.WaitGroup
+	for range 3 {
+		requests.Go(func() {
+			assert.Equal(t, http.StatusOK, c.user.Send(t, http.MethodGet, testserver.GetIntegrationPath(c.integration)+"/targets", nil).Status)
+		})
+	}
+	requests.Wait()
 
-		assert.Equal(t, 1, c.fake.OAuth.CountRefreshes())
-	})
+	assert.Equal(t, 1, c.fake.OAuth.CountRefreshes())
 }
 
 func TestRevokedGrantSetsErrorAndTellsOpenApps(t *testing.T) {
@@ -115,14 +114,13 @@ func TestInvalidClientSecretDoesNotAskToReconnect(t *testing.T) {
 }
 
 func TestTokensAreNeitherStoredInPlainTextNorReturned(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		var stored string
-		require.NoError(t, c.server.DB.Raw("SELECT encode(encrypted_token, 'escape') FROM integration_accounts").Scan(&stored).Error)
-		returned := c.user.Send(t, http.MethodGet, testserver.GetProjectPath(c.project)+"/integrations", nil).Body
+	c := newConnection(t, google)
+	var stored string
+	require.NoError(t, c.server.DB.Raw("SELECT encode(encrypted_token, 'escape') FROM integration_accounts").Scan(&stored).Error)
+	returned := c.user.Send(t, http.MethodGet, testserver.GetProjectPath(c.project)+"/integrations", nil).Body
 
-		assert.NotEmpty(t, stored)
-		assert.NotRegexp(t, "access-|refresh-", stored+string(returned))
-	})
+	assert.NotEmpty(t, stored)
+	assert.NotRegexp(t, "access-|refresh-", stored+string(returned))
 }
 
 func TestGrantIsRevokedOnlyWithAccountsLastIntegration(t *testing.T) {

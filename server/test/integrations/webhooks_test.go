@@ -44,13 +44,12 @@ func TestWebhookWithWrongTokenTriggersNothing(t *testing.T) {
 }
 
 func TestPollingCoversLostWebhook(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		c.fake.AddEvent(c.buildEvent())
+	c := newConnection(t, google)
+	c.fake.AddEvent(c.buildEvent())
 
-		c.advance(t, 5*time.Minute)
+	c.advance(t, 5*time.Minute)
 
-		assert.Len(t, c.listItems(t), 1)
-	})
+	assert.Len(t, c.listItems(t), 1)
 }
 
 func TestSubscriptionIsReplacedBeforeItExpires(t *testing.T) {

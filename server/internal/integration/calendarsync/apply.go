@@ -66,7 +66,7 @@ func (r *syncRun) applyEvent(write *access.Write, eventLink *link, event calenda
 	}
 	isRestored := eventLink.State == stateCancelled || eventLink.State == stateDeleted
 	if isRestored && !event.IsExcluded && target != nil && target.DeletedAt != nil {
-		if err := r.ignoreRefusal(r.items.Restore(write, target, r.origin)); err != nil {
+		if err := r.items.Restore(write, target, r.origin); err != nil && !isRefusal(err) {
 			return err
 		}
 	}
@@ -91,23 +91,16 @@ func (r *syncRun) applyEvent(write *access.Write, eventLink *link, event calenda
 // mergeIntoItem merges the link's unmerged event, and saves a conflict's loser as a comment.
 func (r *syncRun) mergeIntoItem(write *access.Write, eventLink *link, target *item.Item) error {
 	event := *eventLink.UnmergedEvent
-	itemFields, itemUpdatedAt := getItemFields(target), target.ContentUpdatedAt
-	result := eventLink.merge(itemFields, itemUpdatedAt, event)
+	itemFields := getItemFields(target)
+	result := eventLink.merge(itemFields, target.ContentUpdatedAt, event)
 
-	if !result.imported.isEmpty() {
-		request := buildItemUpdate(target, buildPatch(fitToItem(event.Fields), result.imported))
-		if _, err := r.items.Update(write, target, request, r.origin); r.ignoreRefusal(err) != nil {
-			return err
-		}
-		// A conflict with a third calendar compares the times of the edits, not of their import.
-		err := write.Tx.Exec("UPDATE items SET content_updated_at = greatest(?::timestamptz, ?) WHERE id = ?", itemUpdatedAt, event.UpdatedAt, target.ID).Error
-		if err != nil {
-			return fmt.Errorf("set content_updated_at of item %s: %w", target.ID, err)
-		}
-	}
-
-	var err error
+	err := r.importFields(write, eventLink, target, event, result.imported)
 	switch {
+	case isRefusal(err):
+		// The item's unchanged fields must not count as edits, or a push would revert the event.
+		eventLink.ItemDigest.copyFields(computeDigest(itemFields), result.imported)
+		err = r.addSystemComment(write, *target, "A change from %s isn’t shown here, because Tercet can’t store it.")
+	case err != nil:
 	case result.isItemOverwritten:
 		err = r.addVersionComment(write, *target, "A newer edit in %s replaced this version:", itemFields)
 	case result.isEventOverwritten:
@@ -120,6 +113,24 @@ func (r *syncRun) mergeIntoItem(write *access.Write, eventLink *link, target *it
 		eventLink.ItemVersion = target.Version
 	}
 	return updateLink(write.Tx.DB, eventLink)
+}
+
+// importFields copies the selected fields of event into target.
+func (r *syncRun) importFields(write *access.Write, eventLink *link, target *item.Item, event calendar.Event, selected fieldSet) error {
+	if selected.isEmpty() {
+		return nil
+	}
+	itemUpdatedAt := target.ContentUpdatedAt
+	request := buildItemUpdate(target, buildPatch(fitToItem(event.Fields), selected))
+	if _, err := r.items.Update(write, target, request, r.origin); err != nil {
+		return err
+	}
+	// A conflict with a third calendar compares the times of the edits, not of their import.
+	err := write.Tx.Exec("UPDATE items SET content_updated_at = greatest(?::timestamptz, ?) WHERE id = ?", itemUpdatedAt, event.UpdatedAt, target.ID).Error
+	if err != nil {
+		return fmt.Errorf("set content_updated_at of item %s: %w", target.ID, err)
+	}
+	return markMeetingCopiesSynced(write.Tx.DB, eventLink, selected)
 }
 
 // applyDeletion deletes the item of a deleted event, restorably, if the installer may delete it.
@@ -146,13 +157,10 @@ func (r *syncRun) applyDeletion(write *access.Write, eventLink *link) error {
 	return updateLink(write.Tx.DB, eventLink)
 }
 
-// ignoreRefusal logs a change that the item's rules refuse, so that it blocks no other event.
-func (r *syncRun) ignoreRefusal(err error) error {
-	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal && refusal.Status < http.StatusInternalServerError {
-		r.logger.Warn("skipped a calendar change", "error", err)
-		return nil
-	}
-	return err
+// isRefusal reports whether the item's rules refused a change, which must block no other event.
+func isRefusal(err error) bool {
+	refusal, isAppError := errors.AsType[*apperror.Error](err)
+	return isAppError && refusal.Status < http.StatusInternalServerError
 }
 
 func (r *syncRun) saveLink(ctx context.Context, updated *link) error {

@@ -37,6 +37,14 @@ func (s fieldSet) isEmpty() bool {
 	return s == fieldSet{}
 }
 
+func (d *digest) copyFields(source digest, selected fieldSet) {
+	for field := range fieldCount {
+		if selected[field] {
+			d[field] = source[field]
+		}
+	}
+}
+
 func computeDigest(fields calendar.Fields) digest {
 	schedule := fields.Schedule
 	return digest{

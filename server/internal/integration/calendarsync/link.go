@@ -65,7 +65,7 @@ func (link) TableName() string {
 
 // isCurrent reports whether the link has already recorded this version of event.
 func (l *link) isCurrent(event calendar.Event) bool {
-	if l.State != stateLinked || l.ETag != event.ETag || event.IsExcluded {
+	if l.State != stateLinked || l.EventID != event.ID || l.ETag != event.ETag || event.IsExcluded {
 		return false
 	}
 	if l.UnmergedEvent != nil {
@@ -96,11 +96,7 @@ func (l *link) listUnsentFields(itemDigest digest) (unsent fieldSet) {
 
 // beginWrite must be stored before the request, so that a pull recognizes the write as our own.
 func (l *link) beginWrite(itemDigest digest, written fieldSet) {
-	for field := range fieldCount {
-		if written[field] {
-			l.SentDigest[field] = itemDigest[field]
-		}
-	}
+	l.SentDigest.copyFields(itemDigest, written)
 }
 
 // finishWrite records the provider's response to the write that beginWrite announced.

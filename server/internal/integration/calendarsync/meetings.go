@@ -89,3 +89,32 @@ func (r *syncRun) findLinkableMeetings(write *access.Write, events []calendar.Ev
 	}
 	return linkable, nil
 }
+
+// hasMeetingOfItem reports whether this calendar holds the item's meeting under another item. A
+// private project has two items for one meeting when its second importer cannot see the first.
+func (r *syncRun) hasMeetingOfItem(ctx context.Context, itemID uuid.UUID) (bool, error) {
+	var count int64
+	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
+		return r.selectLinks(tx.DB).Where(`state = ? AND meeting_key = ANY(ARRAY(
+			SELECT meeting_key FROM calendar_links WHERE item_id = ? AND meeting_key <> ''))`, stateLinked, itemID).Count(&count).Error
+	})
+	return count > 0, err
+}
+
+// markMeetingCopiesSynced records that the imported fields need no push to the other copies of the
+// same meeting. The provider distributes the organizer's changes itself, and reformats them on the
+// way: pushing an attendee's text back would mail every attendee, and cause the next change.
+func markMeetingCopiesSynced(db *gorm.DB, source *link, imported fieldSet) error {
+	var copies []*link
+	err := db.Where("item_id = ? AND meeting_key = ? AND meeting_key <> '' AND id <> ?", source.ItemID, source.MeetingKey, source.ID).Find(&copies).Error
+	if err != nil {
+		return fmt.Errorf("list meeting copies of item %s: %w", source.ItemID, err)
+	}
+	for _, meetingCopy := range copies {
+		meetingCopy.ItemDigest.copyFields(source.ItemDigest, imported)
+		if err := db.Model(meetingCopy).Select("item_digest").Updates(meetingCopy).Error; err != nil {
+			return fmt.Errorf("update calendar link %s: %w", meetingCopy.ID, err)
+		}
+	}
+	return nil
+}

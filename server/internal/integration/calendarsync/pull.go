@@ -8,11 +8,10 @@ import (
 	"slices"
 	"time"
 
-	"github.com/google/uuid"
-
 	"tercet/server/internal/access"
 	"tercet/server/internal/database"
 	"tercet/server/internal/integration/calendar"
+	"tercet/server/internal/integration/provider"
 )
 
 // The sync window, in days from now.
@@ -42,7 +41,9 @@ func (r *syncRun) pullChanges(ctx context.Context) error {
 			return fmt.Errorf("decode sync cursor: %w", err)
 		}
 		err := r.pullFrom(ctx, cursor)
-		needsFullList := errors.Is(err, calendar.ErrCursorExpired) || (err == nil && r.now.Sub(cursor.ListedAt) >= fullListInterval)
+		// Providers also answer an unusable cursor with an undocumented 400, which no retry repairs.
+		isCursorInvalid := errors.Is(err, calendar.ErrCursorExpired) || errors.Is(err, provider.ErrRejected)
+		needsFullList := isCursorInvalid || (err == nil && r.now.Sub(cursor.ListedAt) >= fullListInterval)
 		if !needsFullList {
 			return err
 		}
@@ -106,6 +107,9 @@ func (r *syncRun) applyListedEvents(ctx context.Context, events []calendar.Event
 			changed = append(changed, event)
 		}
 	}
+	if unlinked, err = r.omitOtherProjectsEvents(ctx, unlinked); err != nil {
+		return err
+	}
 	if unlinked, err = r.omitDuplicateMeetings(ctx, unlinked); err != nil || len(unlinked)+len(changed) == 0 {
 		return err
 	}
@@ -129,30 +133,6 @@ func (r *syncRun) applyListedEvent(write *access.Write, eventLink *link, event c
 	}
 	eventLink.EventID, eventLink.NeedsCheck = event.ID, true
 	return updateLink(write.Tx.DB, eventLink)
-}
-
-// findEventLinks maps event IDs to links, including links whose creation lost its response.
-func (r *syncRun) findEventLinks(ctx context.Context, events []calendar.Event) (map[string]*link, error) {
-	var eventIDs []string
-	var creationKeys []uuid.UUID
-	for _, event := range events {
-		eventIDs, creationKeys = append(eventIDs, event.ID), append(creationKeys, event.CreationKey)
-	}
-	var known, creating []*link
-	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
-		return errors.Join(
-			r.selectLinks(tx.DB).Where("event_id IN ?", eventIDs).Find(&known).Error,
-			r.selectLinks(tx.DB).Where("event_id = '' AND id IN ?", creationKeys).Find(&creating).Error)
-	})
-
-	links := map[string]*link{}
-	for _, found := range known {
-		links[found.EventID] = found
-	}
-	for _, found := range creating {
-		links[eventIDs[slices.Index(creationKeys, found.ID)]] = found
-	}
-	return links, err
 }
 
 // markUncertainLinks flags the links whose event may be deleted: those that changes names, and

@@ -64,7 +64,12 @@ func (r *syncRun) takePushStep(ctx context.Context, source *item.Item, itemLink 
 	switch {
 	case source.DeletedAt != nil:
 		return true, r.pushDeletion(ctx, source, itemLink)
-	case itemLink == nil || itemLink.State == stateCancelled || itemLink.State == stateDeleted:
+	case itemLink == nil:
+		if hasMeeting, err := r.hasMeetingOfItem(ctx, source.ID); hasMeeting || err != nil {
+			return true, err
+		}
+		return r.createEvent(ctx, source, nil)
+	case itemLink.State == stateCancelled || itemLink.State == stateDeleted:
 		return r.createEvent(ctx, source, nil)
 	case itemLink.State == stateCreating:
 		return r.createEvent(ctx, source, itemLink)

@@ -16,7 +16,7 @@ var errCursorReset = errors.New("cursor has expired")
 var errorsByTag = map[string]error{
 	"invalid_access_token": provider.ErrGrantRevoked,
 	"user_suspended":       provider.ErrGrantRevoked,
-	"missing_scope":        provider.ErrScopeMissing,
+	"missing_scope":        provider.ErrGrantRevoked,
 
 	"not_found":           provider.ErrTargetMissing,
 	"not_folder":          provider.ErrTargetMissing,

@@ -35,8 +35,8 @@ func enqueueUpload(write *access.Write, _ *item.Item, added attachment.Attachmen
 		return nil
 	}
 	result := write.Tx.Exec(`
-		INSERT INTO dropbox_uploads (project_id, folder_id, attachment_id, file_name)
-		SELECT project_id, target_id, ?, ? FROM integrations
+		INSERT INTO dropbox_uploads (project_id, installed_by, attachment_id, file_name)
+		SELECT project_id, installed_by, ?, ? FROM integrations
 		WHERE project_id = ? AND kind = 'dropbox' AND target_id <> ''
 		ON CONFLICT DO NOTHING`, added.ID, added.FileName, write.ProjectID)
 	if result.Error != nil || result.RowsAffected == 0 {
@@ -46,7 +46,7 @@ func enqueueUpload(write *access.Write, _ *item.Item, added attachment.Attachmen
 }
 
 func (r *syncRun) selectUploads(db *gorm.DB) *gorm.DB {
-	return db.Model(&pendingUpload{}).Where("dropbox_uploads.project_id = ? AND folder_id = ?", r.session.ProjectID, r.session.TargetID)
+	return db.Model(&pendingUpload{}).Where("dropbox_uploads.project_id = ? AND installed_by = ?", r.session.ProjectID, r.session.InstalledBy)
 }
 
 // listUploadIDs returns the attachments to upload, oldest first. An upload waits while its item is

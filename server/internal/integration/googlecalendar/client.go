@@ -32,6 +32,10 @@ func (c *calendarClient) ListChanges(ctx context.Context, cursor string, window 
 
 	var changes calendar.Changes
 	err := call.Pages(ctx, func(page *calendarapi.Events) error {
+		// This role lists every event without its text, which would erase the items' titles and bodies.
+		if page.AccessRole == "freeBusyReader" {
+			return fmt.Errorf("%w: accessRole is %s", provider.ErrTargetForbidden, page.AccessRole)
+		}
 		for _, resource := range page.Items {
 			if resource.Status == "cancelled" {
 				changes.UncertainIDs = append(changes.UncertainIDs, resource.Id)
