@@ -2459,8 +2459,9 @@ components:
             without one.
     IntegrationState:
       type: string
-      description: "`error` means that the grant is invalid, and only reconnecting
-        resumes sync."
+      description: "`error` means that the provider's grant is revoked or expired, and
+        only reconnecting resumes sync. An integration that is disconnected, or
+        whose permission is revoked, is no longer listed."
       enum:
         - needs_target
         - connected
