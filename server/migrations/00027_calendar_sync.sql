@@ -13,6 +13,7 @@ CREATE TABLE calendar_links (
     event_id         text NOT NULL,
     series_id        text NOT NULL,
     meeting_key      text NOT NULL,
+    invitation_id    text NOT NULL,
     etag             text NOT NULL,
     event_updated_at timestamptz NOT NULL,
     event_ends_at    timestamptz NOT NULL,

@@ -49,10 +49,10 @@ func TestLosingAccessToItemStopsItsSyncAndDeletesNothing(t *testing.T) {
 	assert.Equal(t, eventStart, c.getOnlyItem(t).StartAt.MustGet())
 }
 
-func connectTwoAttendees(t *testing.T) (organizer, attendee *connection) {
-	organizer = newConnection(t, google)
-	organizer.makeTransparent(t)
-	return organizer, connectCalendar(t, addInstaller(t, organizer.user, organizer.project), organizer.project, outlook, "luis@example.com")
+func connectTwoAttendees(t *testing.T) (owner, contributor *connection) {
+	owner = newConnection(t, google)
+	owner.makeTransparent(t)
+	return owner, connectCalendar(t, addInstaller(t, owner.user, owner.project), owner.project, outlook, "luis@example.com")
 }
 
 func TestMeetingInTwoCalendarsIsOneItem(t *testing.T) {
@@ -85,6 +85,22 @@ func TestInvitationThatArrivesAfterOurCopyMakesNoSecondItem(t *testing.T) {
 
 	assert.Len(t, organizer.listItems(t), 1)
 	assert.Len(t, organizer.listEvents(), 1)
+}
+
+func TestRemovingOurCopyBesideInvitationDoesNotCancelMeeting(t *testing.T) {
+	owner, organizer := connectTwoAttendees(t)
+	organizer.importEvent(t, setSharedUID)
+	copied := owner.getOnlyEvent(t)
+	invitation := owner.fake.AddEvent(owner.buildEvent(setSharedUID))
+	owner.sync(t)
+
+	owner.fake.DeleteEvent(copied.ID)
+	owner.sync(t)
+	owner.passUndoPeriod(t)
+
+	assert.Len(t, organizer.listEvents(), 1)
+	assert.Equal(t, invitation.ID, owner.getOnlyEvent(t).ID)
+	assert.Len(t, owner.getOnlyItem(t).ExternalRefs, 2)
 }
 
 func TestDecliningMeetingDoesNotCancelItForOrganizer(t *testing.T) {

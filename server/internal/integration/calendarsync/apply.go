@@ -43,6 +43,12 @@ func (r *syncRun) checkLinks(ctx context.Context) error {
 // checkLink applies the current state of the link's event.
 func (r *syncRun) checkLink(ctx context.Context, checked *link) error {
 	event, err := r.calendar.GetEvent(ctx, checked.EventID)
+	if errors.Is(err, calendar.ErrEventNotFound) && checked.hasUnlinkedInvitation() && !checked.IsDeleting {
+		// The user removed a duplicate. Deleting the item would cancel the organizer's meeting.
+		checked.EventID = checked.InvitationID
+		checked.unlink(stateDetached)
+		return r.checkLink(ctx, checked)
+	}
 	if errors.Is(err, calendar.ErrEventNotFound) {
 		return r.session.Write(ctx, func(write *access.Write) error { return r.applyDeletion(write, checked) })
 	}

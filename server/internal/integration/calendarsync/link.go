@@ -43,6 +43,10 @@ type link struct {
 	EventUpdatedAt time.Time
 	EventEndsAt    time.Time
 
+	// InvitationID names the calendar's own event for the item's meeting, if that arrived after Tercet
+	// had created the event in EventID. updateLink does not write it.
+	InvitationID string
+
 	// ItemVersion is the item's version that has nothing left to push.
 	ItemVersion int64
 	// ItemDigest and EventDigest describe each side as last synced. They differ where text was cut
@@ -72,6 +76,11 @@ func (l *link) isCurrent(event calendar.Event) bool {
 		return computeDigest(l.UnmergedEvent.Fields) == computeDigest(event.Fields)
 	}
 	return l.EventDigest == computeDigest(event.Fields)
+}
+
+// hasUnlinkedInvitation reports whether the link's event duplicates an invitation in its calendar.
+func (l *link) hasUnlinkedInvitation() bool {
+	return l.InvitationID != "" && l.InvitationID != l.EventID
 }
 
 // recordEvent links event, and leaves the digests to the caller.
@@ -133,7 +142,7 @@ func (r *syncRun) findLink(db *gorm.DB, itemID uuid.UUID) (*link, error) {
 }
 
 func updateLink(db *gorm.DB, updated *link) error {
-	if err := db.Model(updated).Select("*").Updates(updated).Error; err != nil {
+	if err := db.Model(updated).Select("*").Omit("invitation_id").Updates(updated).Error; err != nil {
 		return fmt.Errorf("update calendar link %s: %w", updated.ID, err)
 	}
 	return nil

@@ -46,27 +46,43 @@ func (r *syncRun) findKnownMeetings(db *gorm.DB, events []calendar.Event) (known
 	return known, err
 }
 
-// omitDuplicateMeetings drops the meetings whose item Tercet has already copied to this calendar.
-func (r *syncRun) omitDuplicateMeetings(ctx context.Context, events []calendar.Event) ([]calendar.Event, error) {
+// mapCopiedItems maps meeting keys to the items that this calendar links with another event.
+func (k knownMeetings) mapCopiedItems() map[string]uuid.UUID {
+	itemIDs := map[string]uuid.UUID{}
+	for _, meeting := range k.links {
+		if ownKey, hasOwnLink := k.ownMeetingKeys[meeting.ItemID]; hasOwnLink && ownKey != meeting.MeetingKey && meeting.State == stateLinked {
+			itemIDs[meeting.MeetingKey] = meeting.ItemID
+		}
+	}
+	return itemIDs
+}
+
+// omitDuplicateMeetings drops the meetings whose item Tercet has already copied to this calendar,
+// and records each as the invitation of that copy's link.
+func (r *syncRun) omitDuplicateMeetings(ctx context.Context, events []calendar.Event) (remaining []calendar.Event, err error) {
 	if len(events) == 0 {
 		return nil, nil
 	}
-	var known knownMeetings
-	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) (err error) {
-		known, err = r.findKnownMeetings(tx.DB, events)
-		return err
+	err = r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
+		known, err := r.findKnownMeetings(tx.DB, events)
+		if err != nil {
+			return err
+		}
+		copiedItemIDs := known.mapCopiedItems()
+		for _, event := range events {
+			itemID, isCopied := copiedItemIDs[event.MeetingKey]
+			if !isCopied {
+				remaining = append(remaining, event)
+			} else if err := r.selectLinks(tx.DB).Where("item_id = ?", itemID).Update("invitation_id", event.ID).Error; err != nil {
+				return err
+			}
+		}
+		return nil
 	})
 	if err != nil {
-		return nil, fmt.Errorf("find known meetings: %w", err)
+		return nil, fmt.Errorf("omit duplicate meetings: %w", err)
 	}
-
-	isCopied := map[string]bool{}
-	for _, meeting := range known.links {
-		if ownKey, hasOwnLink := known.ownMeetingKeys[meeting.ItemID]; hasOwnLink && ownKey != meeting.MeetingKey && meeting.State == stateLinked {
-			isCopied[meeting.MeetingKey] = true
-		}
-	}
-	return slices.DeleteFunc(events, func(event calendar.Event) bool { return isCopied[event.MeetingKey] }), nil
+	return remaining, nil
 }
 
 // findLinkableMeetings maps meeting keys to other calendars' links, for the items that the installer
