@@ -63,7 +63,7 @@ func loadVisible(db *gorm.DB, userID, filterID uuid.UUID) (Filter, error) {
 // FindDefault returns the default filter of userID, and whether there is one.
 func FindDefault(db *gorm.DB, userID uuid.UUID) (Filter, bool, error) {
 	var found Filter
-	result := queryVisible(db, userID).Where("default_filters.user_id IS NOT NULL").Find(&found)
+	result := queryVisible(database.CachePlans(db), userID).Where("default_filters.user_id IS NOT NULL").Find(&found)
 	if result.Error != nil {
 		return Filter{}, false, fmt.Errorf("load default filter of user %s: %w", userID, result.Error)
 	}
