@@ -1,5 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
+import type { ApiClient } from '../api/apiClient';
 import { fetchAllPages } from '../api/fetchAllPages';
 import type { Account } from './Account';
 import { queryKeys } from './queryKeys';
@@ -29,12 +30,15 @@ export function getMembersOptions({ api }: Account, projectId: string) {
   });
 }
 
+export function fetchTags(api: ApiClient, projectId: string) {
+  return fetchAllPages((cursor) =>
+    api.get('/projects/{id}/tags', { path: { id: projectId }, query: { cursor } }),
+  );
+}
+
 export function getTagsOptions({ api }: Account, projectId: string) {
   return queryOptions({
     queryKey: queryKeys.projectResource(projectId, 'tags'),
-    queryFn: () =>
-      fetchAllPages((cursor) =>
-        api.get('/projects/{id}/tags', { path: { id: projectId }, query: { cursor } }),
-      ),
+    queryFn: () => fetchTags(api, projectId),
   });
 }

@@ -4,6 +4,7 @@ import { getFiltersOptions } from '../filterQueries';
 import { FOCUS_QUERY_KEY } from '../focusQueries';
 import { removeRow, upsertRow } from '../queryRows';
 import { defineMutation } from '../queue/defineMutation';
+import { replaceId } from './replaceId';
 
 /** `tagNames` is never sent; it lets a queued filter match across projects. */
 export type FilterFields = Omit<Filter, 'id' | 'projectId' | 'ownerId' | 'canEdit' | 'createdAt'>;
@@ -23,6 +24,11 @@ function commitFilter(account: Account, filter: Filter): void {
   refetchFocus(account);
 }
 
+/** A tag without a replacement stays, since removing it could widen the filter. */
+function replaceFilterTag(tagIds: string[], tagId: string, replacementId?: string): string[] {
+  return replacementId ? replaceId(tagIds, tagId, replacementId) : tagIds;
+}
+
 const create = defineMutation<FilterTarget & FilterFields, Filter>({
   kind: 'filter.create',
   operation: 'create',
@@ -32,6 +38,10 @@ const create = defineMutation<FilterTarget & FilterFields, Filter>({
   send: (api, { tagNames: _, ...body }) => api.post('/filters', { body }),
   commit: commitFilter,
   getTagIds: ({ tagIds }) => tagIds,
+  replaceTag: (variables, tagId, replacementId) => ({
+    ...variables,
+    tagIds: replaceFilterTag(variables.tagIds, tagId, replacementId),
+  }),
 });
 
 const update = defineMutation<
@@ -46,6 +56,10 @@ const update = defineMutation<
     api.patch('/filters/{id}', { path: { id }, body }),
   commit: commitFilter,
   getTagIds: ({ patch }) => patch.tagIds ?? [],
+  replaceTag: ({ patch, ...target }, tagId, replacementId) => ({
+    ...target,
+    patch: { ...patch, tagIds: replaceFilterTag(patch.tagIds ?? [], tagId, replacementId) },
+  }),
 });
 
 const remove = defineMutation<FilterTarget & { name: string }, Filter, void>({

@@ -5,6 +5,7 @@ import { adjustProjectCounts } from '../items/projectCounts';
 import { queryKeys } from '../queryKeys';
 import { defineMutation } from '../queue/defineMutation';
 import { joinTypedText } from './joinTypedText';
+import { replaceId } from './replaceId';
 
 interface ItemTarget {
   id: string;
@@ -30,7 +31,10 @@ function reportSkippedIds({ status }: Account, { title, skippedAssigneeIds, skip
 /** Moves the cached counts with the item, so that they do not jump back until they are refetched. */
 function commitItem(account: Account, item: Item): void {
   const before = account.items.getItem(item.id);
-  account.items.upsertItems([item]);
+  // An uncached item that the feed has passed was removed or hidden after this write.
+  if (before || !account.feed.hasReadVersion(item.projectId, item.version)) {
+    account.items.upsertItems([item]);
+  }
   const after = account.items.getItem(item.id);
   account.queryClient.setQueryData<Project[]>(queryKeys.projects, (projects) =>
     projects?.map((project) => adjustProjectCounts(project, before, after, account.getViewer())),
@@ -52,9 +56,9 @@ const create = defineMutation<ItemTarget & { body: CreateItemRequest }, Item>({
     api.post('/projects/{id}/items', { path: { id: projectId }, body: { ...body, id } }),
   commit: commitItem,
   getTagIds: ({ body }) => body.tagIds ?? [],
-  omitTag: (variables, tagId) => ({
-    ...variables,
-    body: { ...variables.body, tagIds: variables.body.tagIds?.filter((id) => id !== tagId) },
+  replaceTag: ({ body, ...target }, tagId, replacementId) => ({
+    ...target,
+    body: { ...body, tagIds: replaceId(body.tagIds ?? [], tagId, replacementId) },
   }),
 });
 
@@ -73,12 +77,12 @@ const update = defineMutation<ItemTarget & { title: string; patch: UpdateItemReq
   send: (api, { id, patch }) => api.patch('/items/{id}', { path: { id }, body: patch }),
   commit: commitItem,
   getTagIds: ({ patch }) => [...(patch.addTagIds ?? []), ...(patch.removeTagIds ?? [])],
-  omitTag: ({ patch, ...target }, tagId) => ({
+  replaceTag: ({ patch, ...target }, tagId, replacementId) => ({
     ...target,
     patch: {
       ...patch,
-      addTagIds: patch.addTagIds?.filter((id) => id !== tagId),
-      removeTagIds: patch.removeTagIds?.filter((id) => id !== tagId),
+      addTagIds: replaceId(patch.addTagIds ?? [], tagId, replacementId),
+      removeTagIds: replaceId(patch.removeTagIds ?? [], tagId, replacementId),
     },
   }),
 });

@@ -18,6 +18,7 @@ import {
 } from '../quickNoteQueries';
 import { storeQuickNote } from '../storeQuickNote';
 import { joinTypedText } from './joinTypedText';
+import { replaceId } from './replaceId';
 
 type NoteMutation<Variables, Response = QuickNote> = MutationDefinition<
   QuickNoteTarget & Variables,
@@ -89,10 +90,11 @@ const updateTags: NoteMutation<{ addTagIds: string[]; removeTagIds: string[] }> 
   send: (api, { id, addTagIds, removeTagIds }) =>
     api.patch('/quick-notes/{id}', { path: { id }, body: { addTagIds, removeTagIds } }),
   commit: storeQuickNote,
-  getTagIds: ({ addTagIds }) => addTagIds,
-  omitTag: (variables, tagId) => ({
+  getTagIds: ({ addTagIds, removeTagIds }) => [...addTagIds, ...removeTagIds],
+  replaceTag: (variables, tagId, replacementId) => ({
     ...variables,
-    addTagIds: variables.addTagIds.filter((id) => id !== tagId),
+    addTagIds: replaceId(variables.addTagIds, tagId, replacementId),
+    removeTagIds: replaceId(variables.removeTagIds, tagId, replacementId),
   }),
 };
 

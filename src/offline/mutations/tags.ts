@@ -1,6 +1,8 @@
+import { ApiError } from '../../api/ApiError';
 import type { Tag, UpdateTagRequest } from '../../api/schema.gen';
+import { normalizeTagName } from '../../utils/tags/normalizeTagName';
 import type { Account } from '../Account';
-import { getTagsOptions } from '../projectQueries';
+import { fetchTags, getTagsOptions } from '../projectQueries';
 import { removeRow, upsertRow } from '../queryRows';
 import { defineMutation } from '../queue/defineMutation';
 
@@ -13,13 +15,29 @@ function commitTag(account: Account, tag: Tag): void {
   upsertRow(account.queryClient, getTagsOptions(account, tag.projectId).queryKey, tag, []);
 }
 
+function isDuplicateError(error: unknown): boolean {
+  return error instanceof ApiError && error.fieldErrors.some(({ code }) => code === 'duplicate');
+}
+
+/** If someone else has added the name in the meantime, their tag is used. */
 const create = defineMutation<Tag, Tag>({
   kind: 'tag.create',
   operation: 'create',
   describe: ({ name }) => ({ summary: `Add tag “${name}”`, typedText: name }),
   apply: (current, tag) => current ?? tag,
-  send: (api, { projectId, ...body }) =>
-    api.post('/projects/{id}/tags', { path: { id: projectId }, body }),
+  async send(api, { projectId, ...body }) {
+    try {
+      return await api.post('/projects/{id}/tags', { path: { id: projectId }, body });
+    } catch (error) {
+      if (!isDuplicateError(error)) throw error;
+      const tags = await fetchTags(api, projectId);
+      const normalizedName = normalizeTagName(body.name);
+      const existingTag = tags.find(({ name }) => normalizeTagName(name) === normalizedName);
+      if (!existingTag) throw error;
+      return existingTag;
+    }
+  },
+  getSavedId: (tag) => tag.id,
   commit: commitTag,
 });
 

@@ -283,3 +283,26 @@ test('a response that arrives after its project was lost is not cached', async (
 
   expect(account.localItems.getItem(itemId)).toBeUndefined();
 });
+
+test('a file attached offline is uploaded although its item is then deleted and restored', async () => {
+  const item = buildItem();
+  const { backend, queue, deleteItem, restoreItem } = await openTestAccount({ items: [item] });
+  backend.on('POST /items/{id}/attachments', async ({ query }) => {
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    if (backend.items.get(item.id).deletedAt) throw new FakeProblem(404, 'not_found');
+    return { id: query.attachmentId };
+  });
+  const endOutage = backend.refuse('POST /items/{id}/restore', 503, 'unavailable');
+  backend.setOnline(false);
+  await queue.enqueue(attachmentMutations.upload, { id: 'photo', projectId, itemId: item.id });
+  await deleteItem(item);
+  await restoreItem(item);
+
+  backend.setOnline(true);
+  void queue.flush();
+  await runRetries();
+  endOutage();
+  await runRetries();
+
+  expect(queue.entries).toEqual([]);
+});

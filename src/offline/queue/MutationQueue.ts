@@ -8,6 +8,11 @@ import { QueueSender } from './QueueSender';
 import type { QueueStore } from './QueueStore';
 
 const ORPHAN_REASON = 'What it belongs to couldn’t be saved.';
+const DUPLICATE_REASON = 'Someone else had already added one with the same name.';
+
+function markRefused(entry: QueueEntry, reason: string): QueueEntry {
+  return { ...entry, status: 'refused', reason };
+}
 
 /** The durable queue through which every create and edit reaches the server, exactly once. */
 export class MutationQueue {
@@ -24,7 +29,7 @@ export class MutationQueue {
     this.state = store.state;
     this.sender = new QueueSender(store, account, fileStorage, {
       onSend: (entry) => this.unsentSequences.delete(entry.sequence),
-      onSuccess: (entry) => this.settle([], [entry]),
+      onSuccess: (entry, response) => this.complete(entry, response),
       onFailure: (entry, error) =>
         this.settle([{ ...entry, status: 'failed', reason: getErrorMessage(error) }]),
       onRefusal: (entry, error) => this.refuse(entry, getErrorMessage(error)),
@@ -136,21 +141,23 @@ export class MutationQueue {
     return isCoalescable && this.unsentSequences.delete(last.sequence) ? last : undefined;
   }
 
-  private findDependents(entry: QueueEntry) {
-    return findDependents(entry, this.entries, this.store.getDefinition);
+  private findDependents(entry: QueueEntry, replacementId?: string) {
+    return findDependents(entry, this.entries, this.store.getDefinition, replacementId);
+  }
+
+  private complete(entry: QueueEntry, response: unknown): Promise<void> {
+    const savedId = this.store.getDefinition(entry).getSavedId?.(response) ?? entry.variables.id;
+    if (savedId === entry.variables.id) return this.settle([], [entry]);
+    // The existing entity is someone else's, so a queued rename or delete does not move to it.
+    const { orphans, amended } = this.findDependents(entry, savedId);
+    const refused = orphans.map((orphan) => markRefused(orphan, DUPLICATE_REASON));
+    return this.settle([...refused, ...amended], [entry]);
   }
 
   private refuse(entry: QueueEntry, reason: string): Promise<void> {
     const { orphans, amended } = this.findDependents(entry);
-    return this.settle([
-      { ...entry, status: 'refused', reason },
-      ...orphans.map((orphan) => ({
-        ...orphan,
-        status: 'refused' as const,
-        reason: ORPHAN_REASON,
-      })),
-      ...amended,
-    ]);
+    const refused = orphans.map((orphan) => markRefused(orphan, ORPHAN_REASON));
+    return this.settle([markRefused(entry, reason), ...refused, ...amended]);
   }
 
   /** Records an outcome. If storage fails, the next start replays the entry, which is harmless. */

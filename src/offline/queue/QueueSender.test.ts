@@ -114,6 +114,21 @@ test('a conflict is merged and resent under a new idempotency key', async () => 
   expect(second.headers['Idempotency-Key']).not.toBe(first.headers['Idempotency-Key']);
 });
 
+test('a merged conflict is not reported as an outage', async () => {
+  const edit = buildDefinition({
+    send: jest.fn(waitForAbort),
+    resolveConflict: async () => target,
+  });
+  edit.send.mockRejectedValueOnce(new ApiError({ status: 409, code: 'version_mismatch' }));
+  const { queue } = await createQueue(edit);
+
+  await queue.enqueue(edit, target);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(edit.send).toHaveBeenCalledTimes(2);
+  expect(queue.state.getState().isRetrying).toBe(false);
+});
+
 test('saves coalesce, except with one that a request has carried', async () => {
   const edit = buildDefinition({
     send: waitForAbort,

@@ -13,7 +13,7 @@ const MAX_IMMEDIATE_RESEND_COUNT = 3;
 
 interface SenderListener {
   onSend(entry: QueueEntry): void;
-  onSuccess(entry: QueueEntry): Promise<void>;
+  onSuccess(entry: QueueEntry, response: unknown): Promise<void>;
   onFailure(entry: QueueEntry, error: unknown): Promise<void>;
   onRefusal(entry: QueueEntry, error: unknown): Promise<void>;
 }
@@ -151,7 +151,7 @@ export class QueueSender {
     if (!wasProjectLost()) await definition.commit(this.account, response, entry.variables);
     await this.account.cacheWriter.flush();
     this.failureCountsBySequence.delete(entry.sequence);
-    await this.listener.onSuccess(entry);
+    await this.listener.onSuccess(entry, response);
   }
 
   /** Changed variables are a different request, so they get a new key, stored before sending. */

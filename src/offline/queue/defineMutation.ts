@@ -63,8 +63,10 @@ export interface MutationDefinition<
   getFileUri?(variables: Variables): string;
   /** Names tags whose queued creation must be sent first. */
   getTagIds?(variables: Variables): string[];
-  /** Removes a tag whose creation was dropped, so that the rest of the change survives. */
-  omitTag?(variables: Variables, tagId: string): Variables;
+  /** Replaces or removes a tag that will never exist, so that the rest of the change survives. */
+  replaceTag?(variables: Variables, tagId: string, replacementId?: string): Variables;
+  /** Returns the ID of a create's entity, where `send` may resolve with an existing one. */
+  getSavedId?(response: Response): string;
 }
 
 /** The mutation kinds of one resource. */

@@ -9,23 +9,30 @@ function getParentIds({ variables: { projectId, itemId } }: QueueEntry): string[
 
 /**
  * Collects earlier entries, and answers whether a later one must wait for them: it changes the
- * same entity, or it refers to a project, item or tag that they create.
+ * same entity, deletes the item that they belong to, or refers to a project, item or tag that they
+ * create.
  */
 export class Prerequisites {
   private readonly changedIds = new Set<string>();
   private readonly createdIds = new Set<string>();
+  private readonly parentItemIds = new Set<string>();
 
   constructor(private readonly getDefinition: GetDefinition) {}
 
   add(entry: QueueEntry): void {
-    this.changedIds.add(entry.variables.id);
-    if (this.getDefinition(entry).operation === 'create') this.createdIds.add(entry.variables.id);
+    const { id, itemId } = entry.variables;
+    this.changedIds.add(id);
+    if (this.getDefinition(entry).operation === 'create') this.createdIds.add(id);
+    if (itemId) this.parentItemIds.add(itemId);
   }
 
   areRequiredBy(entry: QueueEntry): boolean {
+    const definition = this.getDefinition(entry);
     if (this.changedIds.has(entry.variables.id)) return true;
+    if (definition.operation === 'delete' && this.parentItemIds.has(entry.variables.id))
+      return true;
     if (this.createdIds.size === 0) return false;
-    const tagIds = this.getDefinition(entry).getTagIds?.(entry.variables) ?? [];
+    const tagIds = definition.getTagIds?.(entry.variables) ?? [];
     return [...getParentIds(entry), ...tagIds].some((id) => this.createdIds.has(id));
   }
 }
@@ -44,12 +51,14 @@ export function markBlockedEntries(entries: QueueEntry[], getDefinition: GetDefi
 
 /**
  * Returns what dropping `dropped` does to the later entries. Only a dropped create affects them:
- * `orphans` change or belong to the entity that will never exist, and `amended` used it as a tag.
+ * `orphans` change or belong to the entity that will never exist, and `amended` used it as a tag
+ * and now name `replacementId`, if given, in its place.
  */
 export function findDependents(
   dropped: QueueEntry,
   entries: readonly QueueEntry[],
   getDefinition: GetDefinition,
+  replacementId?: string,
 ): { orphans: QueueEntry[]; amended: QueueEntry[] } {
   const orphans: QueueEntry[] = [];
   const amended: QueueEntry[] = [];
@@ -61,8 +70,12 @@ export function findDependents(
     const definition = getDefinition(entry);
     if (entry.variables.id === droppedId || getParentIds(entry).includes(droppedId)) {
       orphans.push(entry);
-    } else if (definition.omitTag && definition.getTagIds?.(entry.variables).includes(droppedId)) {
-      amended.push({ ...entry, variables: definition.omitTag(entry.variables, droppedId) });
+    } else if (
+      definition.replaceTag &&
+      definition.getTagIds?.(entry.variables).includes(droppedId)
+    ) {
+      const variables = definition.replaceTag(entry.variables, droppedId, replacementId);
+      amended.push({ ...entry, variables });
     }
   }
   return { orphans, amended };

@@ -112,6 +112,22 @@ test('items that were requested before a reset are not cached after it', async (
   expect(account.items.getItem(hiddenItem.id)).toBeUndefined();
 });
 
+test('a write response that arrives after a reset is not cached', async () => {
+  const item = buildItem();
+  const { account, backend, queue, updateItem } = await openTestAccount({ items: [item] });
+  answerChangesOnce(backend, { reset: true });
+  backend.on('PATCH /items/{id}', async (_, callDefault) => {
+    const response = callDefault();
+    await account.syncProject(projectId);
+    return response;
+  });
+
+  await updateItem(item, { title: 'Book the field' });
+  await queue.flush();
+
+  expect(account.items.getItem(item.id)).toBeUndefined();
+});
+
 test('a lost project’s filters are removed', async () => {
   const { account } = await openTestAccount();
   const crossProjectFilter = buildFilter({ projectId: null });

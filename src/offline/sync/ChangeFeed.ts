@@ -50,6 +50,11 @@ export class ChangeFeed {
     return () => !this.cursorsByProject.has(projectId);
   }
 
+  hasReadVersion(projectId: string, version: number): boolean {
+    const cursor = this.cursorsByProject.get(projectId);
+    return cursor !== undefined && cursor.version >= version;
+  }
+
   /** Reads the feed in the background if it is behind `version`. The next poll repeats a failure. */
   catchUp(projectId: string, version: number): void {
     const cursor = this.cursorsByProject.get(projectId);
