@@ -67,7 +67,7 @@ test('acceptance 5: an unassigned task is hidden until the project is transparen
   await chooseFromProjectMenu(ownerPage, 'Edit project');
   await ownerPage.getByRole('radio', { name: 'Transparent' }).click();
   await pressButton(ownerPage, 'Save');
-  await expect(ownerPage.getByText('This reveals 1 item')).toBeVisible();
+  await expect(ownerPage.getByText('This reveals 1 Tak')).toBeVisible();
   await pressButton(ownerPage, 'Make transparent');
 
   await expect(contributorPage.getByText('Book the hall')).toBeVisible();

@@ -11,7 +11,7 @@ test('an imported spreadsheet appears in the item list', async ({ openPhone }) =
   await openImportExport(page, 'Spring Fair');
 
   await chooseImportFile(page, 'tasks.csv', 'Title;Tags\nBook the hall;venue\nPrint posters;');
-  await page.getByRole('button', { name: 'Import 2 items' }).click();
+  await page.getByRole('button', { name: 'Import 2 Taks' }).click();
 
   await expect(page.getByRole('button', { name: /^Book the hall/ })).toBeVisible();
 });
@@ -24,7 +24,7 @@ test('an import asks for the order of ambiguous dates', async ({ openPhone }) =>
 
   await chooseImportFile(page, 'tasks.csv', 'Title,Due\nBook the hall,03/04/2031');
   await page.getByRole('button', { name: 'Month first' }).click();
-  await page.getByRole('button', { name: 'Import 1 item' }).click();
+  await page.getByRole('button', { name: 'Import 1 Tak' }).click();
 
   await expect
     .poll(() => ana.listItems(project))

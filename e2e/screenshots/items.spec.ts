@@ -19,6 +19,7 @@ import {
 } from '../support/items';
 import { openProject, openTab, signIn } from '../support/navigation';
 import { closeSheet, getChip } from '../support/planning';
+import { holdRequests } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 
 const capture = (page: Page, name: string) => captureScreen(page, `items/${name}`);
@@ -51,7 +52,7 @@ test('lists', async ({ openPhone }) => {
   await capture(page, 'list-done');
 
   await openTab(page, 'People');
-  await getButton(page, 'Luis Ortega, all assigned items').click();
+  await getButton(page, 'Luis Ortega, all assigned Taks').click();
   await capture(page, 'assigned');
 });
 
@@ -59,12 +60,7 @@ test('list states', async ({ openPhone }) => {
   const ana = await createAccount();
   const project = await ana.createProject({ name: 'Spring Fair' });
   const page = await openPhone();
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route('**/items?*', async (route) => {
-    await failure;
-    await route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } });
-  });
+  const failRequests = await holdRequests(page, '**/items?*');
   await signIn(page, ana);
   await openProject(page, 'Spring Fair');
   await capture(page, 'list-loading');

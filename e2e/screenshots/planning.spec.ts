@@ -1,33 +1,17 @@
-import type { Page } from '@playwright/test';
-
 import { createAccount, createDemo, getRelativeDate } from '../support/accounts';
-import { expect, test } from '../support/fixtures';
+import { captureAfter } from '../support/captureAfter';
+import { test } from '../support/fixtures';
 import { openProject, openTab } from '../support/navigation';
+import { SMALL_PHONE } from '../support/phoneSizes';
 import { closeSheet, getChip, getTitleInput, searchFor, typeInQuickAdd } from '../support/planning';
 import { pressButton } from '../support/projects';
+import { holdRequests } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 
-const SMALL_PHONE = { width: 360, height: 640 };
 const LONG_TITLE = 'Agree the revised layout with the council, the school and every stallholder '
   .repeat(3)
   .slice(0, 200)
   .trim();
-
-async function captureAfter(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
-/** Holds the requests that match `url`, and returns the function that answers them with a 500. */
-async function holdRequests(page: Page, url: RegExp) {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route(url, async (route) => {
-    await failure;
-    await route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' }, json: {} });
-  });
-  return failRequests;
-}
 
 test('focus', async ({ openPhone }) => {
   const { ana, springFair } = await createDemo();
@@ -45,7 +29,7 @@ test('focus', async ({ openPhone }) => {
   await getTitleInput(page).fill('');
   await closeSheet(page);
 
-  await pressButton(page, 'Filter: My items');
+  await pressButton(page, 'Filter: My Taks');
   await captureAfter(page, 'Show in Focus', 'focus/choose-filter');
   await page.context().setOffline(true);
   await page.getByRole('radio', { name: 'Venue' }).click();

@@ -14,6 +14,7 @@ import {
   openNote,
   openNoteList,
 } from '../support/quickNotes';
+import { holdRequests } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 
 const handbook = {
@@ -119,12 +120,7 @@ test('loading, error, empty and over the limit', async ({ openPhone }) => {
   await ana.createProject({ name: 'Spring Fair' });
   const phone = await openPhone();
   await phone.setViewportSize({ width: 360, height: 640 });
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await phone.route('**/api/v1/projects/*/quick-notes*', async (route) => {
-    await failure;
-    await route.fulfill({ status: 500 });
-  });
+  const failRequests = await holdRequests(phone, '**/api/v1/projects/*/quick-notes*');
   await signIn(phone, ana);
   await openNoteList(phone);
   await captureScreen(phone, 'quickNotes/list-loading');

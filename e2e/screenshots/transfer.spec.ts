@@ -28,11 +28,11 @@ test('import and export', async ({ openPhone }) => {
   await captureScreen(page, 'transfer/preview-date-order');
 
   await page.getByRole('button', { name: 'Day first' }).click();
-  await expect(page.getByText('3 items to add')).toBeVisible();
+  await expect(page.getByText('3 Taks to add')).toBeVisible();
   await captureScreen(page, 'transfer/preview');
 
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Import 3 items' }).click();
+  await page.getByRole('button', { name: 'Import 3 Taks' }).click();
   await captureScreen(page, 'transfer/preview-failed');
 
   await page.getByRole('button', { name: 'Back' }).last().click();

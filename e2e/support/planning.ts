@@ -10,6 +10,8 @@ export function getTitleInput(page: Page) {
 
 export async function typeInQuickAdd(page: Page, text: string) {
   await page.getByRole('button', { name: 'New Tak' }).click();
+  // Filling an input that is still sliding in would scroll the sheet's container.
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
   await getTitleInput(page).fill(text);
 }
 

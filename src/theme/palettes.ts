@@ -40,8 +40,9 @@ export function getNextTagColor(tagCount: number): string {
   return selectPaletteColor(tagCount);
 }
 
-/** Returns the same color for `userId` on every device. */
-export function getAvatarColor(userId: string): string {
+/** Returns the color that `userId` hashes to, or the next one that is not in `usedColors`. */
+export function getAvatarColor(userId: string, usedColors: readonly string[] = []): string {
   const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return selectPaletteColor(checksum);
+  const candidates = tagPalette.map((_, offset) => selectPaletteColor(checksum + offset));
+  return candidates.find((color) => !usedColors.includes(color)) ?? selectPaletteColor(checksum);
 }

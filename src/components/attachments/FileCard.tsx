@@ -8,7 +8,7 @@ import { Icon, Spinner, Text, Touchable } from '../ui';
 
 interface FileCardProps extends PropsWithChildren {
   file: Pick<Attachment, 'fileName' | 'mimeType' | 'sizeBytes'>;
-  trailing: ReactNode;
+  trailing?: ReactNode;
   isBusy?: boolean;
   onPress?: () => void;
 }
@@ -19,7 +19,7 @@ export function FileCard({ file, trailing, isBusy, onPress, children }: FileCard
 
   return (
     <View style={styles.card}>
-      <Container onPress={onPress} style={styles.content}>
+      <Container onPress={onPress} style={[styles.content, !trailing && styles.inset]}>
         {isBusy ? (
           <Spinner />
         ) : (
@@ -36,7 +36,7 @@ export function FileCard({ file, trailing, isBusy, onPress, children }: FileCard
             >
               {file.fileName}
             </Text>
-            <Text variant="secondary" color="textSecondary">
+            <Text variant="secondary" color="textSecondary" style={styles.size}>
               {formatFileSize(file.sizeBytes)}
             </Text>
           </View>
@@ -65,7 +65,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.md,
     paddingVertical: spacing.sm,
   },
+  inset: { paddingRight: spacing.md },
   lines: { flex: 1, gap: spacing.xs },
   title: { flexDirection: 'row', gap: spacing.sm },
+  size: { flexShrink: 0 },
   name: { flexShrink: 1 },
 }));

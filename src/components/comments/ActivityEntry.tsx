@@ -27,7 +27,10 @@ export function ActivityEntry({ comment, activity, getName }: ActivityEntryProps
     <View style={styles.entry}>
       <Icon name={getActivityIcon(activity)} size={16} style={styles.icon} />
       <Text variant="metadata" color="textSecondary" style={styles.text}>
-        {comment.authorName} {description} · {formatTimestamp(comment.createdAt, context)}
+        {comment.authorName} {description}
+      </Text>
+      <Text variant="metadata" color="textSecondary">
+        {formatTimestamp(comment.createdAt, context)}
       </Text>
     </View>
   );

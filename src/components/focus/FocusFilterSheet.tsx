@@ -7,7 +7,7 @@ import { describeFilter } from '../../utils/filters/describeFilter';
 import { runReportingErrors } from '../../utils/runReportingErrors';
 import { ListRow, RadioRow, Sheet } from '../ui';
 
-export const OWN_ITEMS_LABEL = 'My items';
+export const OWN_ITEMS_LABEL = 'My Taks';
 
 /** Chooses the user's default filter. */
 export function FocusFilterSheet({ onClose }: { onClose: () => void }) {

@@ -26,13 +26,13 @@ export const NotificationRow = memo(function NotificationRow({
   const { icon, color } = NOTIFICATION_KINDS[kind];
   const { event, subject } = describeNotification(notification);
   const timeAgo = formatTimeAgo(createdAt, useNow());
-  const context = `${itemId ? projectName : 'Invitation'} · ${timeAgo}`;
+  const source = itemId ? projectName : 'Invitation';
   const kindFill = { backgroundColor: colors[color] };
 
   return (
     <Touchable
       feedback="highlight"
-      aria-label={[!read && 'Unread', `${event} ${subject}`, excerpt, context]
+      aria-label={[!read && 'Unread', `${event} ${subject}`, excerpt, source, timeAgo]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress(notification)}
@@ -62,9 +62,14 @@ export const NotificationRow = memo(function NotificationRow({
             {excerpt}
           </Text>
         )}
-        <Text variant="metadata" color="textSecondary" numberOfLines={2}>
-          {context}
-        </Text>
+        <View style={styles.context}>
+          <Text variant="metadata" color="textSecondary" numberOfLines={1} style={styles.source}>
+            {source}
+          </Text>
+          <Text variant="metadata" color="textSecondary" style={styles.time}>
+            · {timeAgo}
+          </Text>
+        </View>
       </View>
       <View style={[styles.dot, !read && styles.unreadDot]} />
     </Touchable>
@@ -101,6 +106,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   content: { flex: 1, gap: 2 },
+  context: { flexDirection: 'row', gap: spacing.xs },
+  source: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   excerpt: {
     marginVertical: spacing.xs,
     paddingLeft: spacing.sm,

@@ -16,7 +16,11 @@ import { TagLabels } from './TagLabels';
 function ProjectLabel({ projectId }: { projectId: string }) {
   const { project } = useProject(projectId);
   if (!project) return null;
-  return <MetadataLabel dotColor={coverColors[project.cover.color]} text={project.name} />;
+  return (
+    <View style={styles.project}>
+      <MetadataLabel dotColor={coverColors[project.cover.color]} text={project.name} />
+    </View>
+  );
 }
 
 export interface ItemMetadataProps {
@@ -75,5 +79,6 @@ export function ItemMetadata({ item, showProject = false, impliedDay }: ItemMeta
 }
 
 const styles = StyleSheet.create({
+  project: { maxWidth: '55%' },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 2 },
 });

@@ -16,9 +16,9 @@ import { SwipeActions } from './SwipeActions';
 
 const LEADING_WIDTH = 52;
 
-function Assignees({ item }: { item: Item }) {
-  const { getUsers } = useMemberLookup(item.projectId);
-  return <AvatarStack users={getUsers(item.assigneeIds)} />;
+function Assignees({ projectId, userIds }: { projectId: string; userIds: string[] }) {
+  const { getUsers } = useMemberLookup(projectId);
+  return <AvatarStack users={getUsers(userIds)} />;
 }
 
 export const ItemRow = memo(function ItemRow(props: ItemMetadataProps) {
@@ -26,7 +26,12 @@ export const ItemRow = memo(function ItemRow(props: ItemMetadataProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { markItem, rescheduleItem } = useItemActions();
-  const isMarked = isMarkedBy(item, useCurrentUser().id);
+  const viewerId = useCurrentUser().id;
+  const isMarked = isMarkedBy(item, viewerId);
+  // A list across projects is the viewer's own day, where their avatar would be on most rows.
+  const shownAssigneeIds = props.showProject
+    ? item.assigneeIds.filter((id) => id !== viewerId)
+    : item.assigneeIds;
   // Holds the item itself, since the list may recycle this row while the sheet is open.
   const [itemToReschedule, setItemToReschedule] = useState<Item | null>(null);
 
@@ -83,7 +88,9 @@ export const ItemRow = memo(function ItemRow(props: ItemMetadataProps) {
             </Text>
             <ItemMetadata {...props} />
           </View>
-          {item.assigneeIds.length > 0 && <Assignees item={item} />}
+          {shownAssigneeIds.length > 0 && (
+            <Assignees projectId={item.projectId} userIds={shownAssigneeIds} />
+          )}
         </Touchable>
         {hasCheckbox && (
           <Touchable

@@ -21,7 +21,8 @@ export function InviteSheet({ project, onClose }: { project: Project; onClose: (
   return (
     <Sheet padded title="Invite people" hasUnsavedChanges={formState.isDirty} onClose={onClose}>
       <Text variant="secondary" color="textSecondary">
-        They get a mail with the project’s name. {visibilityOptions[project.visibility].explanation}
+        They get an email with the project’s name.{' '}
+        {visibilityOptions[project.visibility].explanation}
       </Text>
       <FormTextField
         control={control}

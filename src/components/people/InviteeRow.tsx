@@ -9,7 +9,7 @@ import {
 } from '../../hooks/invitations/useProjectInvitations';
 import { spacing } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
-import { ActionMenu, Badge, IconButton, ListRow, Spinner } from '../ui';
+import { ActionMenu, Badge, IconButton, ListRow, Spinner, Text } from '../ui';
 import { WEEK_GRID_INSET } from './WeekGrid';
 
 export function InviteeRow({
@@ -29,26 +29,31 @@ export function InviteeRow({
     <>
       <ListRow
         icon="mail-outline"
-        title={invitation.email}
-        subtitle={`Sent ${formatTimeAgo(invitation.sentAt, nowMs)}`}
         divider={false}
         style={styles.row}
         trailing={
-          <View style={styles.trailing}>
-            {isBusy ? <Spinner /> : <Badge label="Invited" color="warning" outlined />}
-            {canManage && (
-              <IconButton
-                icon="ellipsis-horizontal"
-                label={`Manage invitation to ${invitation.email}`}
-                size={20}
-                color="textSecondary"
-                disabled={isBusy}
-                onPress={() => setIsMenuOpen(true)}
-              />
-            )}
-          </View>
+          canManage && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={`Manage invitation to ${invitation.email}`}
+              size={20}
+              color="textSecondary"
+              disabled={isBusy}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          )
         }
-      />
+      >
+        <Text numberOfLines={1} ellipsizeMode="middle">
+          {invitation.email}
+        </Text>
+        <View style={styles.status}>
+          {isBusy ? <Spinner /> : <Badge label="Invited" color="warning" outlined />}
+          <Text variant="metadata" color="textSecondary">
+            Sent {formatTimeAgo(invitation.sentAt, nowMs)}
+          </Text>
+        </View>
+      </ListRow>
       <ActionMenu
         visible={isMenuOpen}
         title={invitation.email}
@@ -69,5 +74,5 @@ export function InviteeRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: WEEK_GRID_INSET },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

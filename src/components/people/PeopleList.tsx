@@ -11,6 +11,7 @@ import { radii, sizes, spacing } from '../../theme';
 import type { DateContext, DayKey } from '../../utils/dates';
 import {
   Banner,
+  Card,
   CardSeparator,
   ErrorState,
   ListRow,
@@ -41,7 +42,11 @@ export function PeopleList({ project, weekStart, dateContext, onManage }: People
     return (
       <Skeleton style={styles.skeleton}>
         {[0, 1, 2].map((index) => (
-          <SkeletonBlock key={index} height={128} radius={radii.card} />
+          <Card key={index} style={styles.skeletonCard}>
+            <SkeletonBlock width="45%" height={18} />
+            <SkeletonBlock width="70%" />
+            <SkeletonBlock height={40} radius={radii.control} />
+          </Card>
         ))}
       </Skeleton>
     );
@@ -107,6 +112,7 @@ export function PeopleList({ project, weekStart, dateContext, onManage }: People
 const styles = StyleSheet.create({
   list: { padding: spacing.gutter, paddingBottom: sizes.floatingButtonClearance },
   skeleton: { padding: spacing.gutter, gap: spacing.md },
+  skeletonCard: { gap: spacing.md },
   footer: { marginTop: spacing.sm },
   hint: { padding: spacing.xl },
 });

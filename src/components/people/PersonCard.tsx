@@ -46,7 +46,7 @@ export function PersonCard({
     <Card role="group" aria-label={displayName} style={styles.card}>
       <View style={styles.row}>
         <Touchable
-          aria-label={`${displayName}, all assigned items`}
+          aria-label={`${displayName}, all assigned Taks`}
           onPress={() => openItems()}
           style={styles.person}
         >

@@ -31,13 +31,13 @@ function getWording(project: Project, person: UserSummary, isLeaving: boolean) {
   return isLeaving
     ? {
         title: `Leave “${project.name}”?`,
-        message: `You’ll lose access at once, and will need a new invitation from ${project.owner.displayName} to return. Your items and comments stay.`,
+        message: `You’ll lose access at once, and will need a new invitation from ${project.owner.displayName} to return. Your Taks and comments stay.`,
         action: 'Leave project',
         result: `You left “${project.name}”.`,
       }
     : {
         title: `Remove ${person.displayName}?`,
-        message: 'They’ll lose access at once. Their items and comments stay.',
+        message: 'They’ll lose access at once. Their Taks and comments stay.',
         action: 'Remove',
         result: `Removed ${person.displayName}.`,
       };

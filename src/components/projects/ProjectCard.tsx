@@ -79,7 +79,7 @@ export const ProjectCard = memo(function ProjectCard({ project, onPress }: Proje
             />
           </View>
           <ProgressBar
-            label="Items done"
+            label="Taks done"
             progress={doneItemCount / Math.max(1, doneItemCount + openItemCount)}
           />
         </View>
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

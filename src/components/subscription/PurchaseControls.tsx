@@ -53,7 +53,7 @@ export function PurchaseControls({ subscription }: { subscription: Subscription 
       />
       <Text variant="metadata" color="textSecondary" align="center">
         {canPurchase
-          ? 'You’ll see the price before you pay. Projects, people, items and notes are always free.'
+          ? 'You’ll see the price before you pay. Projects, people, Taks and quick notes are always free.'
           : 'Purchases aren’t available on this server. Ask whoever runs it to turn on Pro for you.'}
       </Text>
       <TextButton

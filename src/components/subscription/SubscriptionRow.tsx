@@ -11,6 +11,7 @@ export function SubscriptionRow() {
 
   return (
     <ListRow
+      icon="star-outline"
       title="Subscription"
       value={subscription && entitlementLabels[subscription.entitlement]}
       onPress={() => navigation.navigate('Paywall')}

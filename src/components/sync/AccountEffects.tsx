@@ -1,6 +1,7 @@
 import { usePendingPhoto } from '../../hooks/attachments/usePendingPhoto';
 import { useAlertResponses } from '../../hooks/inbox/useAlertResponses';
 import { useDeviceAlerts } from '../../hooks/inbox/useDeviceAlerts';
+import { useAvatarColorAssignment } from '../../hooks/projects/useAvatarColorAssignment';
 import { useUserRefresh } from '../../hooks/session/useUserRefresh';
 import { useRefusalMessages } from '../../hooks/sync/useRefusalMessages';
 
@@ -10,6 +11,7 @@ export function AccountEffects() {
   useRefusalMessages();
   useDeviceAlerts();
   useAlertResponses();
+  useAvatarColorAssignment();
   usePendingPhoto();
   return null;
 }

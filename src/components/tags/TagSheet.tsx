@@ -44,7 +44,7 @@ export function TagSheet({ projectId, projectTags, tag, onClose }: TagSheetProps
     const isConfirmed = await confirmAction({
       title: `Delete “${name}”?`,
       message:
-        'It comes off every item and quick note in this project, for everyone. This can’t be undone.',
+        'It comes off every Tak and quick note in this project, for everyone. This can’t be undone.',
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -100,10 +100,10 @@ export function ImportPreviewList({ preview }: { preview: ImportPreview }) {
             {IMPORT_FORMAT_LABELS[preview.format]}
           </Text>
           <Text role="heading" variant="headline">
-            {itemCount > 0 ? `${formatCount(itemCount, 'item')} to add` : 'Nothing to import'}
+            {itemCount > 0 ? `${formatCount(itemCount, 'Tak')} to add` : 'Nothing to import'}
           </Text>
           <Text color="textSecondary">
-            {itemCount > 0 ? summarizePreview(preview) : 'No row in this file can become an item.'}
+            {itemCount > 0 ? summarizePreview(preview) : 'No row in this file can become a Tak.'}
           </Text>
         </View>
       }

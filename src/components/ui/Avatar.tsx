@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 
+import { useAvatarColorStore } from '../../stores/avatarColors';
 import { brandColors, fonts, getAvatarColor, radii } from '../../theme';
 import { getInitials } from '../../utils/text';
 
@@ -10,14 +11,11 @@ export interface AvatarUser {
 
 /** Decorative: the name appears beside it or in the label of its control. */
 export function Avatar({ user, size = 32 }: { user: AvatarUser; size?: number }) {
+  const assignedColor = useAvatarColorStore((state) => state.colorsByUserId.get(user.id));
+  const backgroundColor = assignedColor ?? getAvatarColor(user.id);
+
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.circle,
-        { width: size, height: size, backgroundColor: getAvatarColor(user.id) },
-      ]}
-    >
+    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       <Text
         allowFontScaling={false}
         style={[styles.initials, { fontSize: Math.round(size * 0.39) }]}

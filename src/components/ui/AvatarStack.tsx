@@ -55,6 +55,6 @@ export function AvatarStack({
 const styles = StyleSheet.create({
   stack: { flexDirection: 'row', alignItems: 'center' },
   ring: { padding: 1.5, borderRadius: radii.round },
-  overlap: { marginLeft: -6 },
+  overlap: { marginLeft: -4 },
   hiddenCount: { marginLeft: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme, type ColorName } from '../../theme';
@@ -24,13 +24,17 @@ const emblems = {
 
 export type DrawingName = keyof typeof emblems;
 
+/** Below this window height the drawing shrinks, so that its action clears a floating button. */
+const SHORT_WINDOW_HEIGHT = 700;
+
 /** A stack of cards, with the logo's marks or an emblem on the front one. */
 export function Drawing({ name }: { name: DrawingName }) {
   const { colors, isDark } = useTheme();
   const emblem = emblems[name];
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
   return (
-    <View aria-hidden>
+    <View aria-hidden style={isWindowShort && styles.compact}>
       <Svg width={170} height={134}>
         <Rect
           x={24}
@@ -63,6 +67,7 @@ export function Drawing({ name }: { name: DrawingName }) {
 }
 
 const styles = StyleSheet.create({
+  compact: { transform: [{ scale: 0.7 }], marginVertical: -24 },
   emblem: {
     position: 'absolute',
     left: 18,

@@ -14,29 +14,34 @@ import { useItemMutations } from './useItemMutations';
 /** Turns the editor's values into queued mutations. */
 export function useSaveItem(projectId: string) {
   const { createItem, updateItem } = useItemMutations();
-  const { createReminder } = useReminderMutations();
+  const { createReminder, deleteReminder } = useReminderMutations();
   const { attachFiles } = useAttachmentMutations(projectId);
   const { timeZone } = useCurrentUser();
 
+  // The item is saved by now, so a failure here must not invite a second Save.
+  async function saveRemindersAndFiles(itemId: string, values: ItemFormValues) {
+    const item = { ...values, id: itemId, projectId };
+    try {
+      for (const reminderId of values.removedReminderIds) await deleteReminder(item, reminderId);
+      for (const draft of resolveReminders(values, timeZone)) await createReminder(item, draft);
+      await attachFiles(itemId, values.files);
+    } catch {
+      showSnackbar({
+        message: `Saved “${values.title}”, but not all of its reminders and files. Open it to check them.`,
+      });
+    }
+  }
+
   return {
     async saveNewItem(values: ItemFormValues) {
-      const id = await createItem(projectId, createItemRequest(values));
-      // The item is saved now, so a later failure must not invite a second Save.
-      try {
-        for (const reminder of resolveReminders(values, timeZone)) {
-          await createReminder({ ...values, id, projectId }, reminder);
-        }
-        await attachFiles(id, values.files);
-      } catch {
-        showSnackbar({
-          message: `Saved “${values.title}”, but not all of its reminders and files. Open it to add them again.`,
-        });
-      }
+      const itemId = await createItem(projectId, createItemRequest(values));
+      await saveRemindersAndFiles(itemId, values);
     },
 
     async saveChanges(item: Item, initialValues: ItemFormValues, values: ItemFormValues) {
       const patch = createItemPatch(initialValues, values);
       if (Object.keys(patch).length > 0) await updateItem(item, patch);
+      await saveRemindersAndFiles(item.id, values);
     },
   };
 }

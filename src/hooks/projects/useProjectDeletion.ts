@@ -60,7 +60,7 @@ export function useDeleteProject(project: Project, onDeleted?: () => void) {
     const isConfirmed = await confirmAction({
       title: `Delete “${project.name}”?`,
       message:
-        'It disappears for everyone, with its items, files and shared links. You can restore it from Settings for 30 days.',
+        'It disappears for everyone, with its Taks, files and shared links. You can restore it from Settings for 30 days.',
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -2,7 +2,7 @@ import type { ChecklistEntry, ChecklistOperation } from '../../api/schema.gen';
 import { MAX_CHECKLIST_ENTRY_LENGTH } from '../../config/items';
 import { createTextSchema } from '../validation';
 
-const entryTextSchema = createTextSchema(MAX_CHECKLIST_ENTRY_LENGTH);
+export const entryTextSchema = createTextSchema(MAX_CHECKLIST_ENTRY_LENGTH);
 
 export function getEntryTextError(text: string): string | undefined {
   return entryTextSchema.safeParse(text.trim()).error?.issues[0]?.message;

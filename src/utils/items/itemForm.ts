@@ -1,11 +1,20 @@
 import { z } from 'zod';
 
-import type { CreateItemRequest, Item, Recurrence, UpdateItemRequest } from '../../api/schema.gen';
+import type {
+  ChecklistEntry,
+  ChecklistOperation,
+  CreateItemRequest,
+  Item,
+  Recurrence,
+  UpdateItemRequest,
+} from '../../api/schema.gen';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../config/items';
+import { applyChecklistOperation } from '../../offline/items/applyChecklistOperation';
 import type { PickedFile } from '../../services/itemServices';
 import type { Schedule } from '../dates';
 import { followItemDate, isInFuture, type ReminderDraft } from '../reminders/reminderTimes';
 import { createRequiredTextSchema, createTextSchema } from '../validation';
+import { entryTextSchema } from './checklist';
 import {
   convertSchedule,
   END_BEFORE_START_MESSAGE,
@@ -26,7 +35,11 @@ const itemFieldsSchema = z.object({
   recurrence: z.custom<Recurrence | null>(),
   assigneeIds: z.array(z.string()),
   tagIds: z.array(z.string()),
-  // Only a new item collects these; an existing one edits them on its detail screen.
+  initialChecklist: z.custom<ChecklistEntry[]>(),
+  checklistOperations: z.custom<ChecklistOperation[]>(),
+  newStepText: entryTextSchema,
+  removedReminderIds: z.array(z.string()),
+  // Only the reminders and files that were added in the editor.
   reminders: z.custom<ReminderDraft[]>(),
   files: z.custom<PickedFile[]>(),
 });
@@ -62,9 +75,28 @@ export function createFormValues(
     recurrence: source.recurrence ?? null,
     assigneeIds: source.assigneeIds ?? [],
     tagIds: source.tagIds ?? [],
+    initialChecklist: source.checklist ?? [],
+    checklistOperations: [],
+    newStepText: '',
+    removedReminderIds: [],
     reminders: [],
     files: [],
   };
+}
+
+export function getChecklist({
+  initialChecklist,
+  checklistOperations,
+}: Pick<ItemFormValues, 'initialChecklist' | 'checklistOperations'>): ChecklistEntry[] {
+  return checklistOperations.reduce(applyChecklistOperation, initialChecklist);
+}
+
+/** Adds a step that was typed but not submitted, so that Save does not drop it. */
+export function includeNewStep(values: ItemFormValues, id: string): ItemFormValues {
+  const text = values.newStepText.trim();
+  if (!text) return values;
+  const checklistOperations = [...values.checklistOperations, { kind: 'add' as const, id, text }];
+  return { ...values, checklistOperations, newStepText: '' };
 }
 
 function getRecurrence({ type, schedule, recurrence }: ItemFormValues): Recurrence | null {
@@ -73,7 +105,9 @@ function getRecurrence({ type, schedule, recurrence }: ItemFormValues): Recurren
 
 export function createItemRequest(values: ItemFormValues): CreateItemRequest {
   const { type, title, body, schedule, assigneeIds, tagIds } = values;
-  return { type, title, body, ...schedule, assigneeIds, tagIds, recurrence: getRecurrence(values) };
+  const recurrence = getRecurrence(values);
+  const checklist = getChecklist(values);
+  return { type, title, body, ...schedule, assigneeIds, tagIds, recurrence, checklist };
 }
 
 /** Returns only what changed since the editor opened, so that it combines with others' edits. */
@@ -84,6 +118,7 @@ export function createItemPatch(
   const assignees = diffSelection(initial.assigneeIds, values.assigneeIds);
   const tags = diffSelection(initial.tagIds, values.tagIds);
   const recurrence = getRecurrence(values);
+  const { checklistOperations } = values;
 
   return {
     ...(values.type !== initial.type && { type: values.type }),
@@ -95,5 +130,6 @@ export function createItemPatch(
     ...(assignees.removedIds.length > 0 && { removeAssigneeIds: assignees.removedIds }),
     ...(tags.addedIds.length > 0 && { addTagIds: tags.addedIds }),
     ...(tags.removedIds.length > 0 && { removeTagIds: tags.removedIds }),
+    ...(checklistOperations.length > 0 && { checklistOperations }),
   };
 }

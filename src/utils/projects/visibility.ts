@@ -6,12 +6,12 @@ export const visibilityOptions = {
     label: 'Private',
     icon: 'lock-closed',
     explanation:
-      'Contributors see only the items they created or are assigned to. The owner sees everything.',
+      'Contributors see only the Taks they created or are assigned to. The owner sees everything.',
   },
   transparent: {
     label: 'Transparent',
     icon: 'eye',
-    explanation: 'Every contributor sees every item.',
+    explanation: 'Every contributor sees every Tak.',
   },
 } as const;
 
@@ -23,10 +23,10 @@ export function describeAudience({ visibility, memberCount }: Project): string {
 /** `revealedItemCount` is null when the server could not be asked. */
 export function describeTransparencySwitch(revealedItemCount: number | null): string {
   if (revealedItemCount === null) {
-    return 'Every contributor will see every item, including those hidden from them now.';
+    return 'Every contributor will see every Tak, including those hidden from them now.';
   }
   if (revealedItemCount === 0) {
-    return 'Nothing is hidden from anyone now. From now on, every contributor will see every item.';
+    return 'Nothing is hidden from anyone now. From now on, every contributor will see every Tak.';
   }
-  return `This reveals ${formatCount(revealedItemCount, 'item')} that some contributors can’t see now.`;
+  return `This reveals ${formatCount(revealedItemCount, 'Tak')} that some contributors can’t see now.`;
 }

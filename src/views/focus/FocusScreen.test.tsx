@@ -85,7 +85,7 @@ test('choosing a default filter offline applies it and counts what it hides', as
   await screen.findByText('Pay the deposit');
   act(() => backend.setOnline(false));
 
-  await pressByRole('button', 'Filter: My items');
+  await pressByRole('button', 'Filter: My Taks');
   await pressByRole('radio', 'Meetings');
 
   expect(await screen.findByText('“Meetings” hides 1 Tak')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -34,6 +35,7 @@ function insertDays(notifications: Notification[], timeZone: string): (DayKey | 
 }
 
 export function InboxScreen() {
+  const navigation = useNavigation();
   const {
     notifications,
     unreadCount,
@@ -104,6 +106,10 @@ export function InboxScreen() {
             drawing="inbox"
             title="No alerts yet"
             message="Assignments, reminders, comments and invitations will appear here."
+            action={{
+              label: 'Choose your alerts',
+              onPress: () => navigation.navigate('NotificationSettings'),
+            }}
           />
         }
       />

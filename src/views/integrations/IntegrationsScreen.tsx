@@ -5,6 +5,7 @@ import { ProviderCard } from '../../components/integrations/ProviderCard';
 import { ReconnectBanner } from '../../components/integrations/ReconnectBanner';
 import {
   Banner,
+  Card,
   EmptyState,
   ErrorState,
   FormScroll,
@@ -18,7 +19,7 @@ import { useIntegrations } from '../../hooks/integrations/useIntegrations';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useIsUnsynced } from '../../hooks/sync/useIsUnsynced';
 import type { ScreenProps } from '../../navigation/types';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { providerDetails } from '../../utils/integrations/providers';
 
 export function IntegrationsScreen({ route }: ScreenProps<'Integrations'>) {
@@ -56,7 +57,11 @@ function ProviderList({ projectId }: { projectId: string }) {
     return (
       <Skeleton style={[styles.cards, styles.skeleton]}>
         {Object.keys(providerDetails).map((kind) => (
-          <SkeletonBlock key={kind} height={116} radius={radii.card} />
+          <Card key={kind} style={styles.skeletonCard}>
+            <SkeletonBlock width="50%" height={20} />
+            <SkeletonBlock width="80%" />
+            <SkeletonBlock width="25%" />
+          </Card>
         ))}
       </Skeleton>
     );
@@ -82,5 +87,6 @@ function ProviderList({ projectId }: { projectId: string }) {
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md },
+  skeletonCard: { gap: spacing.lg },
   skeleton: { padding: spacing.gutter },
 });

@@ -8,8 +8,8 @@ import type { Item } from '../../api/schema.gen';
 import { ItemAttachments } from '../../components/attachments/ItemAttachments';
 import { CommentComposer } from '../../components/comments/CommentComposer';
 import { CommentThread } from '../../components/comments/CommentThread';
-import { Checklist } from '../../components/items/checklist/Checklist';
 import { ItemAudience } from '../../components/items/detail/ItemAudience';
+import { ItemChecklist } from '../../components/items/detail/ItemChecklist';
 import { ItemHeaderActions } from '../../components/items/detail/ItemHeaderActions';
 import { ItemHeading } from '../../components/items/detail/ItemHeading';
 import { ItemProperties } from '../../components/items/detail/ItemProperties';
@@ -90,7 +90,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
             <ItemProperties item={item} />
             <ItemReminders item={item} />
             <ItemAttachments item={item} />
-            <Checklist item={item} />
+            <ItemChecklist item={item} />
             <ItemAudience item={item} />
             <CommentThread item={item} />
           </KeyboardAwareScrollView>

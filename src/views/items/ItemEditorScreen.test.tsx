@@ -127,3 +127,78 @@ test('a new item is sent before its reminder and its file', async () => {
   expect(firstWrite.route).toBe(CREATE_ROUTE);
   expect([reminder.path.id, upload.path.id]).toEqual([firstWrite.body.id, firstWrite.body.id]);
 });
+
+test('a new item is created with its checklist', async () => {
+  const { backend } = await renderEditor({ draft: { title: 'Hire a van' } });
+  typeInto('New step', 'Compare prices');
+  await pressControl('Add step');
+
+  await pressControl('Save');
+
+  const { body } = await waitForRequest(backend, CREATE_ROUTE);
+  expect(body.checklist).toMatchObject([{ text: 'Compare prices', done: false }]);
+});
+
+test('Save includes a step that was typed but not added', async () => {
+  const { backend } = await renderEditor({ draft: { title: 'Hire a van' } });
+  typeInto('New step', 'Compare prices');
+
+  await pressControl('Save');
+
+  const { body } = await waitForRequest(backend, CREATE_ROUTE);
+  expect(body.checklist).toMatchObject([{ text: 'Compare prices' }]);
+});
+
+test('a tick in the editor is saved as an operation on that step alone', async () => {
+  const checklist = [{ id: 'prices', text: 'Compare prices', done: false }];
+  const { backend } = await renderEditor({ item: buildItem({ checklist }) });
+  await pressControl('Compare prices', 'checkbox');
+
+  await pressControl('Save');
+
+  expect((await waitForRequest(backend, 'PATCH /items/{id}')).body).toEqual({
+    checklistOperations: [{ kind: 'update', id: 'prices', done: true }],
+  });
+});
+
+test('a reminder added to an existing item is created on Save', async () => {
+  const item = buildItem();
+  const { backend } = await renderEditor({
+    item,
+    setUp: (server) =>
+      server.on('POST /items/{id}/reminders', ({ body }) => ({ ...body, recipientIds: [] })),
+  });
+  await pressControl('Add a reminder');
+  await pressControl(/In 1 hour/);
+
+  await pressControl('Save');
+
+  expect((await waitForRequest(backend, 'POST /items/{id}/reminders')).path.id).toBe(item.id);
+});
+
+test('a reminder removed from an existing item is deleted on Save', async () => {
+  const item = buildItem();
+  const reminder = {
+    id: 'morning',
+    itemId: item.id,
+    fireAt: '2099-03-10T08:00:00Z',
+    offsetMinutes: null,
+    audience: 'assignees',
+    recipientIds: [],
+    sent: false,
+  };
+  const { backend } = await renderEditor({
+    item,
+    setUp: (server) => {
+      server.on('GET /items/{id}/reminders', () => buildPage([reminder]));
+      server.on('DELETE /reminders/{id}', () => undefined);
+    },
+  });
+  await pressControl(/2099/);
+  await pressControl(/^Delete the reminder/);
+  await pressControl('Close');
+
+  await pressControl('Save');
+
+  expect((await waitForRequest(backend, 'DELETE /reminders/{id}')).path.id).toBe('morning');
+});

@@ -3,16 +3,29 @@ import { useState } from 'react';
 import { ItemForm } from '../../components/items/editor/ItemForm';
 import { MissingItemState } from '../../components/items/MissingItemState';
 import { Header, Screen } from '../../components/ui';
+import { useAttachments } from '../../hooks/attachments/useAttachments';
 import { useItem } from '../../hooks/items/useItem';
+import { useReminders } from '../../hooks/reminders/useReminders';
 import type { ScreenProps } from '../../navigation/types';
 
 function ExistingItemForm({ projectId, itemId }: { projectId: string; itemId: string }) {
   const { item, ...itemState } = useItem(itemId);
+  const { reminders } = useReminders(projectId, itemId);
+  const { attachments } = useAttachments(projectId, itemId);
   // The form keeps the item that it opened with, so a remote deletion cannot erase typed text.
   const [openedItem, setOpenedItem] = useState(item);
   if (item && !openedItem) setOpenedItem(item);
 
-  if (openedItem) return <ItemForm projectId={projectId} item={openedItem} />;
+  if (openedItem) {
+    return (
+      <ItemForm
+        projectId={projectId}
+        item={openedItem}
+        savedReminders={reminders}
+        savedAttachments={attachments}
+      />
+    );
+  }
   return (
     <>
       <Header />

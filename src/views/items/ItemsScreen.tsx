@@ -25,7 +25,7 @@ export function ItemsScreen() {
         title: 'Nothing here yet',
         message: hasHiddenItems
           ? 'This project is private, so you see only what you create or are assigned.'
-          : 'Add its first task, event or note.',
+          : 'Tasks, events and notes are called Taks. Add the first one.',
         action: createAction,
       };
     }

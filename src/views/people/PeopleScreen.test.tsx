@@ -107,7 +107,7 @@ describe('removing a member', () => {
   test('the confirmation lists what is affected', async () => {
     await openRemoval();
 
-    expect(await screen.findByText('5 items will be unassigned')).toBeOnTheScreen();
+    expect(await screen.findByText('5 Taks will be unassigned')).toBeOnTheScreen();
     expect(screen.getByText('1 reminder will be deleted')).toBeOnTheScreen();
   });
 

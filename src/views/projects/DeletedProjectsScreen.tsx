@@ -62,7 +62,7 @@ function DeletedProjectRow({ project }: { project: DeletedProject }) {
     <ListRow
       leading={<Cover cover={project.cover} style={styles.cover} />}
       title={project.name}
-      subtitle={`Deleted for good on ${formatDay(purgeDay, dateContext)}`}
+      subtitle={`Kept until ${formatDay(purgeDay, dateContext)}`}
       trailing={
         <TextButton
           label="Restore"

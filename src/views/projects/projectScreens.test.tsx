@@ -113,7 +113,7 @@ describe('the project form', () => {
     await pressControl('Transparent', 'radio');
     await pressControl('Save');
 
-    expect(await screen.findByText(/This reveals 7 items/)).toBeOnTheScreen();
+    expect(await screen.findByText(/This reveals 7 Taks/)).toBeOnTheScreen();
     expect(backend.getRequests('PATCH /projects/{id}')).toEqual([]);
   });
 });

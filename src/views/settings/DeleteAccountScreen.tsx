@@ -39,7 +39,7 @@ export function DeleteAccountScreen() {
       <FormScroll>
         <Text color="textSecondary">
           You’ll leave every project. Your reminders, filters, integrations and deleted projects are
-          erased. Items and comments that you added stay, shown as “Former member”.
+          erased. Taks and comments that you added stay, shown as “Former member”.
         </Text>
         {isLoading && <SkeletonRows rowCount={2} />}
         {error && <ErrorState inline message={getErrorMessage(error)} onRetry={refresh} />}

@@ -36,7 +36,7 @@ export function TagsScreen({ route }: ScreenProps<'Tags'>) {
         <EmptyState
           drawing="tags"
           title="No tags yet"
-          message="Tags group items and quick notes, and you can filter by them."
+          message="Tags group Taks and quick notes, and you can filter by them."
           action={createAction}
         />
       );

@@ -26,13 +26,13 @@ const exportOptions: { format: ExportFormat; icon: IconName; title: string; subt
     icon: 'archive-outline',
     title: 'Full copy (JSON)',
     subtitle:
-      'The items, comments and quick notes that you see, without attachments. Imports back into Tercet.',
+      'The Taks, comments and quick notes that you see, without attachments. Imports back into Tercet.',
   },
   {
     format: 'csv',
     icon: 'grid-outline',
     title: 'Spreadsheet (CSV)',
-    subtitle: 'One row for each item, for Excel, Numbers or Google Sheets.',
+    subtitle: 'One row for each Tak, for Excel, Numbers or Google Sheets.',
   },
 ];
 

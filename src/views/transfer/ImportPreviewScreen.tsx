@@ -36,7 +36,7 @@ export function ImportPreviewScreen({ navigation, route }: ScreenProps<'ImportPr
   function importFile() {
     importMutation.mutate(undefined, {
       onSuccess: ({ itemCount }) => {
-        showSnackbar({ message: `Imported ${formatCount(itemCount, 'item')}.` });
+        showSnackbar({ message: `Imported ${formatCount(itemCount, 'Tak')}.` });
         navigation.popTo('Project', { projectId });
       },
     });
@@ -91,7 +91,7 @@ export function ImportPreviewScreen({ navigation, route }: ScreenProps<'ImportPr
           )}
           {itemCount > 0 ? (
             <Button
-              label={`Import ${formatCount(itemCount, 'item')}`}
+              label={`Import ${formatCount(itemCount, 'Tak')}`}
               loading={importMutation.isPending}
               onPress={importFile}
             />

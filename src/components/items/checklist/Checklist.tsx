@@ -1,38 +1,43 @@
 import { selectionAsync } from 'expo-haptics';
 import { useRef, useState } from 'react';
 
-import type { ChecklistEntry, ChecklistOperation, Item } from '../../../api/schema.gen';
+import type { ChecklistEntry, ChecklistOperation } from '../../../api/schema.gen';
 import { MAX_CHECKLIST_ENTRIES } from '../../../config/items';
-import { useItemMutations } from '../../../hooks/items/useItemMutations';
 import { useAccount } from '../../../hooks/useAccount';
 import { createMoveOperation, findDropIndex } from '../../../utils/items/checklist';
-import { runReportingErrors } from '../../../utils/runReportingErrors';
 import { ListRow, SectionHeader } from '../../ui';
 import { ChecklistRow } from './ChecklistRow';
 import { NewStepField } from './NewStepField';
 import { StepSheet } from './StepSheet';
 
-export function Checklist({ item }: { item: Item }) {
-  const { checklist } = item;
-  const { updateItem } = useItemMutations();
+interface ChecklistProps {
+  checklist: ChecklistEntry[];
+  newStepText: string;
+  onChangeNewStepText: (text: string) => void;
+  /** Resolves with whether the operation was accepted. */
+  onOperation: (operation: ChecklistOperation) => Promise<boolean>;
+}
+
+export function Checklist({
+  checklist,
+  newStepText,
+  onChangeNewStepText,
+  onOperation,
+}: ChecklistProps) {
   const { createId } = useAccount();
   const [editedEntry, setEditedEntry] = useState<ChecklistEntry | null>(null);
   const rowHeights = useRef(new Map<string, number>());
   const checkedCount = checklist.filter((entry) => entry.done).length;
 
-  function applyOperation(operation: ChecklistOperation) {
-    return runReportingErrors(updateItem(item, { checklistOperations: [operation] }));
-  }
-
   function checkEntry(id: string, done: boolean) {
     void selectionAsync();
-    void applyOperation({ kind: 'update', id, done });
+    void onOperation({ kind: 'update', id, done });
   }
 
   function dropEntry(id: string, index: number, distance: number) {
     const heights = checklist.map((entry) => rowHeights.current.get(entry.id) ?? 0);
     const dropIndex = findDropIndex(heights, index, distance);
-    if (dropIndex !== index) void applyOperation(createMoveOperation(checklist, id, dropIndex));
+    if (dropIndex !== index) void onOperation(createMoveOperation(checklist, id, dropIndex));
   }
 
   return (
@@ -53,7 +58,9 @@ export function Checklist({ item }: { item: Item }) {
       {checklist.length < MAX_CHECKLIST_ENTRIES ? (
         <NewStepField
           isChecklistEmpty={checklist.length === 0}
-          onAdd={(text) => applyOperation({ kind: 'add', id: createId(), text })}
+          text={newStepText}
+          onChangeText={onChangeNewStepText}
+          onAdd={(text) => onOperation({ kind: 'add', id: createId(), text })}
         />
       ) : (
         <ListRow subtitle={`A checklist holds up to ${MAX_CHECKLIST_ENTRIES} steps.`} />
@@ -62,7 +69,7 @@ export function Checklist({ item }: { item: Item }) {
         <StepSheet
           checklist={checklist}
           entry={editedEntry}
-          onOperation={applyOperation}
+          onOperation={onOperation}
           onClose={() => setEditedEntry(null)}
         />
       )}

@@ -1,28 +1,25 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useUnsavedChangesGuard } from '../../../hooks/ui/useUnsavedChangesGuard';
 import { sizes, spacing } from '../../../theme';
 import { getEntryTextError } from '../../../utils/items/checklist';
 import { FieldError, ListRow, TextButton, TextInput } from '../../ui';
 
 interface NewStepFieldProps {
   isChecklistEmpty: boolean;
-  /** Resolves with whether the step was saved. */
-  onAdd: (text: string) => Promise<boolean>;
+  text: string;
+  onChangeText: (text: string) => void;
+  onAdd: (text: string) => void;
 }
 
 /** Keeps the keyboard open, so that several steps can be typed in a row. */
-export function NewStepField({ isChecklistEmpty, onAdd }: NewStepFieldProps) {
-  const [text, setText] = useState('');
+export function NewStepField({ isChecklistEmpty, text, onChangeText, onAdd }: NewStepFieldProps) {
   const stepText = text.trim();
   const error = getEntryTextError(text);
-  useUnsavedChangesGuard(stepText !== '');
 
-  async function addStep() {
+  function addStep() {
     if (!stepText || error) return;
-    setText('');
-    if (!(await onAdd(stepText))) setText((typedSince) => stepText + typedSince);
+    onChangeText('');
+    onAdd(stepText);
   }
 
   return (
@@ -36,7 +33,7 @@ export function NewStepField({ isChecklistEmpty, onAdd }: NewStepFieldProps) {
         returnKeyType="next"
         submitBehavior="submit"
         value={text}
-        onChangeText={setText}
+        onChangeText={onChangeText}
         onSubmitEditing={addStep}
         style={styles.input}
       />

@@ -7,12 +7,10 @@ import { useCurrentUser } from '../../../hooks/session/useCurrentUser';
 import type { Local } from '../../../offline/types';
 import { createThemedStyles, spacing, typography } from '../../../theme';
 import { getStatusActionLabel, isMarkedBy, ITEM_TYPE_LABELS } from '../../../utils/items/status';
+import { getTitleVariant } from '../../../utils/items/titleVariant';
 import { LinkedText } from '../../comments/LinkedText';
 import { Button, Text, Touchable } from '../../ui';
 import { SyncStateLabel } from '../MetadataLabel';
-
-/** Longer titles use the smaller size, so that the status button stays on the first screen. */
-const MAX_HEADLINE_LENGTH = 70;
 
 export function ItemHeading({ item, onEdit }: { item: Local<Item>; onEdit: () => void }) {
   const styles = useStyles();
@@ -29,10 +27,7 @@ export function ItemHeading({ item, onEdit }: { item: Local<Item>; onEdit: () =>
         <SyncStateLabel syncState={item.syncState} />
       </View>
       <Touchable accessible={false} role="none" onPress={onEdit}>
-        <Text
-          role="heading"
-          variant={item.title.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
-        >
+        <Text role="heading" variant={getTitleVariant(item.title)}>
           {item.title}
         </Text>
       </Touchable>

@@ -4,28 +4,36 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
-import type { CreateItemRequest, Item } from '../../../api/schema.gen';
+import type { CreateItemRequest, Item, Reminder } from '../../../api/schema.gen';
 import { useSaveItem } from '../../../hooks/items/useSaveItem';
 import { useCurrentUser } from '../../../hooks/session/useCurrentUser';
 import { useUnsavedChangesGuard } from '../../../hooks/ui/useUnsavedChangesGuard';
+import { useAccount } from '../../../hooks/useAccount';
+import type { ItemAttachment } from '../../../offline/mutations/attachments';
 import { createThemedStyles, spacing } from '../../../theme';
 import {
   createFormValues,
   createItemFormSchema,
+  includeNewStep,
   type ItemFormValues,
 } from '../../../utils/items/itemForm';
 import { runReportingErrors } from '../../../utils/runReportingErrors';
 import { EditorHeader, FormScroll, showSnackbar } from '../../ui';
+import { StatusBand } from '../detail/StatusBand';
+import { ChecklistField } from './ChecklistField';
+import { FilesField } from './FilesField';
 import { ItemPropertyFields } from './ItemPropertyFields';
 import { ItemTextFields } from './ItemTextFields';
 import { ItemTypeField } from './ItemTypeField';
-import { NewItemFields } from './NewItemFields';
+import { RemindersField } from './RemindersField';
 
 interface ItemFormProps {
   projectId: string;
   /** The item to edit; omit it to create one from `draft`. */
   item?: Item;
   draft?: Partial<CreateItemRequest>;
+  savedReminders?: Reminder[];
+  savedAttachments?: ItemAttachment[];
 }
 
 /** The invalid field may be scrolled out of view. */
@@ -33,10 +41,17 @@ function reportInvalidFields() {
   showSnackbar({ message: 'Not saved yet. Check the marked fields.' });
 }
 
-export function ItemForm({ projectId, item, draft = {} }: ItemFormProps) {
+export function ItemForm({
+  projectId,
+  item,
+  draft = {},
+  savedReminders = [],
+  savedAttachments = [],
+}: ItemFormProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { timeZone } = useCurrentUser();
+  const { createId } = useAccount();
   const { saveNewItem, saveChanges } = useSaveItem(projectId);
   const [initialValues] = useState(() => createFormValues(item ?? draft, Date.now(), timeZone));
   const form = useForm({
@@ -49,7 +64,8 @@ export function ItemForm({ projectId, item, draft = {} }: ItemFormProps) {
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty || !!draft.title);
   const [isSaved, setIsSaved] = useState(false);
 
-  async function saveItem(values: ItemFormValues) {
+  async function saveItem(formValues: ItemFormValues) {
+    const values = includeNewStep(formValues, createId());
     const operation = item ? saveChanges(item, initialValues, values) : saveNewItem(values);
     if (!(await runReportingErrors(operation))) return;
     setIsSaved(true);
@@ -69,13 +85,20 @@ export function ItemForm({ projectId, item, draft = {} }: ItemFormProps) {
           void form.handleSubmit(saveItem, reportInvalidFields)();
         }}
       />
+      {item && <StatusBand item={item} />}
       <FormScroll padded={false}>
         <View style={styles.heading}>
           <ItemTypeField form={form} />
           <ItemTextFields control={control} autoFocus={!item} />
         </View>
         <ItemPropertyFields control={control} projectId={projectId} />
-        {!item && <NewItemFields control={control} projectId={projectId} />}
+        <RemindersField control={control} projectId={projectId} savedReminders={savedReminders} />
+        <FilesField
+          control={control}
+          savedAttachments={savedAttachments}
+          cameraTarget={item && { projectId, itemId: item.id }}
+        />
+        <ChecklistField control={control} />
       </FormScroll>
     </>
   );

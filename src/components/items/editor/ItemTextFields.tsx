@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { fonts, spacing, typography } from '../../../theme';
 import type { ItemFormValues } from '../../../utils/items/itemForm';
+import { getTitleVariant } from '../../../utils/items/titleVariant';
 import { FieldError, TextInput, type TextInputHandle } from '../../ui';
 
 interface ItemTextFieldsProps {
@@ -33,7 +34,7 @@ export function ItemTextFields({ control, autoFocus }: ItemTextFieldsProps) {
         value={title.value}
         onChangeText={(text) => title.onChange(text.replace(/[\r\n]+/g, ' '))}
         onSubmitEditing={() => bodyRef.current?.focus()}
-        style={styles.title}
+        style={[styles.title, { fontSize: typography[getTitleVariant(title.value)].fontSize }]}
       />
       <FieldError message={titleState.error?.message} />
       <TextInput
@@ -52,6 +53,6 @@ export function ItemTextFields({ control, autoFocus }: ItemTextFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  title: { minHeight: 44, fontFamily: fonts.bold, fontSize: typography.headline.fontSize },
+  title: { minHeight: 44, fontFamily: fonts.bold },
   body: { minHeight: 66, marginTop: spacing.xs, lineHeight: typography.body.lineHeight },
 });
