@@ -19,7 +19,7 @@ var connectorPages = template.Must(template.New("connectors").Parse(connectorPag
 
 // setUpConnectors hands in the fakes of Slack and Dropbox, and adds their pages and the index of
 // every provider's page.
-func (e *environment) setUpConnectors() error {
+func (e *environment) setUpConnectors() {
 	e.config.Connectors = config.Connectors{Slack: fakeoauth.Credentials, SlackSigningSecret: fakeslack.SigningSecret, Dropbox: fakeoauth.Credentials}
 	dependencies := &e.dependencies.Connectors
 
@@ -34,7 +34,6 @@ func (e *environment) setUpConnectors() error {
 	e.addFormPage("/dev/providers/dropbox", "dropbox", dropbox.listFolders, dropbox.submit)
 
 	e.routes.HandleFunc("GET /dev/providers", func(w http.ResponseWriter, _ *http.Request) { renderConnectorPage(w, "index", nil) })
-	return nil
 }
 
 // addFormPage serves a page whose forms post to its own path.

@@ -22,7 +22,7 @@ var calendarsPage string
 
 // setUpIntegrations hands in the fake calendar providers, and adds their pages and the route that
 // sets an entitlement.
-func (e *environment) setUpIntegrations() error {
+func (e *environment) setUpIntegrations() {
 	dependencies := &e.dependencies.Integrations
 	dependencies.ExtraReturnURLs = []string{previewReturnPath}
 	e.config.Integrations.Google, e.config.Integrations.Microsoft = fakeoauth.Credentials, fakeoauth.Credentials
@@ -38,7 +38,6 @@ func (e *environment) setUpIntegrations() error {
 	e.routes.HandleFunc("GET /dev/providers/calendars", servePage(calendarsPage))
 	e.routes.HandleFunc("GET "+previewReturnPath, servePage(previewReturnPage))
 	e.routes.HandleFunc("POST /dev/api/subscription", e.setEntitlement)
-	return nil
 }
 
 func (e *environment) getProviderURL(name string) string {

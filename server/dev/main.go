@@ -108,5 +108,8 @@ func newEnvironment(sink *mailsink.Sink) (*environment, error) {
 		routes:       http.NewServeMux(),
 	}
 	e.addMailRoutes(sink)
-	return e, errors.Join(e.setUpItems(), e.setUpIntegrations(), e.setUpConnectors(), e.setUpTransfer())
+	e.setUpPush()
+	e.setUpIntegrations()
+	e.setUpConnectors()
+	return e, nil
 }

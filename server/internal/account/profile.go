@@ -12,6 +12,7 @@ import (
 	"tercet/server/internal/apperror"
 	"tercet/server/internal/database"
 	"tercet/server/internal/idempotency"
+	"tercet/server/internal/lifecycle"
 	"tercet/server/internal/validation"
 )
 
@@ -34,6 +35,12 @@ func (s *Service) UpdateUser(ctx context.Context, actor access.Actor, request ap
 	err = idempotency.Transact(ctx, s.DB, s.Clock.Now(), func(tx *database.Tx) error {
 		if len(columns) == 0 {
 			return nil
+		}
+		if request.TimeZone != nil {
+			change := lifecycle.TimeZoneChange{UserID: actor.ID, TimeZone: *request.TimeZone}
+			if err := lifecycle.Run(s.Hooks.TimeZoneChanging, tx, change); err != nil {
+				return err
+			}
 		}
 		if err := tx.Table("users").Where("id = ? AND deleted_at IS NULL", actor.ID).Updates(columns).Error; err != nil {
 			return fmt.Errorf("update user %s: %w", actor.ID, err)

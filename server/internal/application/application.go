@@ -21,7 +21,9 @@ import (
 	"tercet/server/internal/mail"
 	"tercet/server/internal/metrics"
 	"tercet/server/internal/platform"
+	"tercet/server/internal/push"
 	"tercet/server/internal/realtime"
+	"tercet/server/internal/search"
 )
 
 // Dependencies holds what an entry point hands in. Clock and Logger are required.
@@ -29,10 +31,10 @@ type Dependencies struct {
 	Clock  clock.Clock
 	Logger *slog.Logger
 
-	Items        ItemDependencies
-	Integrations IntegrationDependencies
-	Connectors   ConnectorDependencies
-	Transfer     TransferDependencies
+	// WrapPushSender returns the sender to use in place of the production one.
+	WrapPushSender func(production push.Sender, logger *slog.Logger) push.Sender
+	Integrations   IntegrationDependencies
+	Connectors     ConnectorDependencies
 }
 
 // Application is an assembled server.
@@ -111,15 +113,18 @@ func (a *Application) wire(dependencies Dependencies) (err error) {
 
 	// A feature may use the services of those before it.
 	a.wireAccountsAndProjects()
-	if err := a.wireItems(dependencies.Items); err != nil {
+	if err := a.wireNotifications(dependencies); err != nil {
 		return err
 	}
+	a.wireItems()
 	a.wireQuickNotes()
+	a.API.Search = search.NewService(a.Platform, a.API.QuickNotes)
 	if err := a.wireIntegrations(dependencies.Integrations); err != nil {
 		return err
 	}
 	if err := a.wireConnectors(dependencies.Connectors); err != nil {
 		return err
 	}
-	return a.wireTransfer(dependencies.Transfer)
+	a.wireImportAndExport()
+	return nil
 }

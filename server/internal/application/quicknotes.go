@@ -7,7 +7,6 @@ import (
 
 func (a *Application) wireQuickNotes() {
 	a.API.QuickNotes = quicknote.NewService(a.Platform)
-	a.API.Search.QuickNotes = a.API.QuickNotes
 	quicknote.RegisterHooks(a.Hooks)
 	sharepage.RegisterRoutes(a.Router, a.API.QuickNotes, a.Logger)
 }

@@ -37,10 +37,9 @@ type Config struct {
 	MetricsAddress         string     `env:"METRICS_ADDRESS"`
 	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 
-	Items        Items
+	Push         Push
 	Integrations Integrations
 	Connectors   Connectors
-	Transfer     Transfer
 }
 
 // Parse returns the validated configuration in environment, a map of variable names to values.

@@ -3,30 +3,40 @@
 package httpapi
 
 import (
-	"fmt"
-	"net/http"
-
-	"github.com/gin-gonic/gin"
-
-	contract "tercet/server/api"
 	"tercet/server/internal/account"
-	"tercet/server/internal/api"
-	"tercet/server/internal/apperror"
+	"tercet/server/internal/attachment"
+	"tercet/server/internal/calendarfeed"
 	"tercet/server/internal/changefeed"
+	"tercet/server/internal/comment"
+	"tercet/server/internal/exporter"
+	"tercet/server/internal/filter"
+	"tercet/server/internal/focus"
+	"tercet/server/internal/importer"
+	"tercet/server/internal/integration"
+	"tercet/server/internal/integration/calendarsync"
+	"tercet/server/internal/integration/dropboxsync"
+	"tercet/server/internal/integration/slacksync"
 	"tercet/server/internal/invitation"
+	"tercet/server/internal/item"
 	"tercet/server/internal/member"
+	"tercet/server/internal/notification"
 	"tercet/server/internal/platform"
 	"tercet/server/internal/project"
+	"tercet/server/internal/push"
+	"tercet/server/internal/quicknote"
 	"tercet/server/internal/realtime"
+	"tercet/server/internal/reminder"
+	"tercet/server/internal/search"
+	"tercet/server/internal/subscription"
 	"tercet/server/internal/tag"
+	"tercet/server/internal/workload"
 )
 
 // Server holds the services that the handlers call.
 type Server struct {
-	api.StrictServerInterface
+	Platform *platform.Platform
+	Hub      *realtime.Hub
 
-	Platform    *platform.Platform
-	Hub         *realtime.Hub
 	Accounts    *account.Service
 	Projects    *project.Service
 	Members     *member.Service
@@ -34,57 +44,26 @@ type Server struct {
 	Changes     *changefeed.Service
 	Invitations *invitation.Service
 
-	ItemServices
-	QuickNoteServices
-	IntegrationServices
-	ConnectorServices
-	TransferServices
-}
+	Items         *item.Service
+	Comments      *comment.Service
+	Reminders     *reminder.Service
+	Attachments   *attachment.Service
+	Notifications *notification.Service
+	Devices       *push.DeviceService
+	Filters       *filter.Service
+	Focus         *focus.Service
+	Workloads     *workload.Service
+	QuickNotes    *quicknote.Service
+	Search        *search.Service
 
-func init() {
-	gin.SetMode(gin.ReleaseMode)
-}
+	Subscriptions *subscription.Service
+	Integrations  *integration.Service
+	Calendars     *calendarsync.Engine
+	// Slack and Dropbox are nil without credentials.
+	Slack   *slacksync.Engine
+	Dropbox *dropboxsync.Engine
 
-// NewRouter returns a router with the API, the WebSocket and the health checks.
-func NewRouter(server *Server) (*gin.Engine, error) {
-	operations, err := loadOperations()
-	if err != nil {
-		return nil, err
-	}
-	router := gin.New()
-	router.ContextWithFallback = true
-	router.HandleMethodNotAllowed = true
-	router.RedirectTrailingSlash = false
-	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
-	if err := router.SetTrustedProxies(server.Platform.Config.TrustedProxies); err != nil {
-		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
-	}
-	router.Use(server.logRequest, server.measureRequest, recoverPanic, limitBodyDuration, server.setResponseHeaders)
-	router.NoRoute(func(c *gin.Context) { WriteError(c, apperror.NotFound("route")) })
-	router.NoMethod(func(c *gin.Context) {
-		WriteError(c, apperror.New(http.StatusMethodNotAllowed, "method_not_allowed", "the route does not accept this method"))
-	})
-
-	router.GET("/healthz", reportLiveness)
-	router.GET("/readyz", server.reportReadiness)
-	router.GET(invitation.PagePath, serveInvitationPage)
-	router.GET(contract.BasePath+"/live", server.newLiveHandler())
-
-	handlers := api.NewStrictHandlerWithOptions(server, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
-		RequestErrorHandlerFunc:  writeDecodingError,
-		HandlerErrorFunc:         WriteError,
-		ResponseErrorHandlerFunc: WriteError,
-	})
-	api.RegisterHandlersWithOptions(router.Group(contract.BasePath, server.admitRequest(operations)), handlers, api.GinServerOptions{
-		ErrorHandler: func(c *gin.Context, err error, _ int) { writeDecodingError(c, err) },
-	})
-	return router, nil
-}
-
-// copyContext gives each handler its own context. Gin reuses the original for another request while
-// database/sql's goroutines may still read it.
-func copyContext(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
-	return func(c *gin.Context, request any) (any, error) {
-		return next(c.Copy(), request)
-	}
+	Imports       *importer.Service
+	Exports       *exporter.Service
+	CalendarFeeds *calendarfeed.Service
 }

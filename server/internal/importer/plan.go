@@ -35,7 +35,7 @@ func buildPlan(db *gorm.DB, projectID uuid.UUID, file *importfile.Result) (*plan
 	if err != nil {
 		return nil, err
 	}
-	tags, err := loadTagIndex(db, projectID, file.TagColors)
+	tags, err := loadTagIndex(db, projectID, file.Tags)
 	if err != nil {
 		return nil, err
 	}
@@ -45,6 +45,10 @@ func buildPlan(db *gorm.DB, projectID uuid.UUID, file *importfile.Result) (*plan
 	}
 	for index, note := range file.QuickNotes {
 		result.addQuickNote(index+1, note)
+	}
+	// Unused tags come last, so that maxNewTagCount drops them before any tag in use.
+	for _, declared := range file.Tags {
+		tags.resolveID(declared.Name)
 	}
 	return result, nil
 }

@@ -30,18 +30,22 @@ type tagIndex struct {
 	created             []api.Tag
 }
 
-func loadTagIndex(db *gorm.DB, projectID uuid.UUID, colorsByName map[string]string) (*tagIndex, error) {
+func loadTagIndex(db *gorm.DB, projectID uuid.UUID, declaredTags []api.ExportedTag) (*tagIndex, error) {
 	var tags []api.Tag
 	if err := db.Where("project_id = ?", projectID).Find(&tags).Error; err != nil {
 		return nil, fmt.Errorf("load tags of project %s: %w", projectID, err)
 	}
-	index := &tagIndex{idsByNormalizedName: map[string]uuid.UUID{}, colorsByName: colorsByName}
+	index := &tagIndex{idsByNormalizedName: map[string]uuid.UUID{}, colorsByName: map[string]string{}}
+	for _, declared := range declaredTags {
+		index.colorsByName[declared.Name] = declared.Color
+	}
 	for _, existing := range tags {
 		index.idsByNormalizedName[tag.NormalizeName(existing.Name)] = existing.ID
 	}
 	return index, nil
 }
 
+// resolveID returns the ID of the tag with name, and plans that tag if the project lacks it.
 func (i *tagIndex) resolveID(name string) (tagID uuid.UUID, isKept bool) {
 	normalizedName := tag.NormalizeName(name)
 	if tagID, exists := i.idsByNormalizedName[normalizedName]; exists {

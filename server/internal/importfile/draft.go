@@ -9,6 +9,7 @@ import (
 	"tercet/server/internal/api"
 	"tercet/server/internal/comment"
 	"tercet/server/internal/item"
+	"tercet/server/internal/validation"
 )
 
 // MaxTagLength is the limit of a tag's name, in code points.
@@ -40,9 +41,9 @@ func newTaskDraft(row int, title, body string) *Draft {
 func newProblem(row int, title string, code api.ImportProblemCode, value string) api.ImportProblem {
 	return api.ImportProblem{
 		Row:   row,
-		Title: truncateText(title, maxTitleLength),
+		Title: validation.TruncateText(title, maxTitleLength),
 		Code:  code,
-		Value: truncateText(value, maxTitleLength),
+		Value: validation.TruncateText(value, maxTitleLength),
 	}
 }
 
@@ -91,13 +92,6 @@ func formatDate(date time.Time, isAllDay bool) string {
 		return date.UTC().Format(time.DateOnly)
 	}
 	return date.Format("2006-01-02 15:04 MST")
-}
-
-func truncateText(text string, maxLength int) string {
-	if utf8.RuneCountInString(text) <= maxLength {
-		return text
-	}
-	return string([]rune(text)[:maxLength-1]) + "…"
 }
 
 // splitText splits text into parts of at most maxLength code points.

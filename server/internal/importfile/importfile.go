@@ -39,8 +39,8 @@ type Result struct {
 	QuickNotes []api.ExportedQuickNote
 	// SkippedRows lists the rows that have no draft.
 	SkippedRows []api.ImportProblem
-	// TagColors holds the colors that the file gives, by tag name.
-	TagColors map[string]string
+	// Tags lists the tags that the file declares, whether or not anything uses them.
+	Tags []api.ExportedTag
 	// AmbiguousDate is set when the drafts' dates are a guess until Options.DateOrder is given.
 	AmbiguousDate string
 }

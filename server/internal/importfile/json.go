@@ -73,9 +73,9 @@ func parseTercetExport(text []byte) (*Result, error) {
 	if err := decodeJSON(text, &export); err != nil {
 		return nil, err
 	}
-	result := &Result{Format: api.ImportFormatTercet, QuickNotes: export.QuickNotes, TagColors: map[string]string{}}
+	result := &Result{Format: api.ImportFormatTercet, QuickNotes: export.QuickNotes}
 	for _, tag := range export.Tags {
-		result.TagColors[tag.Name] = tag.Color
+		result.Tags = append(result.Tags, api.ExportedTag{Name: collapseSpaces(tag.Name), Color: tag.Color})
 	}
 	for index, item := range export.Items {
 		draft := &Draft{Row: index + 1, ExportedItem: item}

@@ -7,6 +7,7 @@ import (
 	"unicode/utf8"
 
 	"tercet/server/internal/api"
+	"tercet/server/internal/validation"
 )
 
 // applyLimits fits every draft to the rules of an item, and skips those that cannot fit.
@@ -34,7 +35,7 @@ func (d *Draft) fitTitle() {
 	d.Title = collapseSpaces(d.Title)
 	if utf8.RuneCountInString(d.Title) > maxTitleLength {
 		d.KeepInBody(api.ImportProblemCodeTitleShortened, "Full title", d.Title)
-		d.Title = truncateText(d.Title, maxTitleLength)
+		d.Title = validation.TruncateText(d.Title, maxTitleLength)
 	}
 }
 

@@ -48,6 +48,8 @@ func (i *Item) buildNextOccurrence(schedule Schedule) Item {
 	for index := range entries {
 		entries[index].Done = false
 	}
+	rule := *i.Recurrence
+	rule.PostponedFrom = nil
 	return Item{
 		ID:          *i.NextOccurrenceID,
 		Type:        i.Type,
@@ -57,7 +59,7 @@ func (i *Item) buildNextOccurrence(schedule Schedule) Item {
 		AssigneeIDs: i.AssigneeIDs,
 		TagIDs:      i.TagIDs,
 		Checklist:   entries,
-		Recurrence:  i.Recurrence,
+		Recurrence:  &rule,
 		CreatedBy:   i.CreatedBy,
 	}
 }

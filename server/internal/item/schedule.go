@@ -7,6 +7,7 @@ import (
 
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
+	"tercet/server/internal/localday"
 	"tercet/server/internal/optional"
 )
 
@@ -41,6 +42,15 @@ func (s Schedule) Equal(other Schedule) bool {
 func (s Schedule) hasSameSpan(other Schedule) bool {
 	return isSameTime(s.StartAt, other.StartAt) && isSameTime(s.EndAt, other.EndAt) &&
 		s.AllDay == other.AllDay
+}
+
+// getDate returns the calendar date of a schedule's value. Only a timed value depends on location.
+func getDate(value time.Time, allDay bool, location *time.Location) time.Time {
+	if allDay {
+		return value
+	}
+	date, _ := localday.Split(value, location)
+	return date
 }
 
 func isSameTime(first, second *time.Time) bool {

@@ -29,6 +29,8 @@ type Hooks struct {
 	ItemAccessChanged []func(write *access.Write) error
 	// TagDeleted runs before the tag's row is deleted.
 	TagDeleted []func(write *access.Write, tagID uuid.UUID) error
+	// TimeZoneChanging runs before the users row is updated, so that it can lock projects first.
+	TimeZoneChanging []func(tx *database.Tx, change TimeZoneChange) error
 	// AccountDeleted runs after the user has left every project. The users row remains.
 	AccountDeleted []func(tx *database.Tx, userID uuid.UUID) error
 	// ProjectPurging runs outside any transaction before a project's row is deleted, and may run again.
@@ -47,6 +49,12 @@ type MemberRemoval struct {
 	UserID uuid.UUID
 	// ResetNoteLinks asks to replace the quick-note links that the member knows.
 	ResetNoteLinks bool
+}
+
+// TimeZoneChange names the time zone that a user is saving.
+type TimeZoneChange struct {
+	UserID   uuid.UUID
+	TimeZone string
 }
 
 // Run calls each hook in order, and stops at the first error.

@@ -33,9 +33,20 @@ type Rule struct {
 	Weekdays       []int                   `json:"weekdays,omitempty"`
 	LastDayOfMonth bool                    `json:"lastDayOfMonth,omitempty"`
 	TimeZone       string                  `json:"timeZone"`
-	// Anchor is the last due date that a user chose. Occurrences take their day of the month and
-	// their local time from it, so a short month or a DST gap does not shift later ones.
+	// Anchor is the last due date that a user chose for the series. Occurrences take their day of the
+	// month and their local time from it, so a short month or a DST gap does not shift later ones.
 	Anchor time.Time `json:"anchor"`
+	// PostponedFrom is the due date that the series gave this occurrence. It is set only while the
+	// occurrence has been postponed without the series.
+	PostponedFrom *time.Time `json:"postponedFrom,omitempty"`
+}
+
+// GetSeriesDueAt returns the due date that the series gave the occurrence that is now due at dueAt.
+func (r Rule) GetSeriesDueAt(dueAt time.Time) time.Time {
+	if r.PostponedFrom != nil {
+		return *r.PostponedFrom
+	}
+	return dueAt
 }
 
 // IsValid reports whether the frequency, the interval and the weekdays are in range.
@@ -58,8 +69,9 @@ func (r Rule) FindNext(dueAt time.Time, allDay bool, now time.Time) (time.Time, 
 	}
 	anchorDate, timeOfDay := localday.Split(r.Anchor, location)
 	dueDate, _ := localday.Split(dueAt, location)
+	seriesDate, _ := localday.Split(r.GetSeriesDueAt(dueAt), location)
 
-	dates, err := rrule.NewRRule(r.buildOption(anchorDate, dueDate))
+	dates, err := rrule.NewRRule(r.buildOption(anchorDate, seriesDate))
 	if err != nil {
 		return time.Time{}, false, fmt.Errorf("build %s recurrence: %w", r.Frequency, err)
 	}
@@ -68,8 +80,8 @@ func (r Rule) FindNext(dueAt time.Time, allDay bool, now time.Time) (time.Time, 
 	return localday.ToInstant(nextDate, timeOfDay, location), !nextDate.IsZero(), nil
 }
 
-func (r Rule) buildOption(anchorDate, dueDate time.Time) rrule.ROption {
-	option := rrule.ROption{Freq: frequencies[r.Frequency], Interval: r.Interval, Dtstart: dueDate}
+func (r Rule) buildOption(anchorDate, startDate time.Time) rrule.ROption {
+	option := rrule.ROption{Freq: frequencies[r.Frequency], Interval: r.Interval, Dtstart: startDate}
 	switch r.Frequency {
 	case api.RecurrenceFrequencyDaily:
 	case api.RecurrenceFrequencyWeekly:

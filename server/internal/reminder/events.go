@@ -71,6 +71,7 @@ func copyToOccurrence(write *access.Write, previous, next *item.Item) error {
 	if err != nil || len(reminders) == 0 {
 		return err
 	}
+	seriesDistance := next.DueAt.Sub(previous.Recurrence.GetSeriesDueAt(*previous.DueAt))
 	var copies []reminder
 	for _, copied := range reminders {
 		if copied.IsSnooze {
@@ -80,7 +81,7 @@ func copyToOccurrence(write *access.Write, previous, next *item.Item) error {
 		if copied.OffsetMinutes != nil {
 			copied.FireAt = computeFireAt(next.Schedule, *copied.OffsetMinutes, location)
 		} else {
-			copied.FireAt = shiftByDays(copied.FireAt, next.DueAt.Sub(*previous.DueAt), location)
+			copied.FireAt = shiftByDays(copied.FireAt, seriesDistance, location)
 		}
 		if item.ValidateYear("fireAt", copied.FireAt) != nil {
 			continue

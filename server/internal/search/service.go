@@ -27,14 +27,13 @@ type QuickNoteSource interface {
 
 // Service serves the search operation of the API.
 type Service struct {
-	// QuickNotes must be set before the server starts.
-	QuickNotes QuickNoteSource
 	platform   *platform.Platform
+	quickNotes QuickNoteSource
 }
 
 // NewService returns a Service.
-func NewService(p *platform.Platform) *Service {
-	return &Service{platform: p}
+func NewService(p *platform.Platform, quickNotes QuickNoteSource) *Service {
+	return &Service{platform: p, quickNotes: quickNotes}
 }
 
 // Search returns the matches that actor sees, in every section or in the requested one.
@@ -62,8 +61,8 @@ func (s *Service) Search(ctx context.Context, actor access.Actor, params api.Sea
 	if err == nil && includes(api.SearchSectionComments) {
 		results.Comments, err = current.findComments()
 	}
-	if err == nil && includes(api.SearchSectionQuickNotes) && s.QuickNotes != nil {
-		results.QuickNotes, err = s.QuickNotes.Search(ctx, actor, current.query, params.ProjectID, params.Cursor)
+	if err == nil && includes(api.SearchSectionQuickNotes) {
+		results.QuickNotes, err = s.quickNotes.Search(ctx, actor, current.query, params.ProjectID, params.Cursor)
 	}
 	return results, err
 }

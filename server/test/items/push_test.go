@@ -45,7 +45,7 @@ func newGatewayFixture(t *testing.T, gateway *fakeGateway) fixture {
 	endpoint := httptest.NewServer(gateway)
 	t.Cleanup(endpoint.Close)
 	return newTransparentFixture(t, testserver.WithConfig(func(edited *config.Config) {
-		edited.Items.PushGatewayURL = endpoint.URL + "/api/push"
+		edited.Push.GatewayURL = endpoint.URL + "/api/push"
 	}))
 }
 

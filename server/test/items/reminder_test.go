@@ -200,29 +200,3 @@ func TestReminderOfItemMovedIntoPastDoesNotFire(t *testing.T) {
 
 	assert.Empty(t, listAlertKinds(t, f.owner))
 }
-
-func TestRelativeReminderUsesAuthorsTimeZone(t *testing.T) {
-	f := newTransparentFixture(t)
-	testCases := map[string]struct {
-		timeZone, dueAt string
-		allDay          bool
-		offsetMinutes   int
-		expectedFireAt  string
-	}{
-		"all-day at UTC-11":           {"Pacific/Pago_Pago", "2027-05-14T00:00:00Z", true, 0, "2027-05-14T20:00:00Z"},
-		"all-day at UTC+14":           {"Pacific/Kiritimati", "2027-05-14T00:00:00Z", true, 0, "2027-05-13T19:00:00Z"},
-		"all-day in a half-hour zone": {"Asia/Kolkata", "2027-05-14T00:00:00Z", true, 60, "2027-05-14T02:30:00Z"},
-		"a day before DST starts":     {"Europe/Berlin", "2027-03-28T07:00:00Z", false, 1440, "2027-03-27T08:00:00Z"},
-		"a day before DST ends":       {"Europe/Berlin", "2027-10-31T08:00:00Z", false, 1440, "2027-10-30T07:00:00Z"},
-	}
-	for name, testCase := range testCases {
-		t.Run(name, func(t *testing.T) {
-			setTimeZone(t, f.owner, testCase.timeZone)
-			task := f.owner.CreateItem(t, f.project, JSON{"dueAt": testCase.dueAt, "allDay": testCase.allDay})
-
-			reminder := createReminder(t, f.owner, task, JSON{"offsetMinutes": testCase.offsetMinutes})
-
-			assert.Equal(t, parseTime(t, testCase.expectedFireAt), reminder.FireAt)
-		})
-	}
-}

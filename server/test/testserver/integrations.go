@@ -2,7 +2,6 @@ package testserver
 
 import (
 	"net/http"
-	"net/http/httptest"
 	"net/url"
 	"strings"
 	"testing"
@@ -12,38 +11,11 @@ import (
 
 	"tercet/server/internal/api"
 	"tercet/server/internal/integration"
-	"tercet/server/test/fakecalendar"
 	"tercet/server/test/fakeoauth"
 )
 
 // maxSyncRounds is far above what any change needs, so reaching it means that a sync loops.
 const maxSyncRounds = 10
-
-// IntegrationFakes holds the fake calendar providers.
-type IntegrationFakes struct {
-	Google  *fakecalendar.Server
-	Outlook *fakecalendar.Server
-}
-
-func (s *Server) setUpIntegrations(t testing.TB) {
-	s.Config.Integrations.Google, s.Config.Integrations.Microsoft = fakeoauth.Credentials, fakeoauth.Credentials
-	serveFake(t, func(baseURL string) http.Handler {
-		s.Google, s.Dependencies.Integrations.GoogleEndpoints = fakecalendar.NewGoogle(baseURL, s.Clock.Now)
-		return s.Google
-	})
-	serveFake(t, func(baseURL string) http.Handler {
-		s.Outlook, s.Dependencies.Integrations.OutlookEndpoints = fakecalendar.NewOutlook(baseURL, s.Clock.Now)
-		return s.Outlook
-	})
-}
-
-// serveFake serves a fake provider on loopback until the test ends.
-func serveFake(t testing.TB, newFake func(baseURL string) http.Handler) {
-	server := httptest.NewUnstartedServer(nil)
-	server.Config.Handler = newFake("http://" + server.Listener.Addr().String())
-	server.Start()
-	t.Cleanup(server.Close)
-}
 
 // RunSyncs runs jobs until no integration is due, and fails the test if that never happens.
 func (s *Server) RunSyncs(t testing.TB) {

@@ -1,27 +1,11 @@
 package testserver
 
 import (
-	"bytes"
 	"maps"
-	"mime/multipart"
 	"testing"
 
-	"github.com/stretchr/testify/require"
-
-	"tercet/server/dev/fakepush"
 	"tercet/server/internal/api"
 )
-
-// ItemFakes holds the fakes of items, attachments and notifications.
-type ItemFakes struct {
-	Push *fakepush.Sender
-}
-
-// setUpItems edits s.Config and s.Dependencies before the application is built.
-func (s *Server) setUpItems(_ testing.TB) {
-	s.Push = &fakepush.Sender{}
-	s.Dependencies.Items.WrapPushSender = s.Push.Wrap
-}
 
 // GetItemPath returns the API path of item.
 func GetItemPath(item api.Item) string {
@@ -83,15 +67,8 @@ func (c *Client) ListNotifications(t testing.TB) []api.Notification {
 // UploadFile sends content as an attachment of item.
 func (c *Client) UploadFile(t testing.TB, item api.Item, fileName string, content []byte, options ...RequestOption) Response {
 	t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", fileName)
-	require.NoError(t, err)
-	_, err = part.Write(content)
-	require.NoError(t, err)
-	require.NoError(t, form.Close())
-	options = append(options, WithHeader("Content-Type", form.FormDataContentType()))
-	return c.Send(t, "POST", GetItemPath(item)+"/attachments", body.Bytes(), options...)
+	body, contentType := EncodeFileUpload(t, fileName, content)
+	return c.Send(t, "POST", GetItemPath(item)+"/attachments", body, append(options, contentType)...)
 }
 
 // ListAttachments returns the first page of the item's attachments, oldest first.

@@ -15,8 +15,12 @@ import (
 	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
 
+	"tercet/server/dev/fakepush"
 	"tercet/server/internal/application"
 	"tercet/server/internal/config"
+	"tercet/server/test/fakecalendar"
+	"tercet/server/test/fakedropbox"
+	"tercet/server/test/fakeslack"
 	"tercet/server/test/mailsink"
 )
 
@@ -33,10 +37,11 @@ type Server struct {
 	Dependencies application.Dependencies
 	HasWorker    bool
 
-	ItemFakes
-	IntegrationFakes
-	ConnectorFakes
-	TransferFakes
+	Push    *fakepush.Sender
+	Google  *fakecalendar.Server
+	Outlook *fakecalendar.Server
+	Slack   *fakeslack.Server
+	Dropbox *fakedropbox.Server
 
 	httpClient *http.Client
 }
@@ -62,7 +67,7 @@ func New(t testing.TB, options ...Option) *Server {
 	t.Cleanup(func() { assert.NoError(t, sink.Close()) })
 	listener := listen(t)
 
-	server := &Server{Clock: NewClock(), Mail: sink}
+	server := &Server{Clock: NewClock(), Mail: sink, Push: &fakepush.Sender{}}
 	server.Config, err = config.Parse(map[string]string{
 		"DATABASE_URL":             CreateDatabase(t),
 		"DATABASE_MAX_CONNECTIONS": "5",
@@ -78,13 +83,11 @@ func New(t testing.TB, options ...Option) *Server {
 	require.NoError(t, err)
 	server.Config.BcryptCost = bcrypt.MinCost
 	server.Dependencies = application.Dependencies{
-		Clock:  server.Clock,
-		Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Clock:          server.Clock,
+		Logger:         slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		WrapPushSender: server.Push.Wrap,
 	}
-	server.setUpItems(t)
-	server.setUpIntegrations(t)
-	server.setUpConnectors(t)
-	server.setUpTransfer(t)
+	server.startFakeProviders(t)
 	server.start(t, listener, options)
 	return server
 }

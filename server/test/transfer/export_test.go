@@ -52,6 +52,15 @@ func TestJSONExportImportsBack(t *testing.T) {
 	assert.Equal(t, exportJSON(t, f.owner, f.path).Items, exportJSON(t, f.owner, copyPath).Items)
 }
 
+func TestUnusedTagImportsBack(t *testing.T) {
+	f := newFixture(t)
+	f.owner.Send(t, "POST", f.path+"/tags", testserver.JSON{"name": "someday", "color": "#123456"}).RequireSuccess(t)
+
+	copyPath := f.importIntoNewProject(t, downloadText(t, f.owner, f.path+"/export.json"))
+
+	assert.Equal(t, []api.ExportedTag{{Name: "someday", Color: "#123456"}}, exportJSON(t, f.owner, copyPath).Tags)
+}
+
 func TestCSVExportImportsBack(t *testing.T) {
 	f := newFixture(t)
 	f.createItemOfEachType(t)

@@ -8,10 +8,10 @@ import (
 	"tercet/server/dev/fakepush"
 )
 
-// setUpItems hands in the fake push sender, and adds the route that lists what it sent.
-func (e *environment) setUpItems() error {
+// setUpPush hands in the fake push sender, and adds the route that lists what it sent.
+func (e *environment) setUpPush() {
 	sender := &fakepush.Sender{}
-	e.dependencies.Items.WrapPushSender = sender.Wrap
+	e.dependencies.WrapPushSender = sender.Wrap
 	e.routes.HandleFunc("GET /dev/api/pushes", func(writer http.ResponseWriter, request *http.Request) {
 		userID, err := uuid.Parse(request.FormValue("userId"))
 		if err != nil {
@@ -20,5 +20,4 @@ func (e *environment) setUpItems() error {
 		}
 		writeJSON(writer, sender.ListAlerts(userID))
 	})
-	return nil
 }

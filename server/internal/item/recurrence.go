@@ -9,6 +9,7 @@ import (
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
+	"tercet/server/internal/localday"
 	"tercet/server/internal/optional"
 	"tercet/server/internal/recurrence"
 	"tercet/server/internal/validation"
@@ -55,6 +56,7 @@ func (i *Item) setRecurrence(requested *api.Recurrence, defaultTimeZone string) 
 
 // applyRecurrence updates the rule after the type and the schedule have changed.
 func (i *Item) applyRecurrence(write *access.Write, request api.UpdateItemRequest, previous Schedule) error {
+	previousRule := i.Recurrence
 	if request.Recurrence.IsSpecified() {
 		timeZone, err := loadActorTimeZone(write)
 		if err != nil {
@@ -67,11 +69,37 @@ func (i *Item) applyRecurrence(write *access.Write, request api.UpdateItemReques
 	if !i.canRepeat() {
 		i.Recurrence = nil
 	}
-	if i.Recurrence != nil && !i.Equal(previous) {
-		rule := *i.Recurrence
-		rule.Anchor = *i.DueAt
-		i.Recurrence = &rule
+	// A new rule is already anchored at the new due date.
+	if i.Recurrence == nil || i.Recurrence != previousRule || i.Equal(previous) {
+		return nil
 	}
+	return i.rescheduleSeries(write, previous)
+}
+
+// rescheduleSeries anchors the series at the task's new due date, unless that postpones an overdue
+// occurrence to today or undoes such a postponement. The dates decide, since "Move to today" reaches
+// the server both as one request and as ordinary updates from the app's offline queue.
+func (i *Item) rescheduleSeries(write *access.Write, previous Schedule) error {
+	timeZone, err := loadActorTimeZone(write)
+	if err != nil {
+		return err
+	}
+	location := access.GetLocation(timeZone)
+	today, _ := localday.Split(write.Now, location)
+	rule := *i.Recurrence
+	seriesDueAt := rule.GetSeriesDueAt(*previous.DueAt)
+	seriesDate, dueDate := getDate(seriesDueAt, previous.AllDay, location), getDate(*i.DueAt, i.AllDay, location)
+
+	switch {
+	case i.AllDay == previous.AllDay && i.DueAt.Equal(seriesDueAt):
+		rule.PostponedFrom = nil
+	// A queued update can arrive after the day that it named as today.
+	case i.AllDay == previous.AllDay && dueDate.After(seriesDate) && !dueDate.After(today):
+		rule.PostponedFrom = &seriesDueAt
+	default:
+		rule.Anchor, rule.PostponedFrom = *i.DueAt, nil
+	}
+	i.Recurrence = &rule
 	return nil
 }
 
