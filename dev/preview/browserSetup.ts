@@ -6,6 +6,23 @@ function addStyles(css: string): void {
   document.head.append(element);
 }
 
+const MAX_TAP_DISTANCE_PX = 12;
+
+/** On a phone, a swipe cancels the press under it. A mouse drag would end in a click. */
+function cancelClicksAfterDrags(): void {
+  let pressX = 0;
+  window.addEventListener('pointerdown', (event) => (pressX = event.clientX), { capture: true });
+  window.addEventListener(
+    'click',
+    (event) => {
+      // A click from the keyboard or a script has `detail` 0, and no position.
+      const isDrag = event.detail > 0 && Math.abs(event.clientX - pressX) > MAX_TAP_DISTANCE_PX;
+      if (isDrag) event.stopPropagation();
+    },
+    { capture: true },
+  );
+}
+
 /** Makes the browser behave like a phone where react-native-web does not. */
 export function setUpBrowser(): void {
   // @gorhom/bottom-sheet calls this on blur, and react-native-web has only its former name.
@@ -15,6 +32,7 @@ export function setUpBrowser(): void {
   HTMLElement.prototype.focus = function focus(options) {
     focusElement.call(this, this.closest('[role=dialog]') ? { preventScroll: true } : options);
   };
+  cancelClicksAfterDrags();
   // A page cannot override the browser's color scheme.
   Object.assign(Appearance, { setColorScheme: () => {} });
   addStyles('input:focus, textarea:focus { outline: none } textarea { field-sizing: content }');

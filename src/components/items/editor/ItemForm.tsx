@@ -18,7 +18,7 @@ import {
   type ItemFormValues,
 } from '../../../utils/items/itemForm';
 import { runReportingErrors } from '../../../utils/runReportingErrors';
-import { EditorHeader, FormScroll, showSnackbar } from '../../ui';
+import { EditorHeader, FormScroll, hideSnackbar, showSnackbar } from '../../ui';
 import { StatusBand } from '../detail/StatusBand';
 import { ChecklistField } from './ChecklistField';
 import { FilesField } from './FilesField';
@@ -65,6 +65,8 @@ export function ItemForm({
   const [isSaved, setIsSaved] = useState(false);
 
   async function saveItem(formValues: ItemFormValues) {
+    // An earlier attempt's "Not saved yet" would outlive this screen.
+    if (formState.submitCount > 0) hideSnackbar();
     const values = includeNewStep(formValues, createId());
     const operation = item ? saveChanges(item, initialValues, values) : saveNewItem(values);
     if (!(await runReportingErrors(operation))) return;
