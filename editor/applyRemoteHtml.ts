@@ -4,7 +4,7 @@ import { Selection, TextSelection, type Transaction } from '@tiptap/pm/state';
 import { LCS, type ILCSResult } from 'node-diff3';
 
 import { parseBlocks, serializeBlocks } from '../src/utils/quickNotes/noteHtml';
-import { remoteChangeKey } from './extensions';
+import { REMOTE_CHANGE_KEY } from './extensions';
 
 function patchText(transaction: Transaction, current: Node, target: Node, position: number): void {
   const start = current.content.findDiffStart(target.content);
@@ -96,5 +96,5 @@ export function applyRemoteHtml(editor: Editor, html: string): void {
     transaction.setSelection(Selection.atStart(transaction.doc));
   followCaretParagraph(transaction, selection);
   transaction.setStoredMarks(storedMarks);
-  editor.view.dispatch(transaction.setMeta(remoteChangeKey, true).setMeta('addToHistory', false));
+  editor.view.dispatch(transaction.setMeta(REMOTE_CHANGE_KEY, true).setMeta('addToHistory', false));
 }

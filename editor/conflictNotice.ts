@@ -1,6 +1,6 @@
 import { findChildren, type Editor, type NodeWithPos } from '@tiptap/core';
 
-import { conflictAttribute } from '../src/utils/quickNotes/blocks';
+import { CONFLICT_ATTRIBUTE } from '../src/utils/quickNotes/blocks';
 import { createButton, createElement } from './dom';
 
 function findConflicts(editor: Editor): NodeWithPos[] {
@@ -16,7 +16,7 @@ function clearConflictMarkers(editor: Editor): void {
 
 /** Creates the warning that is visible while the note has paragraphs marked as conflicts. */
 export function createConflictNotice(editor: Editor): HTMLElement {
-  const getFirstConflict = () => editor.view.dom.querySelector(`[${conflictAttribute}]`);
+  const getFirstConflict = () => editor.view.dom.querySelector(`[${CONFLICT_ATTRIBUTE}]`);
   const element = createElement('div', { className: 'notice', role: 'alert', hidden: true }, [
     createElement('p', {}, ['Two people changed the same text. Both versions are kept.']),
     createButton('Show', () => getFirstConflict()?.scrollIntoView({ block: 'center' })),

@@ -7,14 +7,14 @@ import { UniqueID } from '@tiptap/extension-unique-id';
 import { Placeholder } from '@tiptap/extensions';
 import { StarterKit } from '@tiptap/starter-kit';
 
-import { conflictAttribute } from '../src/utils/quickNotes/blocks';
+import { CONFLICT_ATTRIBUTE } from '../src/utils/quickNotes/blocks';
 import { isAllowedLinkUrl } from '../src/utils/quickNotes/linkUrls';
 
 // The markup that these extensions produce must equal the server's sanitizer policy. The fixture
 // server/internal/quicknote/testdata/editor-output.html ties the two together.
 
 /** Transaction metadata: the change came from the host, and not from the user. */
-export const remoteChangeKey = 'remoteChange';
+export const REMOTE_CHANGE_KEY = 'remoteChange';
 
 const ConflictMarker = Extension.create({
   name: 'conflictMarker',
@@ -25,8 +25,8 @@ const ConflictMarker = Extension.create({
         isConflict: {
           default: false,
           keepOnSplit: false,
-          parseHTML: (element) => element.hasAttribute(conflictAttribute),
-          renderHTML: ({ isConflict }) => (isConflict ? { [conflictAttribute]: 'true' } : {}),
+          parseHTML: (element) => element.hasAttribute(CONFLICT_ATTRIBUTE),
+          renderHTML: ({ isConflict }) => (isConflict ? { [CONFLICT_ATTRIBUTE]: 'true' } : {}),
         },
       },
     },
@@ -91,6 +91,6 @@ export const noteExtensions: Extensions = [
       ...['bulletList', 'orderedList', 'listItem', 'taskList', 'taskItem'],
     ],
     generateID: createBlockId,
-    filterTransaction: (transaction) => !transaction.getMeta(remoteChangeKey),
+    filterTransaction: (transaction) => !transaction.getMeta(REMOTE_CHANGE_KEY),
   }),
 ];

@@ -1,5 +1,5 @@
 import { useImperativeHandle } from 'react';
-import { FlatList, ScrollView, SectionList, TextInput, View } from 'react-native';
+import { ScrollView, TextInput } from 'react-native';
 
 /** Opens and closes without the layout events and animations that Jest does not have. */
 export default function BottomSheet({ ref, onClose, children }) {
@@ -7,8 +7,5 @@ export default function BottomSheet({ ref, onClose, children }) {
   return children;
 }
 
-export const BottomSheetView = View;
 export const BottomSheetScrollView = ScrollView;
-export const BottomSheetFlatList = FlatList;
-export const BottomSheetSectionList = SectionList;
 export const BottomSheetTextInput = TextInput;

@@ -1,4 +1,4 @@
-import { screen, userEvent, fireEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 /** Waits for the control to be enabled, then presses it. */
 export async function pressControl(name, role = 'button') {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ItemDetailScreen } from '../src/views/items/ItemDetailScreen';
 import {
@@ -76,11 +76,6 @@ export async function renderItemDetail({ item: fields, project, tags, setUp } = 
   });
   await screen.findByText(/^Visible (to everyone|only to you)/);
   return { ...rendered, backend, item };
-}
-
-export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 /** Resolves with the last of `count` requests to `route`. */

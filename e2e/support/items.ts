@@ -31,7 +31,7 @@ export async function createSharedItem(fields: Partial<CreateItemRequest> = {}) 
   return { ana, luis, project, item };
 }
 
-export function getButton(page: Page, name: string) {
+export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { waitForMailedCode } from './accounts';
+import { getButton } from './items';
 
 export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 export async function enterMailedCode(page: Page, email: string) {

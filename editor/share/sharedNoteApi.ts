@@ -4,7 +4,7 @@ import type {
   UpdateSharedNoteRequest,
 } from '../../src/api/schema.gen';
 
-const requestTimeoutMs = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 export class ResponseError extends Error {
   constructor(
@@ -26,7 +26,7 @@ export interface SharedNoteApi {
 }
 
 async function fetchJson<Body>(url: string, options?: RequestInit): Promise<Body> {
-  const signal = AbortSignal.timeout(requestTimeoutMs);
+  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
   const response = await fetch(url, { ...options, signal, cache: 'no-store' });
   if (!response.ok) {
     throw new ResponseError(response.status, Number(response.headers.get('Retry-After')) * 1000);

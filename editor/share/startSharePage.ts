@@ -6,7 +6,7 @@ import { loadDraft, storeDraft } from './draftStorage';
 import { createSharedNoteApi, hasStatus, ResponseError } from './sharedNoteApi';
 import { SharedNoteSession } from './SharedNoteSession';
 
-const synchronizeIntervalMs = 1500;
+const SYNCHRONIZE_INTERVAL_MS = 1500;
 
 /** Replaces the server-rendered note with the editor, and keeps it in step with the server. */
 export function startSharePage(): void {
@@ -52,7 +52,7 @@ export function startSharePage(): void {
       render();
     }
     const retryAfterMs = lastError instanceof ResponseError ? lastError.retryAfterMs : 0;
-    setTimeout(synchronize, retryAfterMs || synchronizeIntervalMs);
+    setTimeout(synchronize, retryAfterMs || SYNCHRONIZE_INTERVAL_MS);
   }
 
   window.addEventListener('beforeunload', (event) => {
@@ -63,5 +63,5 @@ export function startSharePage(): void {
 
   render();
   main.replaceChildren(warning, editor.element);
-  setTimeout(synchronize, synchronizeIntervalMs);
+  setTimeout(synchronize, SYNCHRONIZE_INTERVAL_MS);
 }

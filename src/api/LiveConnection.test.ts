@@ -3,7 +3,7 @@ import { LiveConnection } from './LiveConnection';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function connect() {
+function startConnection() {
   const createSocket = jest.fn(() => ({ send: jest.fn(), close: jest.fn() }));
   const onSessionEnd = jest.fn();
   const config = { apiUrl: 'https://tercet.test', token: 'secret', onMessage: jest.fn() };
@@ -16,14 +16,14 @@ function connect() {
 }
 
 test('the token travels in the first frame and not in the URL', () => {
-  const { socket, createSocket } = connect();
+  const { socket, createSocket } = startConnection();
 
   expect(createSocket).toHaveBeenCalledWith('wss://tercet.test/api/v1/live');
   expect(socket.send).toHaveBeenCalledWith('{"type":"authenticate","token":"secret"}');
 });
 
 test('a closed socket reconnects', () => {
-  const { socket, createSocket } = connect();
+  const { socket, createSocket } = startConnection();
 
   socket.onclose({ code: 1006 });
   jest.advanceTimersByTime(1000);
@@ -32,7 +32,7 @@ test('a closed socket reconnects', () => {
 });
 
 test('a socket that does not answer a ping is replaced', () => {
-  const { connection, createSocket } = connect();
+  const { connection, createSocket } = startConnection();
 
   connection.verify();
   jest.advanceTimersByTime(11_000);
@@ -41,7 +41,7 @@ test('a socket that does not answer a ping is replaced', () => {
 });
 
 test('close code 4401 ends the session without reconnecting', () => {
-  const { socket, createSocket, onSessionEnd } = connect();
+  const { socket, createSocket, onSessionEnd } = startConnection();
 
   socket.onclose({ code: 4401 });
   jest.advanceTimersByTime(120_000);

@@ -1,3 +1,7 @@
+import type { ItemType } from '../api/schema.gen';
+
+export const ITEM_TYPES: ItemType[] = ['task', 'event', 'note'];
+
 // Text limits count Unicode code points, as the server does.
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_BODY_LENGTH = 20_000;

@@ -14,7 +14,7 @@ interface Overlay {
  */
 export function createOverlayStore() {
   const state = createStore<Overlay[]>(() => []);
-  const update = (getOverlays: (overlays: Overlay[]) => Overlay[]) =>
+  const updateOverlays = (getOverlays: (overlays: Overlay[]) => Overlay[]) =>
     state.setState(getOverlays, true);
 
   return {
@@ -22,7 +22,7 @@ export function createOverlayStore() {
 
     upsertOverlay(id: string, content: ReactNode): void {
       const overlay = { id, content, isClosing: false };
-      update((overlays) =>
+      updateOverlays((overlays) =>
         overlays.some((entry) => entry.id === id)
           ? overlays.map((entry) => (entry.id === id ? overlay : entry))
           : [...overlays, overlay],
@@ -30,13 +30,13 @@ export function createOverlayStore() {
     },
 
     closeOverlay(id: string): void {
-      update((overlays) =>
+      updateOverlays((overlays) =>
         overlays.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
       );
     },
 
     removeOverlay(id: string): void {
-      update((overlays) => overlays.filter((entry) => entry.id !== id));
+      updateOverlays((overlays) => overlays.filter((entry) => entry.id !== id));
     },
   };
 }

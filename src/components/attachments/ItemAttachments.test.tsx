@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildPage } from '../../../test/builders';
-import { buildPickedFile, pressControl, renderItemDetail } from '../../../test/itemScreens';
+import { pressControl } from '../../../test/interactions';
+import { buildPickedFile, renderItemDetail } from '../../../test/itemScreens';
 import { CameraPermissionError } from '../../services/itemServices';
 
 function renderAttachment(fields) {

@@ -1,11 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
-
 import type { Comment, Item } from '../../api/schema.gen';
 import { useCommentMutations } from '../../hooks/comments/useCommentMutations';
 import { useProject } from '../../hooks/projects/useProject';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
+import { copyText } from '../../utils/copyText';
 import { runReportingErrors } from '../../utils/runReportingErrors';
-import { ActionMenu, confirmAction, showSnackbar, type MenuAction } from '../ui';
+import { ActionMenu, confirmAction, type MenuAction } from '../ui';
 
 interface CommentMenuProps {
   item: Item;
@@ -18,11 +17,6 @@ export function CommentMenu({ item, comment, onEdit, onClose }: CommentMenuProps
   const { deleteComment } = useCommentMutations(item.projectId, item.id);
   const isAuthor = useCurrentUser().id === comment.authorId;
   const isOwner = useProject(item.projectId).project?.role === 'owner';
-
-  async function copyText() {
-    const isCopied = await runReportingErrors(setStringAsync(comment.text));
-    if (isCopied) showSnackbar({ message: 'Copied' });
-  }
 
   async function confirmDelete() {
     const isConfirmed = await confirmAction({
@@ -45,7 +39,7 @@ export function CommentMenu({ item, comment, onEdit, onClose }: CommentMenuProps
     <ActionMenu
       onClose={onClose}
       actions={[
-        { label: 'Copy text', icon: 'copy-outline', onPress: copyText },
+        { label: 'Copy text', icon: 'copy-outline', onPress: () => copyText(comment.text) },
         ...(comment.kind === 'comment' ? [editAction] : []),
         {
           label: 'Delete comment',

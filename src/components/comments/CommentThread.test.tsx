@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildPage } from '../../../test/builders';
-import { buildComment, luis, pressControl, renderItemDetail } from '../../../test/itemScreens';
+import { pressControl } from '../../../test/interactions';
+import { buildComment, luis, renderItemDetail } from '../../../test/itemScreens';
 
 const LIST_ROUTE = 'GET /items/{id}/comments';
 

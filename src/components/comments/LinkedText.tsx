@@ -1,13 +1,10 @@
 import { useMemo } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Mention } from '../../api/schema.gen';
 import { splitText } from '../../utils/comments/textSegments';
-import { showSnackbar, Text, type TextProps } from '../ui';
-
-function openLink(url: string) {
-  Linking.openURL(url).catch(() => showSnackbar({ message: 'No app can open that link.' }));
-}
+import { openLink } from '../../utils/openLink';
+import { Text, type TextProps } from '../ui';
 
 interface LinkedTextProps extends Omit<TextProps, 'children'> {
   text: string;

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
-import type { ItemStatus, ItemType, Tag } from '../../api/schema.gen';
+import type { ItemStatus, Tag } from '../../api/schema.gen';
+import { ITEM_TYPES } from '../../config/items';
 import { STATUS_FILTER_LABELS, TYPE_FILTER_LABELS } from '../../utils/filters/describeFilter';
 import { hasLostAllTags, type FilterRules } from '../../utils/filters/filterCriteria';
+import { normalizeTagName } from '../../utils/tags/normalizeTagName';
 import { FieldError } from '../ui';
 import { MultipleChoiceChips } from './MultipleChoiceChips';
 
-const TYPES: ItemType[] = ['task', 'event', 'note'];
 const STATUSES: ItemStatus[] = ['open', 'completed', 'unread', 'read'];
 const LOST_TAGS_MESSAGE =
   'This filter’s tags were deleted, so it matches nothing. Choose other tags, or Any.';
@@ -29,7 +30,7 @@ export function FilterRuleFields({
   // Across projects a name is offered once, by the tag that the filter already holds if any.
   const tagsByName = new Map<string, Tag>();
   for (const tag of tags) {
-    const name = tag.name.toLowerCase();
+    const name = normalizeTagName(tag.name);
     if (!tagsByName.has(name) || rules.tagIds.includes(tag.id)) tagsByName.set(name, tag);
   }
   const tagOptions = [...tagsByName.values()].sort((left, right) =>
@@ -45,7 +46,7 @@ export function FilterRuleFields({
     <>
       <MultipleChoiceChips
         label="Types"
-        options={TYPES.map((value) => ({ value, label: TYPE_FILTER_LABELS[value] }))}
+        options={ITEM_TYPES.map((value) => ({ value, label: TYPE_FILTER_LABELS[value] }))}
         selectedValues={rules.types}
         disabled={disabled}
         onChange={(types) => onChange({ types })}

@@ -16,7 +16,7 @@ export function DeletedItemRow({ item }: { item: Item }) {
   const timeLeft = daysLeft > 0 ? `${formatCount(daysLeft, 'day')} left` : 'Last day';
   const icon = ITEM_TYPE_ICONS[item.type];
 
-  async function restore() {
+  async function restoreDeletedItem() {
     const isRestored = await runReportingErrors(restoreItem(item));
     if (isRestored) showSnackbar({ message: `Restored “${item.title}”` });
   }
@@ -28,7 +28,11 @@ export function DeletedItemRow({ item }: { item: Item }) {
       title={item.title}
       subtitle={`${formatRelativeDay(deletionDay, context)} · ${timeLeft}`}
       trailing={
-        <TextButton label="Restore" aria-label={`Restore ${item.title}`} onPress={restore} />
+        <TextButton
+          label="Restore"
+          aria-label={`Restore ${item.title}`}
+          onPress={restoreDeletedItem}
+        />
       }
     />
   );

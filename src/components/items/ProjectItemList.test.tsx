@@ -3,7 +3,8 @@ import { notificationAsync } from 'expo-haptics';
 import { Text } from 'react-native';
 
 import { buildItem, DEFAULT_PROJECT_ID } from '../../../test/builders';
-import { createItemBackend, pressControl, waitForRequest } from '../../../test/itemScreens';
+import { pressControl } from '../../../test/interactions';
+import { createItemBackend, waitForRequest } from '../../../test/itemScreens';
 import { renderScreen } from '../../../test/renderScreen';
 import { ItemMetadata } from './ItemMetadata';
 import { ProjectItemList } from './ProjectItemList';

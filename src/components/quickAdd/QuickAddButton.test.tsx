@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMember, buildProject, buildTag, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createPlanningBackend } from '../../../test/fakePlanningData';
-import { pressByRole } from '../../../test/pressByRole';
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { QuickAddButton } from './QuickAddButton';
 
@@ -16,14 +16,14 @@ async function openQuickAdd(props = { projectId: DEFAULT_PROJECT_ID }, data = {}
     backend,
     routes: { ItemEditor: null },
   });
-  await pressByRole('button', 'New Tak');
+  await pressControl('New Tak');
   return { backend, navigation, services };
 }
 
 const typeTitle = (text) => fireEvent.changeText(screen.getByLabelText('Title'), text);
 
 async function addTask(backend) {
-  await pressByRole('button', 'Add task');
+  await pressControl('Add task');
   await waitFor(() => expect(backend.getRequests(CREATE_ITEM)).toHaveLength(1));
   return backend.getRequests(CREATE_ITEM)[0];
 }
@@ -42,7 +42,7 @@ test('a suggestion completes the name and assigns that member', async () => {
   const { backend } = await openQuickAdd();
   typeTitle('Collect the keys @lu');
 
-  await pressByRole('button', 'Luis Ortega');
+  await pressControl('Luis Ortega');
 
   expect((await addTask(backend)).body).toMatchObject({
     title: 'Collect the keys',
@@ -54,7 +54,7 @@ test('an unknown tag can be created from the suggestions', async () => {
   const { backend } = await openQuickAdd();
   typeTitle('Order the buns #food');
 
-  await pressByRole('button', 'New tag “food”');
+  await pressControl('New tag “food”');
   await screen.findByRole('button', { name: 'Remove food' });
 
   const { body } = await addTask(backend);
@@ -65,7 +65,7 @@ test('a dismissed date keeps its words', async () => {
   const { backend } = await openQuickAdd();
   typeTitle('Buy USA Today');
 
-  await pressByRole('button', 'Remove Today');
+  await pressControl('Remove Today');
 
   expect((await addTask(backend)).body).toMatchObject({ title: 'Buy USA Today', dueAt: null });
 });
@@ -77,7 +77,7 @@ test.each([
   await openQuickAdd();
   typeTitle(text);
 
-  await pressByRole('button', 'Add task');
+  await pressControl('Add task');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue(text);
@@ -88,7 +88,7 @@ test('a failed write gives the typed text back', async () => {
   typeTitle('Collect the keys');
   jest.spyOn(services.keyValueStorage, 'writeBatch').mockRejectedValue(new Error('disk full'));
 
-  await pressByRole('button', 'Add task');
+  await pressControl('Add task');
 
   expect(await screen.findByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Collect the keys');
@@ -97,10 +97,10 @@ test('a failed write gives the typed text back', async () => {
 test('“More details” opens the editor with the draft', async () => {
   const { navigation } = await openQuickAdd();
   typeTitle('Parking rules #venue');
-  await pressByRole('radio', 'Note');
+  await pressControl('Note', 'radio');
   await screen.findByRole('button', { name: 'Remove venue' });
 
-  await pressByRole('button', 'More details');
+  await pressControl('More details');
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'ItemEditor',
@@ -113,8 +113,8 @@ test('outside a project, the item goes to the chosen project', async () => {
   const { backend } = await openQuickAdd({}, { projects });
   typeTitle('Call the plumber');
 
-  await pressByRole('button', 'Project: Spring Fair');
-  await pressByRole('radio', 'Home');
+  await pressControl('Project: Spring Fair');
+  await pressControl('Home', 'radio');
 
   expect((await addTask(backend)).path.id).toBe('home');
 });

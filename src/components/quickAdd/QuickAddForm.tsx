@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ItemType, Project } from '../../api/schema.gen';
+import { ITEM_TYPES } from '../../config/items';
 import type { QuickAdd } from '../../hooks/quickAdd/useQuickAdd';
 import { spacing } from '../../theme';
 import { ITEM_TYPE_LABELS } from '../../utils/items/status';
@@ -12,7 +13,6 @@ import { DayOptions, ProjectOptions } from './OptionStrips';
 import { QuickAddFields, type OptionField } from './QuickAddFields';
 import { ReferenceSuggestions } from './ReferenceSuggestions';
 
-const TYPES: ItemType[] = ['task', 'event', 'note'];
 const PLACEHOLDERS: Record<ItemType, string> = {
   task: 'Book the hall friday 9am',
   event: 'Site walk 10am to 11am',
@@ -94,7 +94,7 @@ export function QuickAddForm({
     <>
       <View style={styles.header}>
         <View role="radiogroup" aria-label="Type" style={styles.types}>
-          {TYPES.map((type) => (
+          {ITEM_TYPES.map((type) => (
             <Chip
               key={type}
               role="radio"

@@ -3,6 +3,7 @@ import { useTagMutations } from '../../hooks/tags/useTagMutations';
 import { getNextTagColor } from '../../theme';
 import { suggestTargets, type PartialReference } from '../../utils/quickAdd/references';
 import { runReportingErrors } from '../../utils/runReportingErrors';
+import { normalizeTagName } from '../../utils/tags/normalizeTagName';
 import { tagNameSchema } from '../../utils/tags/tagSchema';
 import { ChipStrip } from '../filters/ChipStrip';
 import { Avatar, Chip, Text } from '../ui';
@@ -45,7 +46,7 @@ export function ReferenceSuggestions({
     if (query === '' && tags.length === 0) return <Hint text="Type a name for a new tag." />;
     const isNewName =
       tagNameSchema.safeParse(query).success &&
-      !tags.some(({ name }) => name.toLowerCase() === query.toLowerCase());
+      !tags.some(({ name }) => normalizeTagName(name) === normalizeTagName(query));
     return (
       <>
         {suggestTargets(tags, query).map(({ id, name, color }) => (

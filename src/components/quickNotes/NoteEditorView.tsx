@@ -1,13 +1,13 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
-import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { QuickNoteContent } from '../../api/schema.gen';
 import { editorPageHtml } from '../../assets/editorPage.gen';
 import type { NoteDraft } from '../../hooks/quickNotes/useNoteDraft';
 import type { HtmlViewHandle } from '../../services/quickNoteServices';
 import { useServices } from '../../services/ServicesContext';
-import { showSnackbar } from '../../stores/snackbar';
 import { useTheme } from '../../theme';
+import { openLink } from '../../utils/openLink';
 import type { EditorMessage, HostMessage } from '../../utils/quickNotes/editorProtocol';
 import { isAllowedLinkUrl } from '../../utils/quickNotes/linkUrls';
 import { NoteSkeleton } from './NoteSkeleton';
@@ -29,9 +29,8 @@ function postMessage(view: HtmlViewHandle | null, message: HostMessage): void {
   view?.postMessage(JSON.stringify(message));
 }
 
-function openLink(url: string): void {
-  if (!isAllowedLinkUrl(url)) return;
-  Linking.openURL(url).catch(() => showSnackbar({ message: 'No app here can open that link.' }));
+function openAllowedLink(url: string): void {
+  if (isAllowedLinkUrl(url)) openLink(url);
 }
 
 /** Hosts the editor page, and keeps it showing `content`. */
@@ -71,7 +70,7 @@ export function NoteEditorView({
   function handleMessage(data: string): void {
     const message: EditorMessage = JSON.parse(data);
     if (message.type === 'edit') draft?.addEdit(message.edit, message.editCount);
-    if (message.type === 'openLink') openLink(message.url);
+    if (message.type === 'openLink') openAllowedLink(message.url);
     if (message.type === 'ready') {
       // A page that the system restarted gets the draft back.
       const state = draft?.getState();

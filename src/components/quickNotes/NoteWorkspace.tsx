@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -11,8 +10,8 @@ import { useNoteDraft } from '../../hooks/quickNotes/useNoteDraft';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import type { Local } from '../../offline/types';
 import { confirmAction } from '../../stores/confirmation';
-import { showSnackbar } from '../../stores/snackbar';
 import { createThemedStyles, spacing } from '../../theme';
+import { copyText } from '../../utils/copyText';
 import { extractPlainText } from '../../utils/quickNotes/noteHtml';
 import { getNoteTitle } from '../../utils/quickNotes/noteLabels';
 import { runReportingErrors } from '../../utils/runReportingErrors';
@@ -52,10 +51,9 @@ export function NoteWorkspace({ note, actions, autoFocus }: NoteWorkspaceProps) 
     setOpenSheet(name);
   }
 
-  async function copyText() {
+  function copyContent() {
     const { title, contentHtml } = getContent();
-    await setStringAsync(`${title}\n${extractPlainText(contentHtml)}`);
-    showSnackbar({ message: 'Text copied' });
+    return copyText(`${title}\n${extractPlainText(contentHtml)}`);
   }
 
   async function confirmDelete() {
@@ -97,7 +95,7 @@ export function NoteWorkspace({ note, actions, autoFocus }: NoteWorkspaceProps) 
           color="danger"
           icon="warning"
           message={draft.errorMessage}
-          action={{ label: 'Copy text', onPress: () => runReportingErrors(copyText()) }}
+          action={{ label: 'Copy text', onPress: copyContent }}
         />
       ) : (
         <SyncBanner />

@@ -44,7 +44,7 @@ export function SharingSheet({ note, updateSharing, onClose }: SharingSheetProps
     .filter((member) => note.editorIds.includes(member.userId))
     .map((member) => member.displayName);
 
-  const update = (patch: SharingPatch) => runReportingErrors(updateSharing(patch));
+  const changeSharing = (patch: SharingPatch) => runReportingErrors(updateSharing(patch));
 
   function selectViewScope(viewScope: QuickNoteViewScope) {
     void runReportingErrors(
@@ -118,7 +118,7 @@ export function SharingSheet({ note, updateSharing, onClose }: SharingSheetProps
               <TextButton
                 label="Turn off link"
                 color="danger"
-                onPress={() => update({ viewScope: 'project' })}
+                onPress={() => changeSharing({ viewScope: 'project' })}
               />
             )}
           </View>
@@ -130,7 +130,7 @@ export function SharingSheet({ note, updateSharing, onClose }: SharingSheetProps
           projectId={note.projectId}
           excludedUserId={note.ownerId}
           selectedIds={note.editorIds}
-          onChange={(editorIds) => update({ editorIds })}
+          onChange={(editorIds) => changeSharing({ editorIds })}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -1,24 +1,15 @@
-import { setStringAsync } from 'expo-clipboard';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import { useNow } from '../../hooks/dates/useNow';
 import { useUploadProgress } from '../../hooks/sync/useUploadProgress';
+import { showErrorSnackbar } from '../../hooks/ui/showErrorSnackbar';
 import { useAccount } from '../../hooks/useAccount';
 import type { EntryStatus, QueueEntry } from '../../offline/queue/QueueEntry';
 import { createThemedStyles, radii, spacing, type ColorName } from '../../theme';
+import { copyText } from '../../utils/copyText';
 import { formatTimeAgo } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
-import {
-  Card,
-  confirmAction,
-  Icon,
-  ProgressBar,
-  showSnackbar,
-  Text,
-  TextButton,
-  type IconName,
-} from '../ui';
+import { Card, confirmAction, Icon, ProgressBar, Text, TextButton, type IconName } from '../ui';
 
 const STATUS_ICONS: Record<EntryStatus, { name: IconName; color: ColorName }> = {
   pending: { name: 'cloud-upload-outline', color: 'textSecondary' },
@@ -26,8 +17,6 @@ const STATUS_ICONS: Record<EntryStatus, { name: IconName; color: ColorName }> = 
   failed: { name: 'warning-outline', color: 'warning' },
   refused: { name: 'close-circle-outline', color: 'danger' },
 };
-
-const showError = (error: unknown) => showSnackbar({ message: getErrorMessage(error) });
 
 interface PendingChangeCardProps {
   entry: QueueEntry;
@@ -43,11 +32,6 @@ export function PendingChangeCard({ entry, projectName }: PendingChangeCardProps
   const { status, sequence } = entry;
   const reason = status === 'blocked' ? 'Waiting for an earlier change that failed.' : entry.reason;
   const copyableText = status === 'pending' ? undefined : typedText;
-
-  async function copyText(text: string) {
-    await setStringAsync(text);
-    showSnackbar({ message: 'Text copied' });
-  }
 
   async function discardEntry() {
     const orphanCount = queue.getOrphans(entry).length;
@@ -92,13 +76,11 @@ export function PendingChangeCard({ entry, projectName }: PendingChangeCardProps
           {status === 'failed' && (
             <TextButton label="Retry" onPress={() => queue.retry(sequence)} />
           )}
-          {copyableText && (
-            <TextButton label="Copy text" onPress={() => copyText(copyableText).catch(showError)} />
-          )}
+          {copyableText && <TextButton label="Copy text" onPress={() => copyText(copyableText)} />}
           <TextButton
             label="Discard"
             color="danger"
-            onPress={() => discardEntry().catch(showError)}
+            onPress={() => discardEntry().catch(showErrorSnackbar)}
           />
         </View>
       </View>

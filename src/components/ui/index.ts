@@ -38,5 +38,5 @@ export * from './TextButton';
 export * from './TextField';
 export * from './TextInput';
 export * from './Touchable';
-export { confirmAction, confirmDiscard } from '../../stores/confirmation';
+export { confirmAction } from '../../stores/confirmation';
 export { hideSnackbar, showSnackbar } from '../../stores/snackbar';

@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_PROJECT_ID } from '../../../test/builders';
-import {
-  buildPickedFile,
-  pressControl,
-  renderItemDetail,
-  waitForRequest,
-} from '../../../test/itemScreens';
+import { pressControl } from '../../../test/interactions';
+import { buildPickedFile, renderItemDetail, waitForRequest } from '../../../test/itemScreens';
 import { renderScreen } from '../../../test/renderScreen';
 import { usePendingPhoto } from './usePendingPhoto';
 

@@ -1,13 +1,13 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import type { Account } from '../../offline/Account';
 import { itemMutations } from '../../offline/mutations/items';
 import { reminderMutations } from '../../offline/mutations/reminders';
 import { SNOOZE_MINUTES, type AlertResponse, type DeviceAlert } from '../../services/push';
 import { useServices } from '../../services/ServicesContext';
 import { showSnackbar } from '../../stores/snackbar';
+import { showErrorSnackbar } from '../ui/showErrorSnackbar';
 import { useAccount } from '../useAccount';
 import { useInboxActions } from './useInboxActions';
 
@@ -52,9 +52,7 @@ export function useAlertResponses(): void {
     }
 
     return push.onResponse((response) => {
-      handleResponse(response).catch((error: unknown) =>
-        showSnackbar({ message: getErrorMessage(error) }),
-      );
+      handleResponse(response).catch(showErrorSnackbar);
     });
   }, [account, push, markRead, openSubject]);
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import type { MarkNotificationsReadRequest } from '../../api/schema.gen';
 import { INBOX_ID, inboxMutations } from '../../offline/mutations/inbox';
-import { showSnackbar } from '../../stores/snackbar';
+import { showErrorSnackbar } from '../ui/showErrorSnackbar';
 import { useAccount } from '../useAccount';
 
 export function useInboxActions() {
@@ -16,7 +15,7 @@ export function useInboxActions() {
       markRead(request: MarkNotificationsReadRequest): void {
         queue
           .enqueue(inboxMutations.markRead, { id: INBOX_ID, projectId: null, request })
-          .catch((error: unknown) => showSnackbar({ message: getErrorMessage(error) }));
+          .catch(showErrorSnackbar);
       },
 
       /** An alert without an item is an invitation, which is answered on Projects. */

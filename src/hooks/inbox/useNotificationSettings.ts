@@ -1,9 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import type { UpdateNotificationSettingsRequest } from '../../api/schema.gen';
 import { getNotificationSettingsOptions } from '../../offline/notificationQueries';
-import { showSnackbar } from '../../stores/snackbar';
+import { showErrorSnackbar } from '../ui/showErrorSnackbar';
 import { useAccount } from '../useAccount';
 import { useQueryState } from '../useQueryState';
 
@@ -18,7 +17,7 @@ export function useNotificationSettings() {
     mutationFn: (body: UpdateNotificationSettingsRequest) =>
       account.api.patch('/notification-settings', { body }),
     onSuccess: (saved) => account.queryClient.setQueryData(options.queryKey, saved),
-    onError: (error) => showSnackbar({ message: getErrorMessage(error) }),
+    onError: showErrorSnackbar,
   });
 
   return {

@@ -5,7 +5,7 @@ import type { CacheTable } from './CacheWriter';
 import type { StoredQuery } from './queryPersistence';
 
 /** Increase it when the shape of a cached row changes. The cache is then refetched. */
-export const CACHE_FORMAT_VERSION = '1';
+const CACHE_FORMAT_VERSION = '1';
 
 export interface StoredCache {
   items: Item[];

@@ -26,7 +26,7 @@ function getSchedule(item: Item, patch: UpdateItemRequest) {
 }
 
 /** `next` is `item` with its new type and assignees. Marking a note changes one's own state only. */
-function getStatus(item: Item, next: Item, patch: UpdateItemRequest, userId: string) {
+function resolveStatus(item: Item, next: Item, patch: UpdateItemRequest, userId: string) {
   const isMarkedDone = isDone({ status: patch.status ?? item.status });
   if (next.type !== 'note')
     return { status: isMarkedDone ? 'completed' : 'open', readByIds: [] } as const;
@@ -59,7 +59,7 @@ export function applyItemPatch(
     checklist: (patch.checklistOperations ?? []).reduce(applyChecklistOperation, item.checklist),
     updatedAt: queuedAt,
   };
-  const { status, readByIds } = getStatus(item, next, patch, userId);
+  const { status, readByIds } = resolveStatus(item, next, patch, userId);
   const canRepeat = next.type === 'task' && next.dueAt !== null;
   return {
     ...next,

@@ -4,8 +4,8 @@ import type { Account } from '../Account';
 import { queryKeys } from '../queryKeys';
 import { getSortPosition, type ItemFilter, type SortPosition } from './itemFilter';
 
-/** The page size of lists that are loaded whole or in the background. */
-export const BULK_PAGE_SIZE = 500;
+/** The page size of lists that are loaded whole. */
+const BULK_PAGE_SIZE = 500;
 
 /**
  * How far a list has been fetched. The feed delivers every later change, so the cache holds all of

@@ -8,8 +8,8 @@ import { getMembersOptions, getProjectsOptions, getTagsOptions } from '../projec
 import { getQuickNoteListOptions } from '../quickNoteQueries';
 import { isOnline } from '../syncStatus';
 
-export const MAX_PREFETCHED_PROJECT_COUNT = 50;
-export const MAX_PREFETCHED_ITEM_COUNT = 200;
+const MAX_PREFETCHED_PROJECT_COUNT = 50;
+const MAX_PREFETCHED_ITEM_COUNT = 200;
 
 /** Fetches only what is missing, or what the feed has invalidated. */
 async function prefetchProject(account: Account, projectId: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { getCalendars } from 'expo-localization';
 
 import timeZoneNames from '../../config/timeZones.json';
+import { normalizeSearchText } from '../search/searchText';
 
 export function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
@@ -13,11 +14,7 @@ export function describeTimeZone(timeZone: string): { city: string; region: stri
 }
 
 function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[_/]/g, ' ')
-    .toLowerCase();
+  return normalizeSearchText(name).replace(/[_/]/g, ' ');
 }
 
 /** Lists the zones whose name contains `query`, with `preferredZones` first. */

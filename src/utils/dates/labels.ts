@@ -54,7 +54,7 @@ export function formatDayRange(firstDay: DayKey, lastDay: DayKey, context: DateC
 }
 
 /** "17:00" or "5:00 PM". */
-export function formatTimeOfDay(time: TimeOfDay, locale: DateLocale): string {
+function formatTimeOfDay(time: TimeOfDay, locale: DateLocale): string {
   if (locale.uses24HourClock) return time;
   const hour = Number(time.slice(0, 2));
   return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
@@ -87,7 +87,7 @@ export function formatTimeAgo(instant: Instant, nowMs: number): string {
 }
 
 /** Formats a `dueAt`, `startAt` or `endAt` value. */
-export function formatValue(value: string, allDay: boolean, context: DateContext): string {
+function formatScheduleValue(value: string, allDay: boolean, context: DateContext): string {
   return allDay
     ? formatRelativeDay(getValueDay(value, true, context.timeZone), context)
     : formatDateTime(value, context);
@@ -107,9 +107,9 @@ export function formatSchedule(
   if (!start || !days) return null;
 
   const end = item.type === 'event' ? item.endAt : null;
-  const startLabel = formatValue(start, item.allDay, context);
+  const startLabel = formatScheduleValue(start, item.allDay, context);
   if (end && days.firstDay !== days.lastDay) {
-    return `${startLabel} – ${formatValue(end, item.allDay, context)}`;
+    return `${startLabel} – ${formatScheduleValue(end, item.allDay, context)}`;
   }
 
   const isDayImplied = days.firstDay === impliedDay;

@@ -48,10 +48,6 @@ export function createInstant(day: DayKey, time: TimeOfDay, timeZone: string): s
   return new Date(zonedDate.getTime()).toISOString();
 }
 
-export function getDayStart(day: DayKey, timeZone: string): string {
-  return createInstant(day, '00:00', timeZone);
-}
-
 /** All-day values travel as 00:00 UTC and are never converted between zones. */
 export function createAllDayValue(day: DayKey): string {
   return `${day}T00:00:00.000Z`;

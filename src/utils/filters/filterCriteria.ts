@@ -1,5 +1,6 @@
 import type { Filter, Tag } from '../../api/schema.gen';
 import type { ItemFilter } from '../../offline/items/itemFilter';
+import { normalizeTagName } from '../tags/normalizeTagName';
 
 export type FilterRules = Pick<
   Filter,
@@ -8,9 +9,9 @@ export type FilterRules = Pick<
 
 /** Returns the IDs among `tags` that the filter selects. Across projects, tags match by name. */
 function resolveTagIds({ tagIds, tagNames }: FilterRules, tags: Tag[]): string[] {
-  const names = new Set(tagNames.map((name) => name.toLowerCase()));
+  const names = new Set(tagNames.map(normalizeTagName));
   const matchingIds = tags
-    .filter((tag) => tagIds.includes(tag.id) || names.has(tag.name.toLowerCase()))
+    .filter((tag) => tagIds.includes(tag.id) || names.has(normalizeTagName(tag.name)))
     .map((tag) => tag.id);
   // An empty list would select everything; the IDs of absent tags select nothing.
   return matchingIds.length > 0 ? matchingIds : tagIds;

@@ -70,15 +70,17 @@ const monthFirstParser = createParser(casual);
 const dayFirstParser = createParser(GB);
 
 function readComponents(components: Components): PartialDateTime {
-  const pad = (name: Parameters<Components['get']>[0]) =>
+  const formatField = (name: Parameters<Components['get']>[0]) =>
     String(components.get(name)).padStart(2, '0');
   const hasDay = (['day', 'weekday', 'month', 'year'] as const).some((name) =>
     components.isCertain(name),
   );
   const namedTime = [...components.tags()].map((tag) => TIMES_BY_TAG[tag]).find(Boolean);
   return {
-    day: hasDay ? `${pad('year')}-${pad('month')}-${pad('day')}` : null,
-    time: components.isCertain('hour') ? `${pad('hour')}:${pad('minute')}` : (namedTime ?? null),
+    day: hasDay ? `${formatField('year')}-${formatField('month')}-${formatField('day')}` : null,
+    time: components.isCertain('hour')
+      ? `${formatField('hour')}:${formatField('minute')}`
+      : (namedTime ?? null),
   };
 }
 
@@ -92,15 +94,15 @@ function createPhrase(result: ParsedResult, text: string, timeZone: string): Dat
   const isRelative = result.tags().has('result/relativeDate');
   // chrono reads words such as "get" and "cat" as zone abbreviations; only capitals count.
   const falseZone = hasOffset && !isRelative ? /\s+[A-Z]?[a-z]+$/.exec(result.text) : null;
-  const read = (components: Components) =>
+  const readDateTime = (components: Components) =>
     hasOffset && !falseZone ? readInstant(components, timeZone) : readComponents(components);
 
   const preposition = LEADING_PREPOSITION.exec(text.slice(0, result.index));
   return {
     start: preposition?.index ?? result.index,
     end: result.index + (falseZone?.index ?? result.text.length),
-    from: read(result.start),
-    to: result.end ? read(result.end) : null,
+    from: readDateTime(result.start),
+    to: result.end ? readDateTime(result.end) : null,
   };
 }
 

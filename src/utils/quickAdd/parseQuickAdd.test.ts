@@ -15,7 +15,7 @@ const tags = [
 ];
 
 /** By default it is Wednesday 10 March 2027, 11:00 in Berlin. */
-function parse(text, overrides = {}) {
+function parseLine(text, overrides = {}) {
   const {
     now = '2027-03-10T10:00:00Z',
     timeZone = 'Europe/Berlin',
@@ -36,7 +36,7 @@ function parse(text, overrides = {}) {
 }
 
 test('reads the date, assignee and tag, and leaves the title', () => {
-  expect(parse('Collect the keys friday 9am @Luis #venue')).toMatchObject({
+  expect(parseLine('Collect the keys friday 9am @Luis #venue')).toMatchObject({
     title: 'Collect the keys',
     dueAt: '2027-03-12T08:00:00.000Z',
     allDay: false,
@@ -63,7 +63,7 @@ test.each([
   'Read https://example.com/2027/05/14/today',
   'Fix bug #12 for @nobody',
 ])('"%s" keeps its words', (text) => {
-  expect(parse(text)).toMatchObject({ title: text, phrases: [], dueAt: null });
+  expect(parseLine(text)).toMatchObject({ title: text, phrases: [], dueAt: null });
 });
 
 test.each([
@@ -81,12 +81,12 @@ test.each([
   ['Call 3pm EST', 'Call', '2027-03-10T20:00:00.000Z', false],
   ['9am get milk', 'get milk', '2027-03-11T08:00:00.000Z', false],
 ])('"%s" becomes "%s" due %s', (text, title, dueAt, allDay) => {
-  expect(parse(text)).toMatchObject({ title, dueAt, allDay });
+  expect(parseLine(text)).toMatchObject({ title, dueAt, allDay });
 });
 
 test('a numeric date follows the order of the locale', () => {
-  expect(parse('Report 4/5').dueAt).toBe('2027-05-04T00:00:00.000Z');
-  expect(parse('Report 4/5', { isMonthFirst: true }).dueAt).toBe('2027-04-05T00:00:00.000Z');
+  expect(parseLine('Report 4/5').dueAt).toBe('2027-05-04T00:00:00.000Z');
+  expect(parseLine('Report 4/5', { isMonthFirst: true }).dueAt).toBe('2027-04-05T00:00:00.000Z');
 });
 
 test.each([
@@ -96,11 +96,13 @@ test.each([
   ['Europe/Berlin', '2027-03-27T12:00:00Z', '2027-03-28T07:00:00.000Z'],
   ['Europe/Berlin', '2027-10-30T12:00:00Z', '2027-10-31T08:00:00.000Z'],
 ])('"tomorrow 9am" follows the saved zone %s at %s', (timeZone, now, expected) => {
-  expect(parse('Call tomorrow 9am', { timeZone, now }).dueAt).toBe(expected);
+  expect(parseLine('Call tomorrow 9am', { timeZone, now }).dueAt).toBe(expected);
 });
 
 test('a dismissed phrase stays in the title and sets nothing', () => {
-  const parsed = parse('Watch Friday night lights #venue', { dismissedPhrases: ['Friday night'] });
+  const parsed = parseLine('Watch Friday night lights #venue', {
+    dismissedPhrases: ['Friday night'],
+  });
 
   expect(parsed).toMatchObject({
     title: 'Watch Friday night lights',
@@ -111,24 +113,27 @@ test('a dismissed phrase stays in the title and sets nothing', () => {
 
 describe('references', () => {
   test('a first name that two members share needs the full name', () => {
-    expect(parse('Call @Ana').assigneeIds).toEqual([]);
-    expect(parse('Call @Ana Silva')).toMatchObject({ title: 'Call', assigneeIds: ['ana-silva'] });
+    expect(parseLine('Call @Ana').assigneeIds).toEqual([]);
+    expect(parseLine('Call @Ana Silva')).toMatchObject({
+      title: 'Call',
+      assigneeIds: ['ana-silva'],
+    });
   });
 
   test('names ignore case and accents', () => {
-    expect(parse('Call @jose and @ME').assigneeIds).toEqual(['jose', 'ana-moreno']);
+    expect(parseLine('Call @jose and @ME').assigneeIds).toEqual(['jose', 'ana-moreno']);
   });
 
   test('a tag name can hold a space', () => {
-    expect(parse('Staff the #front desk').tagIds).toEqual(['front-desk']);
+    expect(parseLine('Staff the #front desk').tagIds).toEqual(['front-desk']);
   });
 
   test('a longer word is not a reference', () => {
-    expect(parse('List the #venues').tagIds).toEqual([]);
+    expect(parseLine('List the #venues').tagIds).toEqual([]);
   });
 
   test('a tag named like a day is not a date', () => {
-    expect(parse('Bake #friday')).toMatchObject({ tagIds: ['friday'], dueAt: null });
+    expect(parseLine('Bake #friday')).toMatchObject({ tagIds: ['friday'], dueAt: null });
   });
 });
 
@@ -152,18 +157,18 @@ describe('repeat phrases', () => {
     ['every last day', { frequency: 'monthly', interval: 1, lastDayOfMonth: true }, '2027-03-31'],
     ['every year on 14 May', { frequency: 'yearly', interval: 1 }, '2027-05-14'],
   ])('"%s" sets the rule and its first day', (phrase, recurrence, firstDay) => {
-    const parsed = parse(`Water plants ${phrase}`);
+    const parsed = parseLine(`Water plants ${phrase}`);
 
     expect(parsed.recurrence).toEqual(recurrence);
     expect(parsed).toMatchObject({ title: 'Water plants', dueAt: `${firstDay}T00:00:00.000Z` });
   });
 
   test('a time that has passed today starts at the next occurrence', () => {
-    expect(parse('Stand-up every wednesday 9am').dueAt).toBe('2027-03-17T08:00:00.000Z');
+    expect(parseLine('Stand-up every wednesday 9am').dueAt).toBe('2027-03-17T08:00:00.000Z');
   });
 
   test('an event keeps the phrase as words, since only tasks repeat', () => {
-    expect(parse('Choir every monday', { type: 'event' })).toMatchObject({
+    expect(parseLine('Choir every monday', { type: 'event' })).toMatchObject({
       title: 'Choir every monday',
       recurrence: null,
     });
@@ -178,11 +183,11 @@ describe('events', () => {
     ['Fair 17 April to 19 April', '2027-04-17T00:00:00.000Z', '2027-04-19T00:00:00.000Z'],
     ['Fair', '2027-03-10T00:00:00.000Z', '2027-03-10T00:00:00.000Z'],
   ])('"%s" runs from %s to %s', (text, startAt, endAt) => {
-    expect(parse(text, { type: 'event' })).toMatchObject({ dueAt: null, startAt, endAt });
+    expect(parseLine(text, { type: 'event' })).toMatchObject({ dueAt: null, startAt, endAt });
   });
 
   test('a bare time falls on the day tapped in the calendar', () => {
-    const parsed = parse('Briefing 9am', { type: 'event', defaultDay: '2027-03-23' });
+    const parsed = parseLine('Briefing 9am', { type: 'event', defaultDay: '2027-03-23' });
 
     expect(parsed.startAt).toBe('2027-03-23T08:00:00.000Z');
   });

@@ -16,7 +16,7 @@ export interface ContainerBlock {
 
 export type Block = LeafBlock | ContainerBlock;
 
-export const conflictAttribute = 'data-conflict';
+export const CONFLICT_ATTRIBUTE = 'data-conflict';
 
 export function isContainer(block: Block): block is ContainerBlock {
   return 'children' in block;
@@ -61,7 +61,7 @@ export function hasSameText(first: LeafBlock, second: LeafBlock): boolean {
 }
 
 export function markConflict(leaf: LeafBlock): LeafBlock {
-  return { ...leaf, attributes: { ...leaf.attributes, [conflictAttribute]: 'true' } };
+  return { ...leaf, attributes: { ...leaf.attributes, [CONFLICT_ATTRIBUTE]: 'true' } };
 }
 
 /** Returns a block ID that every client computes alike from `seed` (32-bit FNV-1a). */

@@ -1,4 +1,4 @@
-import { conflictAttribute, listLeaves } from './blocks';
+import { CONFLICT_ATTRIBUTE, listLeaves } from './blocks';
 import { mergeNoteEdit, mergeNoteHtml } from './mergeNoteEdit';
 import { extractPlainText, parseBlocks } from './noteHtml';
 
@@ -15,7 +15,7 @@ const createList = (textsById) =>
 /** Returns each paragraph's markup, with a leading ! if it is marked as a conflict. */
 const listLines = (html) =>
   listLeaves(parseBlocks(html)).map(
-    (leaf) => (leaf.attributes[conflictAttribute] ? '!' : '') + leaf.inlineHtml,
+    (leaf) => (leaf.attributes[CONFLICT_ATTRIBUTE] ? '!' : '') + leaf.inlineHtml,
   );
 
 describe('mergeNoteHtml', () => {

@@ -10,6 +10,7 @@ import {
   type DateContext,
   type ScheduledItem,
 } from '../dates';
+import { formatCount } from '../text';
 
 /** With `offsetMinutes`, the reminder follows the item's date and `fireAt` is its current time. */
 export interface ReminderTime {
@@ -66,7 +67,7 @@ export function formatOffset(offsetMinutes: number, allDay: boolean): string {
   ];
   const unit = units.find(({ minutes }) => offsetMinutes % minutes === 0);
   const count = offsetMinutes / (unit?.minutes ?? 1);
-  return `${count} ${unit?.name ?? 'minute'}${count === 1 ? '' : 's'} before`;
+  return `${formatCount(count, unit?.name ?? 'minute')} before`;
 }
 
 /** Lists the one-tap choices that lie in the future. */

@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildItem, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createPlanningBackend } from '../../../test/fakePlanningData';
-import { pressByRole } from '../../../test/pressByRole';
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { CalendarScreen } from './CalendarScreen';
 
@@ -22,7 +22,7 @@ async function renderCalendar(items = []) {
 test('an ended event stays in the calendar under the Open chip', async () => {
   await renderCalendar([buildEvent('Site walk', '2027-03-02')]);
 
-  await pressByRole('button', 'Earlier days');
+  await pressControl('Earlier days');
 
   expect(await screen.findByText('Site walk')).toBeOnTheScreen();
 });
@@ -33,7 +33,7 @@ test('tasks appear only once they are switched on', async () => {
   await screen.findByText('Site walk');
   expect(screen.queryByText('Pay the deposit')).toBeNull();
 
-  await pressByRole('checkbox', 'Show tasks');
+  await pressControl('Show tasks', 'checkbox');
 
   expect(await screen.findByText('Pay the deposit')).toBeOnTheScreen();
 });
@@ -52,7 +52,7 @@ test('a tap on a day creates an event on that day', async () => {
 
   fireEvent.press(await screen.findByLabelText(/(23 March|March 23), nothing planned/));
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Briefing 6pm');
-  await pressByRole('button', 'Add event');
+  await pressControl('Add event');
 
   await waitFor(() => expect(backend.items.size).toBe(1));
   expect([...backend.items.values()][0]).toMatchObject({

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildProject, buildTag, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { buildFilter, createPlanningBackend } from '../../../test/fakePlanningData';
-import { pressByRole } from '../../../test/pressByRole';
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { FilterEditorScreen } from './FilterEditorScreen';
 import { FiltersScreen } from './FiltersScreen';
@@ -20,13 +20,13 @@ async function renderFilters(data) {
 test('a filter made offline is pending, and is sent on reconnect', async () => {
   const venue = buildTag();
   const backend = await renderFilters({ tags: [venue] });
-  await pressByRole('button', 'Create filter');
-  await pressByRole('checkbox', 'venue');
+  await pressControl('Create filter');
+  await pressControl('venue', 'checkbox');
   act(() => backend.setOnline(false));
 
   fireEvent.changeText(screen.getByLabelText('Name'), 'Venue tasks');
-  await pressByRole('checkbox', 'Tasks');
-  await pressByRole('button', 'Save');
+  await pressControl('Tasks', 'checkbox');
+  await pressControl('Save');
   await screen.findByText('Pending');
   act(() => backend.setOnline(true));
 
@@ -41,31 +41,31 @@ test('a filter made offline is pending, and is sent on reconnect', async () => {
 
 test('a filter needs a name', async () => {
   await renderFilters();
-  await pressByRole('button', 'Create filter');
+  await pressControl('Create filter');
 
-  await pressByRole('button', 'Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Give the filter a name.')).toBeOnTheScreen();
 });
 
 test('leaving with a changed rule asks first', async () => {
   await renderFilters();
-  await pressByRole('button', 'Create filter');
-  await pressByRole('checkbox', 'Tasks');
+  await pressControl('Create filter');
+  await pressControl('Tasks', 'checkbox');
 
-  await pressByRole('button', 'Cancel');
+  await pressControl('Cancel');
 
   expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });
 
 test('offline, the match count follows the rules on cached items', async () => {
   const backend = await renderFilters({ items: [buildItem(), buildItem({ type: 'note' })] });
-  await pressByRole('button', 'Create filter');
+  await pressControl('Create filter');
   await waitFor(() => expect(backend.getRequests('GET /projects/{id}/items')).not.toEqual([]));
   act(() => backend.setOnline(false));
   await screen.findByText('2 Taks match on this phone');
 
-  await pressByRole('checkbox', 'Notes');
+  await pressControl('Notes', 'checkbox');
 
   expect(await screen.findByText('1 Tak matches on this phone')).toBeOnTheScreen();
 });
@@ -78,7 +78,7 @@ test('without the permission, the project scope is disabled and names who can al
   });
   await renderFilters({ projects: [project] });
 
-  await pressByRole('button', 'Create filter');
+  await pressControl('Create filter');
 
   expect(await screen.findByText(/Luis Ortega can allow it/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Project' })).toBeDisabled();
@@ -90,7 +90,7 @@ test('renaming a filter whose tags were deleted does not widen it', async () => 
   await screen.findByText(/tags were deleted, so it matches nothing/);
 
   fireEvent.changeText(screen.getByLabelText('Name'), 'Hall');
-  await pressByRole('button', 'Save');
+  await pressControl('Save');
 
   await waitFor(() => expect(backend.getRequests('PATCH /filters/{id}')).toHaveLength(1));
   expect(backend.getRequests('PATCH /filters/{id}')[0].body).toEqual({ name: 'Hall' });
@@ -102,7 +102,7 @@ test('a new default filter replaces the previous one, also offline', async () =>
   await screen.findByText('Budget');
   act(() => backend.setOnline(false));
 
-  await pressByRole('switch', 'Use Budget in Focus');
+  await pressControl('Use Budget in Focus', 'switch');
 
   await screen.findByRole('switch', { name: 'Use Budget in Focus', checked: true });
   expect(screen.getByRole('switch', { name: 'Use Venue in Focus' })).not.toBeChecked();
@@ -112,8 +112,8 @@ test('a confirmed deletion removes the filter', async () => {
   await renderFilters({ filters: [buildFilter()] });
   fireEvent.press(await screen.findByText('Venue'));
 
-  await pressByRole('button', 'Delete filter');
-  await pressByRole('button', 'Delete');
+  await pressControl('Delete filter');
+  await pressControl('Delete');
 
   expect(await screen.findByText('No saved filters yet')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildPage, buildUser } from '../../../test/builders';
 import { buildFilter, buildFocus, createPlanningBackend } from '../../../test/fakePlanningData';
-import { pressByRole } from '../../../test/pressByRole';
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { TextButton } from '../../components/ui';
 import { useSessionActions } from '../../hooks/session/useSessionActions';
@@ -28,7 +28,7 @@ test('completing the last task offline shows the all-done state', async () => {
   await screen.findByText('1 to do · 0 done');
   act(() => backend.setOnline(false));
 
-  await pressByRole('checkbox', 'Complete Pay the deposit');
+  await pressControl('Complete Pay the deposit', 'checkbox');
 
   expect(await screen.findByText('All done for today')).toBeOnTheScreen();
   expect(screen.getByText('0 to do · 1 done')).toBeOnTheScreen();
@@ -59,7 +59,7 @@ test('a change of the saved zone changes the day', async () => {
   await renderFocus({ items: [buildTask('Pay the deposit', '2027-03-11')] }, FocusWithZoneButton);
   await screen.findByText('Nothing to do today');
 
-  await pressByRole('button', 'Change zone');
+  await pressControl('Change zone');
 
   expect(await screen.findByText('Pay the deposit')).toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ test('“Move to today” moves only the user’s own items', async () => {
   const backend = await renderFocus({ items: [ownTask, otherTask], filters });
   await screen.findByText('Pay the deposit');
 
-  await pressByRole('button', 'Move to today');
+  await pressControl('Move to today');
 
   await waitFor(() => expect(backend.items.get(ownTask.id).dueAt).toMatch('2027-03-10'));
   expect(backend.getRequests('PATCH /items/{id}')).toHaveLength(1);
@@ -85,8 +85,8 @@ test('choosing a default filter offline applies it and counts what it hides', as
   await screen.findByText('Pay the deposit');
   act(() => backend.setOnline(false));
 
-  await pressByRole('button', 'Filter: My Taks');
-  await pressByRole('radio', 'Meetings');
+  await pressControl('Filter: My Taks');
+  await pressControl('Meetings', 'radio');
 
   expect(await screen.findByText('“Meetings” hides 1 Tak')).toBeOnTheScreen();
   expect(screen.queryByText('Pay the deposit')).toBeNull();
@@ -100,7 +100,7 @@ test('the count includes the pages that are not loaded, and “Show more” load
   await renderScreen(FocusScreen, { backend, user });
   await screen.findByText('2 to do · 0 done');
 
-  await pressByRole('button', 'Show more (1)');
+  await pressControl('Show more (1)');
 
   expect(await screen.findByText('Second')).toBeOnTheScreen();
 });
@@ -113,8 +113,8 @@ test('“Move to today” asks the server when own overdue items are not loaded'
   await renderScreen(FocusScreen, { backend, user });
   await screen.findByText('300 to do · 0 done');
 
-  await pressByRole('button', 'Move to today');
-  await pressByRole('button', 'Move all');
+  await pressControl('Move to today');
+  await pressControl('Move all');
 
   expect(await screen.findByText('Rescheduled 300 Taks')).toBeOnTheScreen();
 });

@@ -1,12 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  luis,
-  marta,
-  pressControl,
-  renderItemDetail,
-  waitForRequest,
-} from '../../../test/itemScreens';
+import { pressControl } from '../../../test/interactions';
+import { luis, marta, renderItemDetail, waitForRequest } from '../../../test/itemScreens';
 
 const UPDATE_ROUTE = 'PATCH /items/{id}';
 const contributorProject = { ownerId: luis.userId, role: 'contributor', visibility: 'transparent' };

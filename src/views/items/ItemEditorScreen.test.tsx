@@ -1,12 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
-import {
-  buildPickedFile,
-  createItemBackend,
-  pressControl,
-  waitForRequest,
-} from '../../../test/itemScreens';
+import { pressControl } from '../../../test/interactions';
+import { buildPickedFile, createItemBackend, waitForRequest } from '../../../test/itemScreens';
 import { renderScreen } from '../../../test/renderScreen';
 import { ItemEditorScreen } from './ItemEditorScreen';
 

@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
-import { createItemBackend, pressControl } from '../../../test/itemScreens';
+import { pressControl } from '../../../test/interactions';
+import { createItemBackend } from '../../../test/itemScreens';
 import { renderScreen } from '../../../test/renderScreen';
 import { PhotoViewerScreen } from './PhotoViewerScreen';
 

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildProject, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createFakeBackend } from '../../../test/fakeBackend';
 import { buildQuickNote, serveQuickNotes } from '../../../test/fakeQuickNotes';
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { extractPlainText } from '../../utils/quickNotes/noteHtml';
 import { QuickNoteEditorScreen } from './QuickNoteEditorScreen';
@@ -28,10 +29,6 @@ async function replaceText(text, replacement) {
   fireEvent.changeText(field, field.props.value.replace(text, replacement));
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('an offline edit that meets a newer version is merged and resent', async () => {
   const { backend, notes, getStoredText } = await renderEditor();
   await screen.findByLabelText('Note text');
@@ -53,7 +50,7 @@ test('typing just before leaving is saved', async () => {
   const { getStoredText } = await renderEditor();
   await replaceText('First', 'Last words');
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   await waitFor(() => expect(getStoredText()).toBe('Last words\nSecond'));
 });
@@ -63,7 +60,7 @@ test('a draft past the limit is kept, explained and guarded', async () => {
 
   await replaceText('First', 'x'.repeat(1024 * 1024));
   await screen.findByText(/too long to save/);
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   const noteText = screen.getByLabelText('Note text', { includeHiddenElements: true });
@@ -83,11 +80,11 @@ test('a new note is created by its first edit, and not by opening it', async () 
 
 test('sharing asks first, then shares a link with a 256-bit token', async () => {
   const { notes, services } = await renderEditor();
-  await pressButton('Share');
-  await pressButton('Share link');
+  await pressControl('Share');
+  await pressControl('Share link');
   expect(services.shareLink).not.toHaveBeenCalled();
 
-  await pressButton('Turn on link');
+  await pressControl('Turn on link');
 
   await waitFor(() => expect(notes.get('note-1').viewScope).toBe('link'));
   const { shareToken } = notes.get('note-1');
@@ -99,7 +96,7 @@ test('a viewer can change neither the text nor the sharing', async () => {
   await renderEditor([buildQuickNote({ ownerId: 'someone-else', canEdit: false })]);
   const noteText = await screen.findByLabelText('Note text');
 
-  await pressButton('Share');
+  await pressControl('Share');
 
   expect(noteText).toHaveProp('editable', false);
   expect(await screen.findByRole('radio', { name: 'Everyone in the project' })).toBeDisabled();
@@ -108,9 +105,9 @@ test('a viewer can change neither the text nor the sharing', async () => {
 
 test('a note is sent as an HTML file with a safe name and title', async () => {
   const { services } = await renderEditor([buildQuickNote({ title: '../<Plan>' })]);
-  await pressButton('More');
+  await pressControl('More');
 
-  await pressButton('Send as a file');
+  await pressControl('Send as a file');
 
   expect(services.shareHtmlFile).toHaveBeenCalledWith(
     '_.__Plan_.html',

@@ -2,9 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createPlanningBackend } from '../../../test/fakePlanningData';
-import { pressByRole } from '../../../test/pressByRole';
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
+
+beforeEach(() => jest.useFakeTimers());
 
 function buildResults(sections = {}) {
   const page = buildPage();
@@ -51,7 +53,7 @@ test('no match in one project offers to search all of them', async () => {
   await renderSearch(backend, { projectId: DEFAULT_PROJECT_ID });
   typeQuery('plumber');
 
-  await pressByRole('button', 'Search all projects');
+  await pressControl('Search all projects');
 
   expect(await screen.findByText('Call the plumber')).toBeOnTheScreen();
 });
@@ -96,7 +98,7 @@ test('“See all” searches that section alone', async () => {
   await renderSearch(backend);
   typeQuery('hall');
 
-  await pressByRole('button', 'See all');
+  await pressControl('See all');
 
   expect(await screen.findByText('Hall keys')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { buildItem, buildProject } from '../../../test/builders';
 import { createFakeBackend } from '../../../test/fakeBackend';
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { AccountEffects } from '../../components/sync/AccountEffects';
 import { SyncBanner } from '../../components/sync/SyncBanner';
@@ -29,16 +30,12 @@ async function queueEdit(prepareBackend) {
   await act(() => onRender.mock.lastCall[0].updateItem(item, { body: 'Ask for keys' }));
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('a refusal says why, and its text can be copied', async () => {
   await queueEdit((backend) => backend.refuse('PATCH /items/{id}', 403, 'permission_denied'));
 
   expect(await screen.findByText(/^A change wasn’t saved\. .*permission/)).toBeTruthy();
-  await pressButton('Review');
-  await pressButton('Copy text');
+  await pressControl('Review');
+  await pressControl('Copy text');
 
   await screen.findByText('Text copied');
   expect(setStringAsync).toHaveBeenCalledWith('Ask for keys');
@@ -46,9 +43,9 @@ test('a refusal says why, and its text can be copied', async () => {
 
 test('a waiting change is discarded after a confirmation', async () => {
   await queueEdit((backend) => backend.setOnline(false));
-  await pressButton('1 waiting');
+  await pressControl('1 waiting');
 
-  await pressButton('Discard');
+  await pressControl('Discard');
   await screen.findByText('Discard this change?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
 

@@ -1,6 +1,7 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { ItemType } from '../../../api/schema.gen';
+import { ITEM_TYPES } from '../../../config/items';
 import { useNow } from '../../../hooks/dates/useNow';
 import { useCurrentUser } from '../../../hooks/session/useCurrentUser';
 import type { ItemFormValues } from '../../../utils/items/itemForm';
@@ -8,8 +9,6 @@ import { convertSchedule } from '../../../utils/items/scheduleEdits';
 import { ITEM_TYPE_LABELS } from '../../../utils/items/status';
 import { Chip } from '../../ui';
 import { ChipGroup } from '../ChipGroup';
-
-const ITEM_TYPES: ItemType[] = ['task', 'event', 'note'];
 
 export function ItemTypeField({ form }: { form: UseFormReturn<ItemFormValues> }) {
   const { timeZone } = useCurrentUser();

@@ -7,6 +7,7 @@ import { useTags } from '../../../hooks/tags/useTags';
 import { getNextTagColor } from '../../../theme';
 import { matchesName } from '../../../utils/items/selection';
 import { runReportingErrors } from '../../../utils/runReportingErrors';
+import { normalizeTagName } from '../../../utils/tags/normalizeTagName';
 import { tagNameSchema } from '../../../utils/tags/tagSchema';
 import { CheckboxRow, ColorDot, ListRow, SkeletonRows, TextField } from '../../ui';
 import { MAX_PICKER_ROWS, PickerSheet } from './PickerSheet';
@@ -19,7 +20,7 @@ export function TagSheet({ projectId, ...props }: SelectionProps & { projectId: 
 
   const name = query.trim();
   const matches = tags.filter((tag) => matchesName(tag.name, name));
-  const existingTag = tags.find((tag) => tag.name.toLowerCase() === name.toLowerCase());
+  const existingTag = tags.find((tag) => normalizeTagName(tag.name) === normalizeTagName(name));
   const nameError = name ? tagNameSchema.safeParse(name).error?.issues[0]?.message : undefined;
   const isNameValid = name !== '' && !nameError;
 
