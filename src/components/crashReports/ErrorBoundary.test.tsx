@@ -1,25 +1,39 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../test/fakeBackend';
 import { createFakeServices } from '../../../test/fakeServices';
 import { pressControl } from '../../../test/interactions';
 import { AppProviders } from '../../AppProviders';
 
-test('a rendering error is reported, and the user can restart', async () => {
+const error = new Error('render failed');
+
+function FailingScreen() {
+  throw error;
+}
+
+function renderFailingScreen() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const services = createFakeServices({ backend: createFakeBackend() });
-  const error = new Error('render failed');
-  function FailingScreen() {
-    throw error;
-  }
   render(
     <AppProviders services={services}>
       <FailingScreen />
     </AppProviders>,
   );
+  return services;
+}
+
+test('a rendering error is reported', async () => {
+  const services = renderFailingScreen();
+
+  await screen.findByRole('button', { name: 'Restart Tercet' });
+
+  expect(services.crashReporter.recordError).toHaveBeenCalledWith(error);
+});
+
+test('the user can restart after a rendering error', async () => {
+  const services = renderFailingScreen();
 
   await pressControl('Restart Tercet');
 
-  expect(services.crashReporter.recordError).toHaveBeenCalledWith(error);
   expect(services.restartApp).toHaveBeenCalledTimes(1);
 });

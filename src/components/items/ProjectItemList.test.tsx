@@ -42,7 +42,17 @@ async function swipeRow(direction) {
   fireEvent(swipeable, 'swipeableWillOpen', direction);
 }
 
-test('a tick completes the task with haptics, and Undo reopens it', async () => {
+test('a tick completes the task with haptics', async () => {
+  const backend = await renderList([buildItem()]);
+
+  await pressControl('Complete Book the hall', 'checkbox');
+
+  const { body } = await waitForRequest(backend, 'PATCH /items/{id}');
+  expect(body).toEqual({ status: 'completed' });
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('Undo reopens a completed task', async () => {
   const backend = await renderList([buildItem()]);
 
   await pressControl('Complete Book the hall', 'checkbox');
@@ -52,7 +62,6 @@ test('a tick completes the task with haptics, and Undo reopens it', async () => 
 
   expect((await waitForRequest(backend, 'PATCH /items/{id}', 2)).body).toEqual({ status: 'open' });
   expect(await screen.findByText('Book the hall')).toBeOnTheScreen();
-  expect(notificationAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a swipe to the right marks a note as read', async () => {

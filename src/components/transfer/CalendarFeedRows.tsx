@@ -1,14 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { useCalendarFeed } from '../../hooks/transfer/useCalendarFeed';
+import { copyText } from '../../utils/copyText';
 import { runReportingErrors } from '../../utils/runReportingErrors';
-import { confirmAction, ListRow, showSnackbar, SkeletonRows, SwitchRow, TextButton } from '../ui';
-
-async function copyUrl(url: string): Promise<void> {
-  if (await runReportingErrors(setStringAsync(url))) showSnackbar({ message: 'Link copied.' });
-}
+import { confirmAction, ListRow, SkeletonRows, SwitchRow, TextButton } from '../ui';
 
 export function CalendarFeedRows({ projectId }: { projectId: string }) {
   const { url, isLoading, error, refresh, isUpdating, resetFeed, deleteFeed } =
@@ -61,7 +57,7 @@ export function CalendarFeedRows({ projectId }: { projectId: string }) {
             title="Copy link"
             subtitle={url}
             trailing={null}
-            onPress={() => copyUrl(url)}
+            onPress={() => copyText(url, 'Link copied')}
           />
           <ListRow
             icon="share-outline"

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
+import { getRows } from '../../offline/queryRows';
 import { getQuickNoteKey } from '../../offline/quickNoteQueries';
 import { storeQuickNote } from '../../offline/storeQuickNote';
 import { useAccount } from '../useAccount';
@@ -23,7 +24,7 @@ export function useNoteVersions(projectId: string, id: string) {
   });
 
   return {
-    versions: query.data?.pages.flatMap((page) => page.data) ?? [],
+    versions: getRows(query.data),
     fetchNextPage(): void {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
     },

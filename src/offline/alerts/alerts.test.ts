@@ -37,10 +37,15 @@ async function startDevice({ permission = 'granted', mutedKinds = [] } = {}) {
   return { ...device, push, alerts, getScheduledTimes };
 }
 
-test('an upcoming reminder is scheduled locally, and the server is told to skip it', async () => {
-  const { backend, getScheduledTimes } = await startDevice();
+test('an upcoming reminder is scheduled locally', async () => {
+  const { getScheduledTimes } = await startDevice();
 
   expect(getScheduledTimes()).toEqual([reminder.fireAt]);
+});
+
+test('the server is told to skip a reminder that is scheduled locally', async () => {
+  const { backend } = await startDevice();
+
   expect(backend.getRequests('PUT /device').at(-1).body).toEqual({
     token: 'device-token',
     platform: 'ios',

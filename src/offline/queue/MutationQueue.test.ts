@@ -132,16 +132,26 @@ describe('an entry that gets five 500s', () => {
   });
 });
 
-test('a refusal rolls the change back and keeps the typed text across a restart', async () => {
+test('a refusal rolls the change back', async () => {
+  const item = buildItem();
+  const { account, backend, queue, updateItem } = await openTestAccount({ items: [item] });
+  backend.refuse(UPDATE_ITEM, 403, 'permission_denied');
+
+  await updateItem(item, { body: 'Ask for keys' });
+  await queue.flush();
+
+  expect(account.localItems.getItem(item.id)).toEqual(item);
+});
+
+test('a refusal keeps its reason and the typed text across a restart', async () => {
   const item = buildItem();
   const device = await openTestAccount({ items: [item] });
   device.backend.refuse(UPDATE_ITEM, 403, 'permission_denied');
   await device.updateItem(item, { body: 'Ask for keys' });
   await device.queue.flush();
 
-  const { account, queue } = await device.restart();
+  const { queue } = await device.restart();
 
-  expect(account.localItems.getItem(item.id)).toEqual(item);
   expect(queue.entries[0]).toMatchObject({ status: 'refused', reason: expect.any(String) });
   expect(queue.describeEntry(queue.entries[0]).typedText).toBe('Ask for keys');
 });

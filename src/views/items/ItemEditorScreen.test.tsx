@@ -68,9 +68,8 @@ test('Cancel asks before discarding typed text', async () => {
   expect(navigation.getCurrentRoute().name).toBe('Subject');
 });
 
-test('"Everyone" assigns every member, and an invitee cannot be chosen', async () => {
-  const { backend } = await renderEditor({
-    draft: { title: 'Hire a van' },
+test('an invitee cannot be assigned', async () => {
+  await renderEditor({
     setUp: (server) =>
       server.on('GET /projects/{id}/invitations', () =>
         buildPage([{ id: 'sam', email: 'sam@example.com' }]),
@@ -78,7 +77,14 @@ test('"Everyone" assigns every member, and an invitee cannot be chosen', async (
   });
 
   await pressControl('Assign people');
+
   expect(await screen.findByRole('checkbox', { name: 'sam@example.com' })).toBeDisabled();
+});
+
+test('"Everyone" assigns every member', async () => {
+  const { backend } = await renderEditor({ draft: { title: 'Hire a van' } });
+
+  await pressControl('Assign people');
   await pressControl('Everyone', 'checkbox');
   await pressControl('Done');
   await pressControl('Save');

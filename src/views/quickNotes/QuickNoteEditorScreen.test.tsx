@@ -78,11 +78,20 @@ test('a new note is created by its first edit, and not by opening it', async () 
   await waitFor(() => expect(getStoredText()).toBe('Hello'));
 });
 
-test('sharing asks first, then shares a link with a 256-bit token', async () => {
+test('sharing asks before it turns the link on', async () => {
+  const { services } = await renderEditor();
+  await pressControl('Share');
+
+  await pressControl('Share link');
+
+  expect(await screen.findByRole('button', { name: 'Turn on link' })).toBeOnTheScreen();
+  expect(services.shareLink).not.toHaveBeenCalled();
+});
+
+test('a confirmed share sends a link with a 256-bit token', async () => {
   const { notes, services } = await renderEditor();
   await pressControl('Share');
   await pressControl('Share link');
-  expect(services.shareLink).not.toHaveBeenCalled();
 
   await pressControl('Turn on link');
 

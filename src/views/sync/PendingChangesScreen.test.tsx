@@ -30,10 +30,15 @@ async function queueEdit(prepareBackend) {
   await act(() => onRender.mock.lastCall[0].updateItem(item, { body: 'Ask for keys' }));
 }
 
-test('a refusal says why, and its text can be copied', async () => {
+test('a refusal says why', async () => {
   await queueEdit((backend) => backend.refuse('PATCH /items/{id}', 403, 'permission_denied'));
 
   expect(await screen.findByText(/^A change wasn’t saved\. .*permission/)).toBeTruthy();
+});
+
+test('a refused change’s text can be copied', async () => {
+  await queueEdit((backend) => backend.refuse('PATCH /items/{id}', 403, 'permission_denied'));
+
   await pressControl('Review');
   await pressControl('Copy text');
 
