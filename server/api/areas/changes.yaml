@@ -9,7 +9,12 @@ paths:
         Without a cursor it returns only the current one, which a client takes before its first
         list. 404 means that the user has lost the project, and that its cached data must go.
       parameters:
-        - { name: cursor, in: query, description: The `cursor` of the previous response., schema: { type: string, maxLength: 512 } }
+        - {
+            name: cursor,
+            in: query,
+            description: The `cursor` of the previous response.,
+            schema: { type: string, maxLength: 512 },
+          }
       responses:
         '200':
           description: The changes.
@@ -27,7 +32,8 @@ components:
       required: [cursor, version, hasMore, reset, items, removedItemIds, changedResources]
       properties:
         cursor: { type: string, description: The cursor of the next request. }
-        version: { type: integer, format: int64, description: The project version of this response. }
+        version:
+          { type: integer, format: int64, description: The project version of this response. }
         hasMore: { type: boolean, description: Whether another page is waiting. }
         reset:
           type: boolean

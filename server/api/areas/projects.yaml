@@ -168,7 +168,8 @@ components:
           type: array
           description: The first five members to join, for avatars.
           items: { $ref: '#/components/schemas/UserSummary' }
-        version: { type: integer, format: int64, description: Rises with every write to the project. }
+        version:
+          { type: integer, format: int64, description: Rises with every write to the project. }
         changeCursor:
           type: string
           description: The change feed's current cursor, read before the counts.
