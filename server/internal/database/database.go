@@ -22,10 +22,12 @@ const (
 
 // defaultSessionSettings apply unless the URL's query sets them. JIT compilation takes longer
 // than any of the queries. With the default random_page_cost, which assumes a spinning disk, the
-// planner sorts a whole project instead of reading one page from an index.
+// planner sorts a whole project instead of reading one page from an index. With the default
+// parallel_setup_cost, it starts workers for a page that takes one process a millisecond.
 var defaultSessionSettings = map[string]string{
 	"jit":                                 "off",
 	"random_page_cost":                    "1.1",
+	"parallel_setup_cost":                 "3000",
 	"lock_timeout":                        "5s",
 	"idle_in_transaction_session_timeout": "60s",
 	"timezone":                            "UTC",

@@ -93,7 +93,12 @@ func (c Criteria) buildArrayCondition() clause.Expr {
 // buildLinkCondition is buildArrayCondition through the join tables, whose indexes find a rare tag
 // or assignee without reading the rest of the project.
 func (c Criteria) buildLinkCondition() clause.Expr {
-	var conditions []clause.Expr
+	if len(c.TagIDs) == 0 && c.AssigneeID == nil {
+		return sqlexpr.And()
+	}
+	// For a common tag the planner reads items in list order, and the arrays spare it a lookup per
+	// row. The CASE keeps it from counting the same selectivity twice.
+	conditions := []clause.Expr{gorm.Expr("CASE WHEN ? THEN true END", c.buildArrayCondition())}
 	if len(c.TagIDs) > 0 {
 		conditions = append(conditions, gorm.Expr(
 			"items.id IN (SELECT item_id FROM item_tags WHERE tag_id = ANY(?))", database.UUIDArray(c.TagIDs)))
