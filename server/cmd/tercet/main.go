@@ -41,7 +41,7 @@ var commands = map[string]command{
 // heapBallastBytes is allocated and never touched, so it takes no physical memory. Without it the
 // live heap is so small that garbage collection takes a fifth of the CPU time under load. A higher
 // GOGC would also multiply the memory of open sockets.
-const heapBallastBytes = 32 << 20
+const heapBallastBytes = 64 << 20
 
 func main() {
 	heapBallast := make([]byte, heapBallastBytes)

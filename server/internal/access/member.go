@@ -31,6 +31,16 @@ const MemberColumns = `memberships.project_id, memberships.user_id, projects.own
 	memberships.can_install_integrations, memberships.allowed_providers,
 	greatest(projects.reset_version, memberships.reset_version) AS reset_version`
 
+// listFields returns the scan destinations of MemberColumns, in the same order.
+func (m *Member) listFields() []any {
+	return []any{
+		&m.ProjectID, &m.UserID, &m.OwnerID, &m.Visibility,
+		&m.ProjectVersion, &m.CanManageProjectFilters,
+		&m.CanInstallIntegrations, &m.AllowedProviders,
+		&m.ResetVersion,
+	}
+}
+
 const selectMember = `SELECT ` + MemberColumns + `
 	FROM memberships JOIN projects ON projects.id = memberships.project_id
 	WHERE memberships.project_id = ? AND memberships.user_id = ? AND memberships.status = 'active'`
@@ -46,15 +56,14 @@ func LoadMemberIncludingDeleted(db *gorm.DB, projectID, userID uuid.UUID) (Membe
 }
 
 func scanMember(query *gorm.DB) (Member, error) {
-	var member Member
-	result := query.Scan(&member)
-	if result.Error != nil {
-		return Member{}, fmt.Errorf("load membership: %w", result.Error)
+	members, err := database.ScanRows(query, 1, (*Member).listFields)
+	if err != nil {
+		return Member{}, fmt.Errorf("load membership: %w", err)
 	}
-	if result.RowsAffected == 0 {
+	if len(members) == 0 {
 		return Member{}, apperror.NotFound("project")
 	}
-	return member, nil
+	return members[0], nil
 }
 
 // IsOwner reports whether the member owns the project.

@@ -24,7 +24,7 @@ const Columns = `items.id, items.project_id, items.version, items.type, items.ti
 	items.is_done, items.due_at, items.start_at, items.end_at, items.all_day, items.pinned,
 	items.sort_key, items.assignee_ids, items.tag_ids, items.read_by_ids, items.checklist,
 	items.recurrence, items.next_occurrence_id, items.next_occurrence_version, items.comment_count,
-	items.attachment_count, items.external_refs, items.created_by, items.created_at,
+	items.attachment_count, nullif(items.external_refs, '[]') AS external_refs, items.created_by, items.created_at,
 	items.updated_at, items.content_updated_at, items.actioned_at, items.deleted_at,
 	items.is_retracted`
 
@@ -82,6 +82,11 @@ func (i *Item) ListParticipantIDs() []uuid.UUID {
 	return addIDs(i.AssigneeIDs, i.CreatedBy)
 }
 
+var (
+	toNullableID         = optional.NewNullableConverter[uuid.UUID]()
+	toNullableRecurrence = optional.NewNullableConverter[api.Recurrence]()
+)
+
 // ToAPI returns the item with the status that viewerID sees.
 func (i *Item) ToAPI(viewerID uuid.UUID) api.Item {
 	return api.Item{
@@ -102,8 +107,8 @@ func (i *Item) ToAPI(viewerID uuid.UUID) api.Item {
 		TagIds:           optional.ToList(i.TagIDs),
 		ReadByIds:        optional.ToList(i.ReadByIDs),
 		Checklist:        optional.ToList(i.Checklist),
-		Recurrence:       optional.ToNullable(toAPIRecurrence(i.Recurrence)),
-		NextOccurrenceID: optional.ToNullable(i.NextOccurrenceID),
+		Recurrence:       toNullableRecurrence(toAPIRecurrence(i.Recurrence)),
+		NextOccurrenceID: toNullableID(i.NextOccurrenceID),
 		CommentCount:     i.CommentCount,
 		AttachmentCount:  i.AttachmentCount,
 		ExternalRefs:     optional.ToList(i.ExternalRefs),

@@ -75,7 +75,11 @@ func ListPage(db *gorm.DB, query ListQuery) (api.ItemPage, error) {
 		if err != nil {
 			return api.ItemPage{}, err
 		}
-		items = append(items, group...)
+		if items == nil {
+			items = group
+		} else {
+			items = append(items, group...)
+		}
 	}
 
 	items, nextCursor := database.CutPageAt(items, query.PageSize, func(last Item) listKey {

@@ -44,16 +44,20 @@ func ToNullable[T any](pointer *T) nullable.Nullable[T] {
 	return nullable.NewNullableWithValue(*pointer)
 }
 
-// nullTime is shared: the methods of a Nullable replace its map, and never write to it.
-var nullTime = nullable.NewNullNullable[time.Time]()
-
-// ToNullableTime is ToNullable without an allocation for nil, for the rows of hot lists.
-func ToNullableTime(pointer *time.Time) nullable.Nullable[time.Time] {
-	if pointer == nil {
-		return nullTime
+// NewNullableConverter returns a ToNullable that does not allocate for nil, for the rows of hot
+// lists. Its nulls can share one map, since the methods of a Nullable never write to theirs.
+func NewNullableConverter[T any]() func(pointer *T) nullable.Nullable[T] {
+	null := nullable.NewNullNullable[T]()
+	return func(pointer *T) nullable.Nullable[T] {
+		if pointer == nil {
+			return null
+		}
+		return nullable.NewNullableWithValue(*pointer)
 	}
-	return nullable.NewNullableWithValue(*pointer)
 }
+
+// ToNullableTime is the converter of NewNullableConverter for times.
+var ToNullableTime = NewNullableConverter[time.Time]()
 
 // ToList returns values as a non-nil slice, which encodes as a JSON array.
 func ToList[T any](values []T) []T {
