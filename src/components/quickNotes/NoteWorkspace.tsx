@@ -131,7 +131,7 @@ export function NoteWorkspace({ note, actions, autoFocus }: NoteWorkspaceProps) 
         <TagSheet
           projectId={note.projectId}
           selectedIds={note.tagIds}
-          onChange={(tagIds) => runReportingErrors(actions.setTags(tagIds))}
+          onChange={(_, change) => runReportingErrors(actions.changeTags(change))}
           onClose={closeSheet}
         />
       )}

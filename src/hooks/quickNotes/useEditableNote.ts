@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 
 import { quickNoteMutations } from '../../offline/mutations/quickNotes';
+import type { SelectionChange } from '../../utils/items/selection';
 import { createBlankNote, type SharingPatch } from '../../utils/quickNotes/localNote';
 import type { NoteEdit } from '../../utils/quickNotes/mergeNoteEdit';
 import { useProject } from '../projects/useProject';
@@ -10,7 +11,7 @@ import { useQuickNote } from './useQuickNote';
 export interface NoteActions {
   saveEdit(edit: NoteEdit): Promise<void>;
   updateSharing(patch: SharingPatch): Promise<void>;
-  setTags(tagIds: string[]): Promise<void>;
+  changeTags(change: SelectionChange): Promise<void>;
   deleteNote(): Promise<void>;
 }
 
@@ -54,13 +55,12 @@ export function useEditableNote(projectId: string, id: string, isNew: boolean) {
       await ensureCreated();
       await queue.enqueue(quickNoteMutations.updateSharing, { ...target, patch });
     },
-    async setTags(tagIds) {
-      const currentIds = note?.tagIds ?? [];
+    async changeTags({ addedIds, removedIds }) {
       await ensureCreated();
       await queue.enqueue(quickNoteMutations.updateTags, {
         ...target,
-        addTagIds: tagIds.filter((tagId) => !currentIds.includes(tagId)),
-        removeTagIds: currentIds.filter((tagId) => !tagIds.includes(tagId)),
+        addTagIds: addedIds,
+        removeTagIds: removedIds,
       });
     },
     async deleteNote() {

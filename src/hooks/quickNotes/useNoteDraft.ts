@@ -68,6 +68,9 @@ export function useNoteDraft(saveEdit: (edit: NoteEdit) => Promise<void>): NoteD
     addEdit({ base, content }, editCount) {
       draft.current = { edit: { base: draft.current.edit?.base ?? base, content }, editCount };
       setHasUnqueuedEdits(true);
+      // Set before the next autosave, so that leaving right after an oversized paste is guarded.
+      const limitMessage = getLimitMessage(content);
+      if (limitMessage) setErrorMessage(limitMessage);
     },
     getState: () => ({ content: draft.current.edit?.content, editCount: draft.current.editCount }),
     discard() {

@@ -5,7 +5,7 @@ import { confirmAction } from '../../stores/confirmation';
 import { showSnackbar } from '../../stores/snackbar';
 import { formatCount } from '../../utils/text';
 import { useSessionActions } from '../session/useSessionActions';
-import { usePendingCount } from '../sync/usePendingCount';
+import { useQueueState } from '../sync/useQueueState';
 import { showErrorSnackbar } from '../ui/showErrorSnackbar';
 import { useAccount } from '../useAccount';
 
@@ -22,7 +22,8 @@ export function useUpdateProfile() {
 
 /** `signOut` warns first when it would discard changes that have not reached the server. */
 export function useSignOut() {
-  const pendingCount = usePendingCount();
+  // A refused entry counts too, since it holds the only copy of its typed text.
+  const unsavedCount = useQueueState(({ entries }) => entries.length);
   const sessionActions = useSessionActions();
   const { mutate, isPending } = useMutation({
     mutationFn: () => sessionActions.signOut(),
@@ -31,11 +32,11 @@ export function useSignOut() {
 
   async function signOut() {
     const isConfirmed =
-      pendingCount === 0 ||
+      unsavedCount === 0 ||
       (await confirmAction({
-        title: `Sign out and lose ${formatCount(pendingCount, 'change')}?`,
+        title: `Sign out and lose ${formatCount(unsavedCount, 'change')}?`,
         message:
-          'Changes that haven’t synced are only on this phone, and signing out deletes them. Stay signed in until you’re online to keep them.',
+          'Changes that haven’t synced are only on this phone, and signing out deletes them. You can review them in Pending changes.',
         confirmLabel: 'Sign out',
         cancelLabel: 'Stay signed in',
         destructive: true,

@@ -5,6 +5,7 @@ import { buildItem, buildPage, buildProject } from '../../../test/builders';
 import { createFakeBackend } from '../../../test/fakeBackend';
 import { createFakePush } from '../../../test/fakePush';
 import { createFakeServices } from '../../../test/fakeServices';
+import { fillField, pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { AppProviders } from '../../AppProviders';
 import { AccountEffects } from '../../components/sync/AccountEffects';
@@ -68,6 +69,27 @@ test('a tap on the push that started the app opens its item', async () => {
   );
 
   expect(await screen.findByRole('button', { name: 'Mark complete' })).toBeTruthy();
+});
+
+test('a tap on a push keeps the comment typed on another item', async () => {
+  const otherItem = buildItem({ title: 'Hire a van' });
+  const items = [item, otherItem];
+  const backend = createFakeBackend().seed({ projects: [buildProject()], items });
+  const services = createFakeServices({ backend });
+  services.push.launchResponse = { alert: reminderAlert, action: 'open' };
+  render(
+    <AppProviders services={services}>
+      <AppNavigation />
+    </AppProviders>,
+  );
+  await fillField('Write a comment', 'A long thought');
+
+  const alert = { ...reminderAlert, itemId: otherItem.id };
+  await act(async () => services.push.respond({ alert, action: 'open' }));
+  await screen.findByText('Hire a van');
+  await pressControl('Back');
+
+  expect(await screen.findByLabelText('Write a comment')).toHaveDisplayValue('A long thought');
 });
 
 test('Done on a reminder completes its item', async () => {

@@ -87,6 +87,20 @@ test('a tick changes only its own step', async () => {
   });
 });
 
+test('a step that someone else deletes while it is edited returns with the typed text', async () => {
+  const checklist = [{ id: 'first', text: 'Measure', done: false }];
+  const { backend, item } = await renderItemDetail({ item: { checklist } });
+  await pressControl('Edit Measure');
+  fireEvent.changeText(screen.getByLabelText('Step'), 'Measure the stage');
+  await act(async () => backend.changeItem({ ...item, checklist: [] }));
+  await screen.findByText('Deleted step');
+
+  await pressControl('Done');
+
+  await waitForRequest(backend, UPDATE_ROUTE);
+  expect(backend.items.get(item.id).checklist).toMatchObject([{ text: 'Measure the stage' }]);
+});
+
 test('a reminder time in the past cannot be added', async () => {
   await renderItemDetail();
   await pressControl('Add a reminder');

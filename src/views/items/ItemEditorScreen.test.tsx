@@ -45,6 +45,30 @@ test('changing the type keeps the text and the date', async () => {
   });
 });
 
+test('changing an event to a task and back keeps its end', async () => {
+  const dates = { startAt: '2027-03-10T16:00:00Z', endAt: '2027-03-12T18:00:00Z' };
+  const item = buildItem({ type: 'event', ...dates });
+  const { backend } = await renderEditor({ item });
+  typeInto('Title', 'Site walk');
+
+  await pressControl('Task', 'radio');
+  await pressControl('Event', 'radio');
+  await pressControl('Save');
+
+  await waitForRequest(backend, 'PATCH /items/{id}');
+  expect(backend.items.get(item.id)).toMatchObject(dates);
+});
+
+test('changing an undated task to an event and back adds no date', async () => {
+  const { backend } = await renderEditor({ draft: { title: 'Hire a van' } });
+
+  await pressControl('Event', 'radio');
+  await pressControl('Task', 'radio');
+  await pressControl('Save');
+
+  expect((await waitForRequest(backend, CREATE_ROUTE)).body.dueAt).toBeNull();
+});
+
 test('a save names the title that the editor started from, despite a live update', async () => {
   const item = buildItem({ title: 'Original' });
   const { backend } = await renderEditor({ item });

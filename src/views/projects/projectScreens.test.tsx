@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, buildProject, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createFakeBackend } from '../../../test/fakeBackend';
@@ -115,5 +115,20 @@ describe('the project form', () => {
 
     expect(await screen.findByText(/This reveals 7 Taks/)).toBeOnTheScreen();
     expect(backend.getRequests('PATCH /projects/{id}')).toEqual([]);
+  });
+
+  test('a form that was discarded while the count was loading does not ask', async () => {
+    const { backend } = await renderForm({ projectId: DEFAULT_PROJECT_ID });
+    let resolvePreview;
+    const preview = new Promise((resolve) => (resolvePreview = resolve));
+    backend.on('GET /projects/{id}/transparency-preview', () => preview);
+    await pressControl('Transparent', 'radio');
+    await pressControl('Save');
+    await pressControl('Cancel');
+    await pressControl('Discard');
+
+    await act(async () => resolvePreview({ revealedItemCount: 7 }));
+
+    expect(screen.queryByText('Make this project transparent?')).toBeNull();
   });
 });

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildProject, DEFAULT_PROJECT_ID } from '../../../test/builders';
+import { buildProject, buildTag, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createFakeBackend } from '../../../test/fakeBackend';
 import { buildQuickNote, serveQuickNotes } from '../../../test/fakeQuickNotes';
 import { pressControl } from '../../../test/interactions';
+import { waitForRequest } from '../../../test/itemScreens';
 import { renderScreen } from '../../../test/renderScreen';
 import { extractPlainText } from '../../utils/quickNotes/noteHtml';
 import { QuickNoteEditorScreen } from './QuickNoteEditorScreen';
@@ -12,9 +13,12 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
 
+const venueTag = buildTag({ name: 'venue' });
+const foodTag = buildTag({ name: 'food' });
+
 async function renderEditor(initialNotes = [buildQuickNote()], params = {}) {
   const backend = createFakeBackend();
-  backend.seed({ projects: [buildProject()] });
+  backend.seed({ projects: [buildProject()], tags: [venueTag, foodTag] });
   const notes = serveQuickNotes(backend, initialNotes);
   const rendered = await renderScreen(QuickNoteEditorScreen, {
     backend,
@@ -66,6 +70,35 @@ test('a draft past the limit is kept, explained and guarded', async () => {
   const noteText = screen.getByLabelText('Note text', { includeHiddenElements: true });
   expect(noteText.props.value.length).toBeGreaterThan(1024 * 1024);
   expect(backend.getRequests('PATCH /quick-notes/{id}')).toEqual([]);
+});
+
+test('a draft past the limit is reported before the next autosave', async () => {
+  await renderEditor();
+
+  await replaceText('First', 'x'.repeat(1024 * 1024));
+
+  expect(screen.getByText(/too long to save/)).toBeOnTheScreen();
+});
+
+test('a tag added by someone else while the picker is open is not removed', async () => {
+  const { backend, notes } = await renderEditor();
+  await pressControl('More');
+  await pressControl('Tags');
+  await pressControl('venue', 'checkbox');
+  notes.set('note-1', buildQuickNote({ tagIds: [foodTag.id] }));
+  backend.on('GET /projects/{id}/changes', (_, listChanges) => ({
+    ...listChanges(),
+    changedResources: ['quickNotes'],
+  }));
+  act(() => backend.sendLiveMessage({ type: 'projectChanged', projectId: DEFAULT_PROJECT_ID }));
+  await waitFor(() =>
+    expect(screen.getAllByText('food', { includeHiddenElements: true })).toHaveLength(2),
+  );
+
+  await pressControl('Done');
+
+  const { body } = await waitForRequest(backend, 'PATCH /quick-notes/{id}');
+  expect(body).toEqual({ addTagIds: [venueTag.id], removeTagIds: [] });
 });
 
 test('a new note is created by its first edit, and not by opening it', async () => {

@@ -15,6 +15,16 @@ jest.mock('expo-localization', () => {
   return { ...localization, useCalendars: () => [{ timeZone: 'America/New_York' }] };
 });
 
+function SettingsWithEdit(props) {
+  const { createProject } = useProjectMutations();
+  return (
+    <>
+      <Button label="Edit" onPress={() => createProject({ name: 'Choir' })} />
+      <SettingsScreen {...props} />
+    </>
+  );
+}
+
 describe('Settings', () => {
   test('it offers the phone’s time zone when the saved one differs', async () => {
     const backend = createFakeBackend();
@@ -56,18 +66,21 @@ describe('Settings', () => {
   test('signing out warns about changes that have not synced', async () => {
     const backend = createFakeBackend();
     backend.setOnline(false);
-    function SettingsWithEdit(props) {
-      const { createProject } = useProjectMutations();
-      return (
-        <>
-          <Button label="Edit" onPress={() => createProject({ name: 'Choir' })} />
-          <SettingsScreen {...props} />
-        </>
-      );
-    }
     await renderScreen(SettingsWithEdit, { backend });
 
     await pressControl('Edit');
+    await pressControl('Sign out');
+
+    expect(await screen.findByText('Sign out and lose 1 change?')).toBeOnTheScreen();
+  });
+
+  test('signing out warns about a refused change', async () => {
+    const backend = createFakeBackend();
+    backend.refuse('POST /projects', 403, 'permission_denied');
+    await renderScreen(SettingsWithEdit, { backend });
+    await pressControl('Edit');
+    await screen.findByRole('button', { name: 'Review' });
+
     await pressControl('Sign out');
 
     expect(await screen.findByText('Sign out and lose 1 change?')).toBeOnTheScreen();

@@ -19,6 +19,7 @@ export function StepSheet({ checklist, entry, onOperation, onClose }: StepSheetP
   const [text, setText] = useState(entry.text);
   const { id } = entry;
   const index = checklist.findIndex((other) => other.id === id);
+  const isDeleted = index < 0;
   const isChanged = text.trim() !== entry.text;
   const error = text.trim() ? getEntryTextError(text) : 'Write the step, or delete it.';
 
@@ -26,21 +27,18 @@ export function StepSheet({ checklist, entry, onOperation, onClose }: StepSheetP
     if (await onOperation(operation)) onClose();
   }
 
+  function saveText() {
+    if (!isChanged) return onClose();
+    // The server ignores an update of an entry that someone else has deleted.
+    return applyAndClose({ kind: isDeleted ? 'add' : 'update', id, text: text.trim() });
+  }
+
   return (
     <Sheet
-      title={`Step ${index + 1} of ${checklist.length}`}
+      title={isDeleted ? 'Deleted step' : `Step ${index + 1} of ${checklist.length}`}
       hasUnsavedChanges={isChanged}
       onClose={onClose}
-      headerAction={
-        <TextButton
-          label="Done"
-          size="body"
-          disabled={!!error}
-          onPress={() =>
-            isChanged ? applyAndClose({ kind: 'update', id, text: text.trim() }) : onClose()
-          }
-        />
-      }
+      headerAction={<TextButton label="Done" size="body" disabled={!!error} onPress={saveText} />}
     >
       <View style={styles.field}>
         <TextField
@@ -65,7 +63,7 @@ export function StepSheet({ checklist, entry, onOperation, onClose }: StepSheetP
         icon="arrow-down"
         divider={false}
         trailing={null}
-        disabled={index === checklist.length - 1}
+        disabled={isDeleted || index === checklist.length - 1}
         onPress={() => onOperation(createMoveOperation(checklist, id, index + 1))}
       />
       <ListRow
