@@ -9,7 +9,8 @@ import (
 	"tercet/server/internal/apperror"
 )
 
-var allProviders = api.AllowedProviders{
+// AllProviders lists every integration provider, in the order that responses use.
+var AllProviders = api.AllowedProviders{
 	api.IntegrationProviderGoogleCalendar,
 	api.IntegrationProviderOutlookCalendar,
 	api.IntegrationProviderSlack,
@@ -18,7 +19,7 @@ var allProviders = api.AllowedProviders{
 
 // Permissions returns the member's effective permissions. The owner has all of them.
 func (m Member) Permissions() api.ProjectPermissions {
-	providers := slices.DeleteFunc(slices.Clone(allProviders), func(provider api.IntegrationProvider) bool {
+	providers := slices.DeleteFunc(slices.Clone(AllProviders), func(provider api.IntegrationProvider) bool {
 		return !m.IsOwner() && !slices.Contains(m.AllowedProviders, string(provider))
 	})
 	return api.ProjectPermissions{

@@ -46,7 +46,7 @@ func (w *Write) RecordItemRemovals(itemID uuid.UUID, userIDs []uuid.UUID) error 
 		w.ProjectID, database.UUIDArray(userIDs), itemID, w.Version).Error
 }
 
-// RequireReset makes the change feed answer "reset" to every cursor older than version.
-func (w *Write) RequireReset(version int64) error {
+// ResetChangeFeed makes the change feed answer "reset" to every cursor older than version.
+func (w *Write) ResetChangeFeed(version int64) error {
 	return w.Tx.Exec("UPDATE projects SET reset_version = greatest(reset_version, ?) WHERE id = ?", version, w.ProjectID).Error
 }

@@ -34,7 +34,7 @@ var errInvalidCode = apperror.New(http.StatusUnauthorized, "invalid_code", "code
 // RequestCode mails a new code to any valid address, whether or not it has an account. The mail is
 // sent directly and not through the outbox, so that the code is never stored in plain text.
 func (s *Service) RequestCode(ctx context.Context, clientIP, rawEmail string) error {
-	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	db, now := s.platform.DB.WithContext(ctx), s.platform.Clock.Now()
 	email, err := s.admitAttempt(db, clientIP, rawEmail)
 	if err != nil {
 		return err
@@ -75,7 +75,7 @@ func (s *Service) mailCode(ctx context.Context, email, code string) error {
 	if err != nil {
 		return err
 	}
-	err = s.Mailer.Send(ctx, message)
+	err = s.platform.Mailer.Send(ctx, message)
 	if mail.IsRecipientRejected(err) {
 		return apperror.InvalidField("email", "undeliverable", "the mail server rejected this address")
 	}
@@ -88,11 +88,11 @@ func (s *Service) mailCode(ctx context.Context, email, code string) error {
 // redeemCode runs operation in the transaction that uses up a correct code. If operation fails, the
 // code stays valid.
 func (s *Service) redeemCode(ctx context.Context, email, code string, operation func(tx *database.Tx) error) error {
-	codeHash, err := s.checkCode(s.DB.WithContext(ctx), email, code)
+	codeHash, err := s.checkCode(s.platform.DB.WithContext(ctx), email, code)
 	if err != nil {
 		return err
 	}
-	return database.Transact(ctx, s.DB, func(tx *database.Tx) error {
+	return database.Transact(ctx, s.platform.DB, func(tx *database.Tx) error {
 		result := tx.Exec("DELETE FROM sign_in_codes WHERE email = ? AND code_hash = ?", email, codeHash)
 		if result.Error != nil {
 			return fmt.Errorf("delete code: %w", result.Error)
@@ -110,7 +110,7 @@ func (s *Service) checkCode(db *gorm.DB, email, code string) (codeHash string, e
 	err = db.Raw(`
 		UPDATE sign_in_codes SET attempt_count = attempt_count + 1
 		WHERE email = ? AND expires_at > ? AND attempt_count < ? RETURNING code_hash`,
-		email, s.Clock.Now(), maxCodeAttemptCount).Scan(&codeHash).Error
+		email, s.platform.Clock.Now(), maxCodeAttemptCount).Scan(&codeHash).Error
 	if err != nil {
 		return "", fmt.Errorf("count code attempt: %w", err)
 	}

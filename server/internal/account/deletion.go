@@ -19,23 +19,23 @@ const formerMemberName = "Former member"
 
 // Delete erases the actor's personal data, memberships and sessions, unless they own a project.
 func (s *Service) Delete(ctx context.Context, actor access.Actor) error {
-	return database.Transact(ctx, s.DB, func(tx *database.Tx) error {
+	return database.Transact(ctx, s.platform.DB, func(tx *database.Tx) error {
 		// The project locks come before the user's row lock, the order that every other write uses.
 		if err := s.members.LeaveAllProjects(tx, actor.ID); err != nil {
 			return err
 		}
 		err := tx.Exec("UPDATE users SET email = NULL, password_hash = NULL, display_name = ?, time_zone = 'UTC', deleted_at = ? WHERE id = ?",
-			formerMemberName, s.Clock.Now(), actor.ID).Error
+			formerMemberName, s.platform.Clock.Now(), actor.ID).Error
 		if err != nil {
 			return fmt.Errorf("anonymize user %s: %w", actor.ID, err)
 		}
-		if err := project.ExpireOwnedProjects(tx, actor.ID, s.Clock.Now()); err != nil {
+		if err := project.ExpireOwnedProjects(tx, actor.ID, s.platform.Clock.Now()); err != nil {
 			return err
 		}
 		if err := requireNoContributorRole(tx, actor.ID); err != nil {
 			return err
 		}
-		if err := lifecycle.Run(s.Hooks.AccountDeleted, tx, actor.ID); err != nil {
+		if err := lifecycle.Run(s.platform.Hooks.AccountDeleted, tx, actor.ID); err != nil {
 			return err
 		}
 		if err := tx.Exec("DELETE FROM sign_in_codes WHERE email = ?", actor.Email).Error; err != nil {

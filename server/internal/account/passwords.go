@@ -30,7 +30,7 @@ func (s *Service) hashNewPassword(password *string) (hash *string, err error) {
 // checkPassword reports whether password matches passwordHash, which is nil for an unknown email or
 // an account without a password. Failures count toward the email's limit.
 func (s *Service) checkPassword(db *gorm.DB, email string, passwordHash *string, password string) (bool, error) {
-	if err := passwordAttemptLimit.Consume(db, s.Clock.Now(), email); err != nil {
+	if err := passwordAttemptLimit.Consume(db, s.platform.Clock.Now(), email); err != nil {
 		return false, err
 	}
 	hash, err := s.getDecoyHash()
@@ -44,7 +44,7 @@ func (s *Service) checkPassword(db *gorm.DB, email string, passwordHash *string,
 }
 
 func (s *Service) hashSecret(secret string) (string, error) {
-	hash, err := bcrypt.GenerateFromPassword([]byte(secret), s.Config.BcryptCost)
+	hash, err := bcrypt.GenerateFromPassword([]byte(secret), s.platform.Config.BcryptCost)
 	if err != nil {
 		return "", fmt.Errorf("hash secret: %w", err)
 	}

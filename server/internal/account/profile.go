@@ -22,30 +22,30 @@ const recentSignInPeriod = 15 * time.Minute
 // GetUser returns the actor's account.
 func (s *Service) GetUser(ctx context.Context, actor access.Actor) (api.User, error) {
 	var found user
-	err := s.DB.WithContext(ctx).Take(&found, "id = ?", actor.ID).Error
+	err := s.platform.DB.WithContext(ctx).Take(&found, "id = ?", actor.ID).Error
 	return found.toAPI(), err
 }
 
 // UpdateUser changes the given fields. A new password revokes the user's other sessions.
 func (s *Service) UpdateUser(ctx context.Context, actor access.Actor, request api.UpdateMeRequest) (api.User, error) {
-	columns, err := s.collectChanges(s.DB.WithContext(ctx), actor, request)
+	columns, err := s.collectChanges(s.platform.DB.WithContext(ctx), actor, request)
 	if err != nil {
 		return api.User{}, err
 	}
-	err = idempotency.Transact(ctx, s.DB, s.Clock.Now(), func(tx *database.Tx) error {
+	err = idempotency.Transact(ctx, s.platform.DB, s.platform.Clock.Now(), func(tx *database.Tx) error {
 		if len(columns) == 0 {
 			return nil
 		}
 		if request.TimeZone != nil {
 			change := lifecycle.TimeZoneChange{UserID: actor.ID, TimeZone: *request.TimeZone}
-			if err := lifecycle.Run(s.Hooks.TimeZoneChanging, tx, change); err != nil {
+			if err := lifecycle.Run(s.platform.Hooks.TimeZoneChanging, tx, change); err != nil {
 				return err
 			}
 		}
 		if err := tx.Table("users").Where("id = ? AND deleted_at IS NULL", actor.ID).Updates(columns).Error; err != nil {
 			return fmt.Errorf("update user %s: %w", actor.ID, err)
 		}
-		tx.AfterCommit(func() { s.Live.PublishResourceChange(actor.ID, api.UserResourceMe) })
+		tx.AfterCommit(func() { s.platform.Live.PublishResourceChange(actor.ID, api.UserResourceMe) })
 		if request.Password == nil {
 			return nil
 		}
@@ -93,7 +93,7 @@ func (s *Service) authorizePasswordChange(db *gorm.DB, actor access.Actor, curre
 		return err
 	}
 	if currentPassword == nil || *currentPassword == "" {
-		if s.Clock.Now().Sub(credentials.SignedInAt) <= recentSignInPeriod {
+		if s.platform.Clock.Now().Sub(credentials.SignedInAt) <= recentSignInPeriod {
 			return nil
 		}
 		return apperror.InvalidField("currentPassword", "required", "is required unless the session began in the last 15 minutes")

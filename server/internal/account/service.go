@@ -41,7 +41,7 @@ func (u user) toAPI() api.User {
 
 // Service implements the account operations.
 type Service struct {
-	*platform.Platform
+	platform *platform.Platform
 	members  *member.Service
 	tokenKey []byte
 	ipLimit  ratelimit.Limit
@@ -51,12 +51,12 @@ type Service struct {
 }
 
 // NewService returns a Service.
-func NewService(shared *platform.Platform, members *member.Service) *Service {
+func NewService(p *platform.Platform, members *member.Service) *Service {
 	service := &Service{
-		Platform: shared,
+		platform: p,
 		members:  members,
-		tokenKey: shared.Config.DeriveKey("session token"),
-		ipLimit:  ratelimit.Limit{Name: "auth_requests_per_ip", MaxCount: shared.Config.AuthRequestsPerIP, Window: 15 * time.Minute},
+		tokenKey: p.Config.DeriveKey("session token"),
+		ipLimit:  ratelimit.Limit{Name: "auth_requests_per_ip", MaxCount: p.Config.AuthRequestsPerIP, Window: 15 * time.Minute},
 	}
 	service.getDecoyHash = sync.OnceValues(func() (string, error) { return service.hashSecret(rand.Text()) })
 	return service
@@ -64,7 +64,7 @@ func NewService(shared *platform.Platform, members *member.Service) *Service {
 
 // DeleteExpired deletes expired codes and sessions.
 func (s *Service) DeleteExpired(ctx context.Context) error {
-	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	db, now := s.platform.DB.WithContext(ctx), s.platform.Clock.Now()
 	return errors.Join(
 		database.DeleteInBatches(db, "sign_in_codes", "expires_at <= ?", now),
 		database.DeleteInBatches(db, "sessions", "expires_at <= ?", now),
@@ -78,7 +78,7 @@ func (s *Service) admitAttempt(db *gorm.DB, clientIP, rawEmail string) (string, 
 	if err != nil {
 		return "", err
 	}
-	return email, s.ipLimit.Consume(db, s.Clock.Now(), ratelimit.GetIPSubject(clientIP))
+	return email, s.ipLimit.Consume(db, s.platform.Clock.Now(), ratelimit.GetIPSubject(clientIP))
 }
 
 func findUserByEmail(db *gorm.DB, email string) (found user, exists bool, err error) {

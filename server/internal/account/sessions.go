@@ -33,7 +33,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (access.Actor,
 		return access.Actor{}, apperror.Unauthenticated()
 	}
 
-	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	db, now := s.platform.DB.WithContext(ctx), s.platform.Clock.Now()
 	actor := access.Actor{SessionID: sessionID}
 	var expiresAt time.Time
 	err := database.CachePlans(db).Raw(`
@@ -58,16 +58,16 @@ func (s *Service) Authenticate(ctx context.Context, token string) (access.Actor,
 
 // SignOut revokes the actor's session.
 func (s *Service) SignOut(ctx context.Context, actor access.Actor) error {
-	if err := s.DB.WithContext(ctx).Exec("DELETE FROM sessions WHERE id = ?", actor.SessionID).Error; err != nil {
+	if err := s.platform.DB.WithContext(ctx).Exec("DELETE FROM sessions WHERE id = ?", actor.SessionID).Error; err != nil {
 		return fmt.Errorf("delete session: %w", err)
 	}
-	s.Live.PublishSessionRevocation(actor.ID)
+	s.platform.Live.PublishSessionRevocation(actor.ID)
 	return nil
 }
 
 // startSession issues a token without an expiry of its own, since use extends the stored session.
 func (s *Service) startSession(tx *database.Tx, owner user) (api.Session, error) {
-	sessionID, now := uuid.New(), s.Clock.Now()
+	sessionID, now := uuid.New(), s.platform.Clock.Now()
 	err := tx.Exec("INSERT INTO sessions (id, user_id, created_at, expires_at) VALUES (?, ?, ?, ?)",
 		sessionID, owner.ID, now, now.Add(sessionLifetime)).Error
 	if err != nil {
@@ -83,6 +83,6 @@ func (s *Service) startSession(tx *database.Tx, owner user) (api.Session, error)
 
 // revokeSessions revokes the user's sessions except keptSessionID, which may be uuid.Nil.
 func (s *Service) revokeSessions(tx *database.Tx, userID, keptSessionID uuid.UUID) error {
-	tx.AfterCommit(func() { s.Live.PublishSessionRevocation(userID) })
+	tx.AfterCommit(func() { s.platform.Live.PublishSessionRevocation(userID) })
 	return tx.Exec("DELETE FROM sessions WHERE user_id = ? AND id <> ?", userID, keptSessionID).Error
 }

@@ -24,11 +24,11 @@ var forShare = clause.Locking{Strength: clause.LockingStrengthShare}
 
 // SignUp creates an account for an email that a code has verified, and starts its first session.
 func (s *Service) SignUp(ctx context.Context, clientIP string, request api.SignUpRequest) (session api.Session, err error) {
-	email, err := s.admitAttempt(s.DB.WithContext(ctx), clientIP, request.Email)
+	email, err := s.admitAttempt(s.platform.DB.WithContext(ctx), clientIP, request.Email)
 	if err != nil {
 		return session, err
 	}
-	created := user{ID: uuid.New(), Email: email, TimeZone: request.TimeZone, CreatedAt: s.Clock.Now()}
+	created := user{ID: uuid.New(), Email: email, TimeZone: request.TimeZone, CreatedAt: s.platform.Clock.Now()}
 	if created.DisplayName, err = validation.RequireText("displayName", request.DisplayName); err != nil {
 		return session, err
 	}
@@ -55,7 +55,7 @@ func (s *Service) SignUp(ctx context.Context, clientIP string, request api.SignU
 
 // VerifyCode starts a session for the account whose email a code has verified.
 func (s *Service) VerifyCode(ctx context.Context, clientIP string, request api.VerifyCodeRequest) (session api.Session, err error) {
-	email, err := s.admitAttempt(s.DB.WithContext(ctx), clientIP, request.Email)
+	email, err := s.admitAttempt(s.platform.DB.WithContext(ctx), clientIP, request.Email)
 	if err != nil {
 		return session, err
 	}
@@ -75,7 +75,7 @@ func (s *Service) VerifyCode(ctx context.Context, clientIP string, request api.V
 
 // SignIn starts a session for a correct email and password.
 func (s *Service) SignIn(ctx context.Context, clientIP string, request api.SignInRequest) (session api.Session, err error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	email, err := s.admitAttempt(db, clientIP, request.Email)
 	if err != nil {
 		return session, err
@@ -92,7 +92,7 @@ func (s *Service) SignIn(ctx context.Context, clientIP string, request api.SignI
 		return session, errInvalidCredentials
 	}
 
-	err = database.Transact(ctx, s.DB, func(tx *database.Tx) error {
+	err = database.Transact(ctx, s.platform.DB, func(tx *database.Tx) error {
 		_, isUnchanged, err := findUserByEmail(tx.Clauses(forShare).Where("password_hash = ?", found.PasswordHash), email)
 		if err != nil {
 			return err

@@ -113,9 +113,7 @@ func (a *Application) wire(dependencies Dependencies) (err error) {
 
 	// A feature may use the services of those before it.
 	a.wireAccountsAndProjects()
-	if err := a.wireNotifications(dependencies); err != nil {
-		return err
-	}
+	a.wireNotifications(dependencies)
 	a.wireItems()
 	a.wireQuickNotes()
 	a.API.Search = search.NewService(a.Platform, a.API.QuickNotes)

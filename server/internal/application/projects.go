@@ -27,8 +27,8 @@ func (a *Application) wireAccountsAndProjects() {
 	a.API.Invitations = invitation.NewService(a.Platform, a.API.Projects)
 
 	jobs.Register(a.Jobs, invitation.MailJobKind, a.API.Invitations.SendMail)
-	a.Jobs.RegisterPeriodic("purge projects", cleanupInterval, a.API.Projects.PurgeExpired)
-	a.Jobs.RegisterPeriodic("delete expired rows", cleanupInterval, a.deleteExpiredRows)
+	a.Jobs.RegisterPeriodic("projects.purge", cleanupInterval, a.API.Projects.PurgeExpired)
+	a.Jobs.RegisterPeriodic("expired_rows.delete", cleanupInterval, a.deleteExpiredRows)
 }
 
 func (a *Application) deleteExpiredRows(ctx context.Context) error {

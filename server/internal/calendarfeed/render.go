@@ -35,7 +35,7 @@ func (s *Service) Render(ctx context.Context, token string) (string, error) {
 	if !tokenPattern.MatchString(token) {
 		return "", apperror.NotFound("calendar feed")
 	}
-	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	db, now := s.platform.DB.WithContext(ctx), s.platform.Clock.Now()
 	var feed struct {
 		ProjectID, UserID uuid.UUID
 		ProjectName       string

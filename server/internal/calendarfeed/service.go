@@ -17,17 +17,17 @@ import (
 
 // Service implements the feed operations.
 type Service struct {
-	*platform.Platform
+	platform *platform.Platform
 }
 
 // NewService returns a Service.
-func NewService(shared *platform.Platform) *Service {
-	return &Service{Platform: shared}
+func NewService(p *platform.Platform) *Service {
+	return &Service{platform: p}
 }
 
 // Get returns the actor's feed of a project, whose URL is null while it is off.
 func (s *Service) Get(ctx context.Context, actor access.Actor, projectID uuid.UUID) (api.CalendarFeed, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	if _, err := access.LoadMember(db, projectID, actor.ID); err != nil {
 		return api.CalendarFeed{}, err
 	}
@@ -39,12 +39,12 @@ func (s *Service) Get(ctx context.Context, actor access.Actor, projectID uuid.UU
 	if token == "" {
 		return api.CalendarFeed{URL: nullable.NewNullNullable[string]()}, nil
 	}
-	return api.CalendarFeed{URL: nullable.NewNullableWithValue(s.Config.PublicURL + "/feeds/" + token + "/calendar.ics")}, nil
+	return api.CalendarFeed{URL: nullable.NewNullableWithValue(s.platform.Config.PublicURL + "/feeds/" + token + "/calendar.ics")}, nil
 }
 
 // Reset turns the feed on with a new token.
 func (s *Service) Reset(ctx context.Context, actor access.Actor, projectID uuid.UUID) (api.CalendarFeed, error) {
-	err := s.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
+	err := s.platform.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
 		return write.Tx.Exec(`
 			INSERT INTO calendar_feeds (project_id, user_id, token) VALUES (?, ?, ?)
 			ON CONFLICT (project_id, user_id) DO UPDATE SET token = excluded.token`,
@@ -58,7 +58,7 @@ func (s *Service) Reset(ctx context.Context, actor access.Actor, projectID uuid.
 
 // Delete turns the feed off.
 func (s *Service) Delete(ctx context.Context, actor access.Actor, projectID uuid.UUID) error {
-	return s.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
+	return s.platform.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
 		return deleteFeed(write, actor.ID)
 	})
 }

@@ -71,6 +71,7 @@ func (c Config) validate() error {
 	require(len(c.SecretKey) >= minSecretKeyLength, "SECRET_KEY must have at least %d characters", minSecretKeyLength)
 	require(isURL(c.PublicURL, "http", "https"), "PUBLIC_URL must be an http:// or https:// URL")
 	require(isURL(c.SMTPURL, "smtp", "smtps"), "SMTP_URL must be an smtp:// or smtps:// URL")
+	require(c.Push.GatewayURL == "" || isURL(c.Push.GatewayURL, "http", "https"), "PUSH_GATEWAY_URL must be an http:// or https:// URL")
 	require(mailFromErr == nil, "MAIL_FROM must be an email address")
 	require(c.DatabaseMaxConnections >= 2, "DATABASE_MAX_CONNECTIONS must be at least 2")
 	require(c.WorkerConcurrency >= 1, "WORKER_CONCURRENCY must be at least 1")

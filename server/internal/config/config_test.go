@@ -47,6 +47,7 @@ func TestParseNamesInvalidVariable(t *testing.T) {
 		"PUBLIC_URL":               "tercet.example.com",
 		"SMTP_URL":                 "https://mail.example.com",
 		"MAIL_FROM":                "Tercet",
+		"PUSH_GATEWAY_URL":         "localhost:8088",
 		"BCRYPT_COST":              "4",
 		"DATABASE_MAX_CONNECTIONS": "0",
 	}

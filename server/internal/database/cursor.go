@@ -11,6 +11,7 @@ import (
 	"github.com/oapi-codegen/nullable"
 
 	"tercet/server/internal/apperror"
+	"tercet/server/internal/validation"
 )
 
 // PageSize is the maximum number of rows in a page.
@@ -40,16 +41,10 @@ func DecodeCursor[K any](cursor *string) (*K, error) {
 		return key, nil
 	}
 	decoded, err := base64.RawURLEncoding.DecodeString(*cursor)
-	if err != nil || hasEscapedNUL(decoded) || json.Unmarshal(decoded, &key) != nil {
+	if err != nil || validation.HasEscapedNUL(decoded) || json.Unmarshal(decoded, &key) != nil {
 		return nil, apperror.InvalidField("cursor", "invalid", "must be the nextCursor of a previous page")
 	}
 	return key, nil
-}
-
-// hasEscapedNUL reports whether JSON text encodes a NUL, which PostgreSQL refuses. An escaped
-// backslash before "u0000" does not.
-func hasEscapedNUL(encoded []byte) bool {
-	return bytes.Contains(bytes.ReplaceAll(encoded, []byte(`\\`), nil), []byte(`\u0000`))
 }
 
 // CutPage takes the result of a query with LIMIT PageSize+1, and returns the page and the cursor

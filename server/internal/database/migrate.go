@@ -24,9 +24,7 @@ func Migrate(ctx context.Context, pool *sql.DB) error {
 	if err != nil {
 		return fmt.Errorf("create migration lock: %w", err)
 	}
-	// Each area numbers its migrations in its own range, so a new one can precede applied ones.
-	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files,
-		goose.WithSessionLocker(locker), goose.WithAllowOutofOrder(true))
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithSessionLocker(locker))
 	if err != nil {
 		return fmt.Errorf("load migrations: %w", err)
 	}

@@ -21,12 +21,12 @@ var exportLimit = ratelimit.Limit{Name: "exports", MaxCount: 60, Window: time.Ho
 
 // Service implements the export operations.
 type Service struct {
-	*platform.Platform
+	platform *platform.Platform
 }
 
 // NewService returns a Service.
-func NewService(shared *platform.Platform) *Service {
-	return &Service{Platform: shared}
+func NewService(p *platform.Platform) *Service {
+	return &Service{platform: p}
 }
 
 // Export is an authorized export that has not been written yet.
@@ -42,19 +42,19 @@ type Export struct {
 
 // Open checks that actor may export the project, and loads what every row refers to.
 func (s *Service) Open(ctx context.Context, actor access.Actor, projectID uuid.UUID) (*Export, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	member, err := access.LoadMember(db, projectID, actor.ID)
 	if err != nil {
 		return nil, err
 	}
-	if err := exportLimit.Consume(db, s.Clock.Now(), actor.ID.String()); err != nil {
+	if err := exportLimit.Consume(db, s.platform.Clock.Now(), actor.ID.String()); err != nil {
 		return nil, err
 	}
 
 	export := &Export{
 		db:           db,
 		member:       member,
-		now:          s.Clock.Now().In(actor.Location()),
+		now:          s.platform.Clock.Now().In(actor.Location()),
 		tagNamesByID: map[uuid.UUID]string{},
 		peopleByID:   map[uuid.UUID]api.ExportedPerson{},
 	}

@@ -36,7 +36,6 @@ func (r fileResponse) VisitDownloadAttachmentResponse(writer http.ResponseWriter
 	header := writer.Header()
 	header.Set("Content-Type", r.file.MimeType)
 	header.Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": r.file.FileName}))
-	header.Set("X-Content-Type-Options", "nosniff")
 	header.Set("Content-Security-Policy", "sandbox")
 	// A file never changes, but access to it can, so a cached copy is revalidated.
 	header.Set("Cache-Control", "private, no-cache")

@@ -5,14 +5,10 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
-	"github.com/google/uuid"
 
 	"tercet/server/internal/api"
-	"tercet/server/internal/apperror"
 	"tercet/server/internal/optional"
 )
-
-const maxCalendarWebhookBytes = 1 << 20
 
 // ListIntegrations returns the providers, and the integrations that the user sees.
 func (s *Server) ListIntegrations(ctx context.Context, request api.ListIntegrationsRequestObject) (api.ListIntegrationsResponseObject, error) {
@@ -69,24 +65,4 @@ func (s *Server) ReceiveOAuthCallback(c *gin.Context) {
 		return
 	}
 	c.Redirect(http.StatusSeeOther, returnURL)
-}
-
-// ReceiveCalendarWebhook serves a route with the parameters "kind" and "id".
-func (s *Server) ReceiveCalendarWebhook(c *gin.Context) {
-	// Microsoft Graph validates an endpoint by having it echo a token.
-	if token := c.Query("validationToken"); token != "" {
-		c.Data(http.StatusOK, "text/plain; charset=utf-8", []byte(token))
-		return
-	}
-	integrationID, err := uuid.Parse(c.Param("id"))
-	if err != nil {
-		WriteError(c, apperror.NotFound("webhook"))
-		return
-	}
-	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxCalendarWebhookBytes)
-	if err := s.Calendars.HandleNotifications(c.Request, api.IntegrationProvider(c.Param("kind")), integrationID); err != nil {
-		WriteError(c, err)
-		return
-	}
-	c.Status(http.StatusAccepted)
 }

@@ -27,13 +27,13 @@ var fileLimit = ratelimit.Limit{Name: "import_files", MaxCount: 200, Window: tim
 
 // Service implements the import operations.
 type Service struct {
-	*platform.Platform
-	items *item.Writer
+	platform *platform.Platform
+	items    *item.Writer
 }
 
 // NewService returns a Service.
-func NewService(shared *platform.Platform, items *item.Writer) *Service {
-	return &Service{Platform: shared, items: items}
+func NewService(p *platform.Platform, items *item.Writer) *Service {
+	return &Service{platform: p, items: items}
 }
 
 // Request names a file and the project to import it into.
@@ -50,7 +50,7 @@ func (s *Service) Preview(ctx context.Context, actor access.Actor, request Reque
 	if err != nil {
 		return api.ImportPreview{}, err
 	}
-	plan, err := buildPlan(s.DB.WithContext(ctx), request.ProjectID, file)
+	plan, err := buildPlan(s.platform.DB.WithContext(ctx), request.ProjectID, file)
 	if err != nil {
 		return api.ImportPreview{}, err
 	}
@@ -67,18 +67,18 @@ func (s *Service) Import(ctx context.Context, actor access.Actor, request Reques
 		return api.ImportResult{}, apperror.New(http.StatusUnprocessableEntity, "import_ambiguous_dates",
 			fmt.Sprintf("date %q reads both ways; dateOrder is required", file.AmbiguousDate))
 	}
-	plan, err := buildPlan(s.DB.WithContext(ctx), request.ProjectID, file)
+	plan, err := buildPlan(s.platform.DB.WithContext(ctx), request.ProjectID, file)
 	if err != nil {
 		return api.ImportResult{}, err
 	}
-	err = s.Locker.Write(ctx, request.ProjectID, actor.ID, func(write *access.Write) error {
+	err = s.platform.Locker.Write(ctx, request.ProjectID, actor.ID, func(write *access.Write) error {
 		return s.storePlan(write, plan)
 	})
 	return api.ImportResult{ItemCount: len(plan.items) + len(plan.quickNotes)}, err
 }
 
 func (s *Service) readFile(ctx context.Context, actor access.Actor, request Request) (*importfile.Result, error) {
-	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	db, now := s.platform.DB.WithContext(ctx), s.platform.Clock.Now()
 	if _, err := access.LoadMember(db, request.ProjectID, actor.ID); err != nil {
 		return nil, err
 	}

@@ -4,10 +4,10 @@ import (
 	"bytes"
 	"encoding/json"
 	"errors"
-	"regexp"
 	"time"
 
 	"tercet/server/internal/api"
+	"tercet/server/internal/validation"
 )
 
 // ExportVersion is the format version of Tercet's JSON export.
@@ -17,17 +17,13 @@ const ExportVersion = 1
 // bytes. A real export of MaxSizeBytes has fewer values.
 const maxJSONValueCount = 2_000_000
 
-var (
-	errUnknownFormat = newFileError("import_unknown_format", "JSON file is neither a Trello board nor a Tercet export")
-	// escapedNUL matches \u0000 unless its backslash is itself escaped.
-	escapedNUL = regexp.MustCompile(`[^\\](\\\\)*\\u0000`)
-)
+var errUnknownFormat = newFileError("import_unknown_format", "JSON file is neither a Trello board nor a Tercet export")
 
 func parseJSON(text []byte) (*Result, error) {
 	if text[0] == '[' {
 		return nil, errUnknownFormat
 	}
-	if bytes.Contains(text, []byte(`\u0000`)) && escapedNUL.Match(text) {
+	if validation.HasEscapedNUL(text) {
 		return nil, newFileError("import_malformed", "JSON file contains a NUL character")
 	}
 	if bytes.Count(text, []byte(",")) > maxJSONValueCount {

@@ -29,7 +29,7 @@ func (account) TableName() string {
 	return "integration_accounts"
 }
 
-func (a account) associatedData() []byte {
+func (a account) getAssociatedData() []byte {
 	return []byte(string(a.Kind) + " " + a.ExternalID)
 }
 

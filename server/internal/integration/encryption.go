@@ -30,12 +30,12 @@ func (s *Service) encryptToken(owner account, token *oauth2.Token) ([]byte, erro
 	if err != nil {
 		return nil, fmt.Errorf("encode token: %w", err)
 	}
-	return s.cipher.Seal(nil, nil, plaintext, owner.associatedData()), nil
+	return s.cipher.Seal(nil, nil, plaintext, owner.getAssociatedData()), nil
 }
 
 // decryptToken reports a revoked grant after SECRET_KEY has changed, since reconnecting repairs that.
 func (s *Service) decryptToken(owner account) (*oauth2.Token, error) {
-	plaintext, err := s.cipher.Open(nil, nil, owner.EncryptedToken, owner.associatedData())
+	plaintext, err := s.cipher.Open(nil, nil, owner.EncryptedToken, owner.getAssociatedData())
 	if err != nil {
 		return nil, fmt.Errorf("%w: token of account %s does not decrypt under SECRET_KEY", provider.ErrGrantRevoked, owner.ID)
 	}

@@ -13,7 +13,7 @@ func registerHooks(hooks *lifecycle.Hooks) {
 	hooks.PermissionsChanged = append(hooks.PermissionsChanged, disconnectForbiddenKinds)
 	hooks.RemovalPreview = append(hooks.RemovalPreview, countMemberIntegrations)
 	hooks.ItemAccessChanged = append(hooks.ItemAccessChanged, func(write *access.Write) error {
-		return RequestProjectSync(write, allKinds...)
+		return RequestProjectSync(write, access.AllProviders...)
 	})
 }
 
@@ -23,7 +23,7 @@ func disconnectRemovedMember(write *access.Write, removal lifecycle.MemberRemova
 
 func disconnectForbiddenKinds(write *access.Write, member access.Member) error {
 	var forbiddenKinds []api.IntegrationProvider
-	for _, kind := range allKinds {
+	for _, kind := range access.AllProviders {
 		if member.RequireIntegrationInstall(kind) != nil {
 			forbiddenKinds = append(forbiddenKinds, kind)
 		}

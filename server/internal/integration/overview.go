@@ -13,13 +13,6 @@ import (
 	"tercet/server/internal/apperror"
 )
 
-var allKinds = []api.IntegrationProvider{
-	api.IntegrationProviderGoogleCalendar,
-	api.IntegrationProviderOutlookCalendar,
-	api.IntegrationProviderSlack,
-	api.IntegrationProviderDropbox,
-}
-
 type describedIntegration struct {
 	Integration
 	AccountName   string
@@ -44,7 +37,7 @@ func (s *Service) GetOverview(ctx context.Context, actor access.Actor, projectID
 			overview.Integrations = append(overview.Integrations, row.toResponse(s.platform.Clock.Now()))
 		}
 	}
-	for _, kind := range allKinds {
+	for _, kind := range access.AllProviders {
 		_, isAvailable := s.connectors[kind]
 		overview.Providers = append(overview.Providers, api.IntegrationProviderStatus{
 			Kind: kind, IsAvailable: isAvailable, IsPermitted: member.RequireIntegrationInstall(kind) == nil,

@@ -21,7 +21,7 @@ func (s *Service) Accept(ctx context.Context, actor access.Actor, invitationID u
 		return api.Project{}, err
 	}
 	var membership struct{ ProjectID uuid.UUID }
-	err = s.DB.WithContext(ctx).Table("memberships").Take(&membership, "user_id = ? AND invitation_id = ?", actor.ID, invitationID).Error
+	err = s.platform.DB.WithContext(ctx).Table("memberships").Take(&membership, "user_id = ? AND invitation_id = ?", actor.ID, invitationID).Error
 	if err != nil {
 		return api.Project{}, err
 	}
@@ -35,14 +35,14 @@ func (s *Service) Decline(ctx context.Context, actor access.Actor, invitationID 
 
 // answer deletes an invitation to the actor, and runs operation in the same write.
 func (s *Service) answer(ctx context.Context, actor access.Actor, invitationID uuid.UUID, operation func(*access.Write) error) error {
-	pending, err := loadPending(s.DB.WithContext(ctx), invitationID)
+	pending, err := loadPending(s.platform.DB.WithContext(ctx), invitationID)
 	if err != nil {
 		return err
 	}
 	if pending.Email != actor.Email {
 		return apperror.NotFound("invitation")
 	}
-	return s.Locker.WriteAsSystem(ctx, pending.ProjectID, func(write *access.Write) error {
+	return s.platform.Locker.WriteAsSystem(ctx, pending.ProjectID, func(write *access.Write) error {
 		if err := s.deleteInvitation(write, pending); err != nil {
 			return err
 		}
@@ -64,6 +64,6 @@ func (s *Service) addMember(write *access.Write, actor access.Actor, invitationI
 	if err != nil {
 		return fmt.Errorf("add member %s: %w", actor.ID, err)
 	}
-	write.Tx.AfterCommit(func() { s.Live.PublishResourceChange(actor.ID, api.UserResourceProjects) })
+	write.Tx.AfterCommit(func() { s.platform.Live.PublishResourceChange(actor.ID, api.UserResourceProjects) })
 	return write.MarkChanged(api.ProjectResourceMembers, api.ProjectResourceProject)
 }

@@ -48,7 +48,7 @@ func (s *Service) InviteAll(ctx context.Context, actor access.Actor, projectID u
 }
 
 func (s *Service) inviteNormalized(ctx context.Context, actor access.Actor, projectID uuid.UUID, emails database.TextArray) (batch api.InvitationBatch, err error) {
-	err = s.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
+	err = s.platform.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
 		if err := write.Member.RequireOwner(); err != nil {
 			return err
 		}
@@ -71,7 +71,7 @@ func (s *Service) inviteNormalized(ctx context.Context, actor access.Actor, proj
 	}
 
 	// An idempotent replay skips the write, and with it the membership check.
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	if _, err := access.LoadMember(db, projectID, actor.ID); err != nil {
 		return batch, err
 	}
@@ -102,7 +102,7 @@ func (s *Service) createInvitation(write *access.Write, email string) error {
 	if err := s.announceChange(write, created.InviteeID); err != nil || created.InviteeID == nil {
 		return err
 	}
-	return lifecycle.Run(s.Hooks.UserInvited, write, lifecycle.Invitation{ID: id, InviterID: created.InviterID, InviteeID: *created.InviteeID})
+	return lifecycle.Run(s.platform.Hooks.UserInvited, write, lifecycle.Invitation{ID: id, InviterID: created.InviterID, InviteeID: *created.InviteeID})
 }
 
 func filterMemberEmails(db *gorm.DB, projectID uuid.UUID, emails database.TextArray) ([]string, error) {
@@ -128,7 +128,7 @@ func (s *Service) Resend(ctx context.Context, actor access.Actor, invitationID u
 	if err != nil {
 		return api.Invitation{}, err
 	}
-	resent, err := loadPending(s.DB.WithContext(ctx), invitationID)
+	resent, err := loadPending(s.platform.DB.WithContext(ctx), invitationID)
 	return resent.toAPI(), err
 }
 
@@ -138,7 +138,7 @@ func (s *Service) Revoke(ctx context.Context, actor access.Actor, invitationID u
 }
 
 func (s *Service) writeAsOwner(ctx context.Context, actor access.Actor, invitationID uuid.UUID, operation func(*access.Write, pendingInvitation) error) error {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	pending, err := loadPending(db, invitationID)
 	if err != nil {
 		return err
@@ -147,7 +147,7 @@ func (s *Service) writeAsOwner(ctx context.Context, actor access.Actor, invitati
 	if _, err := access.LoadMember(db, pending.ProjectID, actor.ID); err != nil {
 		return err
 	}
-	return s.Locker.Write(ctx, pending.ProjectID, actor.ID, func(write *access.Write) error {
+	return s.platform.Locker.Write(ctx, pending.ProjectID, actor.ID, func(write *access.Write) error {
 		if err := write.Member.RequireOwner(); err != nil {
 			return err
 		}

@@ -34,12 +34,12 @@ func (s *Service) enqueueMail(write *access.Write, pending pendingInvitation) er
 	if err := recipientLimit.Consume(write.Tx.DB, write.Now, pending.ProjectID.String()+" "+pending.Email); err != nil {
 		return err
 	}
-	return s.Jobs.Enqueue(write.Tx, MailJobKind, pending.ID)
+	return s.platform.Jobs.Enqueue(write.Tx, MailJobKind, pending.ID)
 }
 
 // SendMail mails an invitation, unless it is no longer pending.
 func (s *Service) SendMail(ctx context.Context, invitationID uuid.UUID) error {
-	pending, err := loadPending(s.DB.WithContext(ctx), invitationID)
+	pending, err := loadPending(s.platform.DB.WithContext(ctx), invitationID)
 	if apperror.HasStatus(err, http.StatusNotFound) {
 		return nil
 	}
@@ -57,13 +57,13 @@ func (s *Service) SendMail(ctx context.Context, invitationID uuid.UUID) error {
 		Introduction: fmt.Sprintf("%s invited you to share this project's tasks, events and notes. "+
 			"Open Tercet, %s as %s, and accept the invitation on the Projects screen.", pending.InviterName, firstStep, pending.Email),
 		ActionLabel: "Open Tercet",
-		ActionURL:   s.Config.PublicURL + PagePath,
+		ActionURL:   s.platform.Config.PublicURL + PagePath,
 		Footnote:    "Not expecting this? You can ignore it: you join the project only if you accept.",
 	})
 	if err != nil {
 		return err
 	}
-	err = s.Mailer.Send(ctx, message)
+	err = s.platform.Mailer.Send(ctx, message)
 	if mail.IsRecipientRejected(err) {
 		return jobs.Permanent(err)
 	}

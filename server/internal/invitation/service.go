@@ -46,18 +46,18 @@ func (i pendingInvitation) toAPI() api.Invitation {
 
 // Service implements the invitation operations.
 type Service struct {
-	*platform.Platform
+	platform *platform.Platform
 	projects *project.Service
 }
 
 // NewService returns a Service.
-func NewService(shared *platform.Platform, projects *project.Service) *Service {
-	return &Service{Platform: shared, projects: projects}
+func NewService(p *platform.Platform, projects *project.Service) *Service {
+	return &Service{platform: p, projects: projects}
 }
 
 // ListForProject returns a page of a project's invitations, which every member may see.
 func (s *Service) ListForProject(ctx context.Context, actor access.Actor, projectID uuid.UUID, cursor *string) (api.InvitationList, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	if _, err := access.LoadMember(db, projectID, actor.ID); err != nil {
 		return api.InvitationList{}, err
 	}
@@ -66,7 +66,7 @@ func (s *Service) ListForProject(ctx context.Context, actor access.Actor, projec
 
 // ListReceived returns a page of the invitations to the actor's email.
 func (s *Service) ListReceived(ctx context.Context, actor access.Actor, cursor *string) (api.InvitationList, error) {
-	return loadPage(selectPending(s.DB.WithContext(ctx)).Where("invitations.email = ?", actor.Email), cursor)
+	return loadPage(selectPending(s.platform.DB.WithContext(ctx)).Where("invitations.email = ?", actor.Email), cursor)
 }
 
 func selectPending(db *gorm.DB) *gorm.DB {
@@ -113,8 +113,8 @@ func loadPage(query *gorm.DB, cursor *string) (api.InvitationList, error) {
 func (s *Service) announceChange(write *access.Write, inviteeID *uuid.UUID) error {
 	if inviteeID != nil {
 		write.Tx.AfterCommit(func() {
-			s.Live.PublishResourceChange(*inviteeID, api.UserResourceInvitations)
-			s.Live.PublishResourceChange(*inviteeID, api.UserResourceNotifications)
+			s.platform.Live.PublishResourceChange(*inviteeID, api.UserResourceInvitations)
+			s.platform.Live.PublishResourceChange(*inviteeID, api.UserResourceNotifications)
 		})
 	}
 	return write.MarkChanged(api.ProjectResourceInvitations)

@@ -52,7 +52,7 @@ func purgeBatch(write *access.Write, cutoff time.Time) (int, error) {
 		return 0, err
 	}
 	// A client whose cursor precedes these deletions can no longer learn of them from the feed.
-	return len(versions), write.RequireReset(slices.Max(versions))
+	return len(versions), write.ResetChangeFeed(slices.Max(versions))
 }
 
 // PurgeProject deletes the items of a project that is being purged, in short transactions.

@@ -16,7 +16,7 @@ import (
 
 // PreviewRemoval counts what Remove would affect.
 func (s *Service) PreviewRemoval(ctx context.Context, actor access.Actor, projectID, userID uuid.UUID) (preview api.RemovalPreview, err error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	viewer, err := access.LoadMember(db, projectID, actor.ID)
 	if err != nil {
 		return preview, err
@@ -28,7 +28,7 @@ func (s *Service) PreviewRemoval(ctx context.Context, actor access.Actor, projec
 	if err != nil {
 		return preview, err
 	}
-	for _, addCounts := range s.Hooks.RemovalPreview {
+	for _, addCounts := range s.platform.Hooks.RemovalPreview {
 		if err := addCounts(db, target, &preview); err != nil {
 			return preview, err
 		}
@@ -38,7 +38,7 @@ func (s *Service) PreviewRemoval(ctx context.Context, actor access.Actor, projec
 
 // Remove ends a contributor's membership, at the owner's request or their own.
 func (s *Service) Remove(ctx context.Context, actor access.Actor, projectID uuid.UUID, removal lifecycle.MemberRemoval) error {
-	return s.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
+	return s.platform.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
 		if err := write.Member.RequireMemberRemoval(removal.UserID); err != nil {
 			return err
 		}
@@ -75,7 +75,7 @@ func (s *Service) LeaveAllProjects(tx *database.Tx, userID uuid.UUID) error {
 }
 
 func (s *Service) leaveUnlessOwner(tx *database.Tx, projectID, userID uuid.UUID) error {
-	write, err := s.Locker.Lock(tx, projectID)
+	write, err := s.platform.Locker.Lock(tx, projectID)
 	if err == nil {
 		write.Member, err = access.LoadMemberIncludingDeleted(tx.DB, projectID, userID)
 	}
@@ -93,12 +93,12 @@ func (s *Service) endMembership(write *access.Write, removal lifecycle.MemberRem
 	if err := updateMembership(write, removal.UserID, map[string]any{"status": "removed"}); err != nil {
 		return err
 	}
-	if err := lifecycle.Run(s.Hooks.MemberRemoved, write, removal); err != nil {
+	if err := lifecycle.Run(s.platform.Hooks.MemberRemoved, write, removal); err != nil {
 		return err
 	}
 	write.Tx.AfterCommit(func() {
-		s.Live.PublishProjectLoss(removal.UserID, write.ProjectID, write.Version)
-		s.Live.PublishResourceChange(removal.UserID, api.UserResourceProjects)
+		s.platform.Live.PublishProjectLoss(removal.UserID, write.ProjectID, write.Version)
+		s.platform.Live.PublishResourceChange(removal.UserID, api.UserResourceProjects)
 	})
 	// The user's feed is now a 404, and resets if they rejoin.
 	return write.Tx.Exec("DELETE FROM item_removals WHERE project_id = ? AND user_id = ?", write.ProjectID, removal.UserID).Error

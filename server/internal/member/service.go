@@ -42,17 +42,17 @@ func (v memberView) toAPI() api.Member {
 
 // Service implements the membership operations.
 type Service struct {
-	*platform.Platform
+	platform *platform.Platform
 }
 
 // NewService returns a Service.
-func NewService(shared *platform.Platform) *Service {
-	return &Service{Platform: shared}
+func NewService(p *platform.Platform) *Service {
+	return &Service{platform: p}
 }
 
 // List returns a page of a project's active members, in the order that they joined.
 func (s *Service) List(ctx context.Context, actor access.Actor, projectID uuid.UUID, cursor *string) (api.MemberList, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	if _, err := access.LoadMember(db, projectID, actor.ID); err != nil {
 		return api.MemberList{}, err
 	}

@@ -15,7 +15,7 @@ import (
 
 // Update changes a contributor's permissions, or makes them the owner.
 func (s *Service) Update(ctx context.Context, actor access.Actor, projectID, userID uuid.UUID, request api.UpdateMemberRequest) (api.Member, error) {
-	err := s.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
+	err := s.platform.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
 		if err := write.Member.RequireOwner(); err != nil {
 			return err
 		}
@@ -35,7 +35,7 @@ func (s *Service) Update(ctx context.Context, actor access.Actor, projectID, use
 	}
 
 	// An idempotent replay skips the write, and with it the membership check.
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	if _, err := access.LoadMember(db, projectID, actor.ID); err != nil {
 		return api.Member{}, err
 	}
@@ -73,7 +73,7 @@ func (s *Service) changePermissions(write *access.Write, userID uuid.UUID, colum
 	if err != nil {
 		return err
 	}
-	return lifecycle.Run(s.Hooks.PermissionsChanged, write, changed)
+	return lifecycle.Run(s.platform.Hooks.PermissionsChanged, write, changed)
 }
 
 // transferProject leaves the previous owner with every contributor permission, so that their
@@ -93,7 +93,7 @@ func (s *Service) transferProject(write *access.Write, newOwnerID uuid.UUID) err
 		if err != nil {
 			return err
 		}
-		write.Tx.AfterCommit(func() { s.Live.PublishResourceChange(userID, api.UserResourceProjects) })
+		write.Tx.AfterCommit(func() { s.platform.Live.PublishResourceChange(userID, api.UserResourceProjects) })
 	}
-	return s.Hooks.RunItemAccessChanged(write)
+	return s.platform.Hooks.RunItemAccessChanged(write)
 }

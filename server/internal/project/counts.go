@@ -49,7 +49,7 @@ func countItems(db *gorm.DB, actor access.Actor, members []access.Member, now ti
 
 // PreviewTransparency counts the items that at least one active member cannot see.
 func (s *Service) PreviewTransparency(ctx context.Context, actor access.Actor, projectID uuid.UUID) (preview api.TransparencyPreview, err error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	member, err := access.LoadMember(db, projectID, actor.ID)
 	if err != nil {
 		return preview, err

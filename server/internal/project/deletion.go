@@ -20,7 +20,7 @@ const restorePeriod = 30 * 24 * time.Hour
 
 // Delete hides a project from everyone until it is restored or purged.
 func (s *Service) Delete(ctx context.Context, actor access.Actor, projectID uuid.UUID) error {
-	return s.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
+	return s.platform.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
 		if err := write.Member.RequireOwner(); err != nil {
 			return err
 		}
@@ -33,8 +33,8 @@ func (s *Service) Delete(ctx context.Context, actor access.Actor, projectID uuid
 
 // Restore undoes Delete within the restore period. Restoring a project that is not deleted succeeds.
 func (s *Service) Restore(ctx context.Context, actor access.Actor, projectID uuid.UUID) (api.Project, error) {
-	err := idempotency.Transact(ctx, s.DB, s.Clock.Now(), func(tx *database.Tx) error {
-		write, err := s.Locker.Lock(tx, projectID)
+	err := idempotency.Transact(ctx, s.platform.DB, s.platform.Clock.Now(), func(tx *database.Tx) error {
+		write, err := s.platform.Locker.Lock(tx, projectID)
 		if err != nil {
 			return err
 		}
@@ -49,7 +49,7 @@ func (s *Service) Restore(ctx context.Context, actor access.Actor, projectID uui
 		if result.RowsAffected == 0 {
 			return write.Member.RequireOwner()
 		}
-		if err := s.Hooks.RunItemAccessChanged(write); err != nil {
+		if err := s.platform.Hooks.RunItemAccessChanged(write); err != nil {
 			return err
 		}
 		return s.announceAvailability(write)
@@ -72,8 +72,8 @@ func (s *Service) announceAvailability(write *access.Write) error {
 		api.UserResourceProjects, write.ProjectID, api.UserResourceInvitations, write.ProjectID).Scan(&recipients).Error
 	write.Tx.AfterCommit(func() {
 		for _, recipient := range recipients {
-			s.Live.PublishResourceChange(recipient.UserID, recipient.Resource)
-			s.Live.PublishResourceChange(recipient.UserID, api.UserResourceNotifications)
+			s.platform.Live.PublishResourceChange(recipient.UserID, recipient.Resource)
+			s.platform.Live.PublishResourceChange(recipient.UserID, api.UserResourceNotifications)
 		}
 	})
 	return err
@@ -85,7 +85,7 @@ func (s *Service) ListDeleted(ctx context.Context, actor access.Actor, cursor *s
 	if err != nil {
 		return api.DeletedProjectList{}, err
 	}
-	query := s.DB.WithContext(ctx).Where("owner_id = ? AND deleted_at > ?", actor.ID, s.Clock.Now().Add(-restorePeriod))
+	query := s.platform.DB.WithContext(ctx).Where("owner_id = ? AND deleted_at > ?", actor.ID, s.platform.Clock.Now().Add(-restorePeriod))
 	if after != nil {
 		query = query.Where("(deleted_at, id) < (?, ?)", after.Time, after.ID)
 	}
@@ -125,7 +125,7 @@ func ExpireOwnedProjects(tx *database.Tx, userID uuid.UUID, now time.Time) error
 // PurgeExpired permanently deletes the projects whose restore period has ended.
 func (s *Service) PurgeExpired(ctx context.Context) error {
 	var projectIDs []uuid.UUID
-	err := s.DB.WithContext(ctx).Table("projects").Where("deleted_at <= ?", s.Clock.Now().Add(-restorePeriod)).Pluck("id", &projectIDs).Error
+	err := s.platform.DB.WithContext(ctx).Table("projects").Where("deleted_at <= ?", s.platform.Clock.Now().Add(-restorePeriod)).Pluck("id", &projectIDs).Error
 	for _, projectID := range projectIDs {
 		if purgeErr := s.purge(ctx, projectID); purgeErr != nil {
 			err = errors.Join(err, fmt.Errorf("purge project %s: %w", projectID, purgeErr))
@@ -135,8 +135,8 @@ func (s *Service) PurgeExpired(ctx context.Context) error {
 }
 
 func (s *Service) purge(ctx context.Context, projectID uuid.UUID) error {
-	if err := lifecycle.Run(s.Hooks.ProjectPurging, ctx, projectID); err != nil {
+	if err := lifecycle.Run(s.platform.Hooks.ProjectPurging, ctx, projectID); err != nil {
 		return err
 	}
-	return s.DB.WithContext(ctx).Exec("DELETE FROM projects WHERE id = ?", projectID).Error
+	return s.platform.DB.WithContext(ctx).Exec("DELETE FROM projects WHERE id = ?", projectID).Error
 }

@@ -35,7 +35,7 @@ type memberSummary struct {
 
 // Get returns a project of which the actor is a member.
 func (s *Service) Get(ctx context.Context, actor access.Actor, projectID uuid.UUID) (api.Project, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	var views []projectView
 	if err := selectViews(db, actor.ID).Where("projects.id = ?", projectID).Scan(&views).Error; err != nil {
 		return api.Project{}, fmt.Errorf("load project %s: %w", projectID, err)
@@ -56,7 +56,7 @@ func (s *Service) List(ctx context.Context, actor access.Actor, params api.ListP
 	if err != nil {
 		return api.ProjectList{}, err
 	}
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	query := selectViews(db, actor.ID).Order("projects.created_at DESC, projects.id DESC").Limit(database.PageSize + 1)
 	if after != nil {
 		query = query.Where("(projects.created_at, projects.id) < (?, ?)", after.Time, after.ID)
@@ -90,7 +90,7 @@ func (s *Service) buildProjects(db *gorm.DB, actor access.Actor, views []project
 	for index, view := range views {
 		members[index], projectIDs[index] = view.Member, view.ProjectID
 	}
-	countsByProject, err := countItems(db, actor, members, s.Clock.Now())
+	countsByProject, err := countItems(db, actor, members, s.platform.Clock.Now())
 	if err != nil {
 		return nil, err
 	}

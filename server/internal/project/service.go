@@ -31,12 +31,12 @@ type project struct {
 
 // Service implements the project operations.
 type Service struct {
-	*platform.Platform
+	platform *platform.Platform
 }
 
 // NewService returns a Service.
-func NewService(shared *platform.Platform) *Service {
-	return &Service{Platform: shared}
+func NewService(p *platform.Platform) *Service {
+	return &Service{platform: p}
 }
 
 // Create creates a project that the actor owns.
@@ -52,7 +52,7 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, request api.Cr
 		Visibility:   api.ProjectVisibilityPrivate,
 		CoverColor:   api.CoverColorTeal,
 		CoverPattern: api.CoverPatternCircles,
-		CreatedAt:    s.Clock.Now(),
+		CreatedAt:    s.platform.Clock.Now(),
 	}
 	optional.Assign(&created.Description, request.Description)
 	optional.Assign(&created.Visibility, request.Visibility)
@@ -60,14 +60,14 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, request api.Cr
 		created.CoverColor, created.CoverPattern = request.Cover.Color, request.Cover.Pattern
 	}
 
-	err = idempotency.Transact(ctx, s.DB, created.CreatedAt, func(tx *database.Tx) error {
+	err = idempotency.Transact(ctx, s.platform.DB, created.CreatedAt, func(tx *database.Tx) error {
 		if err := actor.LockAccount(tx); err != nil {
 			return err
 		}
 		if err := tx.Create(&created).Error; err != nil {
 			return fmt.Errorf("create project %s: %w", created.ID, err)
 		}
-		tx.AfterCommit(func() { s.Live.PublishResourceChange(actor.ID, api.UserResourceProjects) })
+		tx.AfterCommit(func() { s.platform.Live.PublishResourceChange(actor.ID, api.UserResourceProjects) })
 		return tx.Exec("INSERT INTO memberships (project_id, user_id, status, joined_at) VALUES (?, ?, 'active', ?)",
 			created.ID, actor.ID, created.CreatedAt).Error
 	})
@@ -83,7 +83,7 @@ func (s *Service) Update(ctx context.Context, actor access.Actor, projectID uuid
 	if err != nil {
 		return api.Project{}, err
 	}
-	err = s.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
+	err = s.platform.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
 		if err := write.Member.RequireOwner(); err != nil || len(columns) == 0 {
 			return err
 		}
@@ -97,10 +97,10 @@ func (s *Service) Update(ctx context.Context, actor access.Actor, projectID uuid
 			return nil
 		}
 		write.Member.Visibility = *request.Visibility
-		if err := write.RequireReset(write.Version); err != nil {
+		if err := write.ResetChangeFeed(write.Version); err != nil {
 			return err
 		}
-		return s.Hooks.RunItemAccessChanged(write)
+		return s.platform.Hooks.RunItemAccessChanged(write)
 	})
 	if err != nil {
 		return api.Project{}, err

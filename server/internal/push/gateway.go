@@ -4,10 +4,8 @@ import (
 	"bytes"
 	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"net/http"
-	"net/url"
 	"time"
 
 	"github.com/google/uuid"
@@ -54,12 +52,8 @@ type Gateway struct {
 }
 
 // NewGateway returns a Gateway that posts to endpoint, such as http://localhost:8088/api/push.
-func NewGateway(endpoint, topic string, devices *DeviceService) (*Gateway, error) {
-	parsed, err := url.Parse(endpoint)
-	if err != nil || parsed.Host == "" || (parsed.Scheme != "http" && parsed.Scheme != "https") {
-		return nil, errors.New("PUSH_GATEWAY_URL must be an http:// or https:// URL")
-	}
-	return &Gateway{endpoint: endpoint, topic: topic, devices: devices, client: &http.Client{Timeout: gatewayTimeout}}, nil
+func NewGateway(endpoint, topic string, devices *DeviceService) *Gateway {
+	return &Gateway{endpoint: endpoint, topic: topic, devices: devices, client: &http.Client{Timeout: gatewayTimeout}}
 }
 
 // Send implements Sender, with one request for all of the user's devices.

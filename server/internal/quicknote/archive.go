@@ -24,7 +24,7 @@ func shouldArchive(note quickNote, content api.QuickNoteContent, authorID *uuid.
 		return false
 	}
 	deletedBytes := countReplacedBytes(note.ContentHTML, content.ContentHTML)
-	return valueOr(note.UpdatedBy, uuid.Nil) != valueOr(authorID, uuid.Nil) ||
+	return getOrDefault(note.UpdatedBy, uuid.Nil) != getOrDefault(authorID, uuid.Nil) ||
 		now.Sub(note.ArchivedAt) >= archiveInterval ||
 		deletedBytes >= min(largeDeletionBytes, len(note.ContentHTML)/2)
 }

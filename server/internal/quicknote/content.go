@@ -42,8 +42,8 @@ func (e contentEdit) apply(write *access.Write, note quickNote, authorID *uuid.U
 			fmt.Sprintf("version %d is stale; the current version is %d", e.baseVersion, note.Version))
 	}
 	content := api.QuickNoteContent{
-		Title:       valueOr(e.title, note.Title),
-		ContentHTML: valueOr(e.contentHTML, note.ContentHTML),
+		Title:       getOrDefault(e.title, note.Title),
+		ContentHTML: getOrDefault(e.contentHTML, note.ContentHTML),
 	}
 	if content.Title == note.Title && content.ContentHTML == note.ContentHTML {
 		return nil

@@ -1,5 +1,3 @@
-// Package quicknote stores rich-text notes, with their permissions, share links and history.
-// Clients merge concurrent edits; the server refuses a save whose version is stale.
 package quicknote
 
 import (
@@ -13,18 +11,7 @@ import (
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
 	"tercet/server/internal/database"
-	"tercet/server/internal/platform"
 )
-
-// Service implements the quick-note operations.
-type Service struct {
-	*platform.Platform
-}
-
-// NewService returns a Service.
-func NewService(p *platform.Platform) *Service {
-	return &Service{Platform: p}
-}
 
 // quickNote is a row of quick_notes. The read-only fields come from summaryColumns.
 type quickNote struct {
@@ -79,11 +66,11 @@ func updateColumns(write *access.Write, noteID uuid.UUID, values map[string]any)
 	return write.Tx.Table("quick_notes").Where("id = ?", noteID).Updates(values).Error
 }
 
-func (n quickNote) sharing() access.QuickNoteSharing {
+func (n quickNote) getSharing() access.QuickNoteSharing {
 	return access.QuickNoteSharing{OwnerID: n.OwnerID, ViewScope: n.ViewScope, EditScope: n.EditScope, EditorIDs: n.EditorIDs}
 }
 
-func (n quickNote) pageKey() database.TimeKey {
+func (n quickNote) getPageKey() database.TimeKey {
 	return database.TimeKey{Time: n.UpdatedAt, ID: n.ID}
 }
 
@@ -98,12 +85,12 @@ func (n quickNote) toSummary(viewerID uuid.UUID) api.QuickNoteSummary {
 		EditScope: n.EditScope,
 		EditorIds: n.EditorIDs,
 		TagIds:    n.TagIDs,
-		CanEdit:   n.sharing().CanEdit(viewerID),
+		CanEdit:   n.getSharing().CanEdit(viewerID),
 		Version:   n.Version,
 		UpdatedAt: n.UpdatedAt,
 		UpdatedBy: toAuthor(n.UpdatedBy, n.UpdatedByName),
 	}
-	if n.sharing().CanSeeShareToken(viewerID) {
+	if n.getSharing().CanSeeShareToken(viewerID) {
 		summary.ShareToken = &n.ShareToken
 	}
 	return summary
@@ -138,7 +125,7 @@ func toAuthor(userID *uuid.UUID, displayName string) *api.UserSummary {
 	return &api.UserSummary{ID: *userID, DisplayName: displayName}
 }
 
-func valueOr[T any](pointer *T, fallback T) T {
+func getOrDefault[T any](pointer *T, fallback T) T {
 	if pointer == nil {
 		return fallback
 	}

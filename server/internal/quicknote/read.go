@@ -15,13 +15,13 @@ import (
 
 // Get returns a note that the actor can view.
 func (s *Service) Get(ctx context.Context, actor access.Actor, noteID uuid.UUID) (api.QuickNote, error) {
-	note, err := loadNote(selectVisibleNote(s.DB.WithContext(ctx), noteID, actor.ID), detailColumns)
+	note, err := loadNote(selectVisibleNote(s.platform.DB.WithContext(ctx), noteID, actor.ID), detailColumns)
 	return note.toDetail(actor.ID), err
 }
 
 // List returns a page of the project's notes that the actor can view.
 func (s *Service) List(ctx context.Context, actor access.Actor, projectID uuid.UUID, params api.ListQuickNotesParams) (api.QuickNotePage, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	if _, err := access.LoadMember(db, projectID, actor.ID); err != nil {
 		return api.QuickNotePage{}, err
 	}
@@ -34,7 +34,7 @@ func (s *Service) List(ctx context.Context, actor access.Actor, projectID uuid.U
 		return api.QuickNotePage{}, err
 	}
 
-	notes, nextCursor := database.CutPage(notes, quickNote.pageKey)
+	notes, nextCursor := database.CutPage(notes, quickNote.getPageKey)
 	summaries := optional.MapList(notes, func(note quickNote) api.QuickNoteSummary { return note.toSummary(actor.ID) })
 	return api.QuickNotePage{Data: summaries, NextCursor: nextCursor}, nil
 }

@@ -18,7 +18,7 @@ import (
 // Search returns a page of the matching notes that the actor can view, in one project or in all.
 func (s *Service) Search(ctx context.Context, actor access.Actor, query searchtext.Query, projectID *uuid.UUID, cursor *string) (api.SearchHitPage, error) {
 	condition, patterns := query.BuildCondition("search_text")
-	matches := s.DB.WithContext(ctx).Select("id, project_id, title, content_html, updated_at").Where(condition, patterns...)
+	matches := s.platform.DB.WithContext(ctx).Select("id, project_id, title, content_html, updated_at").Where(condition, patterns...)
 	if projectID != nil {
 		matches = matches.Where("project_id = ?", projectID)
 	}
@@ -27,7 +27,7 @@ func (s *Service) Search(ctx context.Context, actor access.Actor, query searchte
 		return api.SearchHitPage{}, err
 	}
 
-	notes, nextCursor := database.CutPageAt(notes, search.PageSize, quickNote.pageKey)
+	notes, nextCursor := database.CutPageAt(notes, search.PageSize, quickNote.getPageKey)
 	hits := optional.MapList(notes, func(note quickNote) api.SearchHit {
 		excerpt := query.BuildExcerpt(findMatchingLine(extractText(note.ContentHTML), query))
 		return api.SearchHit{ID: note.ID, ProjectID: note.ProjectID, Title: note.Title, Excerpt: excerpt}

@@ -32,7 +32,7 @@ func loadSharedNote(db *gorm.DB, shareToken, columns string) (quickNote, error) 
 
 func loadEditableSharedNote(db *gorm.DB, shareToken, columns string) (quickNote, error) {
 	note, err := loadSharedNote(db, shareToken, columns)
-	if err == nil && !note.sharing().CanVisitorEdit() {
+	if err == nil && !note.getSharing().CanVisitorEdit() {
 		return quickNote{}, apperror.PermissionDenied("editScope does not include link visitors")
 	}
 	return note, err
@@ -40,32 +40,32 @@ func loadEditableSharedNote(db *gorm.DB, shareToken, columns string) (quickNote,
 
 // GetShared returns what a link visitor may know of a note.
 func (s *Service) GetShared(ctx context.Context, shareToken string) (api.SharedNote, error) {
-	note, err := loadSharedNote(s.DB.WithContext(ctx), shareToken, "title, content_html, version, edit_scope")
+	note, err := loadSharedNote(s.platform.DB.WithContext(ctx), shareToken, "title, content_html, version, edit_scope")
 	return api.SharedNote{
 		Title:       note.Title,
 		ContentHTML: note.ContentHTML,
 		Version:     note.Version,
-		CanEdit:     note.sharing().CanVisitorEdit(),
+		CanEdit:     note.getSharing().CanVisitorEdit(),
 	}, err
 }
 
 // GetSharedStatus is GetShared without the title and content.
 func (s *Service) GetSharedStatus(ctx context.Context, shareToken string) (api.SharedNoteStatus, error) {
-	note, err := loadSharedNote(s.DB.WithContext(ctx), shareToken, "version, edit_scope")
-	return api.SharedNoteStatus{Version: note.Version, CanEdit: note.sharing().CanVisitorEdit()}, err
+	note, err := loadSharedNote(s.platform.DB.WithContext(ctx), shareToken, "version, edit_scope")
+	return api.SharedNoteStatus{Version: note.Version, CanEdit: note.getSharing().CanVisitorEdit()}, err
 }
 
 // UpdateShared saves a link visitor's edit.
 func (s *Service) UpdateShared(ctx context.Context, shareToken, clientIP string, request api.UpdateSharedNoteRequest) (api.SharedNote, error) {
-	db := s.DB.WithContext(ctx)
-	location, err := loadEditableSharedNote(db, shareToken, "id, project_id, edit_scope")
+	db := s.platform.DB.WithContext(ctx)
+	target, err := loadEditableSharedNote(db, shareToken, "id, project_id, edit_scope")
 	if err != nil {
 		return api.SharedNote{}, err
 	}
-	if err := visitorEditLimit.Consume(db, s.Clock.Now(), location.ID.String()+" "+ratelimit.GetIPSubject(clientIP)); err != nil {
+	if err := visitorEditLimit.Consume(db, s.platform.Clock.Now(), target.ID.String()+" "+ratelimit.GetIPSubject(clientIP)); err != nil {
 		return api.SharedNote{}, err
 	}
-	if err := noteEditLimit.Consume(db, s.Clock.Now(), location.ID.String()); err != nil {
+	if err := noteEditLimit.Consume(db, s.platform.Clock.Now(), target.ID.String()); err != nil {
 		return api.SharedNote{}, err
 	}
 	edit, err := newContentEdit(request.Version, request.Title, request.ContentHTML)
@@ -73,7 +73,7 @@ func (s *Service) UpdateShared(ctx context.Context, shareToken, clientIP string,
 		return api.SharedNote{}, err
 	}
 
-	err = s.Locker.WriteAsSystem(ctx, location.ProjectID, func(write *access.Write) error {
+	err = s.platform.Locker.WriteAsSystem(ctx, target.ProjectID, func(write *access.Write) error {
 		note, err := loadEditableSharedNote(write.Tx.DB, shareToken, detailColumns)
 		if err != nil {
 			return err

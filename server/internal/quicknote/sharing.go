@@ -43,18 +43,18 @@ func updateSharing(write *access.Write, note quickNote, request api.UpdateQuickN
 		return nil, err
 	}
 
-	viewScope := valueOr(request.ViewScope, note.ViewScope)
+	viewScope := getOrDefault(request.ViewScope, note.ViewScope)
 	editScope, shareToken := note.EditScope, note.ShareToken
-	if note.sharing().HasLink() && viewScope != api.QuickNoteViewScopeLink {
+	if note.getSharing().HasLink() && viewScope != api.QuickNoteViewScopeLink {
 		// A link that was turned off must stay dead when the note is shared again.
 		shareToken = generateShareToken()
-		if note.sharing().CanVisitorEdit() {
+		if note.getSharing().CanVisitorEdit() {
 			editScope = api.QuickNoteEditScopeListed
 		}
 	} else {
-		shareToken = valueOr(request.ShareToken, shareToken)
+		shareToken = getOrDefault(request.ShareToken, shareToken)
 	}
-	editScope = valueOr(request.EditScope, editScope)
+	editScope = getOrDefault(request.EditScope, editScope)
 	if err := validateScopes(viewScope, editScope); err != nil {
 		return nil, err
 	}
@@ -68,9 +68,9 @@ func updateSharing(write *access.Write, note quickNote, request api.UpdateQuickN
 
 func authorizeSharing(member access.Member, note quickNote, request api.UpdateQuickNoteRequest) error {
 	changesOnlyLink := request.EditScope == nil && request.EditorIds == nil &&
-		valueOr(request.ViewScope, note.ViewScope) != api.QuickNoteViewScopeContributors
+		getOrDefault(request.ViewScope, note.ViewScope) != api.QuickNoteViewScopeContributors
 	if changesOnlyLink {
-		return note.sharing().RequireLinkControl(member)
+		return note.getSharing().RequireLinkControl(member)
 	}
-	return note.sharing().RequireNoteOwner(member.UserID)
+	return note.getSharing().RequireNoteOwner(member.UserID)
 }

@@ -37,7 +37,7 @@ func (r versionRow) toAPI() api.QuickNoteVersion {
 
 // ListVersions returns a page of a note's earlier versions, newest first.
 func (s *Service) ListVersions(ctx context.Context, actor access.Actor, noteID uuid.UUID, cursor *string) (api.QuickNoteVersionPage, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	if err := requireHistoryAccess(db, noteID, actor.ID); err != nil {
 		return api.QuickNoteVersionPage{}, err
 	}
@@ -63,7 +63,7 @@ func (s *Service) ListVersions(ctx context.Context, actor access.Actor, noteID u
 
 // GetVersion returns the title and content of an earlier version.
 func (s *Service) GetVersion(ctx context.Context, actor access.Actor, noteID uuid.UUID, version int) (api.QuickNoteContent, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	if err := requireHistoryAccess(db, noteID, actor.ID); err != nil {
 		return api.QuickNoteContent{}, err
 	}
@@ -73,7 +73,7 @@ func (s *Service) GetVersion(ctx context.Context, actor access.Actor, noteID uui
 // RestoreVersion saves an earlier version as the newest one, and archives the state it replaces.
 func (s *Service) RestoreVersion(ctx context.Context, actor access.Actor, noteID uuid.UUID, version int) (api.QuickNote, error) {
 	err := s.writeNote(ctx, actor, noteID, func(write *access.Write, note quickNote) error {
-		if err := note.sharing().RequireEdit(actor.ID); err != nil {
+		if err := note.getSharing().RequireEdit(actor.ID); err != nil {
 			return err
 		}
 		content, err := loadVersion(write.Tx.DB, noteID, version)
@@ -96,7 +96,7 @@ func requireHistoryAccess(db *gorm.DB, noteID, userID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	return note.sharing().RequireEdit(userID)
+	return note.getSharing().RequireEdit(userID)
 }
 
 func loadVersion(db *gorm.DB, noteID uuid.UUID, version int) (api.QuickNoteContent, error) {

@@ -22,16 +22,16 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, projectID uuid
 		ID:         idempotency.ResolveID(ctx, request.ID),
 		ProjectID:  projectID,
 		OwnerID:    actor.ID,
-		EditScope:  valueOr(request.EditScope, api.QuickNoteEditScopeOwner),
-		ShareToken: valueOr(request.ShareToken, generateShareToken()),
+		EditScope:  getOrDefault(request.EditScope, api.QuickNoteEditScopeOwner),
+		ShareToken: getOrDefault(request.ShareToken, generateShareToken()),
 		Version:    1,
 		UpdatedBy:  &actor.ID,
 	}
 	note.setContent(api.QuickNoteContent{Title: optional.Get(request.Title), ContentHTML: contentHTML})
 
 	var skipped skippedIDs
-	err = s.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
-		note.ViewScope = valueOr(request.ViewScope, getDefaultViewScope(write.Member.Visibility))
+	err = s.platform.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
+		note.ViewScope = getOrDefault(request.ViewScope, getDefaultViewScope(write.Member.Visibility))
 		note.UpdatedAt, note.ArchivedAt = write.Now, write.Now
 		if err := validateScopes(note.ViewScope, note.EditScope); err != nil {
 			return err
@@ -66,7 +66,7 @@ func (s *Service) Update(ctx context.Context, actor access.Actor, noteID uuid.UU
 	var skipped skippedIDs
 	err = s.writeNote(ctx, actor, noteID, func(write *access.Write, note quickNote) error {
 		if !edit.isEmpty() || request.AddTagIds != nil || request.RemoveTagIds != nil {
-			if err := note.sharing().RequireEdit(actor.ID); err != nil {
+			if err := note.getSharing().RequireEdit(actor.ID); err != nil {
 				return err
 			}
 		}
@@ -93,7 +93,7 @@ func (s *Service) Update(ctx context.Context, actor access.Actor, noteID uuid.UU
 // Delete removes a note that the actor owns, with its history.
 func (s *Service) Delete(ctx context.Context, actor access.Actor, noteID uuid.UUID) error {
 	return s.writeNote(ctx, actor, noteID, func(write *access.Write, note quickNote) error {
-		if err := note.sharing().RequireNoteOwner(actor.ID); err != nil {
+		if err := note.getSharing().RequireNoteOwner(actor.ID); err != nil {
 			return err
 		}
 		return write.Tx.Exec("DELETE FROM quick_notes WHERE id = ?", noteID).Error
@@ -102,11 +102,11 @@ func (s *Service) Delete(ctx context.Context, actor access.Actor, noteID uuid.UU
 
 // writeNote runs operation on a note that the actor can view, loaded under its project's lock.
 func (s *Service) writeNote(ctx context.Context, actor access.Actor, noteID uuid.UUID, operation func(write *access.Write, note quickNote) error) error {
-	location, err := loadNote(selectVisibleNote(s.DB.WithContext(ctx), noteID, actor.ID), "project_id")
+	target, err := loadNote(selectVisibleNote(s.platform.DB.WithContext(ctx), noteID, actor.ID), "project_id")
 	if err != nil {
 		return err
 	}
-	return s.Locker.Write(ctx, location.ProjectID, actor.ID, func(write *access.Write) error {
+	return s.platform.Locker.Write(ctx, target.ProjectID, actor.ID, func(write *access.Write) error {
 		note, err := loadNote(selectVisibleNote(write.Tx.DB, noteID, actor.ID), detailColumns)
 		if err != nil {
 			return err

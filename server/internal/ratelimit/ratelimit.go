@@ -42,10 +42,10 @@ func (l Limit) Consume(db *gorm.DB, now time.Time, subject string) error {
 	if counter.UseCount <= l.MaxCount {
 		return nil
 	}
-	refusal := apperror.New(http.StatusTooManyRequests, "rate_limited",
+	limitErr := apperror.New(http.StatusTooManyRequests, "rate_limited",
 		fmt.Sprintf("limit %s of %d per %s exceeded", l.Name, l.MaxCount, l.Window))
-	refusal.RetryAfter = counter.ExpiresAt.Sub(now)
-	return refusal
+	limitErr.RetryAfter = counter.ExpiresAt.Sub(now)
+	return limitErr
 }
 
 // Reset forgets the uses by subject.

@@ -55,7 +55,6 @@ func compress(content []byte) []byte {
 
 func (a asset) serve(c *gin.Context) {
 	c.Header("Cache-Control", "public, max-age=31536000, immutable")
-	c.Header("X-Content-Type-Options", "nosniff")
 	c.Header("Vary", "Accept-Encoding")
 	if !strings.Contains(c.GetHeader("Accept-Encoding"), "gzip") {
 		c.Data(http.StatusOK, a.contentType, a.content)

@@ -26,10 +26,9 @@ var pageTemplate = template.Must(template.New("page").Parse(pageSource))
 var pageHeaders = map[string]string{
 	"Content-Security-Policy": "default-src 'none'; script-src 'self'; style-src 'self'; font-src data:; " +
 		"img-src 'self'; connect-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'",
-	"Referrer-Policy":        "no-referrer",
-	"X-Robots-Tag":           "noindex, nofollow",
-	"X-Content-Type-Options": "nosniff",
-	"Cache-Control":          "no-store",
+	"Referrer-Policy": "no-referrer",
+	"X-Robots-Tag":    "noindex, nofollow",
+	"Cache-Control":   "no-store",
 }
 
 // page is the template's data. It shows Note, or else Message.

@@ -29,12 +29,12 @@ var errDuplicateName = apperror.InvalidField("name", "duplicate", "the project a
 
 // Service implements the tag operations.
 type Service struct {
-	*platform.Platform
+	platform *platform.Platform
 }
 
 // NewService returns a Service.
-func NewService(shared *platform.Platform) *Service {
-	return &Service{Platform: shared}
+func NewService(p *platform.Platform) *Service {
+	return &Service{platform: p}
 }
 
 // NormalizeName returns the form in which tag names are compared: tags.normalized_name.
@@ -44,7 +44,7 @@ func NormalizeName(name string) string {
 
 // List returns a page of a project's tags, ordered by name.
 func (s *Service) List(ctx context.Context, actor access.Actor, projectID uuid.UUID, cursor *string) (api.TagList, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	if _, err := access.LoadMember(db, projectID, actor.ID); err != nil {
 		return api.TagList{}, err
 	}
@@ -70,7 +70,7 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, projectID uuid
 	}
 	created := api.Tag{ID: idempotency.ResolveID(ctx, request.ID), ProjectID: projectID, Name: name, Color: DefaultColor}
 	optional.Assign(&created.Color, request.Color)
-	err = s.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error { return Insert(write, created) })
+	err = s.platform.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error { return Insert(write, created) })
 	if err != nil {
 		return api.Tag{}, err
 	}
@@ -111,7 +111,7 @@ func (s *Service) Update(ctx context.Context, actor access.Actor, tagID uuid.UUI
 		return existing, err
 	}
 
-	err = s.Locker.Write(ctx, existing.ProjectID, actor.ID, func(write *access.Write) error {
+	err = s.platform.Locker.Write(ctx, existing.ProjectID, actor.ID, func(write *access.Write) error {
 		err := write.Tx.Table("tags").Where("id = ? AND project_id = ?", tagID, write.ProjectID).Updates(columns).Error
 		if errors.Is(err, gorm.ErrDuplicatedKey) {
 			return errDuplicateName
@@ -133,8 +133,8 @@ func (s *Service) Delete(ctx context.Context, actor access.Actor, tagID uuid.UUI
 	if err != nil {
 		return err
 	}
-	return s.Locker.Write(ctx, existing.ProjectID, actor.ID, func(write *access.Write) error {
-		if err := lifecycle.Run(s.Hooks.TagDeleted, write, tagID); err != nil {
+	return s.platform.Locker.Write(ctx, existing.ProjectID, actor.ID, func(write *access.Write) error {
+		if err := lifecycle.Run(s.platform.Hooks.TagDeleted, write, tagID); err != nil {
 			return err
 		}
 		if err := write.Tx.Exec("DELETE FROM tags WHERE id = ? AND project_id = ?", tagID, write.ProjectID).Error; err != nil {
@@ -145,7 +145,7 @@ func (s *Service) Delete(ctx context.Context, actor access.Actor, tagID uuid.UUI
 }
 
 func (s *Service) loadVisible(ctx context.Context, actor access.Actor, tagID uuid.UUID) (api.Tag, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.platform.DB.WithContext(ctx)
 	var found api.Tag
 	if err := db.Take(&found, "id = ?", tagID).Error; err != nil {
 		return api.Tag{}, fmt.Errorf("load tag %s: %w", tagID, err)

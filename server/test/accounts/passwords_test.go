@@ -82,13 +82,31 @@ func TestOlderSessionNeedsCurrentPasswordToChangeIt(t *testing.T) {
 	user := server.CreateUser(t, testserver.JSON{"password": password})
 	server.Clock.Advance(16 * time.Minute)
 
-	missing := user.Send(t, "PATCH", "/me", testserver.JSON{"password": "another password"})
-	wrong := user.Send(t, "PATCH", "/me", testserver.JSON{"password": "another password", "currentPassword": "wrong"})
-	correct := user.Send(t, "PATCH", "/me", testserver.JSON{"password": "another password", "currentPassword": password})
+	response := user.Send(t, "PATCH", "/me", testserver.JSON{"password": "another password"})
 
-	assert.Equal(t, "required", missing.RequireFieldError(t, "currentPassword").Code)
-	assert.Equal(t, "incorrect", wrong.RequireFieldError(t, "currentPassword").Code)
-	correct.RequireSuccess(t)
+	assert.Equal(t, "required", response.RequireFieldError(t, "currentPassword").Code)
+}
+
+func TestPasswordChangeRefusesWrongCurrentPassword(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	user := server.CreateUser(t, testserver.JSON{"password": password})
+	server.Clock.Advance(16 * time.Minute)
+
+	response := user.Send(t, "PATCH", "/me", testserver.JSON{"password": "another password", "currentPassword": "wrong"})
+
+	assert.Equal(t, "incorrect", response.RequireFieldError(t, "currentPassword").Code)
+}
+
+func TestPasswordChangeAcceptsCorrectCurrentPassword(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	user := server.CreateUser(t, testserver.JSON{"password": password})
+	server.Clock.Advance(16 * time.Minute)
+
+	response := user.Send(t, "PATCH", "/me", testserver.JSON{"password": "another password", "currentPassword": password})
+
+	response.RequireSuccess(t)
 }
 
 func TestFirstPasswordNeedsNoCurrentPassword(t *testing.T) {

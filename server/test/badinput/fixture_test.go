@@ -38,7 +38,7 @@ func newFixture(t *testing.T, server *testserver.Server) *fixture {
 	t.Helper()
 	owner, contributor, invitee := server.CreateUser(t), server.CreateUser(t), server.CreateUser(t)
 	project, deletedProject := owner.CreateProject(t, api.ProjectVisibilityPrivate, contributor), owner.CreateProject(t, api.ProjectVisibilityPrivate)
-	owner.Send(t, "DELETE", testserver.GetProjectPath(deletedProject), nil).RequireSuccess(t)
+	owner.DeleteProject(t, deletedProject)
 	tag := owner.CreateTag(t, project, "venue")
 	note := owner.CreateQuickNote(t, project, JSON{"title": "Draft", "viewScope": "link", "editScope": "link"})
 	server.Anonymous().Send(t, "PATCH", "/shared-notes/"+*note.ShareToken, JSON{"version": 1, "title": "Plan"}).RequireSuccess(t)

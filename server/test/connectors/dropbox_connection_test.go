@@ -112,9 +112,9 @@ func TestDropboxRateLimitDelaysSync(t *testing.T) {
 			c.importFile(t, "plan.txt")
 			c.fake.ClearOverrides()
 
-			c.advance(t, 89*time.Second)
+			c.advanceClock(t, 89*time.Second)
 			earlyItems := c.listItems(t)
-			c.advance(t, time.Second)
+			c.advanceClock(t, time.Second)
 
 			assert.Empty(t, earlyItems)
 			assert.Equal(t, []string{"plan.txt"}, c.listInboxFileNames(t))

@@ -144,7 +144,7 @@ func TestDropboxFileIsImportedAfterOutage(t *testing.T) {
 	c.importFile(t, "plan.txt")
 
 	c.fake.ClearOverrides()
-	c.advance(t, maxRetryDelay)
+	c.advanceClock(t, maxRetryDelay)
 
 	assert.Equal(t, []string{"plan.txt"}, c.listInboxFileNames(t))
 }

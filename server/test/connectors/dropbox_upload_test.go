@@ -58,7 +58,7 @@ func TestDropboxUploadWithLostResponseIsNeitherRepeatedNorImported(t *testing.T)
 	task, _ := c.attachFile(t, "plan.txt", "plan")
 
 	c.fake.FailsAfterUploading.Store(false)
-	c.advance(t, maxRetryDelay)
+	c.advanceClock(t, maxRetryDelay)
 
 	assert.Equal(t, map[string]string{"plan.txt": "plan"}, c.readFolder())
 	assert.Equal(t, task.ID, c.getOnlyItem(t).ID)
@@ -71,7 +71,7 @@ func TestDropboxUploadWithLostResponseIsNotImportedAfterItsDeletion(t *testing.T
 	task, added := c.attachFile(t, "plan.txt", "plan")
 
 	c.deleteAttachment(t, added)
-	c.advance(t, maxRetryDelay)
+	c.advanceClock(t, maxRetryDelay)
 
 	assert.Equal(t, task.ID, c.getOnlyItem(t).ID)
 	assert.Zero(t, c.server.CountRows(t, "dropbox_uploads"))
@@ -122,7 +122,7 @@ func TestDropboxUploadIsRetriedAfterFailure(t *testing.T) {
 			c.requireStatus(t, api.IntegrationStateConnected, testCase.reason)
 
 			c.fake.ClearOverrides()
-			c.advance(t, maxRetryDelay)
+			c.advanceClock(t, maxRetryDelay)
 
 			assert.Contains(t, c.readFolder(), name)
 			c.requireStatus(t, api.IntegrationStateConnected, "")
@@ -135,7 +135,7 @@ func TestDropboxRejectedUploadIsReportedOnItsItem(t *testing.T) {
 	c.fake.OverrideRoute("files/upload", fakedropbox.BuildUploadError("disallowed_name"))
 
 	task, _ := c.attachFile(t, "plan.txt", "plan")
-	c.advance(t, maxRetryDelay)
+	c.advanceClock(t, maxRetryDelay)
 
 	assert.Equal(t, []string{"Dropbox refused “plan.txt”, so it wasn’t copied there."}, c.listCommentTexts(t, task, api.CommentKindSystem))
 }

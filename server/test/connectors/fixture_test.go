@@ -59,8 +59,8 @@ func (c *connection) disconnect(t *testing.T) {
 	c.server.RunJobs(t)
 }
 
-// advance moves the clock, and runs the syncs that fall due by themselves.
-func (c *connection) advance(t *testing.T, duration time.Duration) {
+// advanceClock moves the clock, and runs the syncs that fall due by themselves.
+func (c *connection) advanceClock(t *testing.T, duration time.Duration) {
 	t.Helper()
 	c.server.Clock.Advance(duration)
 	c.server.RunSyncs(t)

@@ -78,7 +78,7 @@ func TestSlackReconnectResumesBothDirections(t *testing.T) {
 	c.postMessage("Order chairs")
 
 	c.authorize(t, api.IntegrationProviderSlack)
-	c.advance(t, slacksync.HistoryScanInterval)
+	c.advanceClock(t, slacksync.HistoryScanInterval)
 
 	assert.Len(t, c.listReplyTexts(timestamp), 1)
 	assert.Len(t, c.listItems(t), 2)
@@ -105,7 +105,7 @@ func TestSlackErrorCodesSetStatus(t *testing.T) {
 			c.authorize(t, api.IntegrationProviderSlack)
 			c.fake.FailMethod("conversations.info", testCase.errorCode)
 
-			c.advance(t, maxRetryDelay)
+			c.advanceClock(t, maxRetryDelay)
 
 			c.requireStatus(t, testCase.state, testCase.reason)
 		})
@@ -137,7 +137,7 @@ func TestSlackMessageIsImportedAfterOutage(t *testing.T) {
 	c.deliverEvents(t)
 
 	c.fake.FailMethod("users.info", "")
-	c.advance(t, time.Minute)
+	c.advanceClock(t, time.Minute)
 
 	assert.Contains(t, c.getOnlyItem(t).Body, "Luis Ortega")
 }
@@ -147,8 +147,8 @@ func TestSlackSingleUseRefreshTokenIsRotated(t *testing.T) {
 	c.fake.RotatesTokens.Store(true)
 	c.connect(t, api.ItemTypeTask)
 
-	c.advance(t, 12*time.Hour)
-	c.advance(t, 12*time.Hour)
+	c.advanceClock(t, 12*time.Hour)
+	c.advanceClock(t, 12*time.Hour)
 
 	assert.Equal(t, 2, c.fake.OAuth.CountRefreshes())
 	c.requireStatus(t, api.IntegrationStateConnected, "")
@@ -160,7 +160,7 @@ func TestSlackInvalidRefreshTokenRequiresReconnect(t *testing.T) {
 	c.connect(t, api.ItemTypeTask)
 
 	c.fake.OAuth.RevokeAccount(account)
-	c.advance(t, 12*time.Hour)
+	c.advanceClock(t, 12*time.Hour)
 
 	c.requireStatus(t, api.IntegrationStateError, api.IntegrationErrorReasonGrantRevoked)
 }

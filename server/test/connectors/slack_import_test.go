@@ -62,7 +62,7 @@ func TestSlackBotMessagesJoinsAndRepliesCreateNothing(t *testing.T) {
 		c.editMessage(c.fake.PostMessage(channelID, message), "Still ignored")
 	}
 	c.deliverEvents(t)
-	c.advance(t, slacksync.HistoryScanInterval)
+	c.advanceClock(t, slacksync.HistoryScanInterval)
 
 	assert.Equal(t, "Book the hall", c.getOnlyItem(t).Title)
 }
@@ -98,7 +98,7 @@ func TestSlackMessageFromRetryAndHistoryIsImportedOnce(t *testing.T) {
 
 	for range 2 {
 		require.NoError(t, c.fake.DeliverEvents(events...))
-		c.advance(t, slacksync.HistoryScanInterval)
+		c.advanceClock(t, slacksync.HistoryScanInterval)
 	}
 
 	assert.Len(t, c.listItems(t), 1)
@@ -185,10 +185,10 @@ func TestSlackHistoryRecoversMissedMessagesAtOnePagePerMinute(t *testing.T) {
 		c.postMessage(fmt.Sprint("Missed ", index))
 	}
 
-	c.advance(t, slacksync.HistoryScanInterval)
+	c.advanceClock(t, slacksync.HistoryScanInterval)
 	c.owner.SyncIntegration(t, c.integration)
 	firstPageCount := len(c.listItems(t))
-	c.advance(t, time.Minute)
+	c.advanceClock(t, time.Minute)
 
 	assert.Equal(t, fakeslack.HistoryPageSize, firstPageCount)
 	assert.Len(t, c.listItems(t), messageCount)
@@ -198,7 +198,7 @@ func TestSlackHistoryRecoversMissedMessagesAtOnePagePerMinute(t *testing.T) {
 func TestSlackHistoryRateLimitDoesNotDelayEvents(t *testing.T) {
 	c := newSlackConnection(t)
 	c.fake.FailMethod("conversations.history", "ratelimited")
-	c.advance(t, slacksync.HistoryScanInterval)
+	c.advanceClock(t, slacksync.HistoryScanInterval)
 
 	imported, _ := c.importMessage(t, "Book the hall")
 

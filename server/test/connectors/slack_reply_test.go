@@ -71,7 +71,7 @@ func TestSlackRepliesArePostedInOrderAfterOutage(t *testing.T) {
 	c.updateItem(t, imported, JSON{"title": "Second"})
 
 	c.fake.FailMethod("chat.postMessage", "")
-	c.advance(t, maxRetryDelay)
+	c.advanceClock(t, maxRetryDelay)
 
 	replies := c.listReplyTexts(timestamp)
 	require.Len(t, replies, 2)
@@ -85,7 +85,7 @@ func TestSlackReplyThatSucceedsWithErrorIsNotRepeated(t *testing.T) {
 	c.fake.FailsAfterPosting.Store(true)
 
 	c.updateItem(t, imported, JSON{"title": "Book the gym"})
-	c.advance(t, maxRetryDelay)
+	c.advanceClock(t, maxRetryDelay)
 
 	assert.Len(t, c.listReplyTexts(timestamp), 1)
 	assert.Zero(t, c.server.CountRows(t, "slack_replies"))
@@ -98,9 +98,9 @@ func TestSlackReplyWaitsForRetryAfter(t *testing.T) {
 	c.updateItem(t, imported, JSON{"title": "Book the gym"})
 	c.fake.FailMethod("chat.postMessage", "")
 
-	c.advance(t, time.Minute-time.Second)
+	c.advanceClock(t, time.Minute-time.Second)
 	earlyReplies := c.listReplyTexts(timestamp)
-	c.advance(t, time.Second)
+	c.advanceClock(t, time.Second)
 
 	assert.Empty(t, earlyReplies)
 	assert.Len(t, c.listReplyTexts(timestamp), 1)

@@ -105,7 +105,7 @@ func TestFullDiskRefusesUploadUntilThereIsSpace(t *testing.T) {
 	t.Parallel()
 	d := newDeployment(t)
 	owner, project := d.startServerWithFullDisk(t).createProject(t)
-	item, withKey := owner.CreateItem(t, project), testserver.WithHeader("Idempotency-Key", uuid.NewString())
+	item, withKey := owner.CreateItem(t, project), testserver.WithNewIdempotencyKey()
 
 	refused := owner.UploadFile(t, item, "plan.txt", fileContent, withKey)
 	fileCountAfterRefusal := d.countMediaFiles(t)

@@ -108,7 +108,7 @@ func TestRejectedEditIsKeptExplainedAndNotRetried(t *testing.T) {
 		c.server.RunSyncs(t)
 		writeCount := c.countProviderWrites()
 
-		c.advance(t, maxRetryDelay)
+		c.advanceClock(t, maxRetryDelay)
 
 		assert.Equal(t, "Council visit", c.getOnlyItem(t).Title)
 		assert.Len(t, c.listCommentTexts(t, imported, api.CommentKindSystem), 1)

@@ -46,14 +46,14 @@ func TestRandomEditsWithFaultsConverge(t *testing.T) {
 			actions := []func(){
 				s.createItem, s.editItem, s.editItem, s.deleteItem, s.restoreItem,
 				s.createEvent, s.editEvent, s.editEvent, s.deleteEvent,
-				s.injectFault, s.injectFault, s.disturbProvider, s.runSyncs, s.runSyncs, s.runSyncs,
+				s.injectFault, s.injectFault, s.expireCursorsOrTokens, s.runSyncs, s.runSyncs, s.runSyncs,
 			}
 			for range convergenceStepCount {
 				s.app.server.Clock.Advance(time.Duration(1+s.random.IntN(10)) * time.Second)
 				pickRandom(s, actions)()
 			}
 
-			s.settle()
+			s.syncWithoutFaults()
 
 			s.assertConverged()
 			s.assertIdle()
@@ -181,7 +181,7 @@ func (s *scenario) injectFault() {
 	})
 }
 
-func (s *scenario) disturbProvider() {
+func (s *scenario) expireCursorsOrTokens() {
 	calendar := pickRandom(s, s.calendars)
 	pickRandom(s, []func(){calendar.fake.ExpireCursors, calendar.fake.OAuth.ExpireAccessTokens})()
 }
@@ -190,12 +190,12 @@ func (s *scenario) runSyncs() {
 	pickRandom(s, s.calendars).sync(s.t)
 }
 
-func (s *scenario) settle() {
+func (s *scenario) syncWithoutFaults() {
 	for _, calendar := range s.calendars {
 		calendar.fake.ClearFaults()
 	}
 	for range 3 {
-		s.app.advance(s.t, maxRetryDelay)
+		s.app.advanceClock(s.t, maxRetryDelay)
 	}
 }
 
@@ -227,6 +227,6 @@ func (s *scenario) assertIdle() {
 		return []int{int(s.app.getProjectVersion(s.t)), s.calendars[0].countProviderWrites(), s.calendars[1].countProviderWrites()}
 	}
 	expected := countWrites()
-	s.app.advance(s.t, maxRetryDelay)
+	s.app.advanceClock(s.t, maxRetryDelay)
 	assert.Equal(s.t, expected, countWrites())
 }

@@ -10,7 +10,6 @@ import (
 
 	"tercet/server/internal/api"
 	"tercet/server/test/fakecalendar"
-	"tercet/server/test/testserver"
 )
 
 func TestDeletionReachesCalendarOnlyAfterUndoPeriod(t *testing.T) {
@@ -20,7 +19,7 @@ func TestDeletionReachesCalendarOnlyAfterUndoPeriod(t *testing.T) {
 		c.user.DeleteItem(t, created)
 		c.sync(t)
 		eventsDuringUndoPeriod := c.listEvents()
-		c.passUndoPeriod(t)
+		c.advancePastUndoPeriod(t)
 
 		assert.Len(t, eventsDuringUndoPeriod, 1)
 		assert.Empty(t, c.listEvents())
@@ -34,7 +33,7 @@ func TestUndoKeepsSameEvent(t *testing.T) {
 	c.sync(t)
 
 	c.restoreItem(t, created)
-	c.passUndoPeriod(t)
+	c.advancePastUndoPeriod(t)
 
 	assert.Equal(t, event.ID, c.getOnlyEvent(t).ID)
 }
@@ -84,7 +83,7 @@ func TestReplayedEventDoesNotRestoreDeletedItem(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		imported, event := c.importEvent(t)
 		c.user.DeleteItem(t, imported)
-		c.passUndoPeriod(t)
+		c.advancePastUndoPeriod(t)
 		c.fake.ReplayEvent(event)
 
 		c.sync(t)
@@ -112,7 +111,7 @@ func TestProviderDeletionOnlyUnlinksItemThatInstallerMayNotDelete(t *testing.T) 
 	contributor.fake.DeleteEvent(contributor.getOnlyEvent(t).ID)
 
 	contributor.sync(t)
-	c.advance(t, maxRetryDelay)
+	c.advanceClock(t, maxRetryDelay)
 
 	assert.Len(t, c.getOnlyItem(t).ExternalRefs, 1)
 	assert.Len(t, c.listEvents(), 1)
@@ -125,7 +124,7 @@ func TestProviderEditDuringUndoPeriodIsKeptAsComment(t *testing.T) {
 	c.user.DeleteItem(t, created)
 	c.fake.EditEvent(event.ID, setTitle("Edited at the provider"))
 
-	c.passUndoPeriod(t)
+	c.advancePastUndoPeriod(t)
 
 	assert.Empty(t, c.listEvents())
 	c.restoreItem(t, created)
@@ -140,7 +139,7 @@ func TestEventLeavingWindowAndReturningDeletesNothing(t *testing.T) {
 
 		c.fake.EditEvent(event.ID, setStart(farFuture))
 		c.sync(t)
-		c.advance(t, day)
+		c.advanceClock(t, day)
 		movedOut := c.getOnlyItem(t)
 		c.fake.EditEvent(event.ID, setStart(eventStart))
 		c.sync(t)
@@ -176,7 +175,7 @@ func TestChangingTypeDeletesNothingOnEitherSide(t *testing.T) {
 	created, event := c.exportItem(t)
 
 	c.user.UpdateItem(t, created, JSON{"type": "task"})
-	c.advance(t, maxRetryDelay)
+	c.advanceClock(t, maxRetryDelay)
 	eventsAfterChange := c.listEvents()
 	c.fake.DeleteEvent(event.ID)
 	c.sync(t)
@@ -188,10 +187,10 @@ func TestChangingTypeDeletesNothingOnEitherSide(t *testing.T) {
 func TestDeletingProjectStopsSyncAndKeepsEvents(t *testing.T) {
 	c := newConnection(t, google)
 	c.exportItem(t)
-	c.user.Send(t, http.MethodDelete, testserver.GetProjectPath(c.project), nil).RequireSuccess(t)
+	c.user.DeleteProject(t, c.project)
 	readCount := c.fake.CountRequests(http.MethodGet)
 
-	c.advance(t, maxRetryDelay)
+	c.advanceClock(t, maxRetryDelay)
 
 	assert.Len(t, c.listEvents(), 1)
 	assert.Equal(t, readCount, c.fake.CountRequests(http.MethodGet))
@@ -230,7 +229,7 @@ func TestDisconnectingDeletesNothingAndReconnectingDuplicatesNothing(t *testing.
 		c.sync(t)
 
 		c.disconnect(t)
-		c.advance(t, maxRetryDelay)
+		c.advanceClock(t, maxRetryDelay)
 		refsWhileDisconnected := c.user.GetItem(t, created).ExternalRefs
 		c.connect(t, account)
 
@@ -246,10 +245,10 @@ func TestDeletionWhileDisconnectedDoesNotReachCalendar(t *testing.T) {
 	created, _ := c.exportItem(t)
 	c.disconnect(t)
 	c.user.DeleteItem(t, created)
-	c.advance(t, time.Minute)
+	c.advanceClock(t, time.Minute)
 
 	c.connect(t, account)
-	c.passUndoPeriod(t)
+	c.advancePastUndoPeriod(t)
 
 	assert.Len(t, c.listEvents(), 1)
 	assert.Empty(t, c.listItems(t))
@@ -260,7 +259,7 @@ func TestTwoCalendarsHoldOneCopyEachAndThenNone(t *testing.T) {
 	second := connectCalendar(t, first.user, first.project, outlook, account)
 	syncFiveTimes := func() {
 		for range 5 {
-			first.advance(t, maxRetryDelay)
+			first.advanceClock(t, maxRetryDelay)
 		}
 	}
 

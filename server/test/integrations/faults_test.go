@@ -18,7 +18,7 @@ func TestCreateWithLostResponseMakesOneEvent(t *testing.T) {
 		created, _ := c.exportItem(t)
 
 		c.user.UpdateItem(t, created, JSON{"title": "Council visit"})
-		c.advance(t, maxRetryDelay)
+		c.advanceClock(t, maxRetryDelay)
 
 		assert.Equal(t, "Council visit", c.getOnlyEvent(t).Title)
 		assert.Len(t, c.listItems(t), 1)
@@ -26,8 +26,8 @@ func TestCreateWithLostResponseMakesOneEvent(t *testing.T) {
 	})
 }
 
-// loseCreateAndItsChange leaves an event that the next pull does not list, as when a change is late.
-func (c *connection) loseCreateAndItsChange(t *testing.T) api.Item {
+// createUnlistedEvent leaves an event that the next pull does not list, as when a change is late.
+func (c *connection) createUnlistedEvent(t *testing.T) api.Item {
 	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Effect: fakecalendar.LostResponse})
 	created, event := c.exportItem(t)
 	c.fake.EditEvent(event.ID, func(event *fakecalendar.Event) { event.CalendarID = "" })
@@ -39,9 +39,9 @@ func (c *connection) loseCreateAndItsChange(t *testing.T) api.Item {
 
 func TestRepeatedCreateAdoptsExistingEvent(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		c.loseCreateAndItsChange(t)
+		c.createUnlistedEvent(t)
 
-		c.advance(t, maxRetryDelay)
+		c.advanceClock(t, maxRetryDelay)
 		c.sync(t)
 
 		assert.Len(t, c.listEvents(), 1)
@@ -51,7 +51,7 @@ func TestRepeatedCreateAdoptsExistingEvent(t *testing.T) {
 
 func TestRepeatedCreateWithNewFieldsUpdatesExistingEvent(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		created := c.loseCreateAndItsChange(t)
+		created := c.createUnlistedEvent(t)
 
 		c.user.UpdateItem(t, created, JSON{"title": "Council visit"})
 		c.server.RunSyncs(t)
@@ -81,7 +81,7 @@ func TestDeleteWithLostResponseDoesNotUndoRestore(t *testing.T) {
 		created, _ := c.exportItem(t)
 		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodDelete, Effect: fakecalendar.LostResponse})
 		c.user.DeleteItem(t, created)
-		c.passUndoPeriod(t)
+		c.advancePastUndoPeriod(t)
 
 		c.restoreItem(t, created)
 		c.server.RunSyncs(t)
@@ -97,7 +97,7 @@ func TestDeletingAlreadyDeletedEventSucceeds(t *testing.T) {
 		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodDelete, Before: func() { c.fake.DeleteEvent(event.ID) }})
 
 		c.user.DeleteItem(t, created)
-		c.passUndoPeriod(t)
+		c.advancePastUndoPeriod(t)
 
 		assert.Equal(t, new(c.server.Clock.Now()), c.getIntegration(t).LastSyncAt)
 	})
@@ -112,7 +112,7 @@ func TestFailingEventBlocksNoOther(t *testing.T) {
 
 		c.server.RunSyncs(t)
 		countBeforeRetry := len(c.listEvents())
-		c.advance(t, maxRetryDelay)
+		c.advanceClock(t, maxRetryDelay)
 
 		assert.Equal(t, 2, countBeforeRetry)
 		assert.Len(t, c.listEvents(), 3)
@@ -131,7 +131,7 @@ func TestFailingEventDoesNotDelayDeletionOfAnother(t *testing.T) {
 	}
 
 	c.user.DeleteItem(t, deleted)
-	c.passUndoPeriod(t)
+	c.advancePastUndoPeriod(t)
 
 	assert.Empty(t, c.listEvents())
 }
@@ -152,7 +152,7 @@ func TestGoogleFreeBusyAccessErasesNoTitle(t *testing.T) {
 	c.importEvent(t)
 	c.fake.EditCalendar(c.calendarID, func(calendar *fakecalendar.Calendar) { calendar.IsFreeBusyOnly = true })
 
-	c.advance(t, day)
+	c.advanceClock(t, day)
 
 	assert.Equal(t, "Site walk", c.getOnlyItem(t).Title)
 	assert.Equal(t, new(api.IntegrationErrorReasonTargetForbidden), c.getIntegration(t).ErrorReason)
@@ -166,7 +166,7 @@ func TestReadOnlyCalendarIsReportedAndReceivesEventOnceWritable(t *testing.T) {
 		reasonWhileReadOnly := c.getIntegration(t).ErrorReason
 
 		c.fake.EditCalendar(c.calendarID, func(calendar *fakecalendar.Calendar) { calendar.IsReadOnly = false })
-		c.advance(t, maxRetryDelay)
+		c.advanceClock(t, maxRetryDelay)
 
 		assert.Equal(t, new(api.IntegrationErrorReasonTargetForbidden), reasonWhileReadOnly)
 		assert.Len(t, c.listEvents(), 1)
@@ -193,7 +193,7 @@ func TestRateLimitSilencesEveryRequestUntilItEnds(t *testing.T) {
 		c.createItem(t)
 		c.sync(t)
 		readCountDuringLimit := c.fake.CountRequests(http.MethodGet)
-		c.advance(t, 3*time.Second)
+		c.advanceClock(t, 3*time.Second)
 
 		assert.Equal(t, readCount, readCountDuringLimit)
 		assert.Len(t, c.listEvents(), 1)
@@ -209,7 +209,7 @@ func TestLastingOutageIsReportedWithoutReconnectBannerAndClears(t *testing.T) {
 		}
 		duringOutage := c.getIntegration(t)
 
-		c.advance(t, maxRetryDelay)
+		c.advanceClock(t, maxRetryDelay)
 
 		assert.Equal(t, api.IntegrationStateConnected, duringOutage.State)
 		assert.Equal(t, new(api.IntegrationErrorReasonProviderUnavailable), duringOutage.ErrorReason)
@@ -234,7 +234,7 @@ func TestSecondWorkerDoesNotSyncSameIntegration(t *testing.T) {
 
 func TestSyncOfStalledWorkerIsTakenOverWithoutDuplicate(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() { c.advance(t, 2*time.Minute) }})
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() { c.advanceClock(t, 2*time.Minute) }})
 
 		c.exportItem(t)
 		c.sync(t)

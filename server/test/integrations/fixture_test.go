@@ -98,17 +98,17 @@ func (c *connection) sync(t testing.TB) {
 	c.user.SyncIntegration(t, c.integration)
 }
 
-// advance moves the clock, and runs the syncs that fall due by themselves.
-func (c *connection) advance(t *testing.T, duration time.Duration) {
+// advanceClock moves the clock, and runs the syncs that fall due by themselves.
+func (c *connection) advanceClock(t *testing.T, duration time.Duration) {
 	t.Helper()
 	c.server.Clock.Advance(duration)
 	c.server.RunSyncs(t)
 }
 
-func (c *connection) passUndoPeriod(t *testing.T) {
+func (c *connection) advancePastUndoPeriod(t *testing.T) {
 	t.Helper()
 	c.server.RunSyncs(t)
-	c.advance(t, calendarsync.UndoPeriod)
+	c.advanceClock(t, calendarsync.UndoPeriod)
 }
 
 func (c *connection) makeTransparent(t *testing.T) {

@@ -52,7 +52,7 @@ func TestInstallingNeedsProOnInstallerOrOwner(t *testing.T) {
 func TestInstalledIntegrationRunsAndReconnectsAfterProLapses(t *testing.T) {
 	c := newConnection(t, google)
 	c.user.GrantPro(t, new(c.server.Clock.Now().Add(time.Hour)))
-	c.advance(t, day)
+	c.advanceClock(t, day)
 
 	c.user.Authorize(t, c.project, google, account)
 	c.exportItem(t)
@@ -192,7 +192,7 @@ func TestRemovingMemberDisconnectsThemAndKeepsTheirEvents(t *testing.T) {
 	preview := testserver.Request[api.RemovalPreview](t, owner.user, http.MethodGet, testserver.GetMemberPath(owner.project, contributor.user)+"/removal-preview", nil)
 
 	owner.user.RemoveMember(t, owner.project, contributor.user)
-	owner.advance(t, maxRetryDelay)
+	owner.advanceClock(t, maxRetryDelay)
 
 	assert.Equal(t, 1, preview.IntegrationCount)
 	assert.Len(t, owner.user.ListIntegrations(t, owner.project).Integrations, 1)

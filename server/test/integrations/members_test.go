@@ -43,7 +43,7 @@ func TestLosingAccessToItemStopsItsSyncAndDeletesNothing(t *testing.T) {
 
 	c.user.UpdateItem(t, created, JSON{"removeAssigneeIds": []uuid.UUID{contributor.user.ID}, "title": "Confidential"})
 	contributor.fake.EditEvent(contributor.getOnlyEvent(t).ID, setStart(eventStart.Add(day)))
-	c.advance(t, maxRetryDelay)
+	c.advanceClock(t, maxRetryDelay)
 
 	assert.Equal(t, "Site walk", contributor.getOnlyEvent(t).Title)
 	assert.Equal(t, eventStart, c.getOnlyItem(t).StartAt.MustGet())
@@ -70,7 +70,7 @@ func TestSeriesInTwoCalendarsIsOneItemPerOccurrence(t *testing.T) {
 	organizer.fake.AddWeeklySeries(organizer.buildEvent(setSharedUID), 3)
 	attendee.fake.AddWeeklySeries(attendee.buildEvent(setSharedUID), 3)
 
-	organizer.advance(t, maxRetryDelay)
+	organizer.advanceClock(t, maxRetryDelay)
 
 	assert.Len(t, organizer.listItems(t), 3)
 	assert.Len(t, attendee.listEvents(), 3)
@@ -96,7 +96,7 @@ func TestRemovingOurCopyBesideInvitationDoesNotCancelMeeting(t *testing.T) {
 
 	owner.fake.DeleteEvent(copied.ID)
 	owner.sync(t)
-	owner.passUndoPeriod(t)
+	owner.advancePastUndoPeriod(t)
 
 	assert.Len(t, organizer.listEvents(), 1)
 	assert.Equal(t, invitation.ID, owner.getOnlyEvent(t).ID)
@@ -110,7 +110,7 @@ func TestDecliningMeetingDoesNotCancelItForOrganizer(t *testing.T) {
 
 	attendee.fake.DeleteEvent(invitation.ID)
 	attendee.sync(t)
-	organizer.passUndoPeriod(t)
+	organizer.advancePastUndoPeriod(t)
 
 	assert.Len(t, organizer.listEvents(), 1)
 }
@@ -139,7 +139,7 @@ func TestMeetingThatIsTwoItemsIsNotCopiedBesideItself(t *testing.T) {
 func importSharedMeeting(t *testing.T, organizer, attendee *connection) (meeting, invitation fakecalendar.Event) {
 	meeting = organizer.fake.AddEvent(organizer.buildEvent(setSharedUID))
 	invitation = attendee.fake.AddEvent(attendee.buildEvent(setSharedUID))
-	organizer.advance(t, maxRetryDelay)
+	organizer.advanceClock(t, maxRetryDelay)
 	return meeting, invitation
 }
 

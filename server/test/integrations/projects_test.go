@@ -36,7 +36,7 @@ func TestTwoProjectsOnTwoCalendarsDoNotMultiplyEvent(t *testing.T) {
 
 	first.createItem(t)
 	for range 3 {
-		first.advance(t, maxRetryDelay)
+		first.advanceClock(t, maxRetryDelay)
 	}
 
 	assert.Equal(t, []int{1, 1, 1}, []int{first.server.CountRows(t, "items"), len(first.listEvents()), len(second.listEvents())})

@@ -41,7 +41,7 @@ func TestWindowAdvancesWithoutDeletingPastOccurrences(t *testing.T) {
 		c.fake.AddWeeklySeries(c.buildEvent(setStart(c.server.Clock.Now().Add(-28*day))), 52)
 		c.sync(t)
 
-		c.advance(t, 14*day)
+		c.advanceClock(t, 14*day)
 
 		assert.Len(t, c.listItems(t), 32)
 	})
@@ -101,7 +101,7 @@ func TestSingleEventMadeRecurringKeepsItsItemAsFirstOccurrence(t *testing.T) {
 		imported, event := c.importEvent(t)
 		c.fake.AddWeeklySeries(event, 3)
 
-		c.advance(t, day)
+		c.advanceClock(t, day)
 
 		items := c.listItems(t)
 		require.Len(t, items, 3)

@@ -27,7 +27,7 @@ func TestRefusedAccessTokenIsRefreshedOnceAndRequestRepeated(t *testing.T) {
 func TestRefreshTokenSurvivesRefreshes(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		for range 3 {
-			c.advance(t, 2*time.Hour)
+			c.advanceClock(t, 2*time.Hour)
 		}
 
 		c.exportItem(t)
@@ -39,10 +39,10 @@ func TestRefreshTokenSurvivesRefreshes(t *testing.T) {
 func TestRotatedRefreshTokenIsStored(t *testing.T) {
 	c := newConnection(t, outlook)
 	firstRefreshToken := c.fake.OAuth.ListRefreshTokens(account)[0]
-	c.advance(t, 2*time.Hour)
+	c.advanceClock(t, 2*time.Hour)
 	c.fake.OAuth.RevokeRefreshToken(firstRefreshToken)
 
-	c.advance(t, 2*time.Hour)
+	c.advanceClock(t, 2*time.Hour)
 
 	assert.Equal(t, api.IntegrationStateConnected, c.getIntegration(t).State)
 }
@@ -106,7 +106,7 @@ func TestInvalidClientSecretDoesNotAskToReconnect(t *testing.T) {
 		c.fake.OAuth.FailTokenRequests("invalid_client")
 
 		for range 3 {
-			c.advance(t, 2*time.Hour)
+			c.advanceClock(t, 2*time.Hour)
 		}
 
 		assert.Equal(t, api.IntegrationStateConnected, c.getIntegration(t).State)

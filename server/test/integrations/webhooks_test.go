@@ -47,7 +47,7 @@ func TestPollingCoversLostWebhook(t *testing.T) {
 	c := newConnection(t, google)
 	c.fake.AddEvent(c.buildEvent())
 
-	c.advance(t, 5*time.Minute)
+	c.advanceClock(t, 5*time.Minute)
 
 	assert.Len(t, c.listItems(t), 1)
 }
@@ -56,7 +56,7 @@ func TestSubscriptionIsReplacedBeforeItExpires(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		original := c.getOnlySubscription(t)
 
-		c.advance(t, 2*day)
+		c.advanceClock(t, 2*day)
 
 		assert.NotEqual(t, original.ID, c.getOnlySubscription(t).ID)
 	})
@@ -68,7 +68,7 @@ func TestFailedSubscriptionDoesNotStopSync(t *testing.T) {
 		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Effect: fakecalendar.Outage})
 		c.fake.AddEvent(c.buildEvent())
 
-		c.advance(t, 2*day)
+		c.advanceClock(t, 2*day)
 
 		assert.Len(t, c.listItems(t), 1)
 	})

@@ -24,14 +24,14 @@ func getAttachmentPath(attached api.Attachment) string {
 	return "/attachments/" + attached.ID.String()
 }
 
-func upload(t *testing.T, client *testserver.Client, target api.Item, fileName string, content []byte) api.Attachment {
+func uploadFile(t *testing.T, client *testserver.Client, target api.Item, fileName string, content []byte) api.Attachment {
 	t.Helper()
 	return testserver.Decode[api.Attachment](t, client.UploadFile(t, target, fileName, content).RequireSuccess(t))
 }
 
 func uploadText(t *testing.T, client *testserver.Client, target api.Item) api.Attachment {
 	t.Helper()
-	return upload(t, client, target, "hours.txt", []byte(fileText))
+	return uploadFile(t, client, target, "hours.txt", []byte(fileText))
 }
 
 func (f fixture) listMediaFiles(t *testing.T) []string {
@@ -41,26 +41,46 @@ func (f fixture) listMediaFiles(t *testing.T) []string {
 	return paths
 }
 
-func TestNonASCIIFileKeepsItsNameAndBytes(t *testing.T) {
+// downloadUploadedFile attaches content to a new task, and returns the response to its download.
+func (f fixture) downloadUploadedFile(t *testing.T, fileName string, content []byte) testserver.Response {
+	t.Helper()
+	attached := uploadFile(t, f.owner, f.owner.CreateItem(t, f.project), fileName, content)
+	return f.contributor.Send(t, "GET", getAttachmentPath(attached)+"/content", nil).RequireSuccess(t)
+}
+
+func TestDownloadKeepsBinaryContent(t *testing.T) {
 	f := newTransparentFixture(t)
 	content := []byte("%PDF-1.7\n\x00\xff")
-	attached := upload(t, f.owner, f.owner.CreateItem(t, f.project), "Plan café 会議.pdf", content)
 
-	response := f.contributor.Send(t, "GET", getAttachmentPath(attached)+"/content", nil).RequireSuccess(t)
+	response := f.downloadUploadedFile(t, "plan.pdf", content)
+
+	assert.Equal(t, content, response.Body)
+}
+
+func TestDownloadIsAttachmentWithNonASCIIName(t *testing.T) {
+	f := newTransparentFixture(t)
+
+	response := f.downloadUploadedFile(t, "Plan café 会議.txt", []byte(fileText))
 
 	disposition, parameters, err := mime.ParseMediaType(response.Header.Get("Content-Disposition"))
 	require.NoError(t, err)
 	assert.Equal(t, "attachment", disposition)
-	assert.Equal(t, "Plan café 会議.pdf", parameters["filename"])
+	assert.Equal(t, "Plan café 会議.txt", parameters["filename"])
+}
+
+func TestDownloadHasDetectedTypeWithoutSniffing(t *testing.T) {
+	f := newTransparentFixture(t)
+
+	response := f.downloadUploadedFile(t, "plan", []byte("%PDF-1.7\n"))
+
 	assert.Equal(t, "application/pdf", response.Header.Get("Content-Type"))
 	assert.Equal(t, "nosniff", response.Header.Get("X-Content-Type-Options"))
-	assert.Equal(t, content, response.Body)
 }
 
 func TestFileNameLosesItsDirectories(t *testing.T) {
 	f := newTransparentFixture(t)
 
-	attached := upload(t, f.owner, f.owner.CreateItem(t, f.project), `C:\Documents\hours.txt`, []byte(fileText))
+	attached := uploadFile(t, f.owner, f.owner.CreateItem(t, f.project), `C:\Documents\hours.txt`, []byte(fileText))
 
 	assert.Equal(t, "hours.txt", attached.FileName)
 }
@@ -75,14 +95,21 @@ func TestDownloadSupportsRanges(t *testing.T) {
 	assert.Equal(t, "hours", string(response.Body))
 }
 
-func TestFileSizeLimitIsExact(t *testing.T) {
+func TestFileAtSizeLimitIsAccepted(t *testing.T) {
 	f := newTransparentFixture(t)
-	task := f.owner.CreateItem(t, f.project)
-	content := make([]byte, media.MaxFileBytes+1)
 
-	f.owner.UploadFile(t, task, "video.mov", content).RequireProblem(t, 413, "file_too_large")
+	attached := uploadFile(t, f.owner, f.owner.CreateItem(t, f.project), "video.mov", make([]byte, media.MaxFileBytes))
+
+	assert.EqualValues(t, 52_428_800, attached.SizeBytes)
+}
+
+func TestFilePastSizeLimitIsRefusedAndLeavesNoFile(t *testing.T) {
+	f := newTransparentFixture(t)
+
+	response := f.owner.UploadFile(t, f.owner.CreateItem(t, f.project), "video.mov", make([]byte, media.MaxFileBytes+1))
+
+	response.RequireProblem(t, 413, "file_too_large")
 	assert.Empty(t, f.listMediaFiles(t))
-	assert.EqualValues(t, 52_428_800, upload(t, f.owner, task, "video.mov", content[1:]).SizeBytes)
 }
 
 func TestExecutableIsRefusedAndLeavesNoFile(t *testing.T) {
@@ -104,7 +131,7 @@ func TestExecutableIsRefusedAndLeavesNoFile(t *testing.T) {
 func TestHEICIsAcceptedWithoutThumbnail(t *testing.T) {
 	f := newTransparentFixture(t)
 
-	attached := upload(t, f.owner, f.owner.CreateItem(t, f.project), "photo.heic", []byte("\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"))
+	attached := uploadFile(t, f.owner, f.owner.CreateItem(t, f.project), "photo.heic", []byte("\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"))
 
 	assert.Equal(t, "image/heic", attached.MimeType)
 	assert.False(t, attached.HasThumbnail)
@@ -114,7 +141,7 @@ func TestImageHasScaledThumbnail(t *testing.T) {
 	f := newTransparentFixture(t)
 	var content bytes.Buffer
 	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 960, 600))))
-	attached := upload(t, f.owner, f.owner.CreateItem(t, f.project), "plan.png", content.Bytes())
+	attached := uploadFile(t, f.owner, f.owner.CreateItem(t, f.project), "plan.png", content.Bytes())
 
 	response := f.other.Send(t, "GET", getAttachmentPath(attached)+"/thumbnail", nil).RequireSuccess(t)
 
@@ -125,7 +152,7 @@ func TestImageHasScaledThumbnail(t *testing.T) {
 
 func TestRetriedUploadStoresOneFile(t *testing.T) {
 	f := newTransparentFixture(t)
-	task, key := f.owner.CreateItem(t, f.project), withNewIdempotencyKey()
+	task, key := f.owner.CreateItem(t, f.project), testserver.WithNewIdempotencyKey()
 
 	for range 2 {
 		f.owner.UploadFile(t, task, "hours.txt", []byte(fileText), key).RequireSuccess(t)
@@ -138,9 +165,10 @@ func TestRetriedUploadStoresOneFile(t *testing.T) {
 func TestTruncatedUploadIsRetryableAndLeavesNoFile(t *testing.T) {
 	f := newTransparentFixture(t)
 	path := testserver.GetItemPath(f.owner.CreateItem(t, f.project)) + "/attachments"
-	body := "--boundary\r\nContent-Disposition: form-data; name=\"file\"; filename=\"hours.txt\"\r\n\r\nOpen"
+	body, contentType := testserver.EncodeFileUpload(t, "hours.txt", []byte(fileText))
+	truncatedBody, _, _ := bytes.Cut(body, []byte(" hours"))
 
-	response := f.owner.Send(t, "POST", path, []byte(body), testserver.WithHeader("Content-Type", "multipart/form-data; boundary=boundary"))
+	response := f.owner.Send(t, "POST", path, truncatedBody, contentType)
 
 	response.RequireProblem(t, 408, "incomplete_upload")
 	assert.Empty(t, f.listMediaFiles(t))

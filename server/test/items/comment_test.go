@@ -58,7 +58,7 @@ func TestImportedThreadIsCountedAndPagedNewestFirst(t *testing.T) {
 func TestRetriedCommentIsStoredOnce(t *testing.T) {
 	f := newTransparentFixture(t)
 	task := f.owner.CreateItem(t, f.project)
-	path, key := testserver.GetItemPath(task)+"/comments", withNewIdempotencyKey()
+	path, key := testserver.GetItemPath(task)+"/comments", testserver.WithNewIdempotencyKey()
 	created := testserver.Request[api.Comment](t, f.other, "POST", path, JSON{"text": "Called them"}, key)
 
 	replayed := testserver.Request[api.Comment](t, f.other, "POST", path, JSON{"text": "Called them"}, key)

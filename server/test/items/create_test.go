@@ -95,7 +95,7 @@ func TestStaleAssigneeAndTagAreSkippedAndReported(t *testing.T) {
 
 func TestRetriedCreateMakesOneItemAndOneAlert(t *testing.T) {
 	f := newTransparentFixture(t)
-	key := withNewIdempotencyKey()
+	key := testserver.WithNewIdempotencyKey()
 	body := JSON{"id": uuid.New(), "type": "task", "title": "Book the hall", "assigneeIds": listIDs(f.contributor)}
 	created := testserver.Request[api.Item](t, f.owner, "POST", f.getItemsPath(), body, key)
 

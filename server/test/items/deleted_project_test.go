@@ -15,16 +15,11 @@ func (f fixture) createDueTask(t *testing.T) api.Item {
 	return f.owner.CreateItem(t, f.project, JSON{"title": "Book the hall", "dueAt": "2027-03-01T18:00:00Z", "assigneeIds": listIDs(f.contributor)})
 }
 
-func (f fixture) deleteProject(t *testing.T) {
-	t.Helper()
-	f.owner.Send(t, "DELETE", testserver.GetProjectPath(f.project), nil).RequireSuccess(t)
-}
-
 func TestDeletedProjectIsAbsentFromFocus(t *testing.T) {
 	f := newTransparentFixture(t)
 	f.createDueTask(t)
 
-	f.deleteProject(t)
+	f.owner.DeleteProject(t, f.project)
 
 	assert.Zero(t, getFocus(t, f.contributor).TodayCount)
 }
@@ -33,16 +28,16 @@ func TestDeletedProjectIsAbsentFromSearch(t *testing.T) {
 	f := newTransparentFixture(t)
 	f.createDueTask(t)
 
-	f.deleteProject(t)
+	f.owner.DeleteProject(t, f.project)
 
-	assert.Empty(t, search(t, f.contributor, "hall", "").Items.Data)
+	assert.Empty(t, runSearch(t, f.contributor, "hall", "").Items.Data)
 }
 
 func TestDeletedProjectIsAbsentFromInbox(t *testing.T) {
 	f := newTransparentFixture(t)
 	f.createDueTask(t)
 
-	f.deleteProject(t)
+	f.owner.DeleteProject(t, f.project)
 
 	assert.Empty(t, listAlertKinds(t, f.contributor))
 }
@@ -51,7 +46,7 @@ func TestDeletedProjectsFiltersAreNotListed(t *testing.T) {
 	f := newTransparentFixture(t)
 	f.createFilter(t, f.contributor, nil)
 
-	f.deleteProject(t)
+	f.owner.DeleteProject(t, f.project)
 
 	assert.Empty(t, listFilters(t, f.contributor))
 }
@@ -60,7 +55,7 @@ func TestDeletedProjectsFilesAreNotFound(t *testing.T) {
 	f := newTransparentFixture(t)
 	attached := uploadText(t, f.owner, f.createDueTask(t))
 
-	f.deleteProject(t)
+	f.owner.DeleteProject(t, f.project)
 
 	f.owner.Send(t, "GET", getAttachmentPath(attached)+"/content", nil).RequireProblem(t, 404, "not_found")
 }
@@ -68,7 +63,7 @@ func TestDeletedProjectsFilesAreNotFound(t *testing.T) {
 func TestReminderDoesNotFireWhileProjectIsDeleted(t *testing.T) {
 	f := newTransparentFixture(t)
 	createReminder(t, f.owner, f.createDueTask(t), JSON{"offsetMinutes": 0})
-	f.deleteProject(t)
+	f.owner.DeleteProject(t, f.project)
 
 	f.runJobsAt(t, "2027-03-01T18:00:00Z")
 

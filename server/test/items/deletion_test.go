@@ -83,7 +83,7 @@ func TestPurgeDeletesExpiredItemAndItsFiles(t *testing.T) {
 func TestProjectPurgeDeletesItemsAndFiles(t *testing.T) {
 	f := newTransparentFixture(t)
 	uploadText(t, f.owner, f.owner.CreateItem(t, f.project, JSON{"assigneeIds": listIDs(f.other)}))
-	f.owner.Send(t, "DELETE", testserver.GetProjectPath(f.project), nil).RequireSuccess(t)
+	f.owner.DeleteProject(t, f.project)
 	f.advanceDays(t, 31)
 
 	f.RunJobs(t)

@@ -25,7 +25,7 @@ func getFocus(t *testing.T, client *testserver.Client) api.Focus {
 
 func moveOverdue(t *testing.T, client *testserver.Client) (movedCount int) {
 	t.Helper()
-	return testserver.Request[api.ItemCount](t, client, "POST", "/focus/move-overdue", nil, withNewIdempotencyKey()).Count
+	return testserver.Request[api.ItemCount](t, client, "POST", "/focus/move-overdue", nil, testserver.WithNewIdempotencyKey()).Count
 }
 
 func TestFocusSections(t *testing.T) {

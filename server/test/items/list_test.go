@@ -42,12 +42,19 @@ func TestItemsArePagedBy50(t *testing.T) {
 	assert.True(t, secondPage.NextCursor.IsNull())
 }
 
-func TestBulkCreateKeepsOrderAndAlertsNobody(t *testing.T) {
+func TestBulkCreateKeepsOrder(t *testing.T) {
 	f := newPrivateFixture(t)
 
 	f.createItems(t, 3, item.Draft{AssigneeIDs: listIDs(f.contributor)})
 
 	assert.Equal(t, []string{"Task 0", "Task 1", "Task 2"}, listTitles(f.contributor.ListItems(t, f.project, "")))
+}
+
+func TestBulkCreateAlertsNobody(t *testing.T) {
+	f := newPrivateFixture(t)
+
+	f.createItems(t, 1, item.Draft{AssigneeIDs: listIDs(f.contributor)})
+
 	assert.Empty(t, listAlertKinds(t, f.contributor))
 }
 

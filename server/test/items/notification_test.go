@@ -100,7 +100,7 @@ func TestMarkingOneEntryLeavesOthersUnread(t *testing.T) {
 	assert.True(t, f.contributor.ListNotifications(t)[0].Read)
 }
 
-func TestMarkingAllSparesLaterEntries(t *testing.T) {
+func TestMarkingAllSkipsLaterEntries(t *testing.T) {
 	f := newPrivateFixture(t)
 	f.owner.CreateItem(t, f.project, JSON{"assigneeIds": listIDs(f.contributor)})
 	f.Clock.Advance(time.Minute)
@@ -109,7 +109,7 @@ func TestMarkingAllSparesLaterEntries(t *testing.T) {
 	assert.Equal(t, 1, markRead(t, f.contributor, JSON{"createdUntil": testserver.StartTime}))
 }
 
-func TestMarkingAllSparesOtherUsers(t *testing.T) {
+func TestMarkingAllSkipsOtherUsers(t *testing.T) {
 	f := newPrivateFixture(t)
 	f.owner.CreateItem(t, f.project, JSON{"assigneeIds": listIDs(f.contributor, f.other)})
 

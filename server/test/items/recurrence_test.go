@@ -27,21 +27,33 @@ func (f fixture) completeOccurrence(t *testing.T, task api.Item) api.Item {
 	return f.owner.GetItem(t, api.Item{ID: completed.NextOccurrenceID.MustGet()})
 }
 
-func TestNextOccurrenceKeepsContentAndResetsChecklist(t *testing.T) {
+func TestNextOccurrenceIsOpenWithSameAssigneesAndTags(t *testing.T) {
 	f := newTransparentFixture(t)
-	tag, entry := f.owner.CreateTag(t, f.project, "venue"), newEntry("Call")
-	task := f.createWeeklyTask(t, JSON{
-		"assigneeIds": listIDs(f.contributor),
-		"tagIds":      []uuid.UUID{tag.ID},
-		"checklist":   []JSON{{"id": entry.ID, "text": entry.Text, "done": true}},
-	})
+	tag := f.owner.CreateTag(t, f.project, "venue")
+	task := f.createWeeklyTask(t, JSON{"assigneeIds": listIDs(f.contributor), "tagIds": []uuid.UUID{tag.ID}})
 
 	next := f.completeOccurrence(t, task)
 
-	assert.Equal(t, api.ItemStatusOpen, next.Status)
-	assert.Equal(t, []api.ChecklistEntry{entry}, next.Checklist)
-	query := "state=open&tagId=" + tag.ID.String() + "&assigneeId=" + f.contributor.ID.String()
+	query := "status=open&tagId=" + tag.ID.String() + "&assigneeId=" + f.contributor.ID.String()
 	assert.Equal(t, []api.Item{next}, f.owner.ListItems(t, f.project, query))
+}
+
+func TestNextOccurrenceHasUntickedChecklist(t *testing.T) {
+	f := newTransparentFixture(t)
+	entry := newEntry("Call")
+	task := f.createWeeklyTask(t, JSON{"checklist": []JSON{{"id": entry.ID, "text": entry.Text, "done": true}}})
+
+	next := f.completeOccurrence(t, task)
+
+	assert.Equal(t, []api.ChecklistEntry{entry}, next.Checklist)
+}
+
+func TestNextOccurrenceSendsNoAssignmentAlert(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.createWeeklyTask(t, JSON{"assigneeIds": listIDs(f.contributor)})
+
+	f.completeOccurrence(t, task)
+
 	assert.Equal(t, []string{"actioned", "assigned"}, listAlertKinds(t, f.contributor))
 }
 
@@ -128,13 +140,12 @@ func TestUndoKeepsTouchedOccurrenceWithoutDuplicatingIt(t *testing.T) {
 	assert.Equal(t, 2, f.CountRows(t, "items"))
 }
 
-func TestNextOccurrenceHasShiftedRemindersButNoSnooze(t *testing.T) {
+func TestNextOccurrenceHasShiftedReminders(t *testing.T) {
 	f := newTransparentFixture(t)
 	setTimeZone(t, f.owner, "Europe/Berlin")
 	task := f.createWeeklyTask(t, nil)
 	createReminder(t, f.owner, task, JSON{"offsetMinutes": 10})
 	createReminder(t, f.owner, task, JSON{"fireAt": "2027-03-21T06:00:00Z"})
-	createReminder(t, f.owner, task, JSON{"fireAt": "2027-03-21T09:00:00Z", "isSnooze": true})
 
 	next := f.completeOccurrence(t, task)
 
@@ -143,6 +154,16 @@ func TestNextOccurrenceHasShiftedRemindersButNoSnooze(t *testing.T) {
 		[]time.Time{parseTime(t, "2027-03-28T05:00:00Z"), parseTime(t, "2027-03-28T06:50:00Z")},
 		optional.MapList(reminders, func(reminder api.Reminder) time.Time { return reminder.FireAt }))
 	assert.Equal(t, next.ID, reminders[0].ItemID)
+}
+
+func TestSnoozeIsNotCopiedToNextOccurrence(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.createWeeklyTask(t, nil)
+	createReminder(t, f.owner, task, JSON{"fireAt": "2027-03-21T09:00:00Z", "isSnooze": true})
+
+	next := f.completeOccurrence(t, task)
+
+	assert.Empty(t, listReminders(t, f.owner, getRemindersPath(next)))
 }
 
 func TestReadingFormerTaskKeepsItsNextOccurrence(t *testing.T) {

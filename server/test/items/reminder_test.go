@@ -36,10 +36,21 @@ func (f fixture) runJobsAt(t *testing.T, now string) {
 func TestInvalidReminderIsRefusedByField(t *testing.T) {
 	f := newTransparentFixture(t)
 	path := getRemindersPath(f.owner.CreateItem(t, f.project))
+	testCases := map[string]struct {
+		body                        JSON
+		expectedField, expectedCode string
+	}{
+		"past time":             {JSON{"fireAt": f.Clock.Now()}, "fireAt", "in_past"},
+		"no time":               {JSON{}, "fireAt", "required"},
+		"offset without a date": {JSON{"offsetMinutes": 5}, "offsetMinutes", "no_date"},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			response := f.owner.Send(t, "POST", path, testCase.body)
 
-	assert.Equal(t, "in_past", f.owner.Send(t, "POST", path, JSON{"fireAt": f.Clock.Now()}).RequireFieldError(t, "fireAt").Code)
-	assert.Equal(t, "required", f.owner.Send(t, "POST", path, JSON{}).RequireFieldError(t, "fireAt").Code)
-	assert.Equal(t, "no_date", f.owner.Send(t, "POST", path, JSON{"offsetMinutes": 5}).RequireFieldError(t, "offsetMinutes").Code)
+			assert.Equal(t, testCase.expectedCode, response.RequireFieldError(t, testCase.expectedField).Code)
+		})
+	}
 }
 
 func TestReminderDoesNotFireEarly(t *testing.T) {
@@ -107,7 +118,7 @@ func TestReminderOfFinishedItemDoesNotFire(t *testing.T) {
 		"completed item": func(t *testing.T, f fixture, task api.Item) { f.owner.UpdateItem(t, task, JSON{"status": "completed"}) },
 		"deleted item":   func(t *testing.T, f fixture, task api.Item) { f.owner.DeleteItem(t, task) },
 		"deleted project": func(t *testing.T, f fixture, _ api.Item) {
-			f.owner.Send(t, "DELETE", testserver.GetProjectPath(f.project), nil).RequireSuccess(t)
+			f.owner.DeleteProject(t, f.project)
 		},
 	} {
 		t.Run(name, func(t *testing.T) {

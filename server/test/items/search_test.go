@@ -12,8 +12,8 @@ import (
 	"tercet/server/test/testserver"
 )
 
-// search runs query. parameters is empty, or starts with "&".
-func search(t *testing.T, client *testserver.Client, query, parameters string) api.SearchResults {
+// runSearch runs query. parameters is empty, or starts with "&".
+func runSearch(t *testing.T, client *testserver.Client, query, parameters string) api.SearchResults {
 	t.Helper()
 	return testserver.Request[api.SearchResults](t, client, "GET", "/search?query="+url.QueryEscape(query)+parameters, nil)
 }
@@ -29,7 +29,7 @@ func TestSharedSearchCases(t *testing.T) {
 			task := f.owner.CreateItem(t, f.project, JSON{"title": testCase.Text})
 			defer f.owner.DeleteItem(t, task)
 
-			assert.Equal(t, testCase.Matches, len(search(t, f.owner, testCase.Query, "").Items.Data) == 1)
+			assert.Equal(t, testCase.Matches, len(runSearch(t, f.owner, testCase.Query, "").Items.Data) == 1)
 		})
 	}
 }
@@ -40,7 +40,7 @@ func TestSearchTreatsWildcardsAsText(t *testing.T) {
 	f.owner.CreateItem(t, f.project, JSON{"title": `50% a_b \ it's "x"?`})
 
 	for _, query := range []string{"%", "_", `\`, "'", `"`, "?"} {
-		assert.Len(t, search(t, f.owner, query, "").Items.Data, 1, query)
+		assert.Len(t, runSearch(t, f.owner, query, "").Items.Data, 1, query)
 	}
 }
 
@@ -50,7 +50,7 @@ func TestSearchFindsProjectsBodiesAndComments(t *testing.T) {
 	task := f.owner.UpdateItem(t, f.owner.CreateItem(t, f.project), JSON{"body": "Next to the café"})
 	comment := f.owner.CreateComment(t, task, "The CAFE is closed")
 
-	results := search(t, f.contributor, "cafe", "")
+	results := runSearch(t, f.contributor, "cafe", "")
 
 	assert.Equal(t, []api.SearchHit{{ID: f.project.ID, ProjectID: f.project.ID, Title: "Café opening"}}, results.Projects.Data)
 	assert.Equal(t, []string{task.Title}, listTitles(results.Items.Data))
@@ -63,7 +63,7 @@ func TestSearchOmitsHiddenItemsAndTheirComments(t *testing.T) {
 	f := newPrivateFixture(t)
 	f.owner.CreateComment(t, f.owner.CreateItem(t, f.project), "The hall is free")
 
-	results := search(t, f.contributor, "hall", "")
+	results := runSearch(t, f.contributor, "hall", "")
 
 	assert.Empty(t, results.Items.Data)
 	assert.Empty(t, results.Comments.Data)
@@ -74,17 +74,17 @@ func TestSearchCanBeLimitedToOneProject(t *testing.T) {
 	task := f.owner.CreateItem(t, f.project)
 	f.owner.CreateItem(t, f.owner.CreateProject(t, api.ProjectVisibilityPrivate))
 
-	assert.Len(t, search(t, f.owner, "hall", "").Items.Data, 2)
-	assert.Equal(t, []api.Item{task}, search(t, f.owner, "hall", "&projectId="+f.project.ID.String()).Items.Data)
+	assert.Len(t, runSearch(t, f.owner, "hall", "").Items.Data, 2)
+	assert.Equal(t, []api.Item{task}, runSearch(t, f.owner, "hall", "&projectId="+f.project.ID.String()).Items.Data)
 }
 
 func TestSearchSectionContinuesOnNextPage(t *testing.T) {
 	f := newTransparentFixture(t)
 	f.createItems(t, 21, item.Draft{})
-	firstPage := search(t, f.owner, "task", "").Items
+	firstPage := runSearch(t, f.owner, "task", "").Items
 	require.Len(t, firstPage.Data, 20)
 
-	secondPage := search(t, f.owner, "task", "&section=items&cursor="+firstPage.NextCursor.MustGet()).Items
+	secondPage := runSearch(t, f.owner, "task", "&section=items&cursor="+firstPage.NextCursor.MustGet()).Items
 
 	assert.Equal(t, []string{"Task 20"}, listTitles(secondPage.Data))
 }

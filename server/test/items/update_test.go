@@ -25,6 +25,15 @@ func TestEditsOfDifferentFieldsCombine(t *testing.T) {
 	assert.Equal(t, "By Friday", updated.Body)
 	assert.Equal(t, listIDs(f.other), updated.AssigneeIds)
 	assert.Equal(t, []uuid.UUID{food.ID}, updated.TagIds)
+}
+
+func TestRemovedTagAndAssigneeNoLongerSelectItem(t *testing.T) {
+	f := newTransparentFixture(t)
+	venue := f.owner.CreateTag(t, f.project, "venue")
+	task := f.owner.CreateItem(t, f.project, JSON{"assigneeIds": listIDs(f.owner), "tagIds": []uuid.UUID{venue.ID}})
+
+	f.owner.UpdateItem(t, task, JSON{"removeAssigneeIds": listIDs(f.owner), "removeTagIds": []uuid.UUID{venue.ID}})
+
 	assert.Empty(t, f.owner.ListItems(t, f.project, "tagId="+venue.ID.String()))
 	assert.Empty(t, f.owner.ListItems(t, f.project, "assigneeId="+f.owner.ID.String()))
 }
@@ -62,7 +71,7 @@ func TestRefusedUpdateChangesNothing(t *testing.T) {
 func TestReplayedUpdateDoesNotUndoLaterEdit(t *testing.T) {
 	f := newTransparentFixture(t)
 	task := f.owner.CreateItem(t, f.project)
-	key := withNewIdempotencyKey()
+	key := testserver.WithNewIdempotencyKey()
 	f.owner.Send(t, "PATCH", testserver.GetItemPath(task), JSON{"title": "First"}, key).RequireSuccess(t)
 	f.contributor.UpdateItem(t, task, JSON{"title": "Second"})
 

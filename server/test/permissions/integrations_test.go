@@ -37,27 +37,25 @@ func allowInstallerAndOwner(status int) statuses {
 	return statuses{status, status, 404, 404, 404, 404, 404}
 }
 
-func init() {
-	matrix = append(matrix, []permissionCase{
-		{"getSubscription", allowEveryone(200), sendTo("GET", "/subscription", nil)},
-		{"createCheckout", allowEveryone(409), sendTo("POST", "/subscription/checkouts", testserver.JSON{"plan": "yearly"})},
+var integrationCases = []permissionCase{
+	{"getSubscription", allowEveryone(200), sendTo("GET", "/subscription", nil)},
+	{"createCheckout", allowEveryone(409), sendTo("POST", "/subscription/checkouts", testserver.JSON{"plan": "yearly"})},
 
-		{"listIntegrations", allowMembers(200), sendToProject("GET", "/integrations", nil)},
-		{"beginAuthorization", statuses{200, 200, 403, 403, 404, 404, 404}, func(t *testing.T, f *fixture) request {
-			permitCreator(t, f)
-			body := testserver.JSON{"kind": installedKind, "returnUrl": integration.AppReturnURL}
-			return sendToProject("POST", "/integration-authorizations", body)(t, f)
-		}},
-		{"completeAuthorization", statuses{409, 200, 409, 409, 404, 404, 404}, func(t *testing.T, f *fixture) request {
-			permitCreator(t, f)
-			result := f.creator.SubmitConsent(t, f.project, installedKind, f.creator.Email, fakeoauth.DecisionAllow)
-			body := testserver.JSON{"state": result.Get("state"), "grant": result.Get("grant")}
-			return sendToProject("POST", "/integration-authorizations/complete", body)(t, f)
-		}},
-		{"listIntegrationTargets", allowInstaller(200), sendToIntegration("GET", "/targets", nil)},
-		{"createIntegrationTarget", allowInstaller(201), sendToIntegration("POST", "/targets", testserver.JSON{"name": "Spring Fair"})},
-		{"configureIntegration", allowInstaller(200), sendToIntegration("PUT", "/target", testserver.JSON{"targetId": "primary"})},
-		{"syncIntegration", allowInstallerAndOwner(200), sendToIntegration("POST", "/sync", nil)},
-		{"disconnectIntegration", allowInstallerAndOwner(204), sendToIntegration("DELETE", "", nil)},
-	}...)
+	{"listIntegrations", allowMembers(200), sendToProject("GET", "/integrations", nil)},
+	{"beginAuthorization", statuses{200, 200, 403, 403, 404, 404, 404}, func(t *testing.T, f *fixture) request {
+		permitCreator(t, f)
+		body := testserver.JSON{"kind": installedKind, "returnUrl": integration.AppReturnURL}
+		return sendToProject("POST", "/integration-authorizations", body)(t, f)
+	}},
+	{"completeAuthorization", statuses{409, 200, 409, 409, 404, 404, 404}, func(t *testing.T, f *fixture) request {
+		permitCreator(t, f)
+		result := f.creator.SubmitConsent(t, f.project, installedKind, f.creator.Email, fakeoauth.DecisionAllow)
+		body := testserver.JSON{"state": result.Get("state"), "grant": result.Get("grant")}
+		return sendToProject("POST", "/integration-authorizations/complete", body)(t, f)
+	}},
+	{"listIntegrationTargets", allowInstaller(200), sendToIntegration("GET", "/targets", nil)},
+	{"createIntegrationTarget", allowInstaller(201), sendToIntegration("POST", "/targets", testserver.JSON{"name": "Spring Fair"})},
+	{"configureIntegration", allowInstaller(200), sendToIntegration("PUT", "/target", testserver.JSON{"targetId": "primary"})},
+	{"syncIntegration", allowInstallerAndOwner(200), sendToIntegration("POST", "/sync", nil)},
+	{"disconnectIntegration", allowInstallerAndOwner(204), sendToIntegration("DELETE", "", nil)},
 }

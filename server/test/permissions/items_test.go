@@ -67,74 +67,74 @@ func sendToNewReminder(audience api.ReminderAudience) func(*testing.T, *fixture)
 	}
 }
 
-func prepareUpload(_ *testing.T, f *fixture) request {
-	const form = "--boundary\r\nContent-Disposition: form-data; name=\"file\"; filename=\"plan.txt\"\r\n\r\nplan\r\n--boundary--\r\n"
-	contentType := testserver.WithHeader("Content-Type", "multipart/form-data; boundary=boundary")
-	return request{"POST", testserver.GetItemPath(f.item) + "/attachments", []byte(form), []testserver.RequestOption{contentType}}
+func prepareUpload(t *testing.T, f *fixture) request {
+	body, contentType := testserver.EncodeFileUpload(t, "plan.txt", []byte("plan"))
+	return request{"POST", testserver.GetItemPath(f.item) + "/attachments", body, []testserver.RequestOption{contentType}}
 }
 
-func init() {
-	onlyCreator := func(status int) statuses { return statuses{404, status, 404, 404, 404, 404, 404} }
-	matrix = append(matrix, []permissionCase{
-		{"listItems", allowMembers(200), sendToProject("GET", "/items", nil)},
-		{"createItem", allowMembers(201), sendToProject("POST", "/items", testserver.JSON{"type": "task", "title": "Book the hall"})},
-		{"getItem", allowItemViewers(200), sendToItem("GET", "", nil)},
-		{"updateItem", allowItemViewers(200), sendToItem("PATCH", "", testserver.JSON{"body": "By Friday"})},
-		{"deleteItem", allowItemCreatorAndOwner(204), func(t *testing.T, f *fixture) request {
-			return request{method: "DELETE", path: testserver.GetItemPath(f.createItem(t))}
-		}},
-		{"restoreItem", allowItemCreatorAndOwner(200), func(t *testing.T, f *fixture) request {
-			item := f.createItem(t)
-			f.creator.DeleteItem(t, item)
-			return request{method: "POST", path: testserver.GetItemPath(item) + "/restore"}
-		}},
-		{"listDeletedItems", allowMembers(200), func(t *testing.T, f *fixture) request {
-			f.creator.DeleteItem(t, f.createItem(t))
-			return sendToProject("GET", "/deleted-items", nil)(t, f)
-		}},
+func allowCreator(status int) statuses {
+	return statuses{404, status, 404, 404, 404, 404, 404}
+}
 
-		{"listComments", allowItemViewers(200), sendToItem("GET", "/comments", nil)},
-		{"createComment", allowItemViewers(201), sendToItem("POST", "/comments", testserver.JSON{"text": "Agreed"})},
-		{"updateComment", statuses{403, 403, 200, 404, 404, 404, 404}, sendToNewComment("PATCH", testserver.JSON{"text": "Agreed"})},
-		{"deleteComment", statuses{204, 403, 204, 404, 404, 404, 404}, sendToNewComment("DELETE", nil)},
+var itemCases = []permissionCase{
+	{"listItems", allowMembers(200), sendToProject("GET", "/items", nil)},
+	{"createItem", allowMembers(201), sendToProject("POST", "/items", testserver.JSON{"type": "task", "title": "Book the hall"})},
+	{"getItem", allowItemViewers(200), sendToItem("GET", "", nil)},
+	{"updateItem", allowItemViewers(200), sendToItem("PATCH", "", testserver.JSON{"body": "By Friday"})},
+	{"deleteItem", allowItemCreatorAndOwner(204), func(t *testing.T, f *fixture) request {
+		return request{method: "DELETE", path: testserver.GetItemPath(f.createItem(t))}
+	}},
+	{"restoreItem", allowItemCreatorAndOwner(200), func(t *testing.T, f *fixture) request {
+		item := f.createItem(t)
+		f.creator.DeleteItem(t, item)
+		return request{method: "POST", path: testserver.GetItemPath(item) + "/restore"}
+	}},
+	{"listDeletedItems", allowMembers(200), func(t *testing.T, f *fixture) request {
+		f.creator.DeleteItem(t, f.createItem(t))
+		return sendToProject("GET", "/deleted-items", nil)(t, f)
+	}},
 
-		{"listAttachments", allowItemViewers(200), sendToItem("GET", "/attachments", nil)},
-		{"uploadAttachment", allowItemViewers(201), prepareUpload},
-		{"downloadAttachment", allowItemViewers(200), sendToNewAttachment("GET", "/content")},
-		{"downloadThumbnail", allowItemViewers(200), sendToNewAttachment("GET", "/thumbnail")},
-		{"deleteAttachment", allowItemCreatorAndOwner(204), sendToNewAttachment("DELETE", "")},
+	{"listComments", allowItemViewers(200), sendToItem("GET", "/comments", nil)},
+	{"createComment", allowItemViewers(201), sendToItem("POST", "/comments", testserver.JSON{"text": "Agreed"})},
+	{"updateComment", statuses{403, 403, 200, 404, 404, 404, 404}, sendToNewComment("PATCH", testserver.JSON{"text": "Agreed"})},
+	{"deleteComment", statuses{204, 403, 204, 404, 404, 404, 404}, sendToNewComment("DELETE", nil)},
 
-		{"listReminders", allowItemViewers(200), sendToItem("GET", "/reminders", nil)},
-		{"createReminder", allowItemViewers(201), sendToItem("POST", "/reminders", testserver.JSON{"fireAt": reminderTime})},
-		{"deleteReminder", onlyCreator(204), sendToNewReminder(api.ReminderAudienceMe)},
-		{"deleteReminder", allowItemViewers(204), sendToNewReminder(api.ReminderAudienceAssignees)},
-		{"listUpcomingReminders", allowEveryone(200), func(t *testing.T, f *fixture) request {
-			createReminder(t, f, api.ReminderAudienceAssignees)
-			return request{method: "GET", path: "/reminders"}
-		}},
+	{"listAttachments", allowItemViewers(200), sendToItem("GET", "/attachments", nil)},
+	{"uploadAttachment", allowItemViewers(201), prepareUpload},
+	{"downloadAttachment", allowItemViewers(200), sendToNewAttachment("GET", "/content")},
+	{"downloadThumbnail", allowItemViewers(200), sendToNewAttachment("GET", "/thumbnail")},
+	{"deleteAttachment", allowItemCreatorAndOwner(204), sendToNewAttachment("DELETE", "")},
 
-		{"listFilters", allowMembers(200), sendWithProjectID("/filters")},
-		{"createFilter", allowOwner(201), func(_ *testing.T, f *fixture) request {
-			return request{method: "POST", path: "/filters", body: testserver.JSON{"projectId": f.project.ID, "scope": "project", "name": "Venue"}}
-		}},
-		{"updateFilter", allowOwner(200), sendToNewFilter("PATCH", api.FilterScopeProject, testserver.JSON{"name": "Hall"})},
-		{"updateFilter", onlyCreator(200), sendToNewFilter("PATCH", api.FilterScopePersonal, testserver.JSON{"name": "Hall"})},
-		{"deleteFilter", allowOwner(204), sendToNewFilter("DELETE", api.FilterScopeProject, nil)},
-		{"deleteFilter", onlyCreator(204), sendToNewFilter("DELETE", api.FilterScopePersonal, nil)},
-		{"countItems", allowMembers(200), sendWithProjectID("/item-count")},
-		{"listWorkloads", allowMembers(200), sendToProject("GET", "/workloads", nil)},
+	{"listReminders", allowItemViewers(200), sendToItem("GET", "/reminders", nil)},
+	{"createReminder", allowItemViewers(201), sendToItem("POST", "/reminders", testserver.JSON{"fireAt": reminderTime})},
+	{"deleteReminder", allowCreator(204), sendToNewReminder(api.ReminderAudienceMe)},
+	{"deleteReminder", allowItemViewers(204), sendToNewReminder(api.ReminderAudienceAssignees)},
+	{"listUpcomingReminders", allowEveryone(200), func(t *testing.T, f *fixture) request {
+		createReminder(t, f, api.ReminderAudienceAssignees)
+		return request{method: "GET", path: "/reminders"}
+	}},
 
-		{"getFocus", allowEveryone(200), sendTo("GET", "/focus", nil)},
-		{"listFocusItems", allowEveryone(200), sendTo("GET", "/focus/items?section=today", nil)},
-		{"moveOverdueItems", allowEveryone(200), sendTo("POST", "/focus/move-overdue", nil)},
-		{"searchContent", allowEveryone(200), sendTo("GET", "/search?query=i", nil)},
+	{"listFilters", allowMembers(200), sendWithProjectID("/filters")},
+	{"createFilter", allowOwner(201), func(_ *testing.T, f *fixture) request {
+		return request{method: "POST", path: "/filters", body: testserver.JSON{"projectId": f.project.ID, "scope": "project", "name": "Venue"}}
+	}},
+	{"updateFilter", allowOwner(200), sendToNewFilter("PATCH", api.FilterScopeProject, testserver.JSON{"name": "Hall"})},
+	{"updateFilter", allowCreator(200), sendToNewFilter("PATCH", api.FilterScopePersonal, testserver.JSON{"name": "Hall"})},
+	{"deleteFilter", allowOwner(204), sendToNewFilter("DELETE", api.FilterScopeProject, nil)},
+	{"deleteFilter", allowCreator(204), sendToNewFilter("DELETE", api.FilterScopePersonal, nil)},
+	{"countItems", allowMembers(200), sendWithProjectID("/item-count")},
+	{"listWorkloads", allowMembers(200), sendToProject("GET", "/workloads", nil)},
 
-		{"listNotifications", allowEveryone(200), sendTo("GET", "/notifications", nil)},
-		{"getUnreadNotificationCount", allowEveryone(200), sendTo("GET", "/notifications/unread-count", nil)},
-		{"markNotificationsRead", allowEveryone(200), sendTo("POST", "/notifications/read", testserver.JSON{})},
-		{"getNotificationSettings", allowEveryone(200), sendTo("GET", "/notification-settings", nil)},
-		{"updateNotificationSettings", allowEveryone(200), sendTo("PATCH", "/notification-settings", testserver.JSON{"pushEnabled": false})},
-		{"registerDevice", allowEveryone(204), sendTo("PUT", "/device", testserver.JSON{"token": "device-token", "platform": "ios"})},
-		{"unregisterDevice", allowEveryone(204), sendTo("DELETE", "/device", nil)},
-	}...)
+	{"getFocus", allowEveryone(200), sendTo("GET", "/focus", nil)},
+	{"listFocusItems", allowEveryone(200), sendTo("GET", "/focus/items?section=today", nil)},
+	{"moveOverdueItems", allowEveryone(200), sendTo("POST", "/focus/move-overdue", nil)},
+	{"searchContent", allowEveryone(200), sendTo("GET", "/search?query=i", nil)},
+
+	{"listNotifications", allowEveryone(200), sendTo("GET", "/notifications", nil)},
+	{"getUnreadNotificationCount", allowEveryone(200), sendTo("GET", "/notifications/unread-count", nil)},
+	{"markNotificationsRead", allowEveryone(200), sendTo("POST", "/notifications/read", testserver.JSON{})},
+	{"getNotificationSettings", allowEveryone(200), sendTo("GET", "/notification-settings", nil)},
+	{"updateNotificationSettings", allowEveryone(200), sendTo("PATCH", "/notification-settings", testserver.JSON{"pushEnabled": false})},
+	{"registerDevice", allowEveryone(204), sendTo("PUT", "/device", testserver.JSON{"token": "device-token", "platform": "ios"})},
+	{"unregisterDevice", allowEveryone(204), sendTo("DELETE", "/device", nil)},
 }

@@ -33,8 +33,7 @@ type permissionCase struct {
 	prepare func(t *testing.T, f *fixture) request
 }
 
-// matrix is filled by the init function of each area's file.
-var matrix []permissionCase
+var matrix = slices.Concat(accountCases, projectCases, itemCases, quickNoteCases, integrationCases, importExportCases)
 
 func allowEveryone(status int) statuses {
 	return statuses{status, status, status, status, status, status, status}

@@ -39,43 +39,41 @@ func createTagName() string {
 	return uuid.NewString()[:8]
 }
 
-func init() {
-	matrix = append(matrix, []permissionCase{
-		{"listProjects", allowEveryone(200), sendTo("GET", "/projects", nil)},
-		{"createProject", allowEveryone(201), sendTo("POST", "/projects", testserver.JSON{"name": "Home"})},
-		{"getProject", allowMembers(200), sendToProject("GET", "", nil)},
-		{"updateProject", allowOwner(200), sendToProject("PATCH", "", testserver.JSON{"visibility": "transparent"})},
-		{"deleteProject", allowOwner(204), sendToProject("DELETE", "", nil)},
-		{"restoreProject", statuses{200, 404, 404, 404, 404, 404, 404}, withDeletedProject(sendToProject("POST", "/restore", nil))},
-		{"listDeletedProjects", allowEveryone(200), withDeletedProject(sendTo("GET", "/deleted-projects", nil))},
-		{"getTransparencyPreview", allowOwner(200), sendToProject("GET", "/transparency-preview", nil)},
-		{"listChanges", allowMembers(200), func(t *testing.T, f *fixture) request {
-			return sendToProject("GET", "/changes?cursor="+f.project.ChangeCursor, nil)(t, f)
-		}},
+var projectCases = []permissionCase{
+	{"listProjects", allowEveryone(200), sendTo("GET", "/projects", nil)},
+	{"createProject", allowEveryone(201), sendTo("POST", "/projects", testserver.JSON{"name": "Home"})},
+	{"getProject", allowMembers(200), sendToProject("GET", "", nil)},
+	{"updateProject", allowOwner(200), sendToProject("PATCH", "", testserver.JSON{"visibility": "transparent"})},
+	{"deleteProject", allowOwner(204), sendToProject("DELETE", "", nil)},
+	{"restoreProject", statuses{200, 404, 404, 404, 404, 404, 404}, withDeletedProject(sendToProject("POST", "/restore", nil))},
+	{"listDeletedProjects", allowEveryone(200), withDeletedProject(sendTo("GET", "/deleted-projects", nil))},
+	{"getTransparencyPreview", allowOwner(200), sendToProject("GET", "/transparency-preview", nil)},
+	{"listChanges", allowMembers(200), func(t *testing.T, f *fixture) request {
+		return sendToProject("GET", "/changes?cursor="+f.project.ChangeCursor, nil)(t, f)
+	}},
 
-		{"listMembers", allowMembers(200), sendToProject("GET", "/members", nil)},
-		{"updateMember", allowOwner(200), sendToMember("PATCH", "", testserver.JSON{"role": "owner"})},
-		{"getRemovalPreview", statuses{200, 403, 403, 200, 404, 404, 404}, sendToMember("GET", "/removal-preview", nil)},
-		{"removeMember", allowOwner(204), func(t *testing.T, f *fixture) request {
-			member := f.server.CreateUser(t)
-			f.owner.AddMember(t, f.project, member)
-			return request{method: "DELETE", path: testserver.GetMemberPath(f.project, member)}
-		}},
+	{"listMembers", allowMembers(200), sendToProject("GET", "/members", nil)},
+	{"updateMember", allowOwner(200), sendToMember("PATCH", "", testserver.JSON{"role": "owner"})},
+	{"getRemovalPreview", statuses{200, 403, 403, 200, 404, 404, 404}, sendToMember("GET", "/removal-preview", nil)},
+	{"removeMember", allowOwner(204), func(t *testing.T, f *fixture) request {
+		member := f.server.CreateUser(t)
+		f.owner.AddMember(t, f.project, member)
+		return request{method: "DELETE", path: testserver.GetMemberPath(f.project, member)}
+	}},
 
-		{"listProjectInvitations", allowMembers(200), sendToProject("GET", "/invitations", nil)},
-		{"createInvitation", allowOwner(201), sendToProject("POST", "/invitations", testserver.JSON{"email": "luis@example.com"})},
-		{"createInvitations", allowOwner(201), sendToProject("POST", "/invitations/batch", testserver.JSON{"emails": []string{"luis@example.com"}})},
-		{"listInvitations", allowEveryone(200), sendTo("GET", "/invitations", nil)},
-		{"resendInvitation", allowOwner(200), sendToInvitation("POST", "/resend")},
-		{"revokeInvitation", allowOwner(204), sendToInvitation("DELETE", "")},
-		{"acceptInvitation", statuses{404, 404, 404, 404, 200, 404, 404}, sendToInvitation("POST", "/accept")},
-		{"declineInvitation", statuses{404, 404, 404, 404, 204, 404, 404}, sendToInvitation("POST", "/decline")},
+	{"listProjectInvitations", allowMembers(200), sendToProject("GET", "/invitations", nil)},
+	{"createInvitation", allowOwner(201), sendToProject("POST", "/invitations", testserver.JSON{"email": "luis@example.com"})},
+	{"createInvitations", allowOwner(201), sendToProject("POST", "/invitations/batch", testserver.JSON{"emails": []string{"luis@example.com"}})},
+	{"listInvitations", allowEveryone(200), sendTo("GET", "/invitations", nil)},
+	{"resendInvitation", allowOwner(200), sendToInvitation("POST", "/resend")},
+	{"revokeInvitation", allowOwner(204), sendToInvitation("DELETE", "")},
+	{"acceptInvitation", statuses{404, 404, 404, 404, 200, 404, 404}, sendToInvitation("POST", "/accept")},
+	{"declineInvitation", statuses{404, 404, 404, 404, 204, 404, 404}, sendToInvitation("POST", "/decline")},
 
-		{"listTags", allowMembers(200), sendToProject("GET", "/tags", nil)},
-		{"createTag", allowMembers(201), func(t *testing.T, f *fixture) request {
-			return sendToProject("POST", "/tags", testserver.JSON{"name": createTagName()})(t, f)
-		}},
-		{"updateTag", allowMembers(200), sendToNewTag("PATCH", testserver.JSON{"color": "#F4C724"})},
-		{"deleteTag", allowMembers(204), sendToNewTag("DELETE", nil)},
-	}...)
+	{"listTags", allowMembers(200), sendToProject("GET", "/tags", nil)},
+	{"createTag", allowMembers(201), func(t *testing.T, f *fixture) request {
+		return sendToProject("POST", "/tags", testserver.JSON{"name": createTagName()})(t, f)
+	}},
+	{"updateTag", allowMembers(200), sendToNewTag("PATCH", testserver.JSON{"color": "#F4C724"})},
+	{"deleteTag", allowMembers(204), sendToNewTag("DELETE", nil)},
 }

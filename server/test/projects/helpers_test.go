@@ -27,11 +27,6 @@ func getInvitationPath(invitation api.Invitation) string {
 	return "/invitations/" + invitation.ID.String()
 }
 
-func deleteProject(t *testing.T, owner *testserver.Client, project api.Project) {
-	t.Helper()
-	owner.Send(t, "DELETE", testserver.GetProjectPath(project), nil).RequireSuccess(t)
-}
-
 func assignTo(assignee *testserver.Client) testserver.JSON {
 	return testserver.JSON{"assigneeIds": []uuid.UUID{assignee.ID}}
 }

@@ -171,7 +171,7 @@ func TestListsArePagedByFiftyWithoutRepeats(t *testing.T) {
 	for index := range 51 {
 		owner.CreateTag(t, project, fmt.Sprint("Tag ", index))
 		owner.Invite(t, project, testserver.CreateEmail())
-		deleteProject(t, owner, owner.CreateProject(t, api.ProjectVisibilityPrivate))
+		owner.DeleteProject(t, owner.CreateProject(t, api.ProjectVisibilityPrivate))
 	}
 	for range 50 {
 		owner.CreateProject(t, api.ProjectVisibilityPrivate)

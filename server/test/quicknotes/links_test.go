@@ -126,7 +126,7 @@ func TestDeletedProjectsLinksStopWorking(t *testing.T) {
 	f := newFixture(t)
 	note := f.createNote(t, "link", "owner")
 
-	f.projectOwner.Send(t, http.MethodDelete, testserver.GetProjectPath(f.project), nil).RequireSuccess(t)
+	f.projectOwner.DeleteProject(t, f.project)
 
 	assert.Equal(t, http.StatusNotFound, f.getLinkStatus(t, note))
 }

@@ -10,7 +10,7 @@ import (
 	"tercet/server/test/testserver"
 )
 
-func TestLeaversProjectAndLinkNotesPassToProjectOwner(t *testing.T) {
+func TestFormerMembersProjectAndLinkNotesPassToProjectOwner(t *testing.T) {
 	f := newFixture(t)
 	notes := []api.QuickNote{f.createNote(t, "project", "owner"), f.createNote(t, "link", "owner")}
 
@@ -21,7 +21,7 @@ func TestLeaversProjectAndLinkNotesPassToProjectOwner(t *testing.T) {
 	}
 }
 
-func TestLeaversContributorsNotePassesToListedContributor(t *testing.T) {
+func TestFormerMembersContributorsNotePassesToListedContributor(t *testing.T) {
 	f := newFixture(t)
 	note := f.createNote(t, "contributors", "owner")
 
@@ -33,7 +33,7 @@ func TestLeaversContributorsNotePassesToListedContributor(t *testing.T) {
 	assert.NotEqual(t, note.ShareToken, transferred.ShareToken)
 }
 
-func TestLeaversUnlistedNoteIsHiddenUntilTheyRejoin(t *testing.T) {
+func TestFormerMembersUnlistedNoteIsHiddenUntilTheyRejoin(t *testing.T) {
 	f := newFixture(t)
 	note := f.author.CreateQuickNote(t, f.project, JSON{"viewScope": "contributors"})
 

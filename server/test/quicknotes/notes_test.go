@@ -51,7 +51,7 @@ func TestSaveRequiresVersion(t *testing.T) {
 func TestReplayedSaveIsNoConflict(t *testing.T) {
 	f := newFixture(t)
 	note := f.createNote(t, "project", "owner")
-	key := testserver.WithHeader("Idempotency-Key", uuid.NewString())
+	key := testserver.WithNewIdempotencyKey()
 	save := JSON{"version": note.Version, "title": "Renamed"}
 
 	first := testserver.Request[api.QuickNote](t, f.author, http.MethodPatch, testserver.GetQuickNotePath(note), save, key)

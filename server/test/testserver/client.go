@@ -40,6 +40,11 @@ func WithHeader(name, value string) RequestOption {
 	return func(request *http.Request) { request.Header.Set(name, value) }
 }
 
+// WithNewIdempotencyKey sets a random key, which is the same on every request that gets this option.
+func WithNewIdempotencyKey() RequestOption {
+	return WithHeader("Idempotency-Key", uuid.NewString())
+}
+
 // Anonymous returns a client without a token.
 func (s *Server) Anonymous() *Client {
 	return &Client{Server: s}

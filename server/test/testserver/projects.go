@@ -36,6 +36,12 @@ func (c *Client) GetProject(t testing.TB, project api.Project) api.Project {
 	return Request[api.Project](t, c, http.MethodGet, GetProjectPath(project), nil)
 }
 
+// DeleteProject deletes a project, restorably.
+func (c *Client) DeleteProject(t testing.TB, project api.Project) {
+	t.Helper()
+	c.Send(t, http.MethodDelete, GetProjectPath(project), nil).RequireSuccess(t)
+}
+
 // Invite invites email to a project.
 func (c *Client) Invite(t testing.TB, project api.Project, email string) api.Invitation {
 	t.Helper()

@@ -74,7 +74,7 @@ func TestImportNeedsOrderOfAmbiguousDates(t *testing.T) {
 
 func TestReplayedImportCreatesItemsOnce(t *testing.T) {
 	f := newFixture(t)
-	key := testserver.WithHeader("Idempotency-Key", uuid.NewString())
+	key := testserver.WithNewIdempotencyKey()
 
 	for range 2 {
 		sendFile(t, f.owner, f.path+"/imports", "Title\nBook the hall", key).RequireSuccess(t)

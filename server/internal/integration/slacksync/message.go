@@ -27,7 +27,6 @@ type storedMessage struct {
 	Text      string
 	// ItemID is nil before the import, and after the item is purged.
 	ItemID        *uuid.UUID
-	ImportedText  string
 	ImportedTitle string
 	ImportedBody  string
 }

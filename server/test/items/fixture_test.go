@@ -84,10 +84,6 @@ func setTimeZone(t *testing.T, client *testserver.Client, timeZone string) {
 	client.Send(t, "PATCH", "/me", JSON{"timeZone": timeZone}).RequireSuccess(t)
 }
 
-func withNewIdempotencyKey() testserver.RequestOption {
-	return testserver.WithHeader("Idempotency-Key", uuid.NewString())
-}
-
 func deleteTag(t *testing.T, client *testserver.Client, tag api.Tag) {
 	t.Helper()
 	client.Send(t, "DELETE", "/tags/"+tag.ID.String(), nil).RequireSuccess(t)
