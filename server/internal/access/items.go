@@ -20,15 +20,15 @@ func (m Member) RequireAttachmentDeletion(uploaderID, itemCreatorID uuid.UUID) e
 		"only its uploader, the item's creator or the project owner may delete an attachment")
 }
 
-// ProjectIDsOf is the uuid[] of the projects that userID can open.
-func ProjectIDsOf(userID uuid.UUID) clause.Expr {
+// SelectProjectIDs is the uuid[] of the projects that userID can open.
+func SelectProjectIDs(userID uuid.UUID) clause.Expr {
 	return gorm.Expr(`ARRAY(
 		SELECT memberships.project_id FROM memberships JOIN projects ON projects.id = memberships.project_id
 		WHERE memberships.user_id = ? AND memberships.status = 'active' AND projects.deleted_at IS NULL)`, userID)
 }
 
-// ItemsInProjectsOf is ItemsVisibleTo for a query that has no other way into the items table. The
+// BuildProjectItemsCondition is BuildVisibleItemsCondition for a query that has no other way into the items table. The
 // redundant project condition lets it use the indexes that start with project_id.
-func ItemsInProjectsOf(userID uuid.UUID) clause.Expr {
-	return gorm.Expr("(items.project_id = ANY(?) AND ?)", ProjectIDsOf(userID), ItemsVisibleTo(userID))
+func BuildProjectItemsCondition(userID uuid.UUID) clause.Expr {
+	return gorm.Expr("(items.project_id = ANY(?) AND ?)", SelectProjectIDs(userID), BuildVisibleItemsCondition(userID))
 }

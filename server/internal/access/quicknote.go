@@ -10,9 +10,9 @@ import (
 	"tercet/server/internal/apperror"
 )
 
-// QuickNotesVisibleTo is the condition on the table quick_notes for the notes that a user can view.
+// BuildVisibleNotesCondition is the condition on the table quick_notes for the notes that a user can view.
 // The project's visibility plays no part, and the project owner has no special right.
-func QuickNotesVisibleTo(userID uuid.UUID) clause.Expr {
+func BuildVisibleNotesCondition(userID uuid.UUID) clause.Expr {
 	return clause.Expr{
 		SQL: `(quick_notes.project_id IN (
 				SELECT memberships.project_id FROM memberships JOIN projects ON projects.id = memberships.project_id

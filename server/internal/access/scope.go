@@ -52,7 +52,7 @@ func NewScope(userID uuid.UUID, members ...Member) Scope {
 // an index condition, so the query must select its projects itself.
 func (s Scope) VisibleItem() clause.Expr {
 	return gorm.Expr("CASE WHEN items.project_id = ANY(?) THEN ? ELSE items.project_id = ANY(?) END",
-		s.RestrictedIDs, isParticipant(s.UserID), s.ProjectIDs)
+		s.RestrictedIDs, buildParticipantCondition(s.UserID), s.ProjectIDs)
 }
 
 // VisibleItems is VisibleItem for a query that has no other way into the items table.
@@ -63,7 +63,7 @@ func (s Scope) VisibleItems() clause.Expr {
 // RestrictedItems selects the visible items of RestrictedIDs. It starts from the user's own items,
 // so its cost does not depend on the size of those projects.
 func (s Scope) RestrictedItems() clause.Expr {
-	return isCreatedOrAssigned(s.UserID, s.RestrictedIDs)
+	return buildCreatedOrAssignedCondition(s.UserID, s.RestrictedIDs)
 }
 
 // PartitionVisibleItems is VisibleItems as up to two disjoint conditions, for a query that reads

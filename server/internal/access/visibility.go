@@ -25,7 +25,7 @@ func (m Member) VisibleItems() clause.Expr {
 	if m.SeesAllItems() {
 		return gorm.Expr("items.project_id = ?", m.ProjectID)
 	}
-	return gorm.Expr("(items.project_id = ? AND ?)", m.ProjectID, isCreatedOrAssigned(m.UserID, database.UUIDArray{m.ProjectID}))
+	return gorm.Expr("(items.project_id = ? AND ?)", m.ProjectID, buildCreatedOrAssignedCondition(m.UserID, database.UUIDArray{m.ProjectID}))
 }
 
 // VisibleItem is the condition for rows that another condition has already selected, such as by ID.
@@ -33,21 +33,21 @@ func (m Member) VisibleItem() clause.Expr {
 	if m.SeesAllItems() {
 		return m.VisibleItems()
 	}
-	return gorm.Expr("(items.project_id = ? AND ?)", m.ProjectID, isParticipant(m.UserID))
+	return gorm.Expr("(items.project_id = ? AND ?)", m.ProjectID, buildParticipantCondition(m.UserID))
 }
 
-func isParticipant(userID uuid.UUID) clause.Expr {
+func buildParticipantCondition(userID uuid.UUID) clause.Expr {
 	return gorm.Expr("(items.created_by = ? OR ? = ANY(items.assignee_ids))", userID, userID)
 }
 
-// ItemsVisibleTo is the condition for queries across projects. It also requires an active
+// BuildVisibleItemsCondition is the condition for queries across projects. It also requires an active
 // membership and a project that is not deleted.
-func ItemsVisibleTo(userID uuid.UUID) clause.Expr {
-	return gorm.Expr(ItemVisibilitySQL("?"), userID)
+func BuildVisibleItemsCondition(userID uuid.UUID) clause.Expr {
+	return gorm.Expr(BuildItemVisibilitySQL("?"), userID)
 }
 
-// ItemVisibilitySQL is ItemsVisibleTo for a user given by a constant SQL expression, such as a column.
-func ItemVisibilitySQL(userIDExpression string) string {
+// BuildItemVisibilitySQL is BuildVisibleItemsCondition for a user given by a constant SQL expression, such as a column.
+func BuildItemVisibilitySQL(userIDExpression string) string {
 	return `EXISTS (
 		SELECT FROM memberships viewer JOIN projects viewer_project ON viewer_project.id = viewer.project_id
 		WHERE viewer.project_id = items.project_id AND viewer.user_id = ` + userIDExpression + `
@@ -56,8 +56,8 @@ func ItemVisibilitySQL(userIDExpression string) string {
 				OR items.created_by = viewer.user_id OR viewer.user_id = ANY(items.assignee_ids)))`
 }
 
-// ItemsHiddenFromAnyMember matches the items of member's project that some active member cannot see.
-func ItemsHiddenFromAnyMember(member Member) clause.Expr {
+// BuildHiddenItemsCondition matches the items of member's project that some active member cannot see.
+func BuildHiddenItemsCondition(member Member) clause.Expr {
 	if member.Visibility == api.ProjectVisibilityTransparent {
 		return gorm.Expr("false")
 	}
@@ -66,7 +66,7 @@ func ItemsHiddenFromAnyMember(member Member) clause.Expr {
 		member.ProjectID, member.ProjectID, member.OwnerID)
 }
 
-func isCreatedOrAssigned(userID uuid.UUID, projectIDs database.UUIDArray) clause.Expr {
+func buildCreatedOrAssignedCondition(userID uuid.UUID, projectIDs database.UUIDArray) clause.Expr {
 	return gorm.Expr(`items.id IN (
 		SELECT created.id FROM items created WHERE created.created_by = ? AND created.project_id = ANY(?)
 		UNION SELECT item_id FROM item_assignees WHERE user_id = ? AND project_id = ANY(?))`,

@@ -25,7 +25,7 @@ func resolveMentions(
 	}
 	err = write.Tx.Raw(`
 		SELECT users.id, users.display_name FROM users, items
-		WHERE users.id = ANY(?) AND items.id = ? AND `+access.ItemVisibilitySQL("users.id")+`
+		WHERE users.id = ANY(?) AND items.id = ? AND `+access.BuildItemVisibilitySQL("users.id")+`
 		ORDER BY users.display_name, users.id`,
 		database.UUIDArray(userIDs), itemID).Scan(&mentions).Error
 	if err != nil {

@@ -98,7 +98,7 @@ func (e *Export) visitQuickNotes(visit func(api.ExportedQuickNote) error) error 
 		}
 		err := e.db.Table("quick_notes").
 			Select("id, title, content_html, ARRAY(SELECT tag_id FROM quick_note_tags WHERE note_id = quick_notes.id) AS tag_ids").
-			Where("project_id = ? AND id > ?", e.member.ProjectID, afterID).Where(access.QuickNotesVisibleTo(e.member.UserID)).
+			Where("project_id = ? AND id > ?", e.member.ProjectID, afterID).Where(access.BuildVisibleNotesCondition(e.member.UserID)).
 			Order("id").Limit(quickNoteBatchSize).Find(&notes).Error
 		if err != nil {
 			return fmt.Errorf("load quick notes for export: %w", err)

@@ -43,12 +43,12 @@ func queryVisible(db *gorm.DB, userID uuid.UUID) *gorm.DB {
 		Select(`filters.*, projects.owner_id AS project_owner_id, memberships.can_manage_project_filters,
 			default_filters.user_id IS NOT NULL AS is_default,
 			ARRAY(SELECT name FROM tags WHERE id = ANY(filters.tag_ids) AND project_id = ANY(?)
-				ORDER BY normalized_name) AS tag_names`, access.ProjectIDsOf(userID)).
+				ORDER BY normalized_name) AS tag_names`, access.SelectProjectIDs(userID)).
 		Joins("LEFT JOIN projects ON projects.id = filters.project_id").
 		Joins("LEFT JOIN memberships ON memberships.project_id = filters.project_id AND memberships.user_id = ?", userID).
 		Joins("LEFT JOIN default_filters ON default_filters.filter_id = filters.id AND default_filters.user_id = ?", userID).
 		Where("(filters.project_id = ANY(?) OR (filters.project_id IS NULL AND filters.owner_id = ?))",
-			access.ProjectIDsOf(userID), userID).
+			access.SelectProjectIDs(userID), userID).
 		Where("(filters.scope = 'project' OR filters.owner_id = ?)", userID)
 }
 
@@ -106,7 +106,7 @@ func expandTagsByName(db *gorm.DB, userID uuid.UUID, tagIDs []uuid.UUID) ([]uuid
 	if len(tagIDs) == 0 {
 		return nil, nil
 	}
-	projectIDs := access.ProjectIDsOf(userID)
+	projectIDs := access.SelectProjectIDs(userID)
 	var equallyNamedIDs []uuid.UUID
 	err := db.Raw(`
 		SELECT id FROM tags WHERE project_id = ANY(?) AND normalized_name IN (

@@ -73,7 +73,7 @@ func (s *Service) CountMatches(ctx context.Context, actor access.Actor, params a
 	if criteria.TagIDs, err = expandTagsByName(db, actor.ID, criteria.TagIDs); err != nil {
 		return 0, err
 	}
-	return item.Count(db, access.ItemsInProjectsOf(actor.ID), criteria.BuildCondition(viewer))
+	return item.Count(db, access.BuildProjectItemsCondition(actor.ID), criteria.BuildCondition(viewer))
 }
 
 func (s *Service) get(ctx context.Context, actor access.Actor, filterID uuid.UUID) (api.Filter, error) {

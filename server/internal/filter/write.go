@@ -177,7 +177,7 @@ func (w filterWrite) validateTags(tagIDs []uuid.UUID) error {
 	}
 	var foreignIDs []uuid.UUID
 	err := w.tx.Raw("SELECT id FROM tags WHERE id = ANY(?) AND project_id <> ALL(?)",
-		database.UUIDArray(tagIDs), access.ProjectIDsOf(w.userID)).Scan(&foreignIDs).Error
+		database.UUIDArray(tagIDs), access.SelectProjectIDs(w.userID)).Scan(&foreignIDs).Error
 	if err != nil || len(foreignIDs) == 0 {
 		return err
 	}

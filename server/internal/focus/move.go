@@ -40,7 +40,7 @@ func (s *Service) MoveOverdue(ctx context.Context, actor access.Actor) (int, err
 	}
 	err = db.Raw(`
 		SELECT project_id, array_agg(id) AS item_ids FROM items
-		WHERE project_id = ANY(?) AND ? GROUP BY project_id`, access.ProjectIDsOf(actor.ID), isMovable).Scan(&projects).Error
+		WHERE project_id = ANY(?) AND ? GROUP BY project_id`, access.SelectProjectIDs(actor.ID), isMovable).Scan(&projects).Error
 	if err != nil {
 		return 0, fmt.Errorf("list overdue items: %w", err)
 	}

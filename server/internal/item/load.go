@@ -17,7 +17,7 @@ var notDeleted = gorm.Expr("items.deleted_at IS NULL")
 
 // BuildVisibleCondition selects the items that userID sees in any project, deleted ones aside.
 func BuildVisibleCondition(userID uuid.UUID) clause.Expr {
-	return sqlexpr.And(notDeleted, access.ItemsVisibleTo(userID))
+	return sqlexpr.And(notDeleted, access.BuildVisibleItemsCondition(userID))
 }
 
 // LoadVisible returns the item if userID sees it and it is not deleted.

@@ -31,7 +31,7 @@ type Change struct {
 
 // IsRescheduled reports whether an update changed the item's dates.
 func (c Change) IsRescheduled() bool {
-	return c.Before != nil && !c.Before.Schedule.Equal(c.After.Schedule)
+	return c.Before != nil && !c.Before.Equal(c.After.Schedule)
 }
 
 // ListAddedAssigneeIDs returns the assignees that the item did not have before.

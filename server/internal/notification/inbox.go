@@ -62,7 +62,7 @@ func queryVisible(db *gorm.DB, userID uuid.UUID) *gorm.DB {
 		Joins("JOIN projects ON projects.id = notifications.project_id AND projects.deleted_at IS NULL").
 		Joins("LEFT JOIN items ON items.id = notifications.item_id").
 		Where("notifications.user_id = ? AND items.deleted_at IS NULL", userID).
-		Where("(notifications.item_id IS NULL OR ?)", access.ItemsVisibleTo(userID))
+		Where("(notifications.item_id IS NULL OR ?)", access.BuildVisibleItemsCondition(userID))
 }
 
 func queryEntries(db *gorm.DB, userID uuid.UUID) *gorm.DB {

@@ -85,7 +85,7 @@ func (s *Service) Record(tx *database.Tx, now time.Time, drafts []Draft) error {
 		SELECT id, user_id, kind, project_id, item_id, comment_id, invitation_id, actor_id, status, alert_id, ?
 		FROM json_populate_recordset(NULL::notifications, ?::json) AS draft
 		WHERE item_id IS NULL OR (
-			SELECT `+access.ItemVisibilitySQL("draft.user_id")+` FROM items
+			SELECT `+access.BuildItemVisibilitySQL("draft.user_id")+` FROM items
 			WHERE items.id = draft.item_id AND items.deleted_at IS NULL)
 		RETURNING id AS notification_id, user_id`, now, string(encodedRecords)).Scan(&stored).Error
 	if err != nil {

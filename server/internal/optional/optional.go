@@ -14,6 +14,14 @@ func Get[T any](pointer *T) T {
 	return value
 }
 
+// GetOrDefault returns the value of pointer, or defaultValue for nil.
+func GetOrDefault[T any](pointer *T, defaultValue T) T {
+	if pointer == nil {
+		return defaultValue
+	}
+	return *pointer
+}
+
 // Assign stores the value of source in target, unless source is nil.
 func Assign[T any](target, source *T) {
 	if source != nil {

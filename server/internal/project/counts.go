@@ -57,7 +57,7 @@ func (s *Service) PreviewTransparency(ctx context.Context, actor access.Actor, p
 	if err := member.RequireOwner(); err != nil {
 		return preview, err
 	}
-	err = db.Raw("SELECT count(*) FROM items WHERE deleted_at IS NULL AND ?", access.ItemsHiddenFromAnyMember(member)).
+	err = db.Raw("SELECT count(*) FROM items WHERE deleted_at IS NULL AND ?", access.BuildHiddenItemsCondition(member)).
 		Scan(&preview.RevealedItemCount).Error
 	return preview, err
 }

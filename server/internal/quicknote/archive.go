@@ -8,6 +8,7 @@ import (
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
+	"tercet/server/internal/optional"
 )
 
 const (
@@ -24,7 +25,7 @@ func shouldArchive(note quickNote, content api.QuickNoteContent, authorID *uuid.
 		return false
 	}
 	deletedBytes := countReplacedBytes(note.ContentHTML, content.ContentHTML)
-	return getOrDefault(note.UpdatedBy, uuid.Nil) != getOrDefault(authorID, uuid.Nil) ||
+	return optional.GetOrDefault(note.UpdatedBy, uuid.Nil) != optional.GetOrDefault(authorID, uuid.Nil) ||
 		now.Sub(note.ArchivedAt) >= archiveInterval ||
 		deletedBytes >= min(largeDeletionBytes, len(note.ContentHTML)/2)
 }

@@ -10,6 +10,7 @@ import (
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
+	"tercet/server/internal/optional"
 	"tercet/server/internal/searchtext"
 )
 
@@ -42,8 +43,8 @@ func (e contentEdit) apply(write *access.Write, note quickNote, authorID *uuid.U
 			fmt.Sprintf("version %d is stale; the current version is %d", e.baseVersion, note.Version))
 	}
 	content := api.QuickNoteContent{
-		Title:       getOrDefault(e.title, note.Title),
-		ContentHTML: getOrDefault(e.contentHTML, note.ContentHTML),
+		Title:       optional.GetOrDefault(e.title, note.Title),
+		ContentHTML: optional.GetOrDefault(e.contentHTML, note.ContentHTML),
 	}
 	if content.Title == note.Title && content.ContentHTML == note.ContentHTML {
 		return nil

@@ -46,7 +46,7 @@ const (
 
 // selectVisibleNote returns the query for one note, which is empty unless the user can view it.
 func selectVisibleNote(db *gorm.DB, noteID, userID uuid.UUID) *gorm.DB {
-	return db.Where("id = ?", noteID).Where(access.QuickNotesVisibleTo(userID))
+	return db.Where("id = ?", noteID).Where(access.BuildVisibleNotesCondition(userID))
 }
 
 // loadNote returns the note that query selects, or a 404 error.
@@ -123,11 +123,4 @@ func toAuthor(userID *uuid.UUID, displayName string) *api.UserSummary {
 		return nil
 	}
 	return &api.UserSummary{ID: *userID, DisplayName: displayName}
-}
-
-func getOrDefault[T any](pointer *T, fallback T) T {
-	if pointer == nil {
-		return fallback
-	}
-	return *pointer
 }

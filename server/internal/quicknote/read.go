@@ -49,7 +49,7 @@ func listVisibleNotes(query *gorm.DB, userID uuid.UUID, cursor *string, limit in
 		query = query.Where("(updated_at, id) < (?, ?)", key.Time, key.ID)
 	}
 	var notes []quickNote
-	err = query.Where(access.QuickNotesVisibleTo(userID)).Order("updated_at DESC, id DESC").Limit(limit).Find(&notes).Error
+	err = query.Where(access.BuildVisibleNotesCondition(userID)).Order("updated_at DESC, id DESC").Limit(limit).Find(&notes).Error
 	if err != nil {
 		return nil, fmt.Errorf("list quick notes: %w", err)
 	}

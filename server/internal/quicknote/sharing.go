@@ -9,6 +9,7 @@ import (
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
+	"tercet/server/internal/optional"
 )
 
 const shareTokenBytes = 32
@@ -43,7 +44,7 @@ func updateSharing(write *access.Write, note quickNote, request api.UpdateQuickN
 		return nil, err
 	}
 
-	viewScope := getOrDefault(request.ViewScope, note.ViewScope)
+	viewScope := optional.GetOrDefault(request.ViewScope, note.ViewScope)
 	editScope, shareToken := note.EditScope, note.ShareToken
 	if note.getSharing().HasLink() && viewScope != api.QuickNoteViewScopeLink {
 		// A link that was turned off must stay dead when the note is shared again.
@@ -52,9 +53,9 @@ func updateSharing(write *access.Write, note quickNote, request api.UpdateQuickN
 			editScope = api.QuickNoteEditScopeListed
 		}
 	} else {
-		shareToken = getOrDefault(request.ShareToken, shareToken)
+		shareToken = optional.GetOrDefault(request.ShareToken, shareToken)
 	}
-	editScope = getOrDefault(request.EditScope, editScope)
+	editScope = optional.GetOrDefault(request.EditScope, editScope)
 	if err := validateScopes(viewScope, editScope); err != nil {
 		return nil, err
 	}
@@ -68,7 +69,7 @@ func updateSharing(write *access.Write, note quickNote, request api.UpdateQuickN
 
 func authorizeSharing(member access.Member, note quickNote, request api.UpdateQuickNoteRequest) error {
 	changesOnlyLink := request.EditScope == nil && request.EditorIds == nil &&
-		getOrDefault(request.ViewScope, note.ViewScope) != api.QuickNoteViewScopeContributors
+		optional.GetOrDefault(request.ViewScope, note.ViewScope) != api.QuickNoteViewScopeContributors
 	if changesOnlyLink {
 		return note.getSharing().RequireLinkControl(member)
 	}

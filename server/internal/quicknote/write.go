@@ -22,8 +22,8 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, projectID uuid
 		ID:         idempotency.ResolveID(ctx, request.ID),
 		ProjectID:  projectID,
 		OwnerID:    actor.ID,
-		EditScope:  getOrDefault(request.EditScope, api.QuickNoteEditScopeOwner),
-		ShareToken: getOrDefault(request.ShareToken, generateShareToken()),
+		EditScope:  optional.GetOrDefault(request.EditScope, api.QuickNoteEditScopeOwner),
+		ShareToken: optional.GetOrDefault(request.ShareToken, generateShareToken()),
 		Version:    1,
 		UpdatedBy:  &actor.ID,
 	}
@@ -31,7 +31,7 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, projectID uuid
 
 	var skipped skippedIDs
 	err = s.platform.Locker.Write(ctx, projectID, actor.ID, func(write *access.Write) error {
-		note.ViewScope = getOrDefault(request.ViewScope, getDefaultViewScope(write.Member.Visibility))
+		note.ViewScope = optional.GetOrDefault(request.ViewScope, getDefaultViewScope(write.Member.Visibility))
 		note.UpdatedAt, note.ArchivedAt = write.Now, write.Now
 		if err := validateScopes(note.ViewScope, note.EditScope); err != nil {
 			return err

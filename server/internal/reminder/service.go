@@ -54,7 +54,7 @@ func (s *Service) List(ctx context.Context, actor access.Actor, itemID uuid.UUID
 func (s *Service) ListUpcoming(ctx context.Context, actor access.Actor, cursor *string) (api.ReminderPage, error) {
 	query := queryReminders(s.platform.DB.WithContext(ctx)).
 		Where("NOT reminders.sent").Where(canFireSQL).Where("? = ANY("+recipientsSQL+")", actor.ID).
-		Where(access.ItemsVisibleTo(actor.ID))
+		Where(access.BuildVisibleItemsCondition(actor.ID))
 	return listPage(query, cursor)
 }
 
