@@ -20,10 +20,14 @@ export function useUpdateProfile() {
   });
 }
 
+/** Counts refused entries too, since each holds the only copy of its typed text. */
+export function useUnsavedCount(): number {
+  return useQueueState(({ entries }) => entries.length);
+}
+
 /** `signOut` warns first when it would discard changes that have not reached the server. */
 export function useSignOut() {
-  // A refused entry counts too, since it holds the only copy of its typed text.
-  const unsavedCount = useQueueState(({ entries }) => entries.length);
+  const unsavedCount = useUnsavedCount();
   const sessionActions = useSessionActions();
   const { mutate, isPending } = useMutation({
     mutationFn: () => sessionActions.signOut(),

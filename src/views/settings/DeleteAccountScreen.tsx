@@ -13,18 +13,22 @@ import {
   Text,
 } from '../../components/ui';
 import { useProjects } from '../../hooks/projects/useProjects';
-import { useDeleteAccount } from '../../hooks/settings/useAccountMutations';
+import { useDeleteAccount, useUnsavedCount } from '../../hooks/settings/useAccountMutations';
 import { formatCount } from '../../utils/text';
 
 export function DeleteAccountScreen() {
   const { projects, isLoading, error, refresh } = useProjects();
   const deletion = useDeleteAccount();
+  const unsavedCount = useUnsavedCount();
   const ownedProjects = projects.filter(({ role }) => role === 'owner');
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
       title: 'Delete your account for good?',
-      message: 'This can’t be undone.',
+      message:
+        unsavedCount > 0
+          ? `This can’t be undone, and ${formatCount(unsavedCount, 'unsynced change')} will be lost.`
+          : 'This can’t be undone.',
       confirmLabel: 'Delete account',
       destructive: true,
     });

@@ -15,12 +15,25 @@ jest.mock('expo-localization', () => {
   return { ...localization, useCalendars: () => [{ timeZone: 'America/New_York' }] };
 });
 
-function SettingsWithEdit(props) {
+function CreateProjectButton() {
   const { createProject } = useProjectMutations();
+  return <Button label="Edit" onPress={() => createProject({ name: 'Choir' })} />;
+}
+
+function SettingsWithEdit(props) {
   return (
     <>
-      <Button label="Edit" onPress={() => createProject({ name: 'Choir' })} />
+      <CreateProjectButton />
       <SettingsScreen {...props} />
+    </>
+  );
+}
+
+function DeleteAccountWithEdit() {
+  return (
+    <>
+      <CreateProjectButton />
+      <DeleteAccountScreen />
     </>
   );
 }
@@ -95,6 +108,18 @@ describe('account deletion', () => {
 
     expect(await screen.findByRole('button', { name: 'Delete Spring Fair' })).toBeEnabled();
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
+  test('its confirmation counts the changes that have not synced', async () => {
+    const backend = createFakeBackend().seed({ projects: [] });
+    backend.refuse('POST /projects', 403, 'permission_denied');
+    await renderScreen(DeleteAccountWithEdit, { backend });
+    await pressControl('Edit');
+    await screen.findByRole('button', { name: 'Review' });
+
+    await pressControl('Delete my account');
+
+    expect(await screen.findByText(/1 unsynced change will be lost/)).toBeOnTheScreen();
   });
 
   test('a project without contributors cannot be transferred', async () => {
