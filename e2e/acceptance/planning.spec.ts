@@ -88,7 +88,7 @@ test('the default filter matches tags by name across projects, and Focus counts 
   const page = await openPhone(ana);
   await openTab(page, 'Focus');
 
-  await page.getByRole('button', { name: 'Filter: My Taks' }).click();
+  await page.getByRole('button', { name: 'Filter: My items' }).click();
   await page.getByRole('radio', { name: 'Venues' }).click();
 
   await expect(page.getByText('“Venues” hides 1 Tak')).toBeVisible();

@@ -29,7 +29,7 @@ test('focus', async ({ openPhone }) => {
   await getTitleInput(page).fill('');
   await closeSheet(page);
 
-  await pressButton(page, 'Filter: My Taks');
+  await pressButton(page, 'Filter: My items');
   await captureAfter(page, 'Show in Focus', 'focus/choose-filter');
   await page.context().setOffline(true);
   await page.getByRole('radio', { name: 'Venue' }).click();

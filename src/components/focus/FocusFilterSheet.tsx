@@ -7,7 +7,7 @@ import { describeFilter } from '../../utils/filters/describeFilter';
 import { runReportingErrors } from '../../utils/runReportingErrors';
 import { ListRow, RadioRow, Sheet } from '../ui';
 
-export const OWN_ITEMS_LABEL = 'My Taks';
+export const OWN_ITEMS_LABEL = 'My items';
 
 /** Chooses the user's default filter. */
 export function FocusFilterSheet({ onClose }: { onClose: () => void }) {

@@ -85,7 +85,7 @@ test('choosing a default filter offline applies it and counts what it hides', as
   await screen.findByText('Pay the deposit');
   act(() => backend.setOnline(false));
 
-  await pressControl('Filter: My Taks');
+  await pressControl('Filter: My items');
   await pressControl('Meetings', 'radio');
 
   expect(await screen.findByText('“Meetings” hides 1 Tak')).toBeOnTheScreen();
