@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 )
 
@@ -46,7 +47,7 @@ func (q *Queue) RunDueJobs(ctx context.Context) error {
 		for _, id := range dueIDs {
 			if !attemptedIDs[id] {
 				attemptedIDs[id] = true
-				errs = append(errs, q.executeJob(ctx, id))
+				errs = append(errs, q.executeBatch(ctx, []uuid.UUID{id}, semaphore.NewWeighted(1)))
 			}
 		}
 		if err != nil || len(attemptedIDs) == previousCount {
@@ -55,43 +56,42 @@ func (q *Queue) RunDueJobs(ctx context.Context) error {
 	}
 }
 
-// executeJob makes one attempt at a job, unless it is finished, leased or not due.
-func (q *Queue) executeJob(ctx context.Context, id uuid.UUID) error {
-	now := q.clock.Now()
-	var job leasedJob
-	result := q.db.WithContext(ctx).Raw(`
-		UPDATE outbox SET run_at = ?, attempt_count = attempt_count + 1, dispatched_at = NULL
-		WHERE id = ? AND run_at <= ? AND failed_at IS NULL
-		RETURNING id, kind, payload, attempt_count`, now.Add(leaseDuration), id, now).Scan(&job)
-	if result.Error != nil || result.RowsAffected == 0 {
-		return result.Error
-	}
-
-	start := time.Now()
-	handlerErr := q.callHandler(ctx, job)
-	q.metrics.ObserveJob(job.Kind, handlerErr, time.Since(start))
-	// The outcome is recorded during shutdown too, so that a finished job is not repeated.
-	ctx = context.WithoutCancel(ctx)
+// attemptJob runs a leased job. After a failure it schedules the retry; after a success the caller
+// must delete the job.
+func (q *Queue) attemptJob(ctx context.Context, job leasedJob, handlerSlots *semaphore.Weighted) error {
+	handlerErr := q.renewLeaseDuring(ctx, job, func() error {
+		if err := handlerSlots.Acquire(ctx, 1); err != nil {
+			return err
+		}
+		defer handlerSlots.Release(1)
+		start := time.Now()
+		err := q.callHandler(ctx, job)
+		q.metrics.ObserveJob(job.Kind, err, time.Since(start))
+		return err
+	})
 	if handlerErr == nil {
-		return q.db.WithContext(ctx).Exec("DELETE FROM outbox WHERE id = ?", id).Error
+		return nil
 	}
-	err := q.selectLeased(ctx, job).Updates(planRetry(handlerErr, job.AttemptCount, q.clock.Now())).Error
-	return errors.Join(fmt.Errorf("job %s %s, attempt %d: %w", job.Kind, id, job.AttemptCount, handlerErr), err)
+	// The failure is recorded during shutdown too.
+	err := q.selectLeased(context.WithoutCancel(ctx), job).Updates(planRetry(handlerErr, job.AttemptCount, q.clock.Now())).Error
+	return errors.Join(fmt.Errorf("job %s %s, attempt %d: %w", job.Kind, job.ID, job.AttemptCount, handlerErr), err)
 }
 
-// callHandler runs the job's handler, and renews the lease until it returns.
 func (q *Queue) callHandler(ctx context.Context, job leasedJob) error {
 	handle, ok := q.handlers[job.Kind]
 	if !ok {
 		// During a deployment, a newer worker may know the kind.
 		return errors.New("no handler is registered")
 	}
-	handlerCtx, cancel := context.WithTimeout(ctx, jobTimeout)
+	ctx, cancel := context.WithTimeout(ctx, jobTimeout)
 	defer cancel()
+	return recoverPanic(func() error { return handle(ctx, []byte(job.Payload)) })
+}
+
+// renewLeaseDuring calls run, and renews the job's lease until it returns.
+func (q *Queue) renewLeaseDuring(ctx context.Context, job leasedJob, run func() error) error {
 	outcome := make(chan error, 1)
-	go func() {
-		outcome <- recoverPanic(func() error { return handle(handlerCtx, []byte(job.Payload)) })
-	}()
+	go func() { outcome <- run() }()
 
 	for {
 		select {

@@ -2,8 +2,10 @@ package jobs
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
+	"slices"
 	"sync"
 	"time"
 
@@ -11,9 +13,13 @@ import (
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
+	"golang.org/x/sync/semaphore"
+
+	"tercet/server/internal/optional"
 )
 
 const (
+	taskType          = "outbox"
 	pollInterval      = 250 * time.Millisecond
 	taskCheckInterval = 100 * time.Millisecond
 	enqueueTimeout    = time.Second
@@ -22,7 +28,7 @@ const (
 	// redispatchDelay is how long a job that Redis has lost waits to be dispatched again.
 	redispatchDelay   = 10 * time.Second
 	dispatchBatchSize = 200
-	// uniquenessPeriod is how long an attempt that still waits in Redis is not queued a second time.
+	// uniquenessPeriod is how long a batch that still waits in Redis is not queued a second time.
 	uniquenessPeriod = time.Minute
 	// coalescingDelay lets the jobs of many requests share one dispatch.
 	coalescingDelay = 20 * time.Millisecond
@@ -30,22 +36,25 @@ const (
 
 // Worker runs a queue's jobs and periodic tasks. Any number of workers can share a database.
 type Worker struct {
-	queue        *Queue
-	redis        redis.UniversalClient
-	client       *asynq.Client
-	queueName    string
-	concurrency  int
+	queue       *Queue
+	redis       redis.UniversalClient
+	client      *asynq.Client
+	queueName   string
+	concurrency int
+	// handlerSlots limits the running handlers of all batches to concurrency.
+	handlerSlots *semaphore.Weighted
 	redisRetryAt time.Time
 }
 
 // NewWorker returns a Worker. namespace separates deployments that share one Redis.
 func NewWorker(queue *Queue, redisClient redis.UniversalClient, namespace string, concurrency int) *Worker {
 	return &Worker{
-		queue:       queue,
-		redis:       redisClient,
-		client:      asynq.NewClientFromRedisClient(redisClient),
-		queueName:   namespace,
-		concurrency: concurrency,
+		queue:        queue,
+		redis:        redisClient,
+		client:       asynq.NewClientFromRedisClient(redisClient),
+		queueName:    namespace,
+		concurrency:  concurrency,
+		handlerSlots: semaphore.NewWeighted(int64(concurrency)),
 	}
 }
 
@@ -88,8 +97,10 @@ func (w *Worker) repeat(ctx context.Context, interval time.Duration, signal <-ch
 	}
 }
 
+// dueJob is an element of a task's payload, which is also the task's identity.
 type dueJob struct {
-	ID           uuid.UUID
+	ID uuid.UUID
+	// AttemptCount keeps the attempt after a killed worker's from being taken for a duplicate.
 	AttemptCount int
 }
 
@@ -114,26 +125,27 @@ func (w *Worker) dispatchDueJobs(ctx context.Context) error {
 	}
 }
 
-// dispatch hands jobs to asynq, and runs them in this process while Redis is unavailable.
+// dispatch hands jobs to asynq, and runs them in this process while Redis is unavailable. A batch
+// has no more jobs than an idle worker starts at once.
 func (w *Worker) dispatch(ctx context.Context, dueJobs []dueJob) {
-	var localJobs errgroup.Group
-	localJobs.SetLimit(w.concurrency)
-	for _, job := range dueJobs {
-		if !w.tryEnqueue(ctx, job) {
-			localJobs.Go(func() error { return w.runJob(ctx, job.ID) })
+	var localBatches errgroup.Group
+	localBatches.SetLimit(w.concurrency)
+	for batch := range slices.Chunk(dueJobs, w.concurrency) {
+		if !w.tryEnqueue(ctx, batch) {
+			localBatches.Go(func() error { return w.runBatch(ctx, batch) })
 		}
 	}
-	_ = localJobs.Wait() // runJob logs its errors.
+	_ = localBatches.Wait() // runBatch logs its errors.
 }
 
-func (w *Worker) tryEnqueue(ctx context.Context, job dueJob) bool {
+func (w *Worker) tryEnqueue(ctx context.Context, batch []dueJob) bool {
 	if time.Now().Before(w.redisRetryAt) {
 		return false
 	}
 	ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
 	defer cancel()
-	// The type is part of a task's identity, so the attempt after a killed worker's is no duplicate.
-	task := asynq.NewTask(fmt.Sprint("outbox:", job.AttemptCount), job.ID[:])
+	payload, _ := json.Marshal(batch) // UUIDs and integers always encode.
+	task := asynq.NewTask(taskType, payload)
 	_, err := w.client.EnqueueContext(ctx, task, asynq.Queue(w.queueName), asynq.MaxRetry(0), asynq.Unique(uniquenessPeriod))
 	if errors.Is(err, asynq.ErrDuplicateTask) {
 		return true
@@ -146,16 +158,17 @@ func (w *Worker) tryEnqueue(ctx context.Context, job dueJob) bool {
 }
 
 func (w *Worker) handleTask(ctx context.Context, task *asynq.Task) error {
-	id, err := uuid.FromBytes(task.Payload())
-	if err != nil {
-		return fmt.Errorf("decode job ID: %w", err)
+	var batch []dueJob
+	if err := json.Unmarshal(task.Payload(), &batch); err != nil {
+		return fmt.Errorf("decode job batch: %w", err)
 	}
-	return w.runJob(ctx, id)
+	return w.runBatch(ctx, batch)
 }
 
-// runJob always returns nil, since the outbox and not its caller retries a failed job.
-func (w *Worker) runJob(ctx context.Context, id uuid.UUID) error {
-	if err := w.queue.executeJob(ctx, id); err != nil {
+// runBatch always returns nil, since the outbox and not its caller retries a failed job.
+func (w *Worker) runBatch(ctx context.Context, batch []dueJob) error {
+	ids := optional.MapList(batch, func(job dueJob) uuid.UUID { return job.ID })
+	if err := w.queue.executeBatch(ctx, ids, w.handlerSlots); err != nil {
 		w.queue.logger.Warn("job attempt failed", "error", err)
 	}
 	return nil

@@ -3,7 +3,6 @@ package notification
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -13,6 +12,11 @@ import (
 )
 
 const pushJobKind = "push.send"
+
+// pushAllowedCondition matches a notification unless its user has turned off pushes or muted its kind.
+const pushAllowedCondition = `NOT EXISTS (
+	SELECT FROM notification_settings settings WHERE settings.user_id = notifications.user_id
+		AND (NOT settings.push_enabled OR settings.muted_kinds @> to_jsonb(notifications.kind)))`
 
 type pushJob struct {
 	NotificationID uuid.UUID `json:"notificationId"`
@@ -30,16 +34,13 @@ var statusActions = map[api.ItemStatus]string{
 func (s *Service) sendPush(ctx context.Context, job pushJob) error {
 	var entries []entry
 	err := queryEntries(database.CachePlans(s.platform.DB.WithContext(ctx)), job.UserID).
-		Where("notifications.id = ? AND NOT notifications.read", job.NotificationID).Find(&entries).Error
+		Where("notifications.id = ? AND NOT notifications.read", job.NotificationID).
+		Where(pushAllowedCondition).Find(&entries).Error
 	if err != nil {
 		return fmt.Errorf("load notification %s: %w", job.NotificationID, err)
 	}
 	if len(entries) == 0 {
 		return nil
-	}
-	settings, err := s.GetSettings(ctx, job.UserID)
-	if err != nil || !settings.PushEnabled || slices.Contains(settings.MutedKinds, entries[0].Kind) {
-		return err
 	}
 	return s.sender.Send(ctx, job.UserID, entries[0].toAlert())
 }
