@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tercet/server/internal/clock"
 	"tercet/server/internal/database"
@@ -80,13 +81,30 @@ func (q *Queue) EnqueueAt(tx *database.Tx, runAt time.Time, kind string, payload
 	if err != nil {
 		return fmt.Errorf("enqueue %s: %w", kind, err)
 	}
-	tx.AfterCommit(func() {
-		select {
-		case q.enqueued <- struct{}{}:
-		default:
-		}
-	})
+	tx.AfterCommit(q.wakeWorker)
 	return nil
+}
+
+// EnqueueReturning executes statement and, in the same round trip, stores one job per row that it
+// returns. It returns the payloads, whose JSON names must be the names of the returned columns.
+func EnqueueReturning[Payload any](queue *Queue, tx *database.Tx, kind string, statement clause.Expr) ([]Payload, error) {
+	query := tx.Raw(`
+		WITH returned AS (?)
+		INSERT INTO outbox (id, kind, payload, run_at)
+		SELECT gen_random_uuid(), ?, to_jsonb(returned), ? FROM returned
+		RETURNING payload`, statement, kind, queue.clock.Now())
+	payloads, err := database.ScanRows(query, 1, func(payload *Payload) []any { return []any{database.NewJSONScanner(payload)} })
+	if len(payloads) > 0 {
+		tx.AfterCommit(queue.wakeWorker)
+	}
+	return payloads, err
+}
+
+func (q *Queue) wakeWorker() {
+	select {
+	case q.enqueued <- struct{}{}:
+	default:
+	}
 }
 
 // DeleteExpired deletes the failed jobs that are past their retention period.

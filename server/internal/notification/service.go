@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
@@ -78,8 +79,7 @@ func (s *Service) Record(tx *database.Tx, now time.Time, drafts []Draft) error {
 		return fmt.Errorf("encode notifications: %w", err)
 	}
 
-	var stored []pushJob
-	err = tx.Raw(`
+	pushJobs, err := jobs.EnqueueReturning[pushJob](s.platform.Jobs, tx, pushJobKind, gorm.Expr(`
 		INSERT INTO notifications
 			(id, user_id, kind, project_id, item_id, comment_id, invitation_id, actor_id, status, alert_id, created_at)
 		SELECT id, user_id, kind, project_id, item_id, comment_id, invitation_id, actor_id, status, alert_id, ?
@@ -87,27 +87,20 @@ func (s *Service) Record(tx *database.Tx, now time.Time, drafts []Draft) error {
 		WHERE item_id IS NULL OR (
 			SELECT `+access.BuildItemVisibilitySQL("draft.user_id")+` FROM items
 			WHERE items.id = draft.item_id AND items.deleted_at IS NULL)
-		RETURNING id AS notification_id, user_id`, now, string(encodedRecords)).Scan(&stored).Error
+		RETURNING id AS "notificationId", user_id AS "userId"`, now, string(encodedRecords)))
 	if err != nil {
 		return fmt.Errorf("insert %d notifications: %w", len(records), err)
 	}
-	return s.schedulePushes(tx, stored)
+	tx.AfterCommit(func() { s.publishInboxChanges(pushJobs) })
+	return nil
 }
 
-func (s *Service) schedulePushes(tx *database.Tx, pushJobs []pushJob) error {
-	if len(pushJobs) == 0 {
-		return nil
-	}
-	payloads := make([]any, len(pushJobs))
+func (s *Service) publishInboxChanges(pushJobs []pushJob) {
 	recipientIDs := map[uuid.UUID]struct{}{}
-	for index, job := range pushJobs {
-		payloads[index] = job
+	for _, job := range pushJobs {
 		recipientIDs[job.UserID] = struct{}{}
 	}
-	tx.AfterCommit(func() {
-		for userID := range recipientIDs {
-			s.platform.Live.PublishResourceChange(userID, api.UserResourceNotifications)
-		}
-	})
-	return s.platform.Jobs.Enqueue(tx, pushJobKind, payloads...)
+	for userID := range recipientIDs {
+		s.platform.Live.PublishResourceChange(userID, api.UserResourceNotifications)
+	}
 }
