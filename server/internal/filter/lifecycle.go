@@ -26,7 +26,7 @@ func DeleteForMember(write *access.Write, removal lifecycle.MemberRemoval) error
 }
 
 // PreviewRemoval counts the personal filters that removing member would delete.
-func PreviewRemoval(db *gorm.DB, member access.Member, preview *api.RemovalPreview) error {
+func PreviewRemoval(db *gorm.DB, _, member access.Member, preview *api.RemovalPreview) error {
 	return db.Raw("SELECT count(*) FROM filters WHERE project_id = ? AND "+personalCondition, member.ProjectID, member.UserID).
 		Scan(&preview.PersonalFilterCount).Error
 }

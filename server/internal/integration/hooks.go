@@ -35,7 +35,7 @@ func disconnectForbiddenKinds(write *access.Write, member access.Member) error {
 	return write.MarkChanged(api.ProjectResourceIntegrations)
 }
 
-func countMemberIntegrations(db *gorm.DB, member access.Member, preview *api.RemovalPreview) error {
+func countMemberIntegrations(db *gorm.DB, _, member access.Member, preview *api.RemovalPreview) error {
 	var count int64
 	err := selectInstalledBy(db, member).Count(&count).Error
 	preview.IntegrationCount = int(count)

@@ -44,7 +44,7 @@ func RemoveTag(write *access.Write, tagID uuid.UUID) error {
 }
 
 // PreviewRemoval counts the items that removing member would unassign.
-func PreviewRemoval(db *gorm.DB, member access.Member, preview *api.RemovalPreview) (err error) {
+func PreviewRemoval(db *gorm.DB, _, member access.Member, preview *api.RemovalPreview) (err error) {
 	preview.AssignedItemCount, err = Count(db, member.VisibleItems(), buildAssigneeCondition(member.UserID))
 	return err
 }

@@ -21,8 +21,8 @@ type Hooks struct {
 	// MemberRemoved runs when a contributor is removed, leaves, or deletes their account. The
 	// project may be deleted. write.Member is the acting member.
 	MemberRemoved []func(write *access.Write, removal MemberRemoval) error
-	// RemovalPreview fills in the counts of what MemberRemoved would affect.
-	RemovalPreview []func(db *gorm.DB, member access.Member, preview *api.RemovalPreview) error
+	// RemovalPreview fills in the counts, shown to viewer, of what removing member would affect.
+	RemovalPreview []func(db *gorm.DB, viewer, member access.Member, preview *api.RemovalPreview) error
 	// PermissionsChanged receives a member's new state, also for both sides of a transfer.
 	PermissionsChanged []func(write *access.Write, member access.Member) error
 	// ItemAccessChanged runs after a visibility switch, a transfer or a restore.

@@ -29,7 +29,7 @@ func (s *Service) PreviewRemoval(ctx context.Context, actor access.Actor, projec
 		return preview, err
 	}
 	for _, addCounts := range s.platform.Hooks.RemovalPreview {
-		if err := addCounts(db, target, &preview); err != nil {
+		if err := addCounts(db, viewer, target, &preview); err != nil {
 			return preview, err
 		}
 	}

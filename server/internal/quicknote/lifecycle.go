@@ -76,9 +76,11 @@ func transferNotes(write *access.Write, userID uuid.UUID) error {
 		write.ProjectID, userID).Error
 }
 
-func previewRemoval(db *gorm.DB, member access.Member, preview *api.RemovalPreview) error {
+// previewRemoval counts only the notes that viewer can see, since a count reveals that a note exists.
+func previewRemoval(db *gorm.DB, viewer, member access.Member, preview *api.RemovalPreview) error {
 	return db.Raw(`
 		SELECT count(*) FILTER (WHERE owner_id = ? AND `+hasSuccessor+`), count(*) FILTER (WHERE view_scope = 'link')
-		FROM quick_notes WHERE project_id = ?`,
-		member.UserID, member.ProjectID).Row().Scan(&preview.OwnedNoteCount, &preview.NoteLinkCount)
+		FROM quick_notes WHERE project_id = ? AND ?`,
+		member.UserID, member.ProjectID, access.BuildVisibleNotesCondition(viewer.UserID),
+	).Row().Scan(&preview.OwnedNoteCount, &preview.NoteLinkCount)
 }

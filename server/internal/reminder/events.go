@@ -110,7 +110,7 @@ func DeleteForMember(write *access.Write, removal lifecycle.MemberRemoval) error
 }
 
 // PreviewRemoval counts the unsent reminders that removing member would delete.
-func PreviewRemoval(db *gorm.DB, member access.Member, preview *api.RemovalPreview) error {
+func PreviewRemoval(db *gorm.DB, _, member access.Member, preview *api.RemovalPreview) error {
 	return db.Raw("SELECT count(*) FROM reminders WHERE NOT sent AND "+memberCondition, member.UserID, member.ProjectID).
 		Scan(&preview.ReminderCount).Error
 }

@@ -77,13 +77,29 @@ func TestRemovalResetsLinksOnlyWhenAsked(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, f.getLinkStatus(t, note))
 }
 
+func (f fixture) previewAuthorRemoval(t *testing.T, viewer *testserver.Client) api.RemovalPreview {
+	t.Helper()
+	path := testserver.GetMemberPath(f.project, f.author) + "/removal-preview"
+	return testserver.Request[api.RemovalPreview](t, viewer, http.MethodGet, path, nil)
+}
+
 func TestRemovalPreviewCountsTransferredNotesAndLinks(t *testing.T) {
 	f := newFixture(t)
 	f.createNote(t, "link", "owner")
 	f.createNote(t, "contributors", "owner")
 	f.author.CreateQuickNote(t, f.project, JSON{"viewScope": "contributors"})
 
-	preview := testserver.Request[api.RemovalPreview](t, f.projectOwner, http.MethodGet, testserver.GetMemberPath(f.project, f.author)+"/removal-preview", nil)
+	preview := f.previewAuthorRemoval(t, f.author)
 
 	assert.Equal(t, api.RemovalPreview{OwnedNoteCount: 2, NoteLinkCount: 1}, preview)
+}
+
+func TestRemovalPreviewOmitsNotesThatProjectOwnerCannotView(t *testing.T) {
+	f := newFixture(t)
+	f.createNote(t, "project", "owner")
+	f.createNote(t, "contributors", "owner")
+
+	preview := f.previewAuthorRemoval(t, f.projectOwner)
+
+	assert.Equal(t, api.RemovalPreview{OwnedNoteCount: 1}, preview)
 }
