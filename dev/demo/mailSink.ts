@@ -1,7 +1,7 @@
 export type Mail = { to: string; subject: string; text: string; html: string };
 
 /** Returns the mail that the dev server's sink holds for `email`, newest first. */
-export async function listMail(serverUrl: string, email: string): Promise<Mail[]> {
+async function listMail(serverUrl: string, email: string): Promise<Mail[]> {
   const response = await fetch(`${serverUrl}/dev/api/mail?to=${encodeURIComponent(email)}`);
   return response.json();
 }
