@@ -5,6 +5,7 @@ import { CacheWriter } from './cache/CacheWriter';
 import { createQueryClient } from './cache/createQueryClient';
 import { loadCache, type StoredCache } from './cache/loadCache';
 import { persistQueries } from './cache/queryPersistence';
+import { DraftStore, type Draft } from './DraftStore';
 import { ItemCache } from './items/ItemCache';
 import { LocalItems } from './items/LocalItems';
 import { mutationDefinitions } from './mutations';
@@ -39,16 +40,18 @@ export class Account {
   readonly queue: MutationQueue;
   readonly localItems: LocalItems;
   readonly feed: ChangeFeed;
+  readonly drafts: DraftStore;
   user: User;
 
-  /** Reads the account's cache and queue from storage, and makes no request. */
+  /** Reads the account's cache, queue and drafts from storage, and makes no request. */
   static async open(session: Session, services: AccountServices, onSessionEnd: () => void) {
     const storage = services.keyValueStorage;
     const keyPrefix = getAccountKeyPrefix(session.user.id);
     const queueStore = new QueueStore(storage, `${keyPrefix}queue/`, mutationDefinitions);
     await queueStore.load();
     const cache = await loadCache(storage, getCacheKeyPrefix(session.user.id));
-    return new Account(session, services, onSessionEnd, queueStore, cache);
+    const drafts = await DraftStore.load(storage, keyPrefix);
+    return new Account(session, services, onSessionEnd, queueStore, cache, drafts);
   }
 
   private constructor(
@@ -57,6 +60,7 @@ export class Account {
     onSessionEnd: () => void,
     queueStore: QueueStore,
     cache: StoredCache,
+    drafts: Draft[],
   ) {
     this.user = user;
     this.userId = user.id;
@@ -78,6 +82,9 @@ export class Account {
     this.feed = new ChangeFeed(cache.cursors, this);
     this.queue = new MutationQueue(queueStore, this, fileStorage);
     this.localItems = new LocalItems(this.items, this.queue, user.id);
+    // Drafts are stored beside the cache, so they stay when it is erased.
+    const draftWriter = new CacheWriter(keyValueStorage, getAccountKeyPrefix(user.id), this.status);
+    this.drafts = new DraftStore(drafts, draftWriter);
   }
 
   getViewer(): Viewer {
@@ -117,6 +124,7 @@ export class Account {
     this.feed.stop();
     await this.queue.stop();
     await this.cacheWriter.stop();
+    await this.drafts.stop();
     this.queryClient.clear();
   }
 }

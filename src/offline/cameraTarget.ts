@@ -1,12 +1,11 @@
+import type { ItemEditorParams } from '../navigation/areas/items';
 import type { KeyValueStorage } from '../services/storage';
 import { parseJson } from '../utils/parseJson';
 import { getAccountKeyPrefix } from './Account';
 
-/** The item that the open camera's photo is for. Android may end the app behind the camera. */
-export interface CameraTarget {
-  projectId: string;
-  itemId: string;
-}
+/** The item or editor that the open camera's photo is for. Android may end the app behind it. */
+export type CameraTarget =
+  { projectId: string; itemId: string } | { editorParams: ItemEditorParams };
 
 export function createCameraTargetStore(storage: KeyValueStorage, userId: string) {
   const key = `${getAccountKeyPrefix(userId)}cameraTarget`;

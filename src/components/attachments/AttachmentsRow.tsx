@@ -9,8 +9,7 @@ import { ActionMenu, FieldError, Icon, IconButton, ListRow, Text } from '../ui';
 
 interface AttachmentsRowProps extends PropsWithChildren {
   isEmpty: boolean;
-  /** Omitted for an item that is not saved yet. */
-  cameraTarget?: CameraTarget;
+  cameraTarget: CameraTarget;
   onPick: (files: PickedFile[]) => void;
 }
 

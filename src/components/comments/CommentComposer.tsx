@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Item } from '../../api/schema.gen';
 import { useCommentDraft } from '../../hooks/comments/useCommentDraft';
 import { useCommentMutations } from '../../hooks/comments/useCommentMutations';
+import { getNewCommentDraftOptions } from '../../hooks/items/draftOptions';
 import { useItemViewers } from '../../hooks/items/useItemViewers';
-import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { createThemedStyles } from '../../theme';
 import { runReportingErrors } from '../../utils/runReportingErrors';
 import { CommentInput } from './CommentInput';
@@ -23,8 +23,10 @@ export function CommentComposer({ projectId, itemId, item, onSend }: CommentComp
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { createComment } = useCommentMutations(projectId, itemId);
-  const draft = useCommentDraft(useItemViewers(projectId, item));
-  useUnsavedChangesGuard(draft.text.trim() !== '');
+  const draft = useCommentDraft(
+    getNewCommentDraftOptions(projectId, itemId),
+    useItemViewers(projectId, item),
+  );
 
   async function sendComment() {
     const content = draft.getContent();

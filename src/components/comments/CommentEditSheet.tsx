@@ -13,18 +13,27 @@ interface CommentEditSheetProps {
 }
 
 export function CommentEditSheet({ item, comment, onClose }: CommentEditSheetProps) {
-  const { updateComment } = useCommentMutations(item.projectId, item.id);
-  const draft = useCommentDraft(useItemViewers(item.projectId, item), comment);
-  const isChanged = draft.text.trim() !== comment.text;
+  const { projectId } = item;
+  const { updateComment } = useCommentMutations(projectId, item.id);
+  const draft = useCommentDraft(
+    { key: `comment/${comment.id}`, savedText: comment.text, summary: 'Edit a comment', projectId },
+    useItemViewers(projectId, item),
+    comment.mentions,
+  );
+
+  function closeSheet() {
+    draft.removeDraft();
+    onClose();
+  }
 
   async function saveComment() {
     const isSaved =
-      !isChanged || (await runReportingErrors(updateComment(comment.id, draft.getContent())));
-    if (isSaved) onClose();
+      !draft.isChanged || (await runReportingErrors(updateComment(comment.id, draft.getContent())));
+    if (isSaved) closeSheet();
   }
 
   return (
-    <Sheet title="Edit comment" hasUnsavedChanges={isChanged} onClose={onClose}>
+    <Sheet title="Edit comment" hasUnsavedChanges={draft.isChanged} onClose={closeSheet}>
       <CommentInput
         isInSheet
         draft={draft}

@@ -13,7 +13,7 @@ interface PhraseChipProps {
 /** Shows what a phrase was read as. A tap turns it back into words of the title. */
 export function PhraseChip({ phrase, quickAdd }: PhraseChipProps) {
   const dateContext = useDateContext();
-  const { draft, members, tags, dismissPhrase } = quickAdd;
+  const { itemFields, members, tags, dismissPhrase } = quickAdd;
   const member = members.find(({ id }) => id === phrase.targetId);
   const tag = tags.find(({ id }) => id === phrase.targetId);
 
@@ -23,10 +23,10 @@ export function PhraseChip({ phrase, quickAdd }: PhraseChipProps) {
       const user = { id: member.id, displayName: member.name };
       return { label: member.aliases[0], leading: <Avatar user={user} size={20} /> };
     }
-    if (phrase.kind === 'repeat' && draft.recurrence) {
-      return { label: formatRecurrence(draft.recurrence), icon: 'repeat' as const };
+    if (phrase.kind === 'repeat' && itemFields.recurrence) {
+      return { label: formatRecurrence(itemFields.recurrence), icon: 'repeat' as const };
     }
-    return { label: formatSchedule(draft, dateContext) ?? '' };
+    return { label: formatSchedule(itemFields, dateContext) ?? '' };
   }
 
   const appearance = getAppearance();

@@ -94,7 +94,7 @@ test('a failed write gives the typed text back', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Collect the keys');
 });
 
-test('“More details” opens the editor with the draft', async () => {
+test('“More details” opens the editor with the typed fields', async () => {
   const { navigation } = await openQuickAdd();
   typeTitle('Parking rules #venue');
   await pressControl('Note', 'radio');
@@ -104,7 +104,7 @@ test('“More details” opens the editor with the draft', async () => {
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'ItemEditor',
-    params: { draft: { type: 'note', title: 'Parking rules', tagIds: [venue.id] } },
+    params: { presetFields: { type: 'note', title: 'Parking rules', tagIds: [venue.id] } },
   });
 });
 

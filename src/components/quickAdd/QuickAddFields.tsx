@@ -25,8 +25,8 @@ export function QuickAddFields({
   onToggleOptions,
   onInsertTrigger,
 }: QuickAddFieldsProps) {
-  const { draft, phrases } = quickAdd;
-  const dateLabel = formatSchedule(draft, useDateContext());
+  const { itemFields, phrases } = quickAdd;
+  const dateLabel = formatSchedule(itemFields, useDateContext());
 
   return (
     <ChipStrip>
@@ -50,10 +50,10 @@ export function QuickAddFields({
       {phrases.map((phrase) => (
         <PhraseChip key={phrase.start} phrase={phrase} quickAdd={quickAdd} />
       ))}
-      {draft.assigneeIds.length === 0 && (
+      {itemFields.assigneeIds.length === 0 && (
         <Chip icon="person-outline" aria-label="Assign" onPress={() => onInsertTrigger('@')} />
       )}
-      {draft.tagIds.length === 0 && (
+      {itemFields.tagIds.length === 0 && (
         <Chip icon="pricetag-outline" aria-label="Tag" onPress={() => onInsertTrigger('#')} />
       )}
     </ChipStrip>

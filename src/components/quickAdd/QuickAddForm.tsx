@@ -34,7 +34,7 @@ export function QuickAddForm({
   onChangeProject,
   onOpenEditor,
 }: QuickAddFormProps) {
-  const { text, draft, phrases, addedTitle, changeText } = quickAdd;
+  const { text, itemFields, phrases, addedTitle, changeText } = quickAdd;
   const inputRef = useRef<TextInputHandle>(null);
   const [caretIndex, setCaretIndex] = useState(0);
   const [openField, setOpenField] = useState<OptionField | null>(null);
@@ -59,7 +59,7 @@ export function QuickAddForm({
       return (
         <DayOptions
           selectedDay={quickAdd.defaultDay}
-          isRequired={draft.type === 'event'}
+          isRequired={itemFields.type === 'event'}
           onSelect={(day) => {
             quickAdd.changeDefaultDay(day);
             setOpenField(null);
@@ -99,7 +99,7 @@ export function QuickAddForm({
               key={type}
               role="radio"
               label={ITEM_TYPE_LABELS[type]}
-              selected={type === draft.type}
+              selected={type === itemFields.type}
               onPress={() => quickAdd.changeType(type)}
             />
           ))}
@@ -112,7 +112,7 @@ export function QuickAddForm({
             ref={inputRef}
             aria-label="Title"
             autoFocus={autoFocus}
-            placeholder={PLACEHOLDERS[draft.type]}
+            placeholder={PLACEHOLDERS[itemFields.type]}
             value={text}
             ranges={phrases}
             returnKeyType="done"
@@ -136,7 +136,7 @@ export function QuickAddForm({
         </View>
         <IconButton
           icon="arrow-up-circle"
-          label={`Add ${ITEM_TYPE_LABELS[draft.type].toLowerCase()}`}
+          label={`Add ${ITEM_TYPE_LABELS[itemFields.type].toLowerCase()}`}
           color="accent"
           size={38}
           disabled={text.trim() === ''}

@@ -27,19 +27,25 @@ export function QuickAddSheet({
   children,
 }: QuickAddSheetProps) {
   const navigation = useNavigation();
-  const quickAdd = useQuickAdd(project.id, defaults);
+  const draftKey = `quickAdd/${onChangeProject ? 'anyProject' : project.id}`;
+  const quickAdd = useQuickAdd(project.id, defaults, draftKey);
+
+  function closeSheet() {
+    quickAdd.removeDraft();
+    onClose();
+  }
 
   function openEditor() {
-    onClose();
-    navigation.navigate('ItemEditor', { projectId: project.id, draft: quickAdd.draft });
+    closeSheet();
+    navigation.navigate('ItemEditor', { projectId: project.id, presetFields: quickAdd.itemFields });
   }
 
   return (
     <Sheet
       title={title}
       label={title ?? 'Quick add'}
-      hasUnsavedChanges={quickAdd.text.trim() !== ''}
-      onClose={onClose}
+      hasUnsavedChanges={quickAdd.isChanged}
+      onClose={closeSheet}
     >
       <QuickAddForm
         quickAdd={quickAdd}

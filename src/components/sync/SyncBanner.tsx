@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
+import { useClosedDrafts } from '../../hooks/drafts/useClosedDrafts';
 import { useQueueState } from '../../hooks/sync/useQueueState';
 import { useAccount } from '../../hooks/useAccount';
 import { formatCount } from '../../utils/text';
@@ -15,6 +16,7 @@ export function SyncBanner() {
     const pendingCount = entries.filter((entry) => entry.status === 'pending').length;
     return { waitingCount: pendingCount, unsavedCount: entries.length - pendingCount, isRetrying };
   });
+  const draftCount = useClosedDrafts().length;
   const openPendingChanges = () => navigation.navigate('PendingChanges');
   const waitingAction =
     waitingCount > 0
@@ -53,6 +55,15 @@ export function SyncBanner() {
   if (!isServerReachable || isRetrying) {
     const message = 'Can’t reach Tercet. Trying again…';
     return <Banner icon="cloud-offline-outline" message={message} action={waitingAction} />;
+  }
+  if (draftCount > 0) {
+    return (
+      <Banner
+        icon="create-outline"
+        message={`You have ${formatCount(draftCount, 'unsaved draft')}.`}
+        action={{ label: 'Review', onPress: openPendingChanges }}
+      />
+    );
   }
   return null;
 }

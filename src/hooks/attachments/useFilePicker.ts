@@ -22,13 +22,12 @@ async function offerCameraSettings() {
  * Passes acceptable files to `onPick`, and explains each refused one in `error`. `cameraTarget`
  * receives the photo instead if the app has to restart after the camera.
  */
-export function useFilePicker(onPick: (files: PickedFile[]) => void, cameraTarget?: CameraTarget) {
+export function useFilePicker(onPick: (files: PickedFile[]) => void, cameraTarget: CameraTarget) {
   const { attachmentPicker, keyValueStorage } = useServices();
   const targetStore = createCameraTargetStore(keyValueStorage, useAccount().userId);
   const [error, setError] = useState('');
 
   async function takePhoto() {
-    if (!cameraTarget) return attachmentPicker.takePhoto();
     await targetStore.save(cameraTarget);
     try {
       return await attachmentPicker.takePhoto();

@@ -7,7 +7,7 @@ import { useServices } from '../../services/ServicesContext';
 import { runReportingErrors } from '../../utils/runReportingErrors';
 import { useAccount } from '../useAccount';
 
-/** Attaches a photo that was taken while Android ended the app, and returns to its item. */
+/** Attaches a photo that was taken while Android ended the app, and returns to its item or editor. */
 export function usePendingPhoto(): void {
   const account = useAccount();
   const navigation = useNavigation();
@@ -19,9 +19,13 @@ export function usePendingPhoto(): void {
       const target = await targetStore.load();
       if (!target) return;
       const files = await attachmentPicker.getPendingPhoto();
-      await queueUploads(account, fileStorage, target, files);
+      if ('editorParams' in target) {
+        navigation.navigate('ItemEditor', { ...target.editorParams, recoveredFiles: files });
+      } else if (files.length > 0) {
+        await queueUploads(account, fileStorage, target, files);
+        navigation.navigate('ItemDetail', target);
+      }
       await targetStore.clear();
-      if (files.length > 0) navigation.navigate('ItemDetail', target);
     }
 
     void runReportingErrors(attachPendingPhoto());

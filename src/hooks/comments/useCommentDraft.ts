@@ -6,19 +6,23 @@ import type { CommentContent } from '../../offline/mutations/comments';
 import { findMentionQuery, findMentions, insertMention } from '../../utils/comments/mentions';
 import { matchesName } from '../../utils/items/selection';
 import { createTextSchema } from '../../utils/validation';
+import { useDraftText, type TextDraftOptions } from '../drafts/useDraftText';
 
 const MAX_SUGGESTIONS = 8;
-const EMPTY_CONTENT: CommentContent = { text: '', mentions: [] };
 const commentSchema = createTextSchema(MAX_COMMENT_LENGTH);
 
 export type CommentDraft = ReturnType<typeof useCommentDraft>;
 
 /** Holds the text of a comment, and suggests `candidates` after an "@". */
-export function useCommentDraft(candidates: Mention[], initialContent = EMPTY_CONTENT) {
-  const [text, setText] = useState(initialContent.text);
+export function useCommentDraft(
+  options: TextDraftOptions,
+  candidates: Mention[],
+  savedMentions: Mention[] = [],
+) {
+  const { text, setText, isChanged, removeDraft } = useDraftText(options);
   const [caretIndex, setCaretIndex] = useState<number | null>(null);
   // Tells apart two people with the same name.
-  const [pickedMentions, setPickedMentions] = useState(initialContent.mentions);
+  const [pickedMentions, setPickedMentions] = useState(savedMentions);
 
   const query = findMentionQuery(text, Math.min(caretIndex ?? text.length, text.length));
   const trimmedText = text.trim();
@@ -30,6 +34,8 @@ export function useCommentDraft(candidates: Mention[], initialContent = EMPTY_CO
   return {
     text,
     setText,
+    isChanged,
+    removeDraft,
     setCaretIndex,
     error,
     isValid: trimmedText !== '' && !error,

@@ -8,6 +8,7 @@ import { parseQuickAdd } from '../../utils/quickAdd/parseQuickAdd';
 import { resolveSchedule } from '../../utils/quickAdd/resolveSchedule';
 import { useDateContext } from '../dates/useDateContext';
 import { useNow } from '../dates/useNow';
+import { useDraftText } from '../drafts/useDraftText';
 import { useItemMutations } from '../items/useItemMutations';
 import { useMembers } from '../members/useMembers';
 import { useTags } from '../tags/useTags';
@@ -37,13 +38,17 @@ function useMemberTargets(projectId: string) {
 }
 
 /** Holds the typed line, and the item that it describes. */
-export function useQuickAdd(projectId: string, defaults: QuickAddDefaults) {
+export function useQuickAdd(projectId: string, defaults: QuickAddDefaults, draftKey: string) {
   const dateContext = useDateContext();
   const nowMs = useNow();
   const members = useMemberTargets(projectId);
   const { tags } = useTags(projectId);
   const { createItem } = useItemMutations();
-  const [text, setText] = useState('');
+  const { text, setText, isChanged, removeDraft } = useDraftText({
+    key: draftKey,
+    summary: 'Quick add',
+    projectId,
+  });
   const [type, setType] = useState(defaults.type ?? 'task');
   const [defaultDay, setDefaultDay] = useState(defaults.day ?? null);
   const [dismissedPhrases, setDismissedPhrases] = useState<string[]>([]);
@@ -53,7 +58,7 @@ export function useQuickAdd(projectId: string, defaults: QuickAddDefaults) {
   const options = { type, members, tags, dismissedPhrases, defaultDay, nowMs, dateContext };
   const parsed = parseQuickAdd(text, options);
   const { title, assigneeIds, tagIds, recurrence, phrases } = parsed;
-  const draft = {
+  const itemFields = {
     type,
     title,
     assigneeIds,
@@ -75,7 +80,7 @@ export function useQuickAdd(projectId: string, defaults: QuickAddDefaults) {
     // Cleared before the write, so that a second tap cannot add the item twice.
     changeText('');
     try {
-      await createItem(projectId, draft);
+      await createItem(projectId, itemFields);
       setDismissedPhrases([]);
       setAddedTitle(title);
     } catch (writeError) {
@@ -86,7 +91,9 @@ export function useQuickAdd(projectId: string, defaults: QuickAddDefaults) {
 
   return {
     text,
-    draft,
+    isChanged,
+    removeDraft,
+    itemFields,
     phrases,
     members,
     tags,

@@ -4,6 +4,7 @@ import type { UpdateMeRequest } from '../../api/schema.gen';
 import { confirmAction } from '../../stores/confirmation';
 import { showSnackbar } from '../../stores/snackbar';
 import { formatCount } from '../../utils/text';
+import { useClosedDrafts } from '../drafts/useClosedDrafts';
 import { useSessionActions } from '../session/useSessionActions';
 import { useQueueState } from '../sync/useQueueState';
 import { showErrorSnackbar } from '../ui/showErrorSnackbar';
@@ -20,9 +21,9 @@ export function useUpdateProfile() {
   });
 }
 
-/** Counts refused entries too, since each holds the only copy of its typed text. */
+/** Counts refused entries and drafts too, since each holds the only copy of its typed text. */
 export function useUnsavedCount(): number {
-  return useQueueState(({ entries }) => entries.length);
+  return useQueueState(({ entries }) => entries.length) + useClosedDrafts().length;
 }
 
 /** `signOut` warns first when it would discard changes that have not reached the server. */

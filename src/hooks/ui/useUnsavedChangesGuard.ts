@@ -7,12 +7,19 @@ import { confirmDiscard } from '../../stores/confirmation';
  * Asks before the screen is left by Cancel, the back button or the back gesture. Returns
  * `allowLeaving`, which a successful save calls before it navigates.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): () => void {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isLeavingAllowed.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return useCallback(() => {

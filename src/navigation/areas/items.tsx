@@ -1,4 +1,5 @@
 import type { CreateItemRequest, ItemType } from '../../api/schema.gen';
+import type { PickedFile } from '../../services/itemServices';
 import type { DayKey } from '../../utils/dates';
 import { AssignedItemsScreen } from '../../views/items/AssignedItemsScreen';
 import { DeletedItemsScreen } from '../../views/items/DeletedItemsScreen';
@@ -8,10 +9,21 @@ import { PhotoViewerScreen } from '../../views/items/PhotoViewerScreen';
 import { editorScreenOptions } from '../screenOptions';
 import { Stack } from '../Stack';
 
+export type ItemEditorParams = {
+  projectId: string;
+  /** Without it, the editor creates an item. */
+  itemId?: string;
+  /** The values that a new item starts with. */
+  presetFields?: Partial<CreateItemRequest>;
+  /** Names the stored draft of a new item to continue. */
+  draftId?: string;
+  /** Photos that were taken while Android ended the app. */
+  recoveredFiles?: PickedFile[];
+};
+
 export type ItemRoutes = {
   ItemDetail: { projectId: string; itemId: string };
-  /** Without `itemId`, creates an item from `draft`. */
-  ItemEditor: { projectId: string; itemId?: string; draft?: Partial<CreateItemRequest> };
+  ItemEditor: ItemEditorParams;
   AssignedItems: { projectId: string; userId: string; type?: ItemType; day?: DayKey };
   DeletedItems: { projectId: string };
   PhotoViewer: { projectId: string; itemId: string; attachmentId: string };

@@ -4,7 +4,7 @@ import type { KeyValueStorage, StorageChange } from '../../services/storage';
 import { createSerialExecutor } from '../../utils/createSerialExecutor';
 import type { SyncStatus } from '../syncStatus';
 
-export type CacheTable = 'item' | 'query' | 'cursor';
+export type CacheTable = 'item' | 'query' | 'cursor' | 'draft';
 
 /**
  * Writes changed cache rows in atomic batches, so that a stored feed cursor is never ahead of the

@@ -10,6 +10,7 @@ import type {
 } from '../../api/schema.gen';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../config/items';
 import { applyChecklistOperation } from '../../offline/items/applyChecklistOperation';
+import { joinTypedText } from '../../offline/mutations/joinTypedText';
 import type { PickedFile } from '../../services/itemServices';
 import type { Schedule } from '../dates';
 import { followItemDate, isInFuture, type ReminderDraft } from '../reminders/reminderTimes';
@@ -89,6 +90,11 @@ export function getChecklist({
   checklistOperations,
 }: Pick<ItemFormValues, 'initialChecklist' | 'checklistOperations'>): ChecklistEntry[] {
   return checklistOperations.reduce(applyChecklistOperation, initialChecklist);
+}
+
+export function getTypedText(values: ItemFormValues): string | undefined {
+  const stepTexts = values.checklistOperations.map(({ text }) => text);
+  return joinTypedText([values.title, values.body, ...stepTexts, values.newStepText]);
 }
 
 /** Adds a step that was typed but not submitted, so that Save does not drop it. */

@@ -16,7 +16,7 @@ export function AssignedItemsScreen({ navigation, route }: ScreenProps<'Assigned
     const dates = day && { dueAt: createAllDayValue(day), allDay: true };
     navigation.navigate('ItemEditor', {
       projectId,
-      draft: { type, assigneeIds: [userId], ...dates },
+      presetFields: { type, assigneeIds: [userId], ...dates },
     });
   }
 

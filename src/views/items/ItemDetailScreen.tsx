@@ -18,6 +18,8 @@ import { MissingItemState } from '../../components/items/MissingItemState';
 import { ItemReminders } from '../../components/reminders/ItemReminders';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Header, PullToRefresh, Screen } from '../../components/ui';
+import { useDraftGuard } from '../../hooks/drafts/useDraftGuard';
+import { getNewCommentDraftOptions, getNewStepDraftOptions } from '../../hooks/items/draftOptions';
 import { useItem } from '../../hooks/items/useItem';
 import { useItemActions } from '../../hooks/items/useItemActions';
 import { useAccount } from '../../hooks/useAccount';
@@ -39,6 +41,13 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   const shouldScrollToEnd = useRef(false);
   const [isTitleHidden, setIsTitleHidden] = useState(false);
 
+  // The drafts of an item that is gone are not discarded, but offered in Pending changes.
+  const draftOptions = [
+    getNewCommentDraftOptions(projectId, itemId),
+    getNewStepDraftOptions(projectId, itemId),
+  ];
+  useDraftGuard(item ? draftOptions.map(({ key }) => key) : []);
+
   const openEditor = () => navigation.navigate('ItemEditor', { projectId, itemId });
 
   async function deleteAndLeave(itemToDelete: Item) {
@@ -55,7 +64,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
     shouldScrollToEnd.current = false;
   }
 
-  // The key drops drafts and open sheets when a link replaces the item on this screen.
+  // A link can replace the item on this screen. The key then closes its sheets and forms.
   return (
     <Screen key={itemId}>
       <Header

@@ -8,11 +8,15 @@ import { ItemEditorScreen } from './ItemEditorScreen';
 
 const CREATE_ROUTE = 'POST /projects/{id}/items';
 
-async function renderEditor({ item, draft, setUp } = {}) {
+async function renderEditor({ item, presetFields, setUp } = {}) {
   const backend = createItemBackend({ items: item ? [item] : [] });
   setUp?.(backend);
-  const params = { projectId: DEFAULT_PROJECT_ID, itemId: item?.id, draft };
-  const rendered = await renderScreen(ItemEditorScreen, { backend, params });
+  const params = { projectId: DEFAULT_PROJECT_ID, itemId: item?.id, presetFields };
+  const rendered = await renderScreen(ItemEditorScreen, {
+    backend,
+    params,
+    routes: { ItemDetail: null },
+  });
   await screen.findByLabelText('Title');
   return { ...rendered, backend };
 }
@@ -60,7 +64,7 @@ test('changing an event to a task and back keeps its end', async () => {
 });
 
 test('changing an undated task to an event and back adds no date', async () => {
-  const { backend } = await renderEditor({ draft: { title: 'Hire a van' } });
+  const { backend } = await renderEditor({ presetFields: { title: 'Hire a van' } });
 
   await pressControl('Event', 'radio');
   await pressControl('Task', 'radio');
@@ -106,7 +110,7 @@ test('an invitee cannot be assigned', async () => {
 });
 
 test('"Everyone" assigns every member', async () => {
-  const { backend } = await renderEditor({ draft: { title: 'Hire a van' } });
+  const { backend } = await renderEditor({ presetFields: { title: 'Hire a van' } });
 
   await pressControl('Assign people');
   await pressControl('Everyone', 'checkbox');
@@ -117,7 +121,7 @@ test('"Everyone" assigns every member', async () => {
 });
 
 test('a tag created in the picker is put on the item', async () => {
-  const { backend } = await renderEditor({ draft: { title: 'Hire a van' } });
+  const { backend } = await renderEditor({ presetFields: { title: 'Hire a van' } });
 
   await pressControl('Add tags');
   typeInto('Find or create a tag', 'transport');
@@ -132,7 +136,7 @@ test('a tag created in the picker is put on the item', async () => {
 
 test('a new item is sent before its reminder and its file', async () => {
   const { backend, services } = await renderEditor({
-    draft: { title: 'Hire a van' },
+    presetFields: { title: 'Hire a van' },
     setUp: (server) => {
       server.on('POST /items/{id}/reminders', ({ body }) => ({ ...body, recipientIds: [] }));
       server.on('POST /items/{id}/attachments', ({ query }) => ({ id: query.attachmentId }));
@@ -155,7 +159,7 @@ test('a new item is sent before its reminder and its file', async () => {
 });
 
 test('a new item is created with its checklist', async () => {
-  const { backend } = await renderEditor({ draft: { title: 'Hire a van' } });
+  const { backend } = await renderEditor({ presetFields: { title: 'Hire a van' } });
   typeInto('New step', 'Compare prices');
   await pressControl('Add step');
 
@@ -166,7 +170,7 @@ test('a new item is created with its checklist', async () => {
 });
 
 test('Save includes a step that was typed but not added', async () => {
-  const { backend } = await renderEditor({ draft: { title: 'Hire a van' } });
+  const { backend } = await renderEditor({ presetFields: { title: 'Hire a van' } });
   typeInto('New step', 'Compare prices');
 
   await pressControl('Save');
@@ -227,4 +231,31 @@ test('a reminder removed from an existing item is deleted on Save', async () => 
   await pressControl('Save');
 
   expect((await waitForRequest(backend, 'DELETE /reminders/{id}')).path.id).toBe('morning');
+});
+
+test('a save that ends after Cancel closes no other screen', async () => {
+  const { backend, navigation, services } = await renderEditor({
+    presetFields: { title: 'Hire a van' },
+    setUp: (server) =>
+      server.on('POST /items/{id}/attachments', ({ query }) => ({ id: query.attachmentId })),
+  });
+  let finishCopy;
+  services.fileStorage.copyToDurableStorage.mockReturnValue(
+    new Promise((resolve) => (finishCopy = resolve)),
+  );
+  services.attachmentPicker.pickFiles.mockResolvedValue([buildPickedFile()]);
+  await pressControl('Attach a file');
+  await pressControl('Choose files');
+  await screen.findByText('Plan café 会議.pdf');
+  await pressControl('Save');
+  await pressControl('Cancel');
+  await act(async () => navigation.navigate('ItemDetail'));
+
+  await act(async () => finishCopy('file:///uploads/copy'));
+
+  await waitForRequest(backend, 'POST /items/{id}/attachments');
+  expect(navigation.getRootState().routes).toMatchObject([
+    { name: 'Home' },
+    { name: 'ItemDetail' },
+  ]);
 });

@@ -6,9 +6,11 @@ import { Header, Screen } from '../../components/ui';
 import { useAttachments } from '../../hooks/attachments/useAttachments';
 import { useItem } from '../../hooks/items/useItem';
 import { useReminders } from '../../hooks/reminders/useReminders';
+import type { ItemEditorParams } from '../../navigation/areas/items';
 import type { ScreenProps } from '../../navigation/types';
 
-function ExistingItemForm({ projectId, itemId }: { projectId: string; itemId: string }) {
+function ExistingItemForm({ params, itemId }: { params: ItemEditorParams; itemId: string }) {
+  const { projectId } = params;
   const { item, ...itemState } = useItem(itemId);
   const { reminders } = useReminders(projectId, itemId);
   const { attachments } = useAttachments(projectId, itemId);
@@ -19,7 +21,7 @@ function ExistingItemForm({ projectId, itemId }: { projectId: string; itemId: st
   if (openedItem) {
     return (
       <ItemForm
-        projectId={projectId}
+        params={params}
         item={openedItem}
         savedReminders={reminders}
         savedAttachments={attachments}
@@ -34,15 +36,13 @@ function ExistingItemForm({ projectId, itemId }: { projectId: string; itemId: st
   );
 }
 
-export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>) {
-  const { projectId, itemId, draft } = route.params;
-
+export function ItemEditorScreen({ route: { params } }: ScreenProps<'ItemEditor'>) {
   return (
     <Screen>
-      {itemId ? (
-        <ExistingItemForm projectId={projectId} itemId={itemId} />
+      {params.itemId ? (
+        <ExistingItemForm params={params} itemId={params.itemId} />
       ) : (
-        <ItemForm projectId={projectId} draft={draft} />
+        <ItemForm params={params} />
       )}
     </Screen>
   );

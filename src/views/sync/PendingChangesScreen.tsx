@@ -1,7 +1,9 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { DraftCard } from '../../components/sync/DraftCard';
 import { PendingChangeCard } from '../../components/sync/PendingChangeCard';
 import { Banner, EmptyState, Header, Screen, SectionHeader } from '../../components/ui';
+import { useClosedDrafts } from '../../hooks/drafts/useClosedDrafts';
 import { useProjects } from '../../hooks/projects/useProjects';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useQueueState } from '../../hooks/sync/useQueueState';
@@ -23,6 +25,7 @@ export function PendingChangesScreen() {
     isRetrying,
   }));
   const { projects } = useProjects();
+  const drafts = useClosedDrafts();
 
   const sections = SECTIONS.map((section) => ({
     ...section,
@@ -40,7 +43,7 @@ export function PendingChangesScreen() {
           action={isRetrying ? { label: 'Retry now', onPress: () => queue.flush() } : undefined}
         />
       )}
-      {sections.length === 0 ? (
+      {sections.length === 0 && drafts.length === 0 ? (
         <EmptyState
           drawing="done"
           title="Everything is synced"
@@ -49,6 +52,17 @@ export function PendingChangesScreen() {
       ) : (
         <SectionList
           sections={sections}
+          ListHeaderComponent={
+            drafts.length > 0 ? (
+              <>
+                <SectionHeader title="Drafts" detail={drafts.length} />
+                {drafts.map((draft) => (
+                  <DraftCard key={draft.key} draft={draft} />
+                ))}
+                <View style={styles.sectionFooter} />
+              </>
+            ) : null
+          }
           keyExtractor={({ sequence }) => String(sequence)}
           renderSectionHeader={({ section: { title, color, data } }) => (
             <SectionHeader title={title} color={color} detail={String(data.length)} />

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChecklistEntry, ChecklistOperation } from '../../../api/schema.gen';
+import { useDraftText } from '../../../hooks/drafts/useDraftText';
 import { spacing } from '../../../theme';
 import { createMoveOperation, getEntryTextError } from '../../../utils/items/checklist';
 import { ListRow, Sheet, TextButton, TextField } from '../../ui';
@@ -16,19 +16,27 @@ interface StepSheetProps {
 }
 
 export function StepSheet({ checklist, entry, onOperation, onClose }: StepSheetProps) {
-  const [text, setText] = useState(entry.text);
   const { id } = entry;
+  const { text, setText, isChanged, removeDraft } = useDraftText({
+    key: `step/${id}`,
+    savedText: entry.text,
+    summary: 'Edit a step',
+  });
   const index = checklist.findIndex((other) => other.id === id);
   const isDeleted = index < 0;
-  const isChanged = text.trim() !== entry.text;
   const error = text.trim() ? getEntryTextError(text) : 'Write the step, or delete it.';
 
+  function closeSheet() {
+    removeDraft();
+    onClose();
+  }
+
   async function applyAndClose(operation: ChecklistOperation) {
-    if (await onOperation(operation)) onClose();
+    if (await onOperation(operation)) closeSheet();
   }
 
   function saveText() {
-    if (!isChanged) return onClose();
+    if (!isChanged) return closeSheet();
     // The server ignores an update of an entry that someone else has deleted.
     return applyAndClose({ kind: isDeleted ? 'add' : 'update', id, text: text.trim() });
   }
@@ -37,7 +45,7 @@ export function StepSheet({ checklist, entry, onOperation, onClose }: StepSheetP
     <Sheet
       title={isDeleted ? 'Deleted step' : `Step ${index + 1} of ${checklist.length}`}
       hasUnsavedChanges={isChanged}
-      onClose={onClose}
+      onClose={closeSheet}
       headerAction={<TextButton label="Done" size="body" disabled={!!error} onPress={saveText} />}
     >
       <View style={styles.field}>

@@ -11,7 +11,7 @@ interface FilesFieldProps {
   control: Control<ItemFormValues>;
   /** Listed only; the item's detail screen opens and deletes them. */
   savedAttachments: ItemAttachment[];
-  cameraTarget: CameraTarget | undefined;
+  cameraTarget: CameraTarget;
 }
 
 export function FilesField({ control, savedAttachments, cameraTarget }: FilesFieldProps) {

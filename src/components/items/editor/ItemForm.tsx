@@ -1,22 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
-import type { CreateItemRequest, Item, Reminder } from '../../../api/schema.gen';
+import type { Item, Reminder } from '../../../api/schema.gen';
+import { useItemForm } from '../../../hooks/items/useItemForm';
 import { useSaveItem } from '../../../hooks/items/useSaveItem';
-import { useCurrentUser } from '../../../hooks/session/useCurrentUser';
-import { useUnsavedChangesGuard } from '../../../hooks/ui/useUnsavedChangesGuard';
 import { useAccount } from '../../../hooks/useAccount';
+import type { ItemEditorParams } from '../../../navigation/areas/items';
+import type { RootNavigation } from '../../../navigation/types';
 import type { ItemAttachment } from '../../../offline/mutations/attachments';
 import { createThemedStyles, spacing } from '../../../theme';
-import {
-  createFormValues,
-  createItemFormSchema,
-  includeNewStep,
-  type ItemFormValues,
-} from '../../../utils/items/itemForm';
+import { includeNewStep, type ItemFormValues } from '../../../utils/items/itemForm';
 import { runReportingErrors } from '../../../utils/runReportingErrors';
 import { EditorHeader, FormScroll, hideSnackbar, showSnackbar } from '../../ui';
 import { StatusBand } from '../detail/StatusBand';
@@ -28,10 +23,9 @@ import { ItemTypeField } from './ItemTypeField';
 import { RemindersField } from './RemindersField';
 
 interface ItemFormProps {
-  projectId: string;
-  /** The item to edit; omit it to create one from `draft`. */
+  params: ItemEditorParams;
+  /** The item to edit; omit it to create one. */
   item?: Item;
-  draft?: Partial<CreateItemRequest>;
   savedReminders?: Reminder[];
   savedAttachments?: ItemAttachment[];
 }
@@ -42,27 +36,31 @@ function reportInvalidFields() {
 }
 
 export function ItemForm({
-  projectId,
+  params,
   item,
-  draft = {},
   savedReminders = [],
   savedAttachments = [],
 }: ItemFormProps) {
+  const { projectId } = params;
   const styles = useStyles();
-  const navigation = useNavigation();
-  const { timeZone } = useCurrentUser();
+  const navigation = useNavigation<RootNavigation>();
+  const route = useRoute();
   const { createId } = useAccount();
   const { saveNewItem, saveChanges } = useSaveItem(projectId);
-  const [initialValues] = useState(() => createFormValues(item ?? draft, Date.now(), timeZone));
-  const form = useForm({
-    defaultValues: initialValues,
-    resolver: zodResolver(createItemFormSchema(timeZone)),
-  });
+  const { form, initialValues, reopenParams, removeDraft, allowLeaving } = useItemForm(
+    params,
+    item,
+  );
   const { control, formState } = form;
   const type = useWatch({ control, name: 'type' });
-  // A title typed into quick add is unsaved too.
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty || !!draft.title);
   const [isSaved, setIsSaved] = useState(false);
+
+  /** The user can leave while a save copies files, and `goBack` would then close another screen. */
+  function closeEditor() {
+    const { key, routes } = navigation.getState();
+    if (!routes.some((other) => other.key === route.key)) return;
+    navigation.dispatch({ ...StackActions.pop(), source: route.key, target: key });
+  }
 
   async function saveItem(formValues: ItemFormValues) {
     // An earlier attempt's "Not saved yet" would outlive this screen.
@@ -71,8 +69,9 @@ export function ItemForm({
     const operation = item ? saveChanges(item, initialValues, values) : saveNewItem(values);
     if (!(await runReportingErrors(operation))) return;
     setIsSaved(true);
+    removeDraft();
     allowLeaving();
-    navigation.goBack();
+    closeEditor();
   }
 
   return (
@@ -98,7 +97,7 @@ export function ItemForm({
         <FilesField
           control={control}
           savedAttachments={savedAttachments}
-          cameraTarget={item && { projectId, itemId: item.id }}
+          cameraTarget={{ editorParams: reopenParams }}
         />
         <ChecklistField control={control} />
       </FormScroll>
