@@ -6,6 +6,11 @@ const nonProductionImports = {
   message: 'Production code must not import dev or test code.',
 };
 
+const zod4Imports = {
+  regex: '^zod(?!/v3$)',
+  message: 'Import zod/v3. Metro bundles all of Zod 4 and its locales: 450 kB more bytecode.',
+};
+
 /** Restricts the imports of the source files under `directories`; tests are exempt. */
 function restrictImports(directories, forbiddenLayers) {
   const layerImports = forbiddenLayers.map((layer) => ({
@@ -16,7 +21,10 @@ function restrictImports(directories, forbiddenLayers) {
     files: directories.map((directory) => `${directory}/**/*.{ts,tsx}`),
     ignores: ['**/*.test.{ts,tsx}'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [nonProductionImports, ...layerImports] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [nonProductionImports, zod4Imports, ...layerImports] },
+      ],
     },
   };
 }

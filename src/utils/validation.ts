@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { countCodePoints, formatCount } from './text';
 
@@ -18,6 +18,11 @@ export function createRequiredTextSchema(maxLength: number, emptyMessage: string
   return z.string().trim().min(1, emptyMessage).pipe(createTextSchema(maxLength));
 }
 
+const DOMAIN_LABEL = '[a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?';
+/** The HTML standard's email address, whose domain must also have a dot. */
+const EMAIL_PATTERN = new RegExp(
+  `^[a-z0-9.!#$%&'*+/=?^_\`{|}~-]+@${DOMAIN_LABEL}(\\.${DOMAIN_LABEL})+$`,
+);
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
 export const emailSchema = z
@@ -25,5 +30,4 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(254, INVALID_EMAIL_MESSAGE)
-  .pipe(z.email({ pattern: z.regexes.html5Email, error: INVALID_EMAIL_MESSAGE }))
-  .refine((email) => /@.+\./.test(email), INVALID_EMAIL_MESSAGE);
+  .regex(EMAIL_PATTERN, INVALID_EMAIL_MESSAGE);

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { createRequiredTextSchema } from '../../utils/validation';

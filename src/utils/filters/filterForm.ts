@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { FilterFields } from '../../offline/mutations/filters';
 import { createRequiredTextSchema } from '../validation';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type {
   ChecklistEntry,
@@ -58,7 +58,7 @@ export function resolveReminders(
 export function createItemFormSchema(timeZone: string) {
   return itemFieldsSchema.refine(
     (values) => resolveReminders(values, timeZone).every((time) => isInFuture(time, Date.now())),
-    { path: ['reminders'], error: 'A reminder’s time has passed. Remove it or change the date.' },
+    { path: ['reminders'], message: 'A reminder’s time has passed. Remove it or change the date.' },
   );
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { InvitationBatch } from '../../api/schema.gen';
 import { joinNames } from '../joinNames';
@@ -18,17 +18,21 @@ function splitEmails(text: string): string[] {
   ];
 }
 
+function findInvalidEmail(emails: string[]): string | undefined {
+  return emails.find((email) => !emailSchema.safeParse(email).success);
+}
+
+const emailListSchema = z
+  .array(z.string())
+  .min(1, 'Enter at least one email address.')
+  .max(MAX_EMAIL_COUNT, `Invite up to ${MAX_EMAIL_COUNT} people at a time.`)
+  .refine(
+    (emails) => !findInvalidEmail(emails),
+    (emails) => ({ message: `“${findInvalidEmail(emails)}” isn’t an email address.` }),
+  );
+
 export const inviteFormSchema = z.object({
-  emails: z
-    .string()
-    .transform(splitEmails)
-    .superRefine((emails, context) => {
-      const invalidEmail = emails.find((email) => !emailSchema.safeParse(email).success);
-      if (emails.length === 0) context.addIssue('Enter at least one email address.');
-      if (emails.length > MAX_EMAIL_COUNT)
-        context.addIssue(`Invite up to ${MAX_EMAIL_COUNT} people at a time.`);
-      if (invalidEmail) context.addIssue(`“${invalidEmail}” isn’t an email address.`);
-    }),
+  emails: z.string().transform(splitEmails).pipe(emailListSchema),
 });
 
 export function describeInvitationBatch({ invitations, memberEmails }: InvitationBatch): string {

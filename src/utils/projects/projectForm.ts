@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { CoverColor, CoverPattern, Project, UpdateProjectRequest } from '../../api/schema.gen';
 import { createRequiredTextSchema, createTextSchema } from '../validation';
 
-export const coverColorNames: CoverColor[] = [
+export const coverColorNames = [
   'teal',
   'violet',
   'orange',
@@ -12,15 +12,15 @@ export const coverColorNames: CoverColor[] = [
   'green',
   'amber',
   'slate',
-];
-export const coverPatternNames: CoverPattern[] = [
+] as const satisfies CoverColor[];
+export const coverPatternNames = [
   'circles',
   'waves',
   'stripes',
   'dots',
   'grid',
   'peaks',
-];
+] as const satisfies CoverPattern[];
 
 export const projectFormSchema = z.object({
   name: createRequiredTextSchema(80, 'Enter a name for the project.'),
