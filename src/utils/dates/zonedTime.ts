@@ -1,7 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { parseDayKey, type DayKey } from './dayKeys';
+import type { DayKey } from './dayKeys';
 import { getOffsetMinutes } from './zoneOffsets';
 
 /** An RFC 3339 string or epoch milliseconds. */
@@ -34,18 +33,20 @@ export function getTimeOfDay(instant: Instant, timeZone: string): TimeOfDay {
   return new Date(getWallClockMs(instant, timeZone)).toISOString().slice(11, 16);
 }
 
-/** Returns the UTC instant of a wall-clock time. A time inside a DST gap moves forward. */
+/**
+ * Returns the UTC instant of a wall-clock time. As on the server, a repeated time is its first
+ * occurrence and a skipped time moves forward. `TZDate` resolves both by the device's own zone.
+ */
 export function createInstant(day: DayKey, time: TimeOfDay, timeZone: string): string {
-  const date = parseDayKey(day);
-  const zonedDate = new TZDate(
-    date.getFullYear(),
-    date.getMonth(),
-    date.getDate(),
-    Number(time.slice(0, 2)),
-    Number(time.slice(3, 5)),
-    timeZone,
+  const wallClockMs = Date.parse(`${day}T${time}:00Z`);
+  const applyOffsetAt = (timeMs: number) =>
+    wallClockMs - getOffsetMinutes(timeMs, timeZone) * millisecondsInMinute;
+  const beforeTransitionMs = applyOffsetAt(wallClockMs - millisecondsInDay);
+  const afterTransitionMs = applyOffsetAt(wallClockMs + millisecondsInDay);
+  const exactMs = [beforeTransitionMs, afterTransitionMs].find(
+    (timeMs) => getWallClockMs(timeMs, timeZone) === wallClockMs,
   );
-  return new Date(zonedDate.getTime()).toISOString();
+  return new Date(exactMs ?? beforeTransitionMs).toISOString();
 }
 
 /** All-day values travel as 00:00 UTC and are never converted between zones. */
