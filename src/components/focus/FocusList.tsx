@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { FocusSection } from '../../api/schema.gen';
+import type { FocusSection, Project } from '../../api/schema.gen';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import type { Focus } from '../../hooks/focus/useFocus';
 import { useMoveOverdueItems } from '../../hooks/focus/useMoveOverdueItems';
@@ -26,7 +26,7 @@ function FinishedState({ hasDoneItems }: { hasDoneItems: boolean }) {
   );
 }
 
-export function FocusList({ focus }: { focus: Focus }) {
+export function FocusList({ focus, projects }: { focus: Focus; projects: Project[] }) {
   const { today } = useDateContext();
   const moveOverdueItems = useMoveOverdueItems(focus);
 
@@ -66,7 +66,7 @@ export function FocusList({ focus }: { focus: Focus }) {
 
   return (
     <ItemSectionList
-      showProject
+      projects={projects}
       sections={sections}
       onRefresh={focus.refresh}
       ListFooterComponent={focus.isIncomplete ? <IncompleteListNotice /> : null}

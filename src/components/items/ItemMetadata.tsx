@@ -2,9 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '../../api/schema.gen';
 import { useDateContext } from '../../hooks/dates/useDateContext';
-import { useProject } from '../../hooks/projects/useProject';
 import type { Local } from '../../offline/types';
-import { coverColors } from '../../theme';
 import { formatSchedule, type DayKey } from '../../utils/dates';
 import { findProvider } from '../../utils/items/externalRefs';
 import { formatFrequency } from '../../utils/items/recurrence';
@@ -13,26 +11,17 @@ import { formatCount } from '../../utils/text';
 import { MetadataLabel, SyncStateLabel } from './MetadataLabel';
 import { TagLabels } from './TagLabels';
 
-function ProjectLabel({ projectId }: { projectId: string }) {
-  const { project } = useProject(projectId);
-  if (!project) return null;
-  return (
-    <View style={styles.project}>
-      <MetadataLabel dotColor={coverColors[project.cover.color]} text={project.name} />
-    </View>
-  );
-}
-
 export interface ItemMetadataProps {
   item: Local<Item>;
-  /** Shows the project instead of the tags, in lists that span projects. */
-  showProject?: boolean;
+  /** Shown instead of the tags, in lists that span projects. */
+  projectName?: string;
+  projectColor?: string;
   /** The day that the section header already names. */
   impliedDay?: DayKey;
 }
 
 /** The line under a row's title. */
-export function ItemMetadata({ item, showProject = false, impliedDay }: ItemMetadataProps) {
+export function ItemMetadata({ item, projectName, projectColor, impliedDay }: ItemMetadataProps) {
   const dateContext = useDateContext();
   const { checklist, commentCount, attachmentCount, recurrence } = item;
   const schedule = formatSchedule(item, dateContext, impliedDay);
@@ -61,8 +50,12 @@ export function ItemMetadata({ item, showProject = false, impliedDay }: ItemMeta
           label={formatCount(commentCount, 'comment')}
         />
       )}
-      {showProject && <ProjectLabel projectId={item.projectId} />}
-      {!showProject && item.tagIds.length > 0 && (
+      {!!projectName && (
+        <View style={styles.project}>
+          <MetadataLabel dotColor={projectColor} text={projectName} />
+        </View>
+      )}
+      {!projectName && item.tagIds.length > 0 && (
         <TagLabels projectId={item.projectId} tagIds={item.tagIds} />
       )}
       {attachmentCount > 0 && (

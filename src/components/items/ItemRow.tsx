@@ -29,7 +29,7 @@ export const ItemRow = memo(function ItemRow(props: ItemMetadataProps) {
   const viewerId = useCurrentUser().id;
   const isMarked = isMarkedBy(item, viewerId);
   // A list across projects is the viewer's own day, where their avatar would be on most rows.
-  const shownAssigneeIds = props.showProject
+  const shownAssigneeIds = props.projectName
     ? item.assigneeIds.filter((id) => id !== viewerId)
     : item.assigneeIds;
   // Holds the item itself, since the list may recycle this row while the sheet is open.

@@ -2,9 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useCallback, useMemo, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Item } from '../../api/schema.gen';
+import type { Item, Project } from '../../api/schema.gen';
 import type { Local } from '../../offline/types';
-import { sizes, type ColorName } from '../../theme';
+import { coverColors, sizes, type ColorName } from '../../theme';
 import type { DayKey } from '../../utils/dates';
 import { PullToRefresh, SectionHeader, type LabeledAction } from '../ui';
 import { ItemRow } from './ItemRow';
@@ -51,14 +51,15 @@ interface ItemSectionListProps extends Omit<
   'data' | 'renderItem' | 'onRefresh'
 > {
   sections: readonly ItemSection[];
-  showProject?: boolean;
+  /** Set for a list that spans projects, whose rows name their project. */
+  projects?: readonly Project[];
   onRefresh?: () => Promise<unknown>;
   ref?: Ref<FlashListRef<ItemListRow>>;
 }
 
 export function ItemSectionList({
   sections,
-  showProject,
+  projects,
   onRefresh,
   ...listProps
 }: ItemSectionListProps) {
@@ -70,13 +71,23 @@ export function ItemSectionList({
       switch (row.kind) {
         case 'header':
           return <SectionHeader title={row.title} color={color} detail={detail} action={action} />;
-        case 'item':
-          return <ItemRow item={row.item} showProject={showProject} impliedDay={impliedDay} />;
+        case 'item': {
+          // Passing the project itself would render the row whenever the project's counts change.
+          const project = projects?.find(({ id }) => id === row.item.projectId);
+          return (
+            <ItemRow
+              item={row.item}
+              projectName={project?.name}
+              projectColor={project && coverColors[project.cover.color]}
+              impliedDay={impliedDay}
+            />
+          );
+        }
         case 'footer':
           return row.footer;
       }
     },
-    [showProject],
+    [projects],
   );
 
   return (

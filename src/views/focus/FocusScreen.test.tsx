@@ -1,12 +1,18 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildItem, buildPage, buildUser } from '../../../test/builders';
+import { buildItem, buildPage, buildProject, buildUser } from '../../../test/builders';
 import { buildFilter, buildFocus, createPlanningBackend } from '../../../test/fakePlanningData';
 import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { TextButton } from '../../components/ui';
+import { Text } from '../../components/ui/Text';
 import { useSessionActions } from '../../hooks/session/useSessionActions';
 import { FocusScreen } from './FocusScreen';
+
+// The calls show which labels rendered.
+jest.mock('../../components/ui/Text', () => ({
+  Text: jest.fn(jest.requireActual('../../components/ui/Text').Text),
+}));
 
 // It is 23:30 on Wednesday 10 March in the saved zone, which is not the device's.
 const NOW = '2027-03-10T18:00:00Z';
@@ -129,4 +135,26 @@ test('after a start without a connection, Focus says that it may be incomplete',
   await renderScreen(FocusScreen, { services });
 
   expect(await screen.findByText(/may be incomplete/)).toBeOnTheScreen();
+});
+
+test('a change of a project’s counts renders no row’s project label', async () => {
+  const backend = await renderFocus({ items: [buildTask('Pay the deposit', '2027-03-10')] });
+  await screen.findByText('Spring Fair');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  Text.mockClear();
+
+  backend.seed({ projects: [buildProject({ openItemCount: 2 })] });
+  backend.changeItem(buildTask('Hire a van', '2027-04-01'));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(Text.mock.calls.map(([{ children }]) => children)).not.toContain('Spring Fair');
+});
+
+test('projects that fail to load are reported, and not taken for an account without any', async () => {
+  const backend = createPlanningBackend();
+  backend.refuse('GET /projects', 400, 'bad_request');
+
+  await renderScreen(FocusScreen, { backend, user });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

@@ -16,17 +16,17 @@ import { formatCount } from '../../utils/text';
 export function FocusScreen() {
   const navigation = useNavigation();
   const { today } = useDateContext();
-  const { projects } = useProjects();
+  const projectList = useProjects();
   const focus = useFocus();
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const openFilterSheet = () => setIsFilterSheetOpen(true);
 
   function renderContent() {
-    if (focus.isLoading) return <SkeletonRows rowCount={5} />;
-    if (focus.error) {
-      return <ErrorState message={getErrorMessage(focus.error)} onRetry={() => focus.refresh()} />;
-    }
-    if (projects.length > 0) return <FocusList focus={focus} />;
+    const { projects } = projectList;
+    const { isLoading, error, refresh } = projects.length > 0 ? focus : projectList;
+    if (isLoading) return <SkeletonRows rowCount={5} />;
+    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={() => refresh()} />;
+    if (projects.length > 0) return <FocusList focus={focus} projects={projects} />;
     return (
       <EmptyState
         drawing="today"
