@@ -41,18 +41,18 @@ test('focus', async ({ openPhone }) => {
 test('focus without items', async ({ openPhone }) => {
   const sam = await createAccount('Sam Lee');
   const page = await openPhone(sam);
+  await openTab(page, 'Focus');
+  await captureAfter(page, 'Your day starts with a project', 'focus/no-projects');
+
+  await sam.createProject({ name: 'Home' });
   const failRequests = await holdRequests(page, /v1\/focus/);
+  await page.reload();
   await openTab(page, 'Focus');
   await captureScreen(page, 'focus/loading');
   failRequests();
   await captureAfter(page, 'Retry', 'focus/error');
   await page.unrouteAll();
   await pressButton(page, 'Retry');
-  await captureAfter(page, 'Your day starts with a project', 'focus/no-projects');
-
-  await sam.createProject({ name: 'Home' });
-  await page.reload();
-  await openTab(page, 'Focus');
   await captureAfter(page, 'Nothing to do today', 'focus/empty');
 
   await typeInQuickAdd(page, 'Water the seedlings');
@@ -104,6 +104,8 @@ test('calendar', async ({ openPhone }) => {
   await page.getByRole('radio', { name: 'Month' }).click();
   await page.setViewportSize(SMALL_PHONE);
   await captureScreen(page, 'calendar/month-small');
+  await pressButton(page, 'Show the whole month');
+  await captureScreen(page, 'calendar/month-small-expanded');
 });
 
 test('calendar without items', async ({ openPhone }) => {

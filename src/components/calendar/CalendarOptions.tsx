@@ -1,16 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Chip, TextButton, type LabeledAction } from '../ui';
+import { Chip, IconButton, TextButton, type LabeledAction } from '../ui';
 
 interface CalendarOptionsProps {
   action: LabeledAction | undefined;
   /** Undefined while the selected filter decides the types. */
   showsTasks: boolean | undefined;
   onChangeShowsTasks: (showsTasks: boolean) => void;
+  /** Undefined where the grid cannot collapse. */
+  isGridExpanded: boolean | undefined;
+  onChangeGridExpanded: (isGridExpanded: boolean) => void;
 }
 
-export function CalendarOptions({ action, showsTasks, onChangeShowsTasks }: CalendarOptionsProps) {
+export function CalendarOptions({
+  action,
+  showsTasks,
+  onChangeShowsTasks,
+  isGridExpanded,
+  onChangeGridExpanded,
+}: CalendarOptionsProps) {
   return (
     <View style={styles.row}>
       {showsTasks !== undefined && (
@@ -20,6 +29,15 @@ export function CalendarOptions({ action, showsTasks, onChangeShowsTasks }: Cale
           icon={showsTasks ? 'checkmark-circle' : 'ellipse-outline'}
           selected={showsTasks}
           onPress={() => onChangeShowsTasks(!showsTasks)}
+        />
+      )}
+      {isGridExpanded !== undefined && (
+        <IconButton
+          icon={isGridExpanded ? 'chevron-up' : 'chevron-down'}
+          label={isGridExpanded ? 'Show two weeks' : 'Show the whole month'}
+          size={20}
+          onPress={() => onChangeGridExpanded(!isGridExpanded)}
+          style={styles.expander}
         />
       )}
       {action && <TextButton {...action} style={styles.action} />}
@@ -34,5 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.xs,
   },
+  expander: { marginLeft: spacing.lg },
   action: { marginLeft: 'auto' },
 });

@@ -38,7 +38,7 @@ export function CalendarToolbar({ month, mode, onShiftMonth, onChangeMode }: Cal
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.title}
       >
-        {isTitleTooWide ? title.replace(/^([a-z]{3})[a-z]{3,}/i, '$1') : title}
+        {isTitleTooWide ? formatMonth(month, 'short') : title}
       </Text>
       <IconButton
         icon="chevron-back"

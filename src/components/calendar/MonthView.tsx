@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Item } from '../../api/schema.gen';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import { COMPACT_FONT_SCALE, spacing, TRANSITION_DURATION_MS } from '../../theme';
-import type { MonthGrid } from '../../utils/calendar/monthGrid';
+import { selectWeeks, type MonthGrid } from '../../utils/calendar/monthGrid';
 import { formatWeekday, getMonthStart, type DayKey } from '../../utils/dates';
 import { Text } from '../ui';
 import { DayCell } from './DayCell';
@@ -17,8 +17,12 @@ const ACTIVATION_DISTANCE = 12;
 const SWIPE_DISTANCE = 56;
 const FADE_DISTANCE = 160;
 
+const COLLAPSED_WEEK_COUNT = 2;
+
 interface MonthViewProps {
   grid: MonthGrid;
+  /** Collapses the grid to two weeks, which include this day. */
+  collapsedDay: DayKey | undefined;
   itemsByDay: Map<DayKey, Item[]>;
   onShiftMonth: (monthCount: number) => void;
   onPressDay: (day: DayKey) => void;
@@ -26,11 +30,13 @@ interface MonthViewProps {
 
 export const MonthView = memo(function MonthView({
   grid,
+  collapsedDay,
   itemsByDay,
   onShiftMonth,
   onPressDay,
 }: MonthViewProps) {
   const dateContext = useDateContext();
+  const weeks = collapsedDay ? selectWeeks(grid, collapsedDay, COLLAPSED_WEEK_COUNT) : grid.weeks;
   const offset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0.2, 1 - Math.abs(offset.get()) / FADE_DISTANCE),
@@ -56,7 +62,7 @@ export const MonthView = memo(function MonthView({
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View role="group" aria-label="Month" style={styles.month}>
         <View aria-hidden style={styles.week}>
-          {grid.weeks[0]?.map((day, dayIndex) => (
+          {weeks[0]?.map((day, dayIndex) => (
             <Text
               key={dayIndex}
               variant="metadata"
@@ -71,7 +77,7 @@ export const MonthView = memo(function MonthView({
         </View>
         <Animated.View style={slideStyle}>
           {/* Keyed by position, so that a month switch updates the cells and remounts none. */}
-          {grid.weeks.map((week, weekIndex) => (
+          {weeks.map((week, weekIndex) => (
             <View key={weekIndex} style={styles.week}>
               {week.map((day, dayIndex) => (
                 <DayCell

@@ -77,6 +77,8 @@ export function useItemList(projectId: string, requestedFilter: ItemFilter) {
     isLoading: queryState.isLoading && !isAnsweredFromCache,
     error: isAnsweredFromCache ? null : queryState.error,
     isIncomplete: !isFullyFetched && (!isOnline || hasFetchFailed),
+    /** Unlike `isLoading`, also true while cached items are listed. */
+    isFetchingFirstPage: queryState.isLoading && isOnline,
     hasNextPage,
     isFetchingNextPage,
     fetchNextPage,

@@ -1,4 +1,4 @@
-import { createMonthGrid } from './monthGrid';
+import { createMonthGrid, selectWeeks } from './monthGrid';
 
 test.each([
   ['2027-03-01', 1, '2027-03-01', '2027-04-04', 5],
@@ -15,3 +15,12 @@ test.each([
     expect(new Set(grid.weeks.flat()).size).toBe(weekCount * 7);
   },
 );
+
+test.each([
+  ['2027-03-10', ['2027-03-08', '2027-03-15']],
+  ['2027-03-31', ['2027-03-22', '2027-03-29']],
+])('the two weeks selected for %s start on %j', (day, expected) => {
+  const weeks = selectWeeks(createMonthGrid('2027-03-01', 1), day, 2);
+
+  expect(weeks.map(([firstDay]) => firstDay)).toEqual(expected);
+});

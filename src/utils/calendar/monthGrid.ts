@@ -24,3 +24,10 @@ export function createMonthGrid(month: DayKey, firstWeekday: WeekdayIndex): Mont
   );
   return { month, weeks, firstDay, lastDay: addDaysToKey(firstDay, weekCount * 7 - 1) };
 }
+
+/** Returns `weekCount` weeks of the grid, from the week of `day` or ending with the last week. */
+export function selectWeeks({ weeks }: MonthGrid, day: DayKey, weekCount: number): DayKey[][] {
+  const weekIndex = weeks.findIndex((week) => week.includes(day));
+  const startIndex = Math.min(weekIndex, weeks.length - weekCount);
+  return weeks.slice(startIndex, startIndex + weekCount);
+}

@@ -32,9 +32,9 @@ export function formatWeekday(day: DayKey, width: 'narrow' | 'short' | 'long'): 
   return format(parseDayKey(day), { narrow: 'EEEEE', short: 'EEE', long: 'EEEE' }[width]);
 }
 
-/** "March 2027". */
-export function formatMonth(day: DayKey): string {
-  return format(parseDayKey(day), 'MMMM yyyy');
+/** "March 2027" or "Mar 2027". */
+export function formatMonth(day: DayKey, width: 'short' | 'long' = 'long'): string {
+  return format(parseDayKey(day), width === 'long' ? 'MMMM yyyy' : 'MMM yyyy');
 }
 
 /** "Yesterday", "Today", "Tomorrow", a weekday for the next five days, else "Tue 16 Mar". */

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildItem, DEFAULT_PROJECT_ID } from '../../../test/builders';
@@ -71,4 +72,38 @@ test('a month of 2,000 events is complete, and mounts only the rows in view', as
 
   await waitFor(() => expect(screen.getAllByLabelText(/, 100 events$/)).toHaveLength(20));
   expect(screen.getAllByText('Shift').length).toBeLessThan(50);
+});
+
+test('a month is not called empty while it loads, although its grid has a cached event', async () => {
+  const backend = await renderCalendar([buildEvent('Site walk', '2027-03-30')]);
+  await screen.findByText('Site walk');
+  backend.on('GET /projects/{id}/items', () => new Promise(() => undefined));
+
+  await pressControl('Next month');
+
+  expect(screen.queryByText('Nothing in April 2027')).toBeNull();
+});
+
+describe('on a 360×640 phone', () => {
+  const window = Dimensions.get('window');
+  const listDayCells = () => screen.getAllByLabelText(/, nothing planned$/);
+
+  beforeEach(() => Dimensions.set({ window: { ...window, width: 360, height: 640 } }));
+  afterEach(() => act(() => Dimensions.set({ window })));
+
+  test('the grid starts with two weeks', async () => {
+    await renderCalendar();
+
+    await screen.findByText('Nothing in March 2027');
+
+    expect(listDayCells()).toHaveLength(14);
+  });
+
+  test('the grid expands to the whole month', async () => {
+    await renderCalendar();
+
+    await pressControl('Show the whole month');
+
+    expect(listDayCells()).toHaveLength(35);
+  });
 });

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AgendaList } from '../../components/calendar/AgendaList';
 import { CalendarOptions } from '../../components/calendar/CalendarOptions';
@@ -17,6 +17,9 @@ import { useTheme } from '../../theme';
 import { listAgendaDays } from '../../utils/calendar/agendaDays';
 import { addMonthsToKey, getMonthStart, type DayKey } from '../../utils/dates';
 
+/** In a lower window, in points, a whole month leaves no room for the first row of the agenda. */
+const MIN_HEIGHT_FOR_WHOLE_MONTH = 760;
+
 export function CalendarScreen() {
   const { colors } = useTheme();
   const projectId = useProjectId();
@@ -26,6 +29,8 @@ export function CalendarScreen() {
   const [mode, setMode] = useState<CalendarMode>('month');
   const [showsTasks, setShowsTasks] = useState(false);
   const [showsEarlierDays, setShowsEarlierDays] = useState(false);
+  const isGridCollapsible = useWindowDimensions().height < MIN_HEIGHT_FOR_WHOLE_MONTH;
+  const [isGridExpanded, setIsGridExpanded] = useState(false);
   const [sheet, setSheet] = useState<{ day: DayKey; autoFocus: boolean } | null>(null);
   const calendar = useCalendarMonth(projectId, month, showsTasks);
   const { grid, itemsByDay, filter } = calendar;
@@ -60,6 +65,7 @@ export function CalendarScreen() {
         {mode === 'month' && (
           <MonthView
             grid={grid}
+            collapsedDay={isGridCollapsible && !isGridExpanded ? defaultDay : undefined}
             itemsByDay={itemsByDay}
             onShiftMonth={shiftMonth}
             onPressDay={openDay}
@@ -69,6 +75,8 @@ export function CalendarScreen() {
           action={getListAction()}
           showsTasks={filter.criteria.type ? undefined : showsTasks}
           onChangeShowsTasks={setShowsTasks}
+          isGridExpanded={mode === 'month' && isGridCollapsible ? isGridExpanded : undefined}
+          onChangeGridExpanded={setIsGridExpanded}
         />
       </View>
       {calendar.isIncomplete && !calendar.error && (
