@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../api/schema.gen';
 import { useAttachmentMutations } from '../../hooks/attachments/useAttachmentMutations';
 import { useAttachments } from '../../hooks/attachments/useAttachments';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import type { ItemAttachment } from '../../offline/mutations/attachments';
 import { spacing } from '../../theme';
 import { isPhoto } from '../../utils/attachments/files';
@@ -23,11 +24,13 @@ function getImageKey({ id, localUri }: ItemAttachment): string {
 export function ItemAttachments({ item }: { item: Item }) {
   const navigation = useNavigation();
   const { projectId, id: itemId, attachmentCount } = item;
-  const { attachments, isLoading, error } = useAttachments(projectId, itemId);
+  const { attachments, isLoading, hasFetchFailed, cachedCount } = useAttachments(projectId, itemId);
+  const isOnline = useIsOnline();
   const { attachFiles } = useAttachmentMutations(projectId);
   const [failedImageKeys, setFailedImageKeys] = useState<string[]>([]);
 
-  const hasUnloadedFiles = attachmentCount > 0 && (isLoading || error !== null);
+  const missingCount = attachmentCount - cachedCount;
+  const hasUnloadedFiles = missingCount > 0 && (isLoading || hasFetchFailed);
   const hasPreview = (attachment: ItemAttachment) =>
     (attachment.localUri ? isPhoto(attachment) : attachment.hasThumbnail) &&
     !failedImageKeys.includes(getImageKey(attachment));
@@ -47,9 +50,11 @@ export function ItemAttachments({ item }: { item: Item }) {
           <SkeletonBlock height={44} />
         </Skeleton>
       )}
-      {hasUnloadedFiles && error && (
+      {hasUnloadedFiles && hasFetchFailed && (
         <Text color="textSecondary">
-          Couldn’t load {formatCount(attachmentCount, 'file')}. Pull down to retry.
+          {isOnline
+            ? `Couldn’t load ${formatCount(missingCount, 'file')}. Pull down to retry.`
+            : `${formatCount(missingCount, 'file')} will load when you’re back online.`}
         </Text>
       )}
       {photos.length > 0 && (

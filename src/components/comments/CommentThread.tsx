@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import type { Comment, Item } from '../../api/schema.gen';
 import { useComments } from '../../hooks/comments/useComments';
 import { useMemberLookup } from '../../hooks/items/useMemberLookup';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { spacing } from '../../theme';
 import { runReportingErrors } from '../../utils/runReportingErrors';
+import { formatCount } from '../../utils/text';
 import { SectionHeader, SkeletonRows, Text, TextButton } from '../ui';
 import { ActivityEntry } from './ActivityEntry';
 import { CommentEditSheet } from './CommentEditSheet';
@@ -14,29 +15,30 @@ import { CommentEntry } from './CommentEntry';
 import { CommentMenu } from './CommentMenu';
 
 export function CommentThread({ item }: { item: Item }) {
-  const { comments, isLoading, error, refresh, hasEarlier, isFetchingEarlier, fetchEarlier } =
-    useComments(item.projectId, item.id);
+  const thread = useComments(item.projectId, item.id);
+  const { comments, isLoading, hasEarlier, isFetchingEarlier, fetchEarlier } = thread;
+  const isOnline = useIsOnline();
   const { getName } = useMemberLookup(item.projectId);
   const [menuComment, setMenuComment] = useState<Comment | null>(null);
   const [editedComment, setEditedComment] = useState<Comment | null>(null);
 
-  const isComplete = !isLoading && !error && !hasEarlier;
-  const commentCount = isComplete
-    ? comments.filter(({ kind }) => kind !== 'activity').length
-    : item.commentCount;
-  const hasUnloadedComments = !isComplete && commentCount > 0;
+  const isComplete = !isLoading && !thread.hasFetchFailed && !hasEarlier;
+  const missingCount = isComplete ? 0 : Math.max(0, item.commentCount - thread.cachedCount);
+  const commentCount = comments.filter(({ kind }) => kind !== 'activity').length + missingCount;
 
   return (
     <>
       <SectionHeader title="Comments" detail={commentCount || undefined} />
       <View style={styles.thread}>
-        {hasUnloadedComments && isLoading && <SkeletonRows rowCount={Math.min(commentCount, 3)} />}
-        {hasUnloadedComments && error && (
+        {missingCount > 0 && isLoading && <SkeletonRows rowCount={Math.min(missingCount, 3)} />}
+        {missingCount > 0 && thread.hasFetchFailed && (
           <View style={styles.notice}>
             <Text variant="secondary" color="textSecondary" align="center">
-              {getErrorMessage(error)}
+              {isOnline
+                ? `Couldn’t load ${formatCount(missingCount, 'comment')}.`
+                : `${formatCount(missingCount, 'comment')} will load when you’re back online.`}
             </Text>
-            <TextButton label="Retry" onPress={refresh} />
+            {isOnline && <TextButton label="Retry" onPress={thread.refresh} />}
           </View>
         )}
         {hasEarlier && (
@@ -58,7 +60,7 @@ export function CommentThread({ item }: { item: Item }) {
             <CommentEntry key={comment.id} comment={comment} onOpenMenu={setMenuComment} />
           ),
         )}
-        {comments.length === 0 && !hasUnloadedComments && (
+        {comments.length === 0 && missingCount === 0 && (
           <Text variant="secondary" color="textSecondary" align="center" style={styles.notice}>
             No comments yet. Type @ to bring someone in.
           </Text>

@@ -18,11 +18,15 @@ export function ItemReminders({ item }: { item: Local<Item> }) {
     item.syncState && !reminder.sent ? followItemDate(reminder, item, timeZone) : reminder,
   );
 
+  const failureNotice = isOnline
+    ? 'Couldn’t load the reminders. Pull down to retry.'
+    : 'Some reminders may not show while you’re offline.';
+
   return (
     <RemindersRow
       item={item}
       reminders={currentReminders}
-      error={error && isOnline ? 'Couldn’t load the reminders. Pull down to retry.' : undefined}
+      notice={error ? failureNotice : undefined}
       onAdd={(reminder) => void runReportingErrors(createReminder(item, reminder))}
       onRemove={(id) => void runReportingErrors(deleteReminder(item, id))}
     />

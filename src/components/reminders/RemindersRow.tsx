@@ -8,9 +8,11 @@ import { ReminderSummary } from './ReminderSummary';
 
 interface RemindersRowProps extends Omit<ReminderSheetProps, 'onClose'> {
   error?: string;
+  /** Says why the list may be incomplete. */
+  notice?: string;
 }
 
-export function RemindersRow({ error, ...props }: RemindersRowProps) {
+export function RemindersRow({ error, notice, ...props }: RemindersRowProps) {
   const [isOpen, setIsOpen] = useState(false);
   const reminders = [...props.reminders].sort(
     (a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt),
@@ -28,6 +30,11 @@ export function RemindersRow({ error, ...props }: RemindersRowProps) {
           {reminders.map((reminder) => (
             <ReminderSummary key={reminder.id} item={props.item} reminder={reminder} />
           ))}
+          {notice && (
+            <Text variant="metadata" color="textSecondary">
+              {notice}
+            </Text>
+          )}
           <FieldError message={error} />
         </View>
       </ListRow>

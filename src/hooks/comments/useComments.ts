@@ -1,25 +1,18 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { commentMutations, getCommentsKey } from '../../offline/mutations/comments';
+import { getCommentsOptions } from '../../offline/itemDetailQueries';
+import { commentMutations } from '../../offline/mutations/comments';
 import { getRows } from '../../offline/queryRows';
 import { useIsUnsynced } from '../sync/useIsUnsynced';
 import { usePendingRows } from '../sync/usePendingRows';
-import { useApi } from '../useApi';
+import { useAccount } from '../useAccount';
 import { useQueryState } from '../useQueryState';
 
 /** Returns the loaded part of an item's thread, oldest first. Further pages go back in time. */
 export function useComments(projectId: string, itemId: string) {
-  const api = useApi();
   const query = useInfiniteQuery({
-    queryKey: getCommentsKey(projectId, itemId),
-    queryFn: ({ pageParam }) =>
-      api.get('/items/{id}/comments', {
-        path: { id: itemId },
-        query: { cursor: pageParam ?? undefined },
-      }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getCommentsOptions(useAccount(), projectId, itemId),
     enabled: !useIsUnsynced(itemId),
   });
 
@@ -32,6 +25,9 @@ export function useComments(projectId: string, itemId: string) {
   return {
     ...useQueryState(query),
     comments: usePendingRows(commentMutations, serverComments, { itemId }),
+    /** Unlike `error`, it is also set when an older copy of the thread is cached. */
+    hasFetchFailed: query.isError,
+    cachedCount: serverComments.filter(({ kind }) => kind !== 'activity').length,
     hasEarlier: query.hasNextPage,
     isFetchingEarlier: query.isFetchingNextPage,
     fetchEarlier: () => query.fetchNextPage({ throwOnError: true }),

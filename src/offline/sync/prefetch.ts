@@ -7,6 +7,7 @@ import { getItemListOptions } from '../items/itemListRange';
 import { getMembersOptions, getProjectsOptions, getTagsOptions } from '../projectQueries';
 import { getQuickNoteListOptions } from '../quickNoteQueries';
 import { isOnline } from '../syncStatus';
+import { prefetchDetails } from './prefetchDetails';
 
 const MAX_PREFETCHED_PROJECT_COUNT = 50;
 const MAX_PREFETCHED_ITEM_COUNT = 200;
@@ -27,25 +28,21 @@ async function prefetchProject(account: Account, projectId: string): Promise<voi
   ]);
 }
 
+async function prefetchProjects(account: Account, projects: Project[], signal: AbortSignal) {
+  await account.queryClient.prefetchQuery({ ...getFiltersOptions(account), staleTime: Infinity });
+  for (const { id } of projects.slice(0, MAX_PREFETCHED_PROJECT_COUNT)) {
+    if (signal.aborted || !isOnline(account.status.getState())) return;
+    if (account.feed.getProjectIds().includes(id)) await prefetchProject(account, id);
+  }
+  await prefetchDetails(account, signal);
+}
+
 /**
  * Keeps the project list observed, and after each fetch of it makes the newest projects available
  * offline, one project at a time. Returns the function that stops it.
  */
 export function startPrefetching(account: Account): () => void {
-  let remainingProjects: Project[] = [];
-  let isRunning = false;
-
-  async function prefetchRemainingProjects(): Promise<void> {
-    isRunning = true;
-    await account.queryClient.prefetchQuery({ ...getFiltersOptions(account), staleTime: Infinity });
-    for (let project = remainingProjects.shift(); project; project = remainingProjects.shift()) {
-      const isTracked = account.feed.getProjectIds().includes(project.id);
-      if (isTracked && isOnline(account.status.getState())) {
-        await prefetchProject(account, project.id);
-      }
-    }
-    isRunning = false;
-  }
+  let currentRun: AbortController | undefined;
 
   const observer = new QueryObserver(account.queryClient, {
     ...getProjectsOptions(account),
@@ -53,11 +50,13 @@ export function startPrefetching(account: Account): () => void {
   });
   const unsubscribe = observer.subscribe(({ data, isSuccess, isFetching }) => {
     if (!isSuccess || isFetching) return;
-    remainingProjects = data.slice(0, MAX_PREFETCHED_PROJECT_COUNT);
-    if (!isRunning) void prefetchRemainingProjects();
+    // The new run passes over what the previous one has cached, and joins its running requests.
+    currentRun?.abort();
+    currentRun = new AbortController();
+    void prefetchProjects(account, data, currentRun.signal);
   });
   return () => {
     unsubscribe();
-    remainingProjects = [];
+    currentRun?.abort();
   };
 }

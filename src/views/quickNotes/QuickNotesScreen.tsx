@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
+import { IncompleteListNotice } from '../../components/items/IncompleteListNotice';
 import { NoteListSkeleton } from '../../components/quickNotes/NoteSkeleton';
 import { QuickNoteCard } from '../../components/quickNotes/QuickNoteCard';
 import { TagFilterBar } from '../../components/quickNotes/TagFilterBar';
@@ -58,6 +59,11 @@ export function QuickNotesScreen() {
     );
   }
 
+  function renderFooter() {
+    if (list.isFetchingNextPage) return <Spinner />;
+    return list.isIncomplete ? <IncompleteListNotice /> : null;
+  }
+
   return (
     <Screen>
       {tags.length > 0 && (list.notes.length > 0 || selectedTag) && (
@@ -72,7 +78,7 @@ export function QuickNotesScreen() {
         onEndReached={list.fetchNextPage}
         refreshControl={<PullToRefresh onRefresh={list.refresh} />}
         ListEmptyComponent={renderEmptyList()}
-        ListFooterComponent={list.isFetchingNextPage ? <Spinner /> : null}
+        ListFooterComponent={renderFooter()}
         contentContainerStyle={styles.list}
       />
       <FloatingButton label="New quick note" icon="add" onPress={startNote} />

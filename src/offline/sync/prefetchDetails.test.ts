@@ -1,0 +1,97 @@
+import { buildItem, buildPage, DEFAULT_PROJECT_ID, DEFAULT_USER_ID } from '../../../test/builders';
+import { buildQuickNote, serveQuickNotes } from '../../../test/fakeQuickNotes';
+import { openTestAccount } from '../../../test/openTestAccount';
+import { getQuickNoteListOptions } from '../quickNoteQueries';
+import { prefetchDetails } from './prefetchDetails';
+
+const COMMENTS = 'GET /items/{id}/comments';
+const ATTACHMENTS = 'GET /items/{id}/attachments';
+const NOTE = 'GET /quick-notes/{id}';
+
+async function openAccountWith({ items = [], notes = [] }) {
+  const { account, backend } = await openTestAccount({ items });
+  backend.on(COMMENTS, () => buildPage());
+  backend.on(ATTACHMENTS, () => buildPage());
+  const serverNotes = serveQuickNotes(backend, notes);
+  const fetchNoteList = () =>
+    account.queryClient.fetchInfiniteQuery({
+      ...getQuickNoteListOptions(account, DEFAULT_PROJECT_ID),
+      staleTime: 0,
+    });
+  await fetchNoteList();
+  return {
+    account,
+    backend,
+    serverNotes,
+    fetchNoteList,
+    prefetch: () => prefetchDetails(account, new AbortController().signal),
+    getRequestedIds: (route) => backend.getRequests(route).map(({ path }) => path.id),
+  };
+}
+
+test('only the lists that an item has are fetched', async () => {
+  const withComments = buildItem({ commentCount: 1 });
+  const withFiles = buildItem({ attachmentCount: 1 });
+  const { prefetch, getRequestedIds } = await openAccountWith({
+    items: [withComments, withFiles, buildItem()],
+  });
+
+  await prefetch();
+
+  expect(getRequestedIds(COMMENTS)).toEqual([withComments.id]);
+  expect(getRequestedIds(ATTACHMENTS)).toEqual([withFiles.id]);
+});
+
+test('a later run fetches the comments of changed items only', async () => {
+  const items = [buildItem({ commentCount: 1 }), buildItem({ commentCount: 1 })];
+  const { account, backend, prefetch, getRequestedIds } = await openAccountWith({ items });
+  await prefetch();
+  backend.changeItem({ ...items[0], commentCount: 2 });
+  await account.syncProject(DEFAULT_PROJECT_ID);
+  backend.requests.length = 0;
+
+  await prefetch();
+
+  expect(getRequestedIds(COMMENTS)).toEqual([items[0].id]);
+});
+
+test('past the limit, an open item of the user’s own is still fetched', async () => {
+  const others = Array.from({ length: 250 }, () => buildItem({ commentCount: 1 }));
+  const own = buildItem({
+    commentCount: 1,
+    assigneeIds: [DEFAULT_USER_ID],
+    updatedAt: '2020-01-01T00:00:00Z',
+  });
+  const { prefetch, getRequestedIds } = await openAccountWith({ items: [...others, own] });
+
+  await prefetch();
+
+  expect(getRequestedIds(COMMENTS)).toHaveLength(200);
+  expect(getRequestedIds(COMMENTS)).toContain(own.id);
+});
+
+test('a note is fetched once for each version', async () => {
+  const [edited, unchanged] = [buildQuickNote({ id: 'edited' }), buildQuickNote({ id: 'same' })];
+  const { serverNotes, fetchNoteList, prefetch, getRequestedIds } = await openAccountWith({
+    notes: [edited, unchanged],
+  });
+  await prefetch();
+  serverNotes.set(edited.id, { ...edited, version: 2 });
+  await fetchNoteList();
+
+  await prefetch();
+
+  expect(getRequestedIds(NOTE).sort()).toEqual(['edited', 'edited', 'same']);
+});
+
+test('an aborted run makes no request', async () => {
+  const { account, getRequestedIds } = await openAccountWith({
+    items: [buildItem({ commentCount: 1 })],
+  });
+  const controller = new AbortController();
+  controller.abort();
+
+  await prefetchDetails(account, controller.signal);
+
+  expect(getRequestedIds(COMMENTS)).toEqual([]);
+});

@@ -1,0 +1,80 @@
+import type { Item, QuickNoteSummary } from '../../api/schema.gen';
+import type { Account } from '../Account';
+import { getAttachmentsOptions, getCommentsOptions } from '../itemDetailQueries';
+import { isItemOpen } from '../items/itemFilter';
+import { getRows } from '../queryRows';
+import { getQuickNoteListOptions, getQuickNoteOptions } from '../quickNoteQueries';
+import { isOnline } from '../syncStatus';
+
+const MAX_ITEM_COUNT = 200;
+const MAX_NOTE_COUNT = 100;
+
+function compareByLastUpdate(a: { updatedAt: string }, b: { updatedAt: string }): number {
+  return Date.parse(b.updatedAt) - Date.parse(a.updatedAt);
+}
+
+/** Selects among the items that have comments or files: open ones first, the user's own first. */
+function selectItemsToPrefetch(account: Account): Item[] {
+  const viewer = account.getViewer();
+  return [...account.items.state.getState().itemsById.values()]
+    .filter(({ commentCount, attachmentCount }) => commentCount + attachmentCount > 0)
+    .map((item) => ({
+      item,
+      isOpen: isItemOpen(item, viewer),
+      isAssigned: item.assigneeIds.includes(viewer.userId),
+    }))
+    .sort(
+      (a, b) =>
+        Number(b.isOpen) - Number(a.isOpen) ||
+        Number(b.isAssigned) - Number(a.isAssigned) ||
+        compareByLastUpdate(a.item, b.item),
+    )
+    .slice(0, MAX_ITEM_COUNT)
+    .map(({ item }) => item);
+}
+
+function selectNotesToPrefetch(account: Account): QuickNoteSummary[] {
+  return account.feed
+    .getProjectIds()
+    .flatMap((projectId) =>
+      getRows<QuickNoteSummary>(
+        account.queryClient.getQueryData(getQuickNoteListOptions(account, projectId).queryKey),
+      ),
+    )
+    .sort(compareByLastUpdate)
+    .slice(0, MAX_NOTE_COUNT);
+}
+
+async function prefetchItemDetails(account: Account, item: Item): Promise<void> {
+  const { queryClient } = account;
+  const comments = getCommentsOptions(account, item.projectId, item.id);
+  const attachments = getAttachmentsOptions(account, item.projectId, item.id);
+  await Promise.all([
+    item.commentCount > 0 &&
+      queryClient.prefetchInfiniteQuery({ ...comments, staleTime: Infinity }),
+    item.attachmentCount > 0 && queryClient.prefetchQuery({ ...attachments, staleTime: Infinity }),
+  ]);
+}
+
+/** Compares versions, since the feed invalidates all of a project's notes when one changes. */
+async function prefetchNoteContent(account: Account, summary: QuickNoteSummary): Promise<void> {
+  const options = getQuickNoteOptions(account, summary);
+  const cachedVersion = account.queryClient.getQueryData(options.queryKey)?.version ?? 0;
+  if (cachedVersion < summary.version) {
+    await account.queryClient.prefetchQuery({ ...options, staleTime: 0 });
+  }
+}
+
+/**
+ * Makes comments, attachment lists and quick notes readable offline, one item or note at a time.
+ * It fetches only what is missing or has changed.
+ */
+export async function prefetchDetails(account: Account, signal: AbortSignal): Promise<void> {
+  const canFetch = () => !signal.aborted && isOnline(account.status.getState());
+  for (const item of selectItemsToPrefetch(account)) {
+    if (canFetch()) await prefetchItemDetails(account, item);
+  }
+  for (const summary of selectNotesToPrefetch(account)) {
+    if (canFetch()) await prefetchNoteContent(account, summary);
+  }
+}
