@@ -36,6 +36,11 @@ func (s *Service) UpdateUser(ctx context.Context, actor access.Actor, request ap
 		if len(columns) == 0 {
 			return nil
 		}
+		if name, isGiven := columns["display_name"]; isGiven && name != actor.DisplayName {
+			if err := s.members.AnnounceNameChange(tx, actor.ID); err != nil {
+				return err
+			}
+		}
 		if request.TimeZone != nil {
 			change := lifecycle.TimeZoneChange{UserID: actor.ID, TimeZone: *request.TimeZone}
 			if err := lifecycle.Run(s.platform.Hooks.TimeZoneChanging, tx, change); err != nil {

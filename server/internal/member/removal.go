@@ -2,14 +2,11 @@ package member
 
 import (
 	"context"
-	"fmt"
-	"net/http"
 
 	"github.com/google/uuid"
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
-	"tercet/server/internal/apperror"
 	"tercet/server/internal/database"
 	"tercet/server/internal/lifecycle"
 )
@@ -61,32 +58,12 @@ func (s *Service) Remove(ctx context.Context, actor access.Actor, projectID uuid
 // LeaveAllProjects locks every project of the user, deleted ones included, and ends their membership
 // in those that they do not own.
 func (s *Service) LeaveAllProjects(tx *database.Tx, userID uuid.UUID) error {
-	var projectIDs []uuid.UUID
-	err := tx.Table("memberships").Where("user_id = ? AND status = 'active'", userID).Order("project_id").Pluck("project_id", &projectIDs).Error
-	if err != nil {
-		return fmt.Errorf("list projects of user %s: %w", userID, err)
-	}
-	for _, projectID := range projectIDs {
-		if err := s.leaveUnlessOwner(tx, projectID, userID); err != nil {
-			return err
+	return s.writeUserProjects(tx, userID, func(write *access.Write) error {
+		if write.Member.IsOwner() {
+			return nil
 		}
-	}
-	return nil
-}
-
-func (s *Service) leaveUnlessOwner(tx *database.Tx, projectID, userID uuid.UUID) error {
-	write, err := s.platform.Locker.Lock(tx, projectID)
-	if err == nil {
-		write.Member, err = access.LoadMemberIncludingDeleted(tx.DB, projectID, userID)
-	}
-	if apperror.HasStatus(err, http.StatusNotFound) {
-		// The project was purged, or the user removed, since it was listed.
-		return nil
-	}
-	if err != nil || write.Member.IsOwner() {
-		return err
-	}
-	return s.endMembership(write, lifecycle.MemberRemoval{UserID: userID})
+		return s.endMembership(write, lifecycle.MemberRemoval{UserID: userID})
+	})
 }
 
 func (s *Service) endMembership(write *access.Write, removal lifecycle.MemberRemoval) error {

@@ -1,3 +1,5 @@
+import { QueryObserver } from '@tanstack/react-query';
+
 import {
   buildItem,
   buildPage,
@@ -171,4 +173,21 @@ test('the feed’s copy of the user’s own change invalidates nothing again', a
   await account.syncProject(projectId);
 
   expect(account.queryClient.getQueryState(commentsKey).isInvalidated).toBe(false);
+});
+
+test('a change of members refetches the open comment thread', async () => {
+  const { account, backend } = await openTestAccount();
+  const queryFn = jest.fn().mockResolvedValue('new name');
+  const observer = new QueryObserver(account.queryClient, {
+    queryKey: queryKeys.itemResource(projectId, 'item', 'comments'),
+    queryFn,
+    initialData: 'old name',
+  });
+  const unsubscribe = observer.subscribe(() => undefined);
+  answerChangesOnce(backend, { changedResources: ['members'] });
+
+  await account.syncProject(projectId);
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
+  unsubscribe();
 });

@@ -42,6 +42,10 @@ export class QueryInvalidator {
       this.invalidate([resource]);
       this.scheduleSummaries(projectId);
     }
+    // An open thread shows its authors' names. Any other is refetched when it is next opened.
+    if (resources.includes('members')) {
+      void this.queryClient.refetchQueries({ ...matchItemResources(projectId), type: 'active' });
+    }
   }
 
   /** Discards whatever was derived from the project's items, and refetches the rest. */
