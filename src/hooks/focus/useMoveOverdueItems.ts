@@ -8,7 +8,8 @@ import { useApi } from '../useApi';
 import type { Focus } from './useFocus';
 
 /** Returns the "Move to today" action, or undefined when none of the user's own items is overdue. */
-export function useMoveOverdueItems({ ownOverdueItems, hasUnloadedOwnOverdue, refresh }: Focus) {
+export function useMoveOverdueItems(focus: Focus) {
+  const { ownOverdueItems, hasUnloadedOwnOverdue, isIncomplete, refresh } = focus;
   const api = useApi();
   const { today } = useDateContext();
   const { moveItemsToDay } = useItemActions();
@@ -25,6 +26,17 @@ export function useMoveOverdueItems({ ownOverdueItems, hasUnloadedOwnOverdue, re
     await refresh();
   }
 
+  async function moveCachedItems() {
+    const isConfirmed =
+      !isIncomplete ||
+      (await confirmAction({
+        title: `Move ${formatCount(ownOverdueItems.length, 'Tak')} to today?`,
+        message: 'Only what’s saved on this phone can move right now. Any others stay overdue.',
+        confirmLabel: 'Move',
+      }));
+    if (isConfirmed) await moveItemsToDay(ownOverdueItems, today);
+  }
+
   if (hasUnloadedOwnOverdue) return () => runReportingErrors(moveOnServer());
-  return ownOverdueItems.length > 0 ? () => moveItemsToDay(ownOverdueItems, today) : undefined;
+  return ownOverdueItems.length > 0 ? moveCachedItems : undefined;
 }
