@@ -30,6 +30,7 @@ async function renderEditor(initialNotes = [buildQuickNote()], params = {}) {
 
 async function replaceText(text, replacement) {
   const field = await screen.findByLabelText('Note text');
+  await waitFor(() => expect(field).toBeEnabled());
   fireEvent.changeText(field, field.props.value.replace(text, replacement));
 }
 
