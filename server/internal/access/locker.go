@@ -2,10 +2,13 @@ package access
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tercet/server/internal/apperror"
 	"tercet/server/internal/clock"
@@ -35,43 +38,58 @@ func NewLocker(db *gorm.DB, clock clock.Clock, publisher ChangePublisher) *Locke
 // network or file I/O, and must query through write.Tx only. On an idempotent replay Write returns
 // nil without calling operation.
 func (l *Locker) Write(ctx context.Context, projectID, userID uuid.UUID, operation func(write *Write) error) error {
-	return l.WriteAsSystem(ctx, projectID, func(write *Write) error {
-		// A statement of its own sees a removal that committed while this one waited for the lock.
-		member, err := LoadMember(write.Tx.DB, projectID, userID)
-		if err != nil {
-			return err
-		}
-		write.Member = member
-		return operation(write)
-	})
+	return l.WriteAsSystem(ctx, projectID, requireMember(userID, operation))
+}
+
+// WriteForItem is Write for the project of an item. operation must check that userID sees the item.
+func (l *Locker) WriteForItem(ctx context.Context, itemID, userID uuid.UUID, operation func(write *Write) error) error {
+	condition := gorm.Expr("id = (SELECT project_id FROM items WHERE items.id = ?) AND deleted_at IS NULL", itemID)
+	return l.transact(ctx, condition, requireMember(userID, operation))
 }
 
 // WriteAsSystem is Write without a member, for workers, invitees and link visitors.
 func (l *Locker) WriteAsSystem(ctx context.Context, projectID uuid.UUID, operation func(write *Write) error) error {
-	return idempotency.Transact(ctx, l.db, l.clock.Now(), func(tx *database.Tx) error {
-		write, err := l.lock(tx, "UPDATE projects SET version = version + 1 WHERE id = ? AND deleted_at IS NULL RETURNING version", projectID)
-		if err != nil {
-			return err
-		}
-		return operation(write)
-	})
+	return l.transact(ctx, gorm.Expr("id = ? AND deleted_at IS NULL", projectID), operation)
 }
 
 // Lock takes the lock of a project, deleted or not, in the caller's transaction. A transaction that
 // locks several projects must do so in ID order.
 func (l *Locker) Lock(tx *database.Tx, projectID uuid.UUID) (*Write, error) {
-	return l.lock(tx, "UPDATE projects SET version = version + 1 WHERE id = ? RETURNING version", projectID)
+	return l.lock(tx, gorm.Expr("id = ?", projectID))
 }
 
-func (l *Locker) lock(tx *database.Tx, statement string, projectID uuid.UUID) (*Write, error) {
-	var version int64
-	result := tx.Raw(statement, projectID).Scan(&version)
-	if result.Error != nil {
-		return nil, fmt.Errorf("lock project %s: %w", projectID, result.Error)
-	}
-	if result.RowsAffected == 0 {
+func (l *Locker) transact(ctx context.Context, projectCondition clause.Expr, operation func(write *Write) error) error {
+	return idempotency.Transact(ctx, l.db, l.clock.Now(), func(tx *database.Tx) error {
+		write, err := l.lock(tx, projectCondition)
+		if err != nil {
+			return err
+		}
+		return operation(write)
+	})
+}
+
+func (l *Locker) lock(tx *database.Tx, projectCondition clause.Expr) (*Write, error) {
+	write := &Write{Tx: tx}
+	err := tx.Raw("UPDATE projects SET version = version + 1 WHERE ? RETURNING id, version", projectCondition).
+		Row().Scan(&write.ProjectID, &write.Version)
+	if errors.Is(err, sql.ErrNoRows) {
 		return nil, apperror.NotFound("project")
 	}
-	tx.AfterCommit(func() { l.publisher.PublishProjectChange(projectID, version) })
-	return &Write{Tx: tx, ProjectID: projectID, Version: version, Now: l.clock.Now()}, nil
+	if err != nil {
+		return nil, fmt.Errorf("lock project: %w", err)
+	}
+	write.Now = l.clock.Now()
+	tx.AfterCommit(func() { l.publisher.PublishProjectChange(write.ProjectID, write.Version) })
+	return write, nil
+}
+
+// requireMember returns operation preceded by the membership check. As a statement of its own, the
+// check sees a removal that committed while the write waited for the lock.
+func requireMember(userID uuid.UUID, operation func(write *Write) error) func(write *Write) error {
+	return func(write *Write) (err error) {
+		if write.Member, err = LoadMember(write.Tx.DB, write.ProjectID, userID); err != nil {
+			return err
+		}
+		return operation(write)
+	}
 }

@@ -66,7 +66,11 @@ func (s *Service) Create(
 	commentID := idempotency.ResolveID(ctx, request.ID)
 
 	var response *api.Comment
-	err = s.items.Write(ctx, actor.ID, itemID, func(write *access.Write, target *item.Item) error {
+	err = s.platform.Locker.WriteForItem(ctx, itemID, actor.ID, func(write *access.Write) error {
+		participantIDs, err := item.MarkVisibleChanged(write, itemID, item.CountDelta{Comments: 1})
+		if err != nil {
+			return err
+		}
 		mentions, skippedIDs, err := resolveMentions(write, itemID, optional.Get(request.MentionIds))
 		if err != nil {
 			return err
@@ -81,11 +85,11 @@ func (s *Service) Create(
 			Mentions:   mentions,
 			CreatedAt:  write.Now,
 		}
-		if err := Add(write, target, created); err != nil {
+		if err := insertComments(write, []Comment{created}); err != nil {
 			return err
 		}
 		response = buildWriteResponse(created, skippedIDs)
-		return s.recordAlerts(write, created, listMentionIDs(mentions), target.ListParticipantIDs())
+		return s.recordAlerts(write, created, listMentionIDs(mentions), participantIDs)
 	})
 	if err != nil {
 		return api.Comment{}, err

@@ -54,7 +54,7 @@ func (s *Service) Delete(ctx context.Context, actor access.Actor, itemID uuid.UU
 
 // Restore restores a deleted item, with its comments and attachments.
 func (s *Service) Restore(ctx context.Context, actor access.Actor, itemID uuid.UUID) (api.Item, error) {
-	err := s.lockProjectOf(ctx, actor.ID, itemID, func(write *access.Write) error {
+	err := s.platform.Locker.WriteForItem(ctx, itemID, actor.ID, func(write *access.Write) error {
 		target, err := LoadIncludingDeleted(write, itemID)
 		if err != nil {
 			return err

@@ -36,7 +36,7 @@ func NewService(p *platform.Platform) *Service {
 func (s *Service) Write(
 	ctx context.Context, userID, itemID uuid.UUID, apply func(*access.Write, *Item) error,
 ) error {
-	return s.lockProjectOf(ctx, userID, itemID, func(write *access.Write) error {
+	return s.platform.Locker.WriteForItem(ctx, itemID, userID, func(write *access.Write) error {
 		target, err := LoadForWrite(write, itemID)
 		if err != nil {
 			return err
@@ -56,18 +56,6 @@ func (s *Service) WriteChild(
 		return fmt.Errorf("load item ID of %s row %s: %w", table, childID, err)
 	}
 	return s.Write(ctx, userID, row.ItemID, apply)
-}
-
-func (s *Service) lockProjectOf(
-	ctx context.Context, userID, itemID uuid.UUID, apply func(*access.Write) error,
-) error {
-	var row struct{ ProjectID uuid.UUID }
-	db := database.CachePlans(s.platform.DB.WithContext(ctx))
-	err := db.Raw("SELECT project_id FROM items WHERE id = ?", itemID).Take(&row).Error
-	if err != nil {
-		return fmt.Errorf("load project ID of item %s: %w", itemID, err)
-	}
-	return s.platform.Locker.Write(ctx, row.ProjectID, userID, apply)
 }
 
 // Get returns an item that actor sees.

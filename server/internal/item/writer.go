@@ -1,12 +1,17 @@
 package item
 
 import (
+	"database/sql"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
+	"tercet/server/internal/apperror"
 	"tercet/server/internal/searchtext"
 )
 
@@ -101,15 +106,34 @@ type CountDelta struct{ Comments, Attachments int }
 // MarkChanged puts the item into the change feed after a write to its comments, attachments or
 // reminders.
 func (i *Item) MarkChanged(write *access.Write, delta CountDelta) error {
-	err := write.Tx.Exec(`
-		UPDATE items
-		SET version = ?, comment_count = comment_count + ?, attachment_count = attachment_count + ?
-		WHERE id = ?`, write.Version, delta.Comments, delta.Attachments, i.ID).Error
-	if err != nil {
+	if err := write.Tx.Exec("?", buildMarkChangedStatement(write, i.ID, delta)).Error; err != nil {
 		return fmt.Errorf("update version of item %s: %w", i.ID, err)
 	}
 	i.Version = write.Version
 	i.CommentCount += delta.Comments
 	i.AttachmentCount += delta.Attachments
 	return nil
+}
+
+// MarkVisibleChanged is LoadForWrite and MarkChanged in one statement, for a caller that needs only
+// the item's participants.
+func MarkVisibleChanged(write *access.Write, itemID uuid.UUID, delta CountDelta) (participantIDs []uuid.UUID, err error) {
+	var changed Item
+	err = write.Tx.Raw("? AND ? AND ? RETURNING created_by, assignee_ids",
+		buildMarkChangedStatement(write, itemID, delta), notDeleted, write.Member.VisibleItem()).
+		Row().Scan(&changed.CreatedBy, &changed.AssigneeIDs)
+	if errors.Is(err, sql.ErrNoRows) {
+		return nil, apperror.NotFound("item")
+	}
+	if err != nil {
+		return nil, fmt.Errorf("update version of item %s: %w", itemID, err)
+	}
+	return changed.ListParticipantIDs(), nil
+}
+
+func buildMarkChangedStatement(write *access.Write, itemID uuid.UUID, delta CountDelta) clause.Expr {
+	return gorm.Expr(`
+		UPDATE items
+		SET version = ?, comment_count = comment_count + ?, attachment_count = attachment_count + ?
+		WHERE id = ?`, write.Version, delta.Comments, delta.Attachments, itemID)
 }
