@@ -27,12 +27,15 @@ func (s *Sender) Wrap(local push.Sender, logger *slog.Logger) push.Sender {
 }
 
 // Send implements push.Sender.
-func (s *Sender) Send(ctx context.Context, userID uuid.UUID, alert api.PushAlert) error {
-	s.logger.InfoContext(ctx, "push sent", "userId", userID, "kind", alert.Kind, "itemId", alert.ItemID)
+func (s *Sender) Send(ctx context.Context, deliveries []push.Delivery) error {
 	s.mutex.Lock()
-	s.alerts[userID] = append(s.alerts[userID], alert)
+	for _, delivery := range deliveries {
+		userID, alert := delivery.UserID, delivery.Alert
+		s.logger.InfoContext(ctx, "push sent", "userId", userID, "kind", alert.Kind, "itemId", alert.ItemID)
+		s.alerts[userID] = append(s.alerts[userID], alert)
+	}
 	s.mutex.Unlock()
-	return s.local.Send(ctx, userID, alert)
+	return s.local.Send(ctx, deliveries)
 }
 
 // ListAlerts returns the alerts sent to userID, oldest first. The result is never nil.

@@ -10,6 +10,9 @@ import (
 	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
+
+	"tercet/server/internal/database"
+	"tercet/server/internal/optional"
 )
 
 const (
@@ -19,10 +22,13 @@ const (
 	jobTimeout           = 10 * time.Minute
 )
 
-type leasedJob struct {
-	ID           uuid.UUID
-	Kind         string
-	Payload      string
+// outboxJob is a row of the outbox table. Its JSON form is an element of a task's payload, which is
+// also the task's identity.
+type outboxJob struct {
+	ID      uuid.UUID
+	Kind    string `json:"-"`
+	Payload string `json:"-"`
+	// AttemptCount keeps the attempt after a killed worker's from being taken for a duplicate task.
 	AttemptCount int
 }
 
@@ -35,61 +41,67 @@ func (q *Queue) RunPeriodicTasks(ctx context.Context) error {
 	return errors.Join(errs...)
 }
 
-// RunDueJobs runs jobs one at a time, without Redis, until none is due. It returns their errors.
+// RunDueJobs makes one handler call at a time, without Redis, until no job is due. It returns their
+// errors.
 func (q *Queue) RunDueJobs(ctx context.Context) error {
 	var errs []error
-	attemptedIDs := map[uuid.UUID]bool{}
+	var attemptedIDs database.UUIDArray
 	for {
-		var dueIDs []uuid.UUID
-		err := q.db.WithContext(ctx).Table("outbox").Where("run_at <= ? AND failed_at IS NULL", q.clock.Now()).
-			Order("run_at, ctid").Pluck("id", &dueIDs).Error
-		previousCount := len(attemptedIDs)
-		for _, id := range dueIDs {
-			if !attemptedIDs[id] {
-				attemptedIDs[id] = true
-				errs = append(errs, q.executeBatch(ctx, []uuid.UUID{id}, semaphore.NewWeighted(1)))
-			}
-		}
-		if err != nil || len(attemptedIDs) == previousCount {
+		var dueJobs []outboxJob
+		err := q.db.WithContext(ctx).Table("outbox").Select("id, kind").
+			Where("run_at <= ? AND failed_at IS NULL AND id <> ALL(?)", q.clock.Now(), attemptedIDs).
+			Order("run_at, ctid").Find(&dueJobs).Error
+		if err != nil || len(dueJobs) == 0 {
 			return errors.Join(append(errs, err)...)
 		}
+		for _, jobs := range q.splitJobs(dueJobs, 1) {
+			errs = append(errs, q.executeBatch(ctx, listIDs(jobs), semaphore.NewWeighted(1)))
+		}
+		attemptedIDs = append(attemptedIDs, listIDs(dueJobs)...)
 	}
 }
 
-// attemptJob runs a leased job. After a failure it schedules the retry; after a success the caller
-// must delete the job.
-func (q *Queue) attemptJob(ctx context.Context, job leasedJob, handlerSlots *semaphore.Weighted) error {
-	handlerErr := q.renewLeaseDuring(ctx, job, func() error {
+// attemptJobs passes leased jobs of one kind to one handler call. After a failure it schedules their
+// retries; after a success the caller must delete them.
+func (q *Queue) attemptJobs(ctx context.Context, jobs []outboxJob, handlerSlots *semaphore.Weighted) error {
+	first := jobs[0]
+	handlerErr := q.renewLeasesDuring(ctx, jobs, func() error {
 		if err := handlerSlots.Acquire(ctx, 1); err != nil {
 			return err
 		}
 		defer handlerSlots.Release(1)
 		start := time.Now()
-		err := q.callHandler(ctx, job)
-		q.metrics.ObserveJob(job.Kind, err, time.Since(start))
+		err := q.callHandler(ctx, jobs)
+		for range jobs {
+			q.metrics.ObserveJob(first.Kind, err, time.Since(start))
+		}
 		return err
 	})
 	if handlerErr == nil {
 		return nil
 	}
-	// The failure is recorded during shutdown too.
-	err := q.selectLeased(context.WithoutCancel(ctx), job).Updates(planRetry(handlerErr, job.AttemptCount, q.clock.Now())).Error
-	return errors.Join(fmt.Errorf("job %s %s, attempt %d: %w", job.Kind, job.ID, job.AttemptCount, handlerErr), err)
+	errs := []error{fmt.Errorf("job %s %s (1 of %d), attempt %d: %w", first.Kind, first.ID, len(jobs), first.AttemptCount, handlerErr)}
+	for _, job := range jobs {
+		// The failure is recorded during shutdown too.
+		columns := planRetry(handlerErr, job.AttemptCount, q.clock.Now())
+		errs = append(errs, q.selectLeased(context.WithoutCancel(ctx), job).Updates(columns).Error)
+	}
+	return errors.Join(errs...)
 }
 
-func (q *Queue) callHandler(ctx context.Context, job leasedJob) error {
-	handle, ok := q.handlers[job.Kind]
+func (q *Queue) callHandler(ctx context.Context, jobs []outboxJob) error {
+	registered, ok := q.handlers[jobs[0].Kind]
 	if !ok {
 		// During a deployment, a newer worker may know the kind.
 		return errors.New("no handler is registered")
 	}
 	ctx, cancel := context.WithTimeout(ctx, jobTimeout)
 	defer cancel()
-	return recoverPanic(func() error { return handle(ctx, []byte(job.Payload)) })
+	return recoverPanic(func() error { return registered.run(ctx, jobs) })
 }
 
-// renewLeaseDuring calls run, and renews the job's lease until it returns.
-func (q *Queue) renewLeaseDuring(ctx context.Context, job leasedJob, run func() error) error {
+// renewLeasesDuring calls run, and renews the leases of jobs until it returns.
+func (q *Queue) renewLeasesDuring(ctx context.Context, jobs []outboxJob, run func() error) error {
 	outcome := make(chan error, 1)
 	go func() { outcome <- run() }()
 
@@ -98,16 +110,17 @@ func (q *Queue) renewLeaseDuring(ctx context.Context, job leasedJob, run func() 
 		case err := <-outcome:
 			return err
 		case <-time.After(leaseRenewalInterval):
-			if err := q.selectLeased(ctx, job).Update("run_at", q.clock.Now().Add(leaseDuration)).Error; err != nil {
-				q.logger.Warn("renew job lease", "job", job.ID, "error", err)
+			if err := q.selectLeased(ctx, jobs...).Update("run_at", q.clock.Now().Add(leaseDuration)).Error; err != nil {
+				q.logger.Warn("renew job leases", "kind", jobs[0].Kind, "error", err)
 			}
 		}
 	}
 }
 
-// selectLeased matches the job's row unless a later attempt has taken over its lease.
-func (q *Queue) selectLeased(ctx context.Context, job leasedJob) *gorm.DB {
-	return q.db.WithContext(ctx).Table("outbox").Where("id = ? AND attempt_count = ?", job.ID, job.AttemptCount)
+// selectLeased matches the row of each job unless a later attempt has taken over its lease.
+func (q *Queue) selectLeased(ctx context.Context, jobs ...outboxJob) *gorm.DB {
+	leases := optional.MapList(jobs, func(job outboxJob) []any { return []any{job.ID, job.AttemptCount} })
+	return q.db.WithContext(ctx).Table("outbox").Where("(id, attempt_count) IN ?", leases)
 }
 
 func (t periodicTask) execute(ctx context.Context) error {

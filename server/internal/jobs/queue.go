@@ -18,7 +18,11 @@ import (
 	"tercet/server/internal/metrics"
 )
 
-type handler func(ctx context.Context, payload []byte) error
+type handler struct {
+	// isBulk lets one call of run take many jobs. Otherwise it gets exactly one.
+	isBulk bool
+	run    func(ctx context.Context, jobs []outboxJob) error
+}
 
 type periodicTask struct {
 	name     string
@@ -46,13 +50,27 @@ func NewQueue(db *gorm.DB, clock clock.Clock, logger *slog.Logger, metrics *metr
 // Register sets the handler of a job kind. A job runs at least once, so handle must tolerate a
 // repeat, and must read current state instead of trusting its payload.
 func Register[Payload any](queue *Queue, kind string, handle func(ctx context.Context, payload Payload) error) {
-	queue.handlers[kind] = func(ctx context.Context, encoded []byte) error {
-		var payload Payload
-		if err := json.Unmarshal(encoded, &payload); err != nil {
-			return Permanent(fmt.Errorf("decode payload: %w", err))
+	queue.handlers[kind] = newHandler(false, func(ctx context.Context, payloads []Payload) error {
+		return handle(ctx, payloads[0])
+	})
+}
+
+// RegisterBulk is Register for a handler that takes the jobs that are due together in one call.
+// After an error, all of them are retried.
+func RegisterBulk[Payload any](queue *Queue, kind string, handle func(ctx context.Context, payloads []Payload) error) {
+	queue.handlers[kind] = newHandler(true, handle)
+}
+
+func newHandler[Payload any](isBulk bool, handle func(ctx context.Context, payloads []Payload) error) handler {
+	return handler{isBulk: isBulk, run: func(ctx context.Context, jobs []outboxJob) error {
+		payloads := make([]Payload, len(jobs))
+		for index, job := range jobs {
+			if err := json.Unmarshal([]byte(job.Payload), &payloads[index]); err != nil {
+				return Permanent(fmt.Errorf("decode payload of job %s: %w", job.ID, err))
+			}
 		}
-		return handle(ctx, payload)
-	}
+		return handle(ctx, payloads)
+	}}
 }
 
 // RegisterPeriodic makes every worker call run at its start and then once per interval. Workers do

@@ -5,17 +5,13 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"slices"
 	"sync"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 	"golang.org/x/sync/semaphore"
-
-	"tercet/server/internal/optional"
 )
 
 const (
@@ -31,7 +27,7 @@ const (
 	// uniquenessPeriod is how long a batch that still waits in Redis is not queued a second time.
 	uniquenessPeriod = time.Minute
 	// coalescingDelay lets the jobs of many requests share one dispatch.
-	coalescingDelay = 20 * time.Millisecond
+	coalescingDelay = 50 * time.Millisecond
 )
 
 // Worker runs a queue's jobs and periodic tasks. Any number of workers can share a database.
@@ -97,23 +93,16 @@ func (w *Worker) repeat(ctx context.Context, interval time.Duration, signal <-ch
 	}
 }
 
-// dueJob is an element of a task's payload, which is also the task's identity.
-type dueJob struct {
-	ID uuid.UUID
-	// AttemptCount keeps the attempt after a killed worker's from being taken for a duplicate.
-	AttemptCount int
-}
-
 func (w *Worker) dispatchDueJobs(ctx context.Context) error {
 	for {
-		var dueJobs []dueJob
+		var dueJobs []outboxJob
 		err := w.queue.db.WithContext(ctx).Raw(`
 			UPDATE outbox SET dispatched_at = now() WHERE id = ANY(ARRAY(
 				SELECT id FROM outbox
 				WHERE run_at <= ? AND failed_at IS NULL
 					AND (dispatched_at IS NULL OR dispatched_at < now() - make_interval(secs => ?))
 				ORDER BY run_at LIMIT ? FOR UPDATE SKIP LOCKED))
-			RETURNING id, attempt_count`, w.queue.clock.Now(), redispatchDelay.Seconds(), dispatchBatchSize).Scan(&dueJobs).Error
+			RETURNING id, kind, attempt_count`, w.queue.clock.Now(), redispatchDelay.Seconds(), dispatchBatchSize).Scan(&dueJobs).Error
 		if err != nil {
 			return fmt.Errorf("select due jobs: %w", err)
 		}
@@ -126,11 +115,11 @@ func (w *Worker) dispatchDueJobs(ctx context.Context) error {
 }
 
 // dispatch hands jobs to asynq, and runs them in this process while Redis is unavailable. A batch
-// has no more jobs than an idle worker starts at once.
-func (w *Worker) dispatch(ctx context.Context, dueJobs []dueJob) {
+// needs no more handler calls than an idle worker starts at once.
+func (w *Worker) dispatch(ctx context.Context, dueJobs []outboxJob) {
 	var localBatches errgroup.Group
 	localBatches.SetLimit(w.concurrency)
-	for batch := range slices.Chunk(dueJobs, w.concurrency) {
+	for _, batch := range w.queue.splitJobs(dueJobs, w.concurrency) {
 		if !w.tryEnqueue(ctx, batch) {
 			localBatches.Go(func() error { return w.runBatch(ctx, batch) })
 		}
@@ -138,7 +127,7 @@ func (w *Worker) dispatch(ctx context.Context, dueJobs []dueJob) {
 	_ = localBatches.Wait() // runBatch logs its errors.
 }
 
-func (w *Worker) tryEnqueue(ctx context.Context, batch []dueJob) bool {
+func (w *Worker) tryEnqueue(ctx context.Context, batch []outboxJob) bool {
 	if time.Now().Before(w.redisRetryAt) {
 		return false
 	}
@@ -158,7 +147,7 @@ func (w *Worker) tryEnqueue(ctx context.Context, batch []dueJob) bool {
 }
 
 func (w *Worker) handleTask(ctx context.Context, task *asynq.Task) error {
-	var batch []dueJob
+	var batch []outboxJob
 	if err := json.Unmarshal(task.Payload(), &batch); err != nil {
 		return fmt.Errorf("decode job batch: %w", err)
 	}
@@ -166,9 +155,8 @@ func (w *Worker) handleTask(ctx context.Context, task *asynq.Task) error {
 }
 
 // runBatch always returns nil, since the outbox and not its caller retries a failed job.
-func (w *Worker) runBatch(ctx context.Context, batch []dueJob) error {
-	ids := optional.MapList(batch, func(job dueJob) uuid.UUID { return job.ID })
-	if err := w.queue.executeBatch(ctx, ids, w.handlerSlots); err != nil {
+func (w *Worker) runBatch(ctx context.Context, batch []outboxJob) error {
+	if err := w.queue.executeBatch(ctx, listIDs(batch), w.handlerSlots); err != nil {
 		w.queue.logger.Warn("job attempt failed", "error", err)
 	}
 	return nil

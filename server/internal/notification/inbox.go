@@ -22,6 +22,7 @@ const entryColumns = `notifications.*, projects.name AS project_name, items.titl
 type entry struct {
 	ID             uuid.UUID
 	SequenceNumber int64
+	UserID         uuid.UUID
 	AlertID        string
 	Kind           api.NotificationKind
 	Read           bool
@@ -56,17 +57,17 @@ func (e entry) toAPI() api.Notification {
 	}
 }
 
-// queryVisible selects the notifications of userID whose subject they can see now.
-func queryVisible(db *gorm.DB, userID uuid.UUID) *gorm.DB {
+// queryVisible selects the notifications whose subject their user can see now.
+func queryVisible(db *gorm.DB) *gorm.DB {
 	return db.Table("notifications").
 		Joins("JOIN projects ON projects.id = notifications.project_id AND projects.deleted_at IS NULL").
 		Joins("LEFT JOIN items ON items.id = notifications.item_id").
-		Where("notifications.user_id = ? AND items.deleted_at IS NULL", userID).
-		Where("(notifications.item_id IS NULL OR ?)", access.BuildVisibleItemsCondition(userID))
+		Where("items.deleted_at IS NULL").
+		Where("(notifications.item_id IS NULL OR " + access.BuildItemVisibilitySQL("notifications.user_id") + ")")
 }
 
-func queryEntries(db *gorm.DB, userID uuid.UUID) *gorm.DB {
-	return queryVisible(db, userID).Select(entryColumns).
+func queryEntries(db *gorm.DB) *gorm.DB {
+	return queryVisible(db).Select(entryColumns).
 		Joins("LEFT JOIN users actors ON actors.id = notifications.actor_id").
 		Joins("LEFT JOIN comments ON comments.id = notifications.comment_id")
 }
@@ -77,7 +78,7 @@ func (s *Service) List(ctx context.Context, actor access.Actor, cursor *string) 
 	if err != nil {
 		return api.NotificationPage{}, err
 	}
-	query := queryEntries(s.platform.DB.WithContext(ctx), actor.ID)
+	query := queryEntries(s.platform.DB.WithContext(ctx)).Where("notifications.user_id = ?", actor.ID)
 	if after != nil {
 		query = query.Where("notifications.sequence_number < ?", *after)
 	}
@@ -99,7 +100,8 @@ func (s *Service) List(ctx context.Context, actor access.Actor, cursor *string) 
 // CountUnread returns the number of unread entries in actor's inbox.
 func (s *Service) CountUnread(ctx context.Context, actor access.Actor) (int, error) {
 	var unreadCount int64
-	err := queryVisible(s.platform.DB.WithContext(ctx), actor.ID).Where("NOT notifications.read").Count(&unreadCount).Error
+	err := queryVisible(s.platform.DB.WithContext(ctx)).
+		Where("notifications.user_id = ? AND NOT notifications.read", actor.ID).Count(&unreadCount).Error
 	if err != nil {
 		return 0, fmt.Errorf("count unread notifications: %w", err)
 	}

@@ -9,6 +9,7 @@ import (
 	"tercet/server/internal/api"
 	"tercet/server/internal/database"
 	"tercet/server/internal/optional"
+	"tercet/server/internal/push"
 )
 
 const pushJobKind = "push.send"
@@ -30,33 +31,32 @@ var statusActions = map[api.ItemStatus]string{
 	api.ItemStatusUnread:    "marked this as unread",
 }
 
-// sendPush sends a notification, unless its user has since read it, muted its kind or lost access.
-func (s *Service) sendPush(ctx context.Context, job pushJob) error {
+// sendPushes sends each notification, unless its user has since read it, muted its kind or lost access.
+func (s *Service) sendPushes(ctx context.Context, jobs []pushJob) error {
+	notificationIDs := optional.MapList(jobs, func(job pushJob) uuid.UUID { return job.NotificationID })
 	var entries []entry
-	err := queryEntries(database.CachePlans(s.platform.DB.WithContext(ctx)), job.UserID).
-		Where("notifications.id = ? AND NOT notifications.read", job.NotificationID).
-		Where(pushAllowedCondition).Find(&entries).Error
+	err := queryEntries(s.platform.DB.WithContext(ctx)).
+		Where("notifications.id = ANY(?) AND NOT notifications.read", database.UUIDArray(notificationIDs)).
+		Where(pushAllowedCondition).Order("notifications.sequence_number").Find(&entries).Error
 	if err != nil {
-		return fmt.Errorf("load notification %s: %w", job.NotificationID, err)
+		return fmt.Errorf("load %d notifications: %w", len(notificationIDs), err)
 	}
 	if len(entries) == 0 {
 		return nil
 	}
-	return s.sender.Send(ctx, job.UserID, entries[0].toAlert())
+	return s.sender.Send(ctx, optional.MapList(entries, entry.toDelivery))
 }
 
-func (e entry) toAlert() api.PushAlert {
-	title := e.ProjectName
-	optional.Assign(&title, e.ItemTitle)
-	return api.PushAlert{
+func (e entry) toDelivery() push.Delivery {
+	return push.Delivery{UserID: e.UserID, Alert: api.PushAlert{
 		AlertID:        e.AlertID,
 		NotificationID: e.ID,
 		Kind:           e.Kind,
 		ProjectID:      e.ProjectID,
 		ItemID:         e.ItemID,
-		Title:          title,
+		Title:          optional.GetOrDefault(e.ItemTitle, e.ProjectName),
 		Body:           e.formatBody(),
-	}
+	}}
 }
 
 func (e entry) formatBody() string {

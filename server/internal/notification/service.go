@@ -28,7 +28,7 @@ type Service struct {
 // NewService returns a Service, and registers the job that hands its pushes to sender.
 func NewService(p *platform.Platform, sender push.Sender, gatewayConfigured bool) *Service {
 	service := &Service{platform: p, sender: sender, gatewayConfigured: gatewayConfigured}
-	jobs.Register(p.Jobs, pushJobKind, service.sendPush)
+	jobs.RegisterBulk(p.Jobs, pushJobKind, service.sendPushes)
 	return service
 }
 

@@ -3,7 +3,6 @@ package push
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -18,6 +17,7 @@ import (
 
 type device struct {
 	SessionID uuid.UUID
+	UserID    uuid.UUID `gorm:"->"`
 	Token     string
 	Platform  api.DevicePlatform
 	// ScheduledAlertIDs are the reminders that the device shows by itself.
@@ -59,17 +59,19 @@ func deleteDevice(db *gorm.DB, sessionID uuid.UUID) error {
 	return db.Exec("DELETE FROM devices WHERE session_id = ?", sessionID).Error
 }
 
-// listRecipients returns the signed-in devices of userID that have not scheduled alertID.
-func (s *DeviceService) listRecipients(ctx context.Context, userID uuid.UUID, alertID string) ([]device, error) {
+// listByUser returns the signed-in devices of userIDs.
+func (s *DeviceService) listByUser(ctx context.Context, userIDs []uuid.UUID) (map[uuid.UUID][]device, error) {
 	var devices []device
 	err := s.platform.DB.WithContext(ctx).Raw(`
-		SELECT devices.* FROM devices JOIN sessions ON sessions.id = devices.session_id
-		WHERE sessions.user_id = ? AND sessions.expires_at > ? ORDER BY devices.token`,
-		userID, s.platform.Clock.Now()).Scan(&devices).Error
+		SELECT devices.*, sessions.user_id FROM devices JOIN sessions ON sessions.id = devices.session_id
+		WHERE sessions.user_id = ANY(?) AND sessions.expires_at > ? ORDER BY devices.token`,
+		database.UUIDArray(userIDs), s.platform.Clock.Now()).Scan(&devices).Error
 	if err != nil {
-		return nil, fmt.Errorf("list devices of user %s: %w", userID, err)
+		return nil, fmt.Errorf("list devices of %d users: %w", len(userIDs), err)
 	}
-	return slices.DeleteFunc(devices, func(candidate device) bool {
-		return slices.Contains(candidate.ScheduledAlertIDs, alertID)
-	}), nil
+	devicesByUser := map[uuid.UUID][]device{}
+	for _, listed := range devices {
+		devicesByUser[listed.UserID] = append(devicesByUser[listed.UserID], listed)
+	}
+	return devicesByUser, nil
 }

@@ -6,14 +6,20 @@ import (
 	"encoding/json"
 	"fmt"
 	"net/http"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
 
 	"tercet/server/internal/api"
+	"tercet/server/internal/optional"
 )
 
-const gatewayTimeout = 15 * time.Second
+const (
+	gatewayTimeout = 15 * time.Second
+	// maxNotificationsPerRequest is the default of gorush's max_notification.
+	maxNotificationsPerRequest = 100
+)
 
 // gorush's platform numbers.
 const (
@@ -56,26 +62,35 @@ func NewGateway(endpoint, topic string, devices *DeviceService) *Gateway {
 	return &Gateway{endpoint: endpoint, topic: topic, devices: devices, client: &http.Client{Timeout: gatewayTimeout}}
 }
 
-// Send implements Sender, with one request for all of the user's devices.
-func (g *Gateway) Send(ctx context.Context, userID uuid.UUID, alert api.PushAlert) error {
-	devices, err := g.devices.listRecipients(ctx, userID, alert.AlertID)
-	if err != nil || len(devices) == 0 {
+// Send implements Sender. It skips a device that has scheduled the alert itself.
+func (g *Gateway) Send(ctx context.Context, deliveries []Delivery) error {
+	userIDs := optional.MapList(deliveries, func(delivery Delivery) uuid.UUID { return delivery.UserID })
+	devicesByUser, err := g.devices.listByUser(ctx, userIDs)
+	if err != nil {
 		return err
 	}
-	encodedAlert, err := json.Marshal(alert)
-	if err != nil {
-		return fmt.Errorf("encode alert: %w", err)
-	}
 
-	notifications := make([]gorushNotification, len(devices))
-	for index, recipient := range devices {
-		if recipient.Platform == api.DevicePlatformIos {
-			notifications[index] = g.buildIOSNotification(recipient.Token, alert)
-		} else {
-			notifications[index] = buildAndroidNotification(recipient.Token, alert, string(encodedAlert))
+	var notifications []gorushNotification
+	for _, delivery := range deliveries {
+		for _, recipient := range devicesByUser[delivery.UserID] {
+			if !slices.Contains(recipient.ScheduledAlertIDs, delivery.Alert.AlertID) {
+				notifications = append(notifications, g.buildNotification(recipient, delivery.Alert))
+			}
 		}
 	}
-	return g.postNotifications(ctx, notifications)
+	for chunk := range slices.Chunk(notifications, maxNotificationsPerRequest) {
+		if err := g.postNotifications(ctx, chunk); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (g *Gateway) buildNotification(recipient device, alert api.PushAlert) gorushNotification {
+	if recipient.Platform == api.DevicePlatformIos {
+		return g.buildIOSNotification(recipient.Token, alert)
+	}
+	return buildAndroidNotification(recipient.Token, alert)
 }
 
 // buildIOSNotification puts the alert under "body", which expo-notifications exposes as data.
@@ -96,11 +111,12 @@ func (g *Gateway) buildIOSNotification(token string, alert api.PushAlert) gorush
 
 // buildAndroidNotification returns a data message, which expo-notifications displays itself, with
 // the actions of its category. "tag" becomes the notification's identifier.
-func buildAndroidNotification(token string, alert api.PushAlert, encodedAlert string) gorushNotification {
+func buildAndroidNotification(token string, alert api.PushAlert) gorushNotification {
+	encodedAlert, _ := json.Marshal(alert) // Strings and UUIDs always encode.
 	data := map[string]any{
 		"title":     alert.Title,
 		"message":   alert.Body,
-		"body":      encodedAlert,
+		"body":      string(encodedAlert),
 		"tag":       alert.AlertID,
 		"channelId": androidChannelID,
 	}

@@ -10,10 +10,16 @@ import (
 	"tercet/server/internal/realtime"
 )
 
-// Sender delivers an alert, which names its kind and item. After an error the alert is sent again,
-// so a device must show each AlertID once.
+// Delivery addresses an alert, which names its kind and item, to a user.
+type Delivery struct {
+	UserID uuid.UUID
+	Alert  api.PushAlert
+}
+
+// Sender delivers alerts. After an error all of them are sent again, so a device must show each
+// AlertID once.
 type Sender interface {
-	Send(ctx context.Context, userID uuid.UUID, alert api.PushAlert) error
+	Send(ctx context.Context, deliveries []Delivery) error
 }
 
 // DeviceSender reaches open apps over their WebSockets, and closed ones through Gateway.
@@ -24,10 +30,12 @@ type DeviceSender struct {
 }
 
 // Send implements Sender.
-func (s DeviceSender) Send(ctx context.Context, userID uuid.UUID, alert api.PushAlert) error {
-	s.Live.PublishAlert(userID, alert)
+func (s DeviceSender) Send(ctx context.Context, deliveries []Delivery) error {
+	for _, delivery := range deliveries {
+		s.Live.PublishAlert(delivery.UserID, delivery.Alert)
+	}
 	if s.Gateway == nil {
 		return nil
 	}
-	return s.Gateway.Send(ctx, userID, alert)
+	return s.Gateway.Send(ctx, deliveries)
 }

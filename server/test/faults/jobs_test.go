@@ -38,11 +38,12 @@ func TestJobsRunOnceAfterRedisIsFlushed(t *testing.T) {
 	d := newDeployment(t)
 	owner, project := d.startServer(t).createProject(t)
 	createReminder(t, owner, project, "First")
-	createReminder(t, owner, project, "Second")
 	d.gateway.isBlocking.Store(true)
 	d.startWorker(t)
 	d.makeRemindersDue(t)
 	d.gateway.waitForRequest(t)
+	createReminder(t, owner, project, "Second")
+	d.makeRemindersDue(t)
 	waitUntil(t, "Redis holds the other job", func() bool {
 		tasks, err := asynq.NewInspectorFromRedisClient(d.redis.client).ListPendingTasks(d.getNamespace())
 		return err == nil && len(tasks) > 0

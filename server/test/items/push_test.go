@@ -16,6 +16,9 @@ import (
 	"tercet/server/test/testserver"
 )
 
+// maxGatewayNotifications is the size above which gorush refuses a request.
+const maxGatewayNotifications = 100
+
 // fakeGateway records the notifications of gorush requests, after failing failureCount of them.
 type fakeGateway struct {
 	mutex         sync.Mutex
@@ -29,6 +32,10 @@ func (g *fakeGateway) ServeHTTP(writer http.ResponseWriter, request *http.Reques
 	var body struct{ Notifications []JSON }
 	if g.failureCount--; g.failureCount >= 0 || json.NewDecoder(request.Body).Decode(&body) != nil {
 		writer.WriteHeader(http.StatusServiceUnavailable)
+		return
+	}
+	if len(body.Notifications) > maxGatewayNotifications {
+		writer.WriteHeader(http.StatusBadRequest)
 		return
 	}
 	g.notifications = append(g.notifications, body.Notifications...)
@@ -132,6 +139,36 @@ func TestGatewayGetsNotificationForEachDevice(t *testing.T) {
 	})
 	assert.Subset(t, android, JSON{"tokens": []any{"fcm-token"}, "platform": 2.0})
 	assert.Subset(t, android["data"], JSON{"title": "Book the hall", "categoryId": "reminder", "tag": reminder.AlertID})
+}
+
+func TestPushesSentTogetherReachOnlyTheirOwnUsersDevices(t *testing.T) {
+	gateway := &fakeGateway{}
+	f := newGatewayFixture(t, gateway)
+	registerDevice(t, f.contributor, JSON{"token": "first-phone", "platform": "ios"})
+	registerDevice(t, f.other, JSON{"token": "second-phone", "platform": "ios"})
+	f.owner.CreateItem(t, f.project, JSON{"title": "First", "assigneeIds": listIDs(f.contributor)})
+	f.owner.CreateItem(t, f.project, JSON{"title": "Second", "assigneeIds": listIDs(f.other)})
+
+	f.RunJobs(t)
+
+	notifications := gateway.listNotifications()
+	require.Len(t, notifications, 2)
+	assert.Subset(t, notifications[0], JSON{"tokens": []any{"first-phone"}, "title": "First"})
+	assert.Subset(t, notifications[1], JSON{"tokens": []any{"second-phone"}, "title": "Second"})
+}
+
+func TestPushesAboveGatewayLimitAreSplitIntoRequests(t *testing.T) {
+	gateway := &fakeGateway{}
+	f := newGatewayFixture(t, gateway)
+	registerDevice(t, f.contributor, JSON{"token": "phone", "platform": "ios"})
+	task := f.assignTask(t)
+	for range maxGatewayNotifications {
+		f.owner.CreateComment(t, task, "Any news?")
+	}
+
+	f.RunJobs(t)
+
+	assert.Len(t, gateway.listNotifications(), maxGatewayNotifications+1)
 }
 
 func TestGatewaySkipsReminderThatDeviceScheduled(t *testing.T) {

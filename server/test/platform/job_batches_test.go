@@ -15,12 +15,27 @@ import (
 	"tercet/server/test/testserver"
 )
 
-// startBacklog enqueues payloads in one transaction, so that one dispatch finds them all, and runs
-// handle on a worker with the given concurrency.
+// startBacklog runs handle for each of payloads, on a worker with the given concurrency.
 func startBacklog(t *testing.T, concurrency int, handle func(context.Context, string) error, payloads ...any) *testserver.Server {
 	t.Helper()
 	server := testserver.New(t)
 	jobs.Register(server.App.Jobs, jobKind, handle)
+	startWorker(t, server, concurrency, payloads...)
+	return server
+}
+
+// startBulkBacklog is startBacklog for a bulk handler, with a concurrency of 1.
+func startBulkBacklog(t *testing.T, handle func(context.Context, []string) error, payloads ...any) *testserver.Server {
+	t.Helper()
+	server := testserver.New(t)
+	jobs.RegisterBulk(server.App.Jobs, jobKind, handle)
+	startWorker(t, server, 1, payloads...)
+	return server
+}
+
+// startWorker first enqueues payloads in one transaction, so that one dispatch finds them all.
+func startWorker(t *testing.T, server *testserver.Server, concurrency int, payloads ...any) {
+	t.Helper()
 	require.NoError(t, database.Transact(t.Context(), server.DB, func(tx *database.Tx) error {
 		return server.App.Jobs.Enqueue(tx, jobKind, payloads...)
 	}))
@@ -29,7 +44,6 @@ func startBacklog(t *testing.T, concurrency int, handle func(context.Context, st
 	outcome := make(chan error, 1)
 	go func() { outcome <- worker.Run(t.Context()) }()
 	t.Cleanup(func() { assert.NoError(t, <-outcome) })
-	return server
 }
 
 // waitForOutbox returns when the payloads of the rows that match condition are the expected ones.
@@ -95,4 +109,24 @@ func TestBatchesShareWorkerConcurrency(t *testing.T) {
 	require.Eventually(t, func() bool { return startedCount.Load() >= concurrency }, testserver.WaitTimeout, 10*time.Millisecond)
 
 	assert.EqualValues(t, concurrency, startedCount.Load())
+}
+
+func TestBulkHandlerGetsDueJobsInOneCall(t *testing.T) {
+	t.Parallel()
+	calls := make(chan []string, 3)
+	server := startBulkBacklog(t, func(_ context.Context, payloads []string) error {
+		calls <- payloads
+		return nil
+	}, "a", "b", "c")
+
+	waitForOutbox(t, server, "true")
+
+	assert.ElementsMatch(t, []string{"a", "b", "c"}, <-calls)
+}
+
+func TestFailedBulkCallSchedulesRetryOfEachJob(t *testing.T) {
+	t.Parallel()
+	server := startBulkBacklog(t, func(context.Context, []string) error { return errJobFailed }, "a", "b")
+
+	waitForOutbox(t, server, "last_error IS NOT NULL AND failed_at IS NULL", "a", "b")
 }
