@@ -9,7 +9,14 @@ import {
   type ResultGroup,
   type SearchResult,
 } from '../../utils/search/searchResults';
-import { Banner, EmptyState, SectionHeader, SkeletonRows, type LabeledAction } from '../ui';
+import {
+  Banner,
+  EmptyState,
+  SectionHeader,
+  SkeletonRows,
+  TextButton,
+  type LabeledAction,
+} from '../ui';
 import { SearchResultRow } from './SearchResultRow';
 
 /** A row without `result` is its group's header. */
@@ -30,8 +37,8 @@ export const SearchResultList = memo(function SearchResultList({
   ...parameters
 }: SearchResultListProps) {
   const { projects } = useProjects();
-  const { terms, groups, isOnline, isFromCache, isSearching, fetchNextPage, refresh } =
-    useSearch(parameters);
+  const search = useSearch(parameters);
+  const { terms, groups, isOnline, isFromCache, isSearching, fetchNextPage, refresh } = search;
 
   function getHeaderAction({ section, hasMore }: ResultGroup): LabeledAction | undefined {
     if (parameters.section)
@@ -91,7 +98,17 @@ export const SearchResultList = memo(function SearchResultList({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onEndReached={fetchNextPage}
+        // FlashList reports the end again on each render, which would repeat a failed request.
+        onEndReached={search.hasNextPageFailed ? undefined : fetchNextPage}
+        ListFooterComponent={
+          search.isFetchingNextPage || search.hasNextPageFailed ? (
+            <TextButton
+              label="Show more"
+              loading={search.isFetchingNextPage}
+              onPress={fetchNextPage}
+            />
+          ) : null
+        }
       />
     );
   }

@@ -43,6 +43,8 @@ export function SearchResultRow({ section, result, terms, project }: SearchResul
   const context = [project?.name, item && formatSchedule(item, dateContext)]
     .filter(Boolean)
     .join(' · ');
+  // Cutting a title could hide its match. A comment's title is its item's, which is not searched.
+  const titleLineCount = section === 'comments' ? 2 : undefined;
 
   function openResult() {
     if (itemId) navigation.navigate('ItemDetail', { projectId, itemId });
@@ -53,7 +55,11 @@ export function SearchResultRow({ section, result, terms, project }: SearchResul
 
   return (
     <ListRow icon={icon.name} iconColor={icon.color} onPress={openResult}>
-      <HighlightedText text={title || 'Untitled note'} terms={terms} numberOfLines={2} />
+      <HighlightedText
+        text={title || 'Untitled note'}
+        terms={terms}
+        numberOfLines={titleLineCount}
+      />
       {!!excerpt && (
         <HighlightedText
           text={excerpt}

@@ -1,7 +1,8 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import type { Item, SearchResults, SearchSection } from '../../api/schema.gen';
+import { queryKeys } from '../../offline/queryKeys';
 import { searchCache, type CachedContent } from '../../offline/searchCache';
 import type { Local } from '../../offline/types';
 import {
@@ -58,8 +59,17 @@ function createServerGroup(
   return { section, hasMore, results: items.map((item) => createItemResult(item, terms)) };
 }
 
+/** True when the user has only typed or erased at the end, or switched the section. */
+function isSameSearch(previous: SearchParameters, next: SearchParameters): boolean {
+  return (
+    previous.projectId === next.projectId &&
+    (next.query.startsWith(previous.query) || previous.query.startsWith(next.query))
+  );
+}
+
 /** Searches on the server, or in the cache while the server cannot answer. */
-export function useSearch({ query, projectId, section }: SearchParameters) {
+export function useSearch(parameters: SearchParameters) {
+  const { query, projectId, section } = parameters;
   const { api, queryClient } = useAccount();
   const isOnline = useIsOnline();
   const { projects } = useProjects();
@@ -68,18 +78,21 @@ export function useSearch({ query, projectId, section }: SearchParameters) {
   const [cachedPageCount, setCachedPageCount] = useState(1);
 
   const search = useInfiniteQuery({
-    queryKey: ['search', { query, projectId, section }],
+    queryKey: queryKeys.itemSummary(null, 'search', parameters),
     initialPageParam: undefined as string | undefined,
-    queryFn: ({ pageParam: cursor }) =>
-      api.get('/search', { query: { query, projectId, section, cursor } }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get('/search', { query: { ...parameters, cursor }, signal }),
     getNextPageParam: (page) => section && page[section].nextCursor,
     enabled: isOnline && terms.length > 0,
-    placeholderData: keepPreviousData,
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery && isSameSearch(previousQuery.queryKey.at(-1) as SearchParameters, parameters)
+        ? previousData
+        : undefined,
     staleTime: 0,
     gcTime: 0,
     meta: { persist: false },
   });
-  const isFromCache = !isOnline || search.isError;
+  const isFromCache = !isOnline || search.isLoadingError;
   const pages = search.data?.pages;
   const quickNotes = useCachedQuickNotes(isFromCache, projectId);
 
@@ -121,6 +134,8 @@ export function useSearch({ query, projectId, section }: SearchParameters) {
     isOnline,
     isFromCache,
     isSearching: !isFromCache && terms.length > 0 && (search.isPending || search.isPlaceholderData),
+    isFetchingNextPage: search.isFetchingNextPage,
+    hasNextPageFailed: !isFromCache && search.isFetchNextPageError,
     fetchNextPage,
     refresh: search.refetch,
   };

@@ -23,6 +23,15 @@ function foldText(text: string): string {
     .replace(/[ßςøłđı]/g, (letter) => LETTER_FOLDS[letter] ?? letter);
 }
 
+// `findTermRanges` folds a body character by character, and `normalize` is a native call each time.
+const foldedCharacters = new Map<string, string>();
+
+function foldCharacter(character: string): string {
+  const foldedCharacter = foldedCharacters.get(character) ?? foldText(character);
+  foldedCharacters.set(character, foldedCharacter);
+  return foldedCharacter;
+}
+
 /** Folds case, accents and character width. It must agree with the server's normalization. */
 export function normalizeSearchText(text: string): string {
   return foldText(text).normalize('NFC');
@@ -45,7 +54,7 @@ export function findTermRanges(text: string, terms: string[]): TextRange[] {
   let offset = 0;
   for (const character of text) {
     const range = { start: offset, end: offset + character.length };
-    normalizedText += foldText(character);
+    normalizedText += foldCharacter(character);
     while (sourceRanges.length < normalizedText.length) sourceRanges.push(range);
     offset = range.end;
   }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createPlanningBackend } from '../../../test/fakePlanningData';
+import { FakeProblem } from '../../../test/FakeProblem';
 import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
@@ -101,4 +102,78 @@ test('“See all” searches that section alone', async () => {
   await pressControl('See all');
 
   expect(await screen.findByText('Hall keys')).toBeOnTheScreen();
+});
+
+test('a result follows a later change of its item', async () => {
+  const item = buildItem({ title: 'Book the hall' });
+  const backend = createPlanningBackend({ items: [item] });
+  backend.on('GET /search', () => buildResults({ items: buildPage([...backend.items.values()]) }));
+  await renderSearch(backend);
+  typeQuery('hall');
+  await screen.findByText('Book the hall');
+
+  backend.changeItem({ ...item, title: 'Cancel the hall' });
+
+  expect(await screen.findByText('Cancel the hall')).toBeOnTheScreen();
+});
+
+describe('while the server has not answered the next search', () => {
+  async function renderAnsweredSearch() {
+    const backend = createPlanningBackend();
+    const items = buildPage([buildItem({ title: 'Book the hall' })]);
+    backend.on('GET /search', () => buildResults({ items }));
+    await renderSearch(backend);
+    typeQuery('hal');
+    await screen.findByText('Book the hall');
+    backend.on('GET /search', () => new Promise(() => undefined));
+    return () => waitFor(() => expect(backend.getRequests('GET /search')).toHaveLength(2));
+  }
+
+  test('the results stay as the user types on', async () => {
+    const waitForNextSearch = await renderAnsweredSearch();
+
+    typeQuery('hall');
+    await waitForNextSearch();
+
+    expect(screen.getByText('Book the hall')).toBeOnTheScreen();
+  });
+
+  test('the results of another word are not shown', async () => {
+    const waitForNextSearch = await renderAnsweredSearch();
+
+    typeQuery('van');
+    await waitForNextSearch();
+
+    expect(screen.queryByText('Book the hall')).toBeNull();
+  });
+
+  test('the results of another scope are not shown', async () => {
+    const waitForNextSearch = await renderAnsweredSearch();
+
+    await pressControl('Spring Fair', 'radio');
+    await waitForNextSearch();
+
+    expect(screen.queryByText('Book the hall')).toBeNull();
+  });
+});
+
+test('a later page that fails can be fetched again, under the loaded results', async () => {
+  const backend = createPlanningBackend();
+  const firstPage = { data: [buildItem({ title: 'Book the hall' })], nextCursor: 'next' };
+  backend.on('GET /search', ({ query }) => {
+    if (query.cursor) throw new FakeProblem(500, 'internal');
+    return buildResults({ items: firstPage });
+  });
+  await renderSearch(backend);
+  typeQuery('hall');
+  await pressControl('See all');
+  await screen.findByRole('button', { name: 'Show more', disabled: false }, { timeout: 5000 });
+  backend.on('GET /search', () =>
+    buildResults({ items: buildPage([buildItem({ title: 'Hall keys' })]) }),
+  );
+
+  await pressControl('Show more');
+
+  expect(await screen.findByText('Hall keys')).toBeOnTheScreen();
+  expect(screen.getByText('Book the hall')).toBeOnTheScreen();
 });
