@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createAccount, createDemo, getRelativeDate } from '../support/accounts';
 import { captureAfter } from '../support/captureAfter';
 import { test } from '../support/fixtures';
@@ -160,6 +162,31 @@ test('filters', async ({ openPhone }) => {
   await page.context().setOffline(true);
   await page.getByRole('switch', { name: 'Use Venue tasks in Focus' }).click();
   await captureAfter(page, 'Pending', 'filters/list-pending');
+});
+
+test('a filter that is deleted while it is open', async ({ openPhone }) => {
+  const ana = await createAccount();
+  const project = await ana.createProject({ name: 'Spring Fair' });
+  const page = await openPhone(ana);
+  await openProject(page, 'Spring Fair');
+  await getChip(page, 'Filters').click();
+
+  async function openNewFilter(name: string) {
+    const id = randomUUID();
+    await ana.api.POST('/filters', { body: { id, projectId: project.id, scope: 'project', name } });
+    await pressButton(page, `${name} Everything`);
+    return () => ana.api.DELETE('/filters/{id}', { params: { path: { id } } });
+  }
+
+  const deleteVenue = await openNewFilter('Venue');
+  await deleteVenue();
+  await captureAfter(page, 'This filter is gone', 'filters/editor-gone');
+  await pressButton(page, 'Go back');
+
+  const deleteBudget = await openNewFilter('Budget');
+  await page.getByRole('checkbox', { name: 'Tasks' }).click();
+  await deleteBudget();
+  await captureAfter(page, /Save keeps your version/, 'filters/editor-gone-with-changes');
 });
 
 test('search', async ({ openPhone }) => {

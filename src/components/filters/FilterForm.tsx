@@ -12,20 +12,26 @@ import { Banner, EditorHeader, FormScroll, FormTextField, ListRow, SwitchRow } f
 import { FilterRuleFields } from './FilterRuleFields';
 import { FilterScopeField } from './FilterScopeField';
 import { MatchCountBand } from './MatchCountBand';
+import { MissingFilterState } from './MissingFilterState';
 
 interface FilterFormProps {
   /** Null for a filter across projects. */
   projectId: string | null;
+  /** The filter as it was when the editor opened. */
   filter: Filter | undefined;
+  isFilterMissing: boolean;
 }
 
-export function FilterForm({ projectId, filter }: FilterFormProps) {
+export function FilterForm({ projectId, filter, isFilterMissing }: FilterFormProps) {
   const { userId } = useAccount();
   const project = useProjects().projects.find(({ id }) => id === projectId);
   const tags = useFilterTags(projectId);
-  const { control, values, tagError, isSaving, changeValues, saveFilter, requestDeletion } =
-    useFilterForm(projectId, filter);
+  const form = useFilterForm(projectId, filter, isFilterMissing);
+  const { control, values, tagError, isSaving, changeValues, saveFilter, requestDeletion } = form;
   const isReadOnly = filter?.canEdit === false;
+  const isRemovedElsewhere = isFilterMissing && !form.isDeleting;
+
+  if (isRemovedElsewhere && (!form.isDirty || isReadOnly)) return <MissingFilterState />;
 
   return (
     <>
@@ -36,6 +42,12 @@ export function FilterForm({ projectId, filter }: FilterFormProps) {
       />
       <MatchCountBand projectId={projectId} criteria={createFilterCriteria(values, userId, tags)} />
       <SyncBanner />
+      {isRemovedElsewhere && (
+        <Banner
+          icon="alert-circle-outline"
+          message="This filter is gone. Save keeps your version as a new filter."
+        />
+      )}
       {isReadOnly && (
         <Banner
           icon="lock-closed-outline"
@@ -80,7 +92,7 @@ export function FilterForm({ projectId, filter }: FilterFormProps) {
           disabled={isReadOnly}
           onChange={(scope) => changeValues({ scope })}
         />
-        {filter?.canEdit && (
+        {filter?.canEdit && !isRemovedElsewhere && (
           <ListRow
             title="Delete filter"
             icon="trash-outline"

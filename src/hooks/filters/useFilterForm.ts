@@ -12,8 +12,15 @@ import { runReportingErrors } from '../../utils/runReportingErrors';
 import { useUnsavedChangesGuard } from '../ui/useUnsavedChangesGuard';
 import { useFilterMutations } from './useFilterMutations';
 
-/** Edits `filter`, or creates one in `projectId` without it. Saving or deleting leaves the screen. */
-export function useFilterForm(projectId: string | null, filter: Filter | undefined) {
+/**
+ * Edits `filter`, or creates one in `projectId` without it or once it is missing. Saving or deleting
+ * leaves the screen.
+ */
+export function useFilterForm(
+  projectId: string | null,
+  filter: Filter | undefined,
+  isFilterMissing: boolean,
+) {
   const navigation = useNavigation();
   const { createFilter, updateFilter, deleteFilter } = useFilterMutations();
   const [initialValues] = useState<FilterFields>(filter ?? NEW_FILTER);
@@ -22,6 +29,7 @@ export function useFilterForm(projectId: string | null, filter: Filter | undefin
     defaultValues: initialValues,
   });
   const values = { ...initialValues, ...useWatch({ control }) };
+  const [isDeleting, setIsDeleting] = useState(false);
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
   async function leaveAfter(write: Promise<void>) {
@@ -31,9 +39,8 @@ export function useFilterForm(projectId: string | null, filter: Filter | undefin
   }
 
   async function writeFields(fields: FilterFields) {
-    if (filter) {
-      const patch = createFilterPatch(initialValues, fields);
-      if (Object.keys(patch).length > 0) await updateFilter(filter, patch);
+    if (filter && !isFilterMissing) {
+      await updateFilter(filter, createFilterPatch(initialValues, fields));
       return;
     }
     const filterId = await createFilter(projectId, fields);
@@ -47,6 +54,7 @@ export function useFilterForm(projectId: string | null, filter: Filter | undefin
       confirmLabel: 'Delete',
       destructive: true,
     });
+    setIsDeleting(isConfirmed);
     if (isConfirmed) await leaveAfter(deleteFilter(target));
   }
 
@@ -54,6 +62,8 @@ export function useFilterForm(projectId: string | null, filter: Filter | undefin
     control,
     values,
     tagError: formState.errors.tagIds?.message,
+    isDirty: formState.isDirty,
+    isDeleting,
     isSaving: formState.isSubmitting,
     changeValues: (changes: Partial<FilterFields>) => setValues(changes, { shouldDirty: true }),
     saveFilter: handleSubmit((fields) => leaveAfter(writeFields(fields))),

@@ -1,6 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildItem, buildProject, buildTag, DEFAULT_PROJECT_ID } from '../../../test/builders';
+import {
+  buildItem,
+  buildPage,
+  buildProject,
+  buildTag,
+  DEFAULT_PROJECT_ID,
+} from '../../../test/builders';
 import { buildFilter, createPlanningBackend } from '../../../test/fakePlanningData';
 import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
@@ -116,4 +122,64 @@ test('a confirmed deletion removes the filter', async () => {
   await pressControl('Delete');
 
   expect(await screen.findByText('No saved filters yet')).toBeOnTheScreen();
+});
+
+test('the last default chosen offline arrives last, also when another project is slow', async () => {
+  const otherProject = buildProject({ id: 'other-project' });
+  const venue = buildFilter({ isDefault: true });
+  const budget = buildFilter({ name: 'Budget', projectId: otherProject.id });
+  const projects = [buildProject(), otherProject];
+  const backend = createPlanningBackend({ projects, filters: [venue, budget] });
+  await renderScreen(FiltersScreen, { backend });
+  await screen.findByText('Budget');
+  act(() => backend.setOnline(false));
+  await pressControl('Use Budget in Focus', 'switch');
+  await pressControl('Use Venue in Focus', 'switch');
+  let respond;
+  const slowResponse = new Promise((resolve) => (respond = resolve));
+  backend.on('PATCH /filters/{id}', ({ path }, next) =>
+    path.id === budget.id ? slowResponse.then(next) : next(),
+  );
+
+  await act(async () => backend.setOnline(true));
+  await act(async () => respond());
+
+  await waitFor(() => expect(backend.getRequests('PATCH /filters/{id}')).toHaveLength(4));
+  expect(backend.getRequests('PATCH /filters/{id}').at(-1)).toMatchObject({
+    path: { id: venue.id },
+    body: { isDefault: true },
+  });
+});
+
+describe('when the open filter is deleted elsewhere', () => {
+  async function renderEditor() {
+    const backend = await renderFilters({ filters: [buildFilter()] });
+    fireEvent.press(await screen.findByText('Venue'));
+    await screen.findByLabelText('Name');
+    return backend;
+  }
+
+  function deleteFilterElsewhere(backend) {
+    backend.on('GET /filters', () => buildPage());
+    act(() => backend.sendLiveMessage({ type: 'resourceChanged', resource: 'filters' }));
+  }
+
+  test('an unchanged editor says that it is gone', async () => {
+    const backend = await renderEditor();
+
+    deleteFilterElsewhere(backend);
+
+    expect(await screen.findByText('This filter is gone')).toBeOnTheScreen();
+  });
+
+  test('unsaved changes can be saved as a new filter', async () => {
+    const backend = await renderEditor();
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Hall');
+    deleteFilterElsewhere(backend);
+    await screen.findByText(/Save keeps your version as a new filter/);
+
+    await pressControl('Save');
+
+    await waitFor(() => expect(backend.getRequests('POST /filters')[0].body.name).toBe('Hall'));
+  });
 });
