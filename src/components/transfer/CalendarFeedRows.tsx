@@ -1,6 +1,7 @@
 import { Share } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useCalendarFeed } from '../../hooks/transfer/useCalendarFeed';
 import { copyText } from '../../utils/copyText';
 import { runReportingErrors } from '../../utils/runReportingErrors';
@@ -9,6 +10,8 @@ import { confirmAction, ListRow, SkeletonRows, SwitchRow, TextButton } from '../
 export function CalendarFeedRows({ projectId }: { projectId: string }) {
   const { url, isLoading, error, refresh, isUpdating, resetFeed, deleteFeed } =
     useCalendarFeed(projectId);
+  const isOnline = useIsOnline();
+  const isDisabled = !isOnline || isUpdating;
 
   async function confirmReset() {
     const isConfirmed = await confirmAction({
@@ -31,7 +34,7 @@ export function CalendarFeedRows({ projectId }: { projectId: string }) {
   }
 
   if (isLoading) return <SkeletonRows rowCount={1} />;
-  if (error) {
+  if (error && isOnline) {
     return (
       <ListRow
         title="The feed didn’t load"
@@ -45,9 +48,13 @@ export function CalendarFeedRows({ projectId }: { projectId: string }) {
     <>
       <SwitchRow
         label="Show in my calendar app"
-        subtitle="A private link that any calendar can subscribe to. Anyone who has it can read the events and due dates that you see."
+        subtitle={
+          isOnline
+            ? 'A private link that any calendar can subscribe to. Anyone who has it can read the events and due dates that you see.'
+            : 'Needs a connection.'
+        }
         checked={!!url}
-        disabled={isUpdating}
+        disabled={isDisabled}
         onChange={(isOn) => (isOn ? resetFeed() : confirmDeletion())}
       />
       {url && (
@@ -69,7 +76,7 @@ export function CalendarFeedRows({ projectId }: { projectId: string }) {
             icon="refresh-outline"
             title="Reset link"
             trailing={null}
-            disabled={isUpdating}
+            disabled={isDisabled}
             onPress={confirmReset}
           />
         </>

@@ -5,10 +5,10 @@ import type { ImportPreview, ImportProblem, ImportSample } from '../../api/schem
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import { createThemedStyles, spacing, type ColorName } from '../../theme';
 import { formatSchedule } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
 import {
   countImportedItems,
   describeProblem,
+  formatImportCount,
   IMPORT_FORMAT_LABELS,
   summarizePreview,
 } from '../../utils/transfer/importLabels';
@@ -100,7 +100,9 @@ export function ImportPreviewList({ preview }: { preview: ImportPreview }) {
             {IMPORT_FORMAT_LABELS[preview.format]}
           </Text>
           <Text role="heading" variant="headline">
-            {itemCount > 0 ? `${formatCount(itemCount, 'Tak')} to add` : 'Nothing to import'}
+            {itemCount > 0
+              ? `${formatImportCount(itemCount, preview.quickNoteCount)} to add`
+              : 'Nothing to import'}
           </Text>
           <Text color="textSecondary">
             {itemCount > 0 ? summarizePreview(preview) : 'No row in this file can become a Tak.'}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -6,11 +7,14 @@ import type { DateOrder } from '../../api/schema.gen';
 import { MAX_IMPORT_SIZE_BYTES } from '../../config/imports';
 import type { PickedFile } from '../../services/itemServices';
 import { useServices } from '../../services/ServicesContext';
+import { showSnackbar } from '../../stores/snackbar';
+import { formatImportCount, getImportErrorMessage } from '../../utils/transfer/importLabels';
 import { useAccount } from '../useAccount';
 
 /** Previews `file`, and imports it on `importMutation.mutate()`. A retry never imports it twice. */
 export function useImport(projectId: string, file: PickedFile, dateOrder: DateOrder | undefined) {
   const account = useAccount();
+  const navigation = useNavigation();
   const { fileStorage } = useServices();
   const [idempotencyKey] = useState(() => account.createId());
 
@@ -25,8 +29,11 @@ export function useImport(projectId: string, file: PickedFile, dateOrder: DateOr
 
   const previewQuery = useQuery({
     queryKey: ['importPreview', idempotencyKey, dateOrder],
-    queryFn: async () =>
-      account.api.post('/projects/{id}/import-previews', await createRequestOptions()),
+    queryFn: async ({ signal }) =>
+      account.api.post('/projects/{id}/import-previews', {
+        ...(await createRequestOptions()),
+        signal,
+      }),
     // Each fetch uploads the whole file.
     staleTime: 'static',
     retry: false,
@@ -34,12 +41,21 @@ export function useImport(projectId: string, file: PickedFile, dateOrder: DateOr
     meta: { persist: false },
   });
 
+  // The import continues after the user has left the screen, so its result is reported from here.
   const importMutation = useMutation({
     mutationFn: async () =>
       account.api
         .withIdempotencyKey(idempotencyKey)
         .post('/projects/{id}/imports', await createRequestOptions()),
-    onSuccess: () => void account.syncProject(projectId),
+    onSuccess({ itemCount }) {
+      const quickNoteCount = previewQuery.data?.quickNoteCount ?? 0;
+      showSnackbar({ message: `Imported ${formatImportCount(itemCount, quickNoteCount)}` });
+      void account.syncProject(projectId);
+    },
+    onError(error) {
+      if (navigation.isFocused()) return;
+      showSnackbar({ message: `The import didn’t finish. ${getImportErrorMessage(error)}` });
+    },
   });
 
   return { previewQuery, importMutation };

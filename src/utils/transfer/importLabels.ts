@@ -63,6 +63,17 @@ export function countImportedItems(preview: ImportPreview): number {
   return preview.taskCount + preview.eventCount + preview.noteCount + preview.quickNoteCount;
 }
 
+/** "3 Taks", or "3 Taks and 1 quick note". `totalCount` includes the quick notes. */
+export function formatImportCount(totalCount: number, quickNoteCount: number): string {
+  const itemCount = totalCount - quickNoteCount;
+  return [
+    itemCount > 0 && formatCount(itemCount, 'Tak'),
+    quickNoteCount > 0 && formatCount(quickNoteCount, 'quick note'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+}
+
 /** Returns a line such as "12 tasks · 1 event · 3 new tags". */
 export function summarizePreview(preview: ImportPreview): string {
   const counts: [count: number, singular: string][] = [

@@ -11,15 +11,14 @@ import {
   FieldError,
   Header,
   Screen,
-  showSnackbar,
   SkeletonRows,
 } from '../../components/ui';
 import { useImport } from '../../hooks/transfer/useImport';
 import type { ScreenProps } from '../../navigation/types';
 import { createThemedStyles, spacing } from '../../theme';
-import { formatCount } from '../../utils/text';
 import {
   countImportedItems,
+  formatImportCount,
   getImportErrorMessage,
   isFileError,
 } from '../../utils/transfer/importLabels';
@@ -35,10 +34,7 @@ export function ImportPreviewScreen({ navigation, route }: ScreenProps<'ImportPr
 
   function importFile() {
     importMutation.mutate(undefined, {
-      onSuccess: ({ itemCount }) => {
-        showSnackbar({ message: `Imported ${formatCount(itemCount, 'Tak')}.` });
-        navigation.popTo('Project', { projectId });
-      },
+      onSuccess: () => navigation.popTo('Project', { projectId }),
     });
   }
 
@@ -91,7 +87,7 @@ export function ImportPreviewScreen({ navigation, route }: ScreenProps<'ImportPr
           )}
           {itemCount > 0 ? (
             <Button
-              label={`Import ${formatCount(itemCount, 'Tak')}`}
+              label={`Import ${formatImportCount(itemCount, preview.quickNoteCount)}`}
               loading={importMutation.isPending}
               onPress={importFile}
             />
