@@ -23,8 +23,13 @@ export function createFakeDataServices({ backend = createFakeBackend(), user = b
   return {
     apiUrl: 'https://tercet.test',
     keyValueStorage: createMemoryStorage(),
+    cacheStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(session),
     fileStorage: createFakeFileStorage(),
+    attachmentCache: {
+      getFile: jest.fn(async (id, variant) => `file:///attachments/${id}.${variant}`),
+      retainFiles: jest.fn(async () => undefined),
+    },
     connectivity: {
       subscribeToNetwork: backend.subscribeToNetwork,
       subscribeToForeground: jest.fn(() => () => undefined),

@@ -1,44 +1,55 @@
 import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
-import type { FileStorage, KeyValueStorage, StringStorage } from '../../src/services/storage';
+import type {
+  AttachmentCache,
+  AttachmentVariant,
+  FileStorage,
+  KeyValueStorage,
+  StringStorage,
+} from '../../src/services/storage';
 
-const entryStore = createStore('tercet-entries', 'entries');
 const fileStore = createStore('tercet-files', 'files');
 
 function getPrefixRange(keyPrefix: string): IDBKeyRange {
   return IDBKeyRange.bound(keyPrefix, `${keyPrefix}\uffff`);
 }
 
-export const keyValueStorage: KeyValueStorage = {
-  getItem: async (key) => (await get<string>(key, entryStore)) ?? null,
-  setItem: (key, value) => set(key, value, entryStore),
-  removeItem: (key) => del(key, entryStore),
+function createKeyValueStorage(databaseName: string): KeyValueStorage {
+  const entryStore = createStore(databaseName, 'entries');
+  return {
+    getItem: async (key) => (await get<string>(key, entryStore)) ?? null,
+    setItem: (key, value) => set(key, value, entryStore),
+    removeItem: (key) => del(key, entryStore),
 
-  getEntries: (keyPrefix) =>
-    entryStore('readonly', async (store) => {
-      const range = getPrefixRange(keyPrefix);
-      const [keys, values] = await Promise.all([
-        promisifyRequest(store.getAllKeys(range)),
-        promisifyRequest(store.getAll(range)),
-      ]);
-      return keys.map((key, index): [string, string] => [String(key), values[index]]);
-    }),
+    getEntries: (keyPrefix) =>
+      entryStore('readonly', async (store) => {
+        const range = getPrefixRange(keyPrefix);
+        const [keys, values] = await Promise.all([
+          promisifyRequest(store.getAllKeys(range)),
+          promisifyRequest(store.getAll(range)),
+        ]);
+        return keys.map((key, index): [string, string] => [String(key), values[index]]);
+      }),
 
-  removeEntries: (keyPrefix) =>
-    entryStore('readwrite', (store) => {
-      store.delete(getPrefixRange(keyPrefix));
-      return promisifyRequest(store.transaction);
-    }),
+    removeEntries: (keyPrefix) =>
+      entryStore('readwrite', (store) => {
+        store.delete(getPrefixRange(keyPrefix));
+        return promisifyRequest(store.transaction);
+      }),
 
-  writeBatch: (changes) =>
-    entryStore('readwrite', (store) => {
-      for (const [key, value] of changes) {
-        if (value === null) store.delete(key);
-        else store.put(value, key);
-      }
-      return promisifyRequest(store.transaction);
-    }),
-};
+    writeBatch: (changes) =>
+      entryStore('readwrite', (store) => {
+        for (const [key, value] of changes) {
+          if (value === null) store.delete(key);
+          else store.put(value, key);
+        }
+        return promisifyRequest(store.transaction);
+      }),
+  };
+}
+
+export const keyValueStorage = createKeyValueStorage('tercet-entries');
+export const cacheStorage = createKeyValueStorage('tercet-cache');
 
 export const secureStorage: StringStorage = {
   getItem: async (key) => localStorage.getItem(key),
@@ -69,4 +80,24 @@ export const fileStorage: FileStorage = {
       store.clear();
       return promisifyRequest(store.transaction);
     }),
+};
+
+const downloadUrlsById = new Map<string, Partial<Record<AttachmentVariant, string>>>();
+
+/** Lasts until the page is reloaded. */
+export const attachmentCache: AttachmentCache = {
+  async getFile(attachmentId, variant, { uri, headers }) {
+    const cachedUrl = downloadUrlsById.get(attachmentId)?.[variant];
+    if (cachedUrl) return cachedUrl;
+    const response = await fetch(uri, { headers });
+    if (!response.ok) throw new Error(`download ${uri}: status ${response.status}`);
+    const url = URL.createObjectURL(await response.blob());
+    downloadUrlsById.set(attachmentId, { ...downloadUrlsById.get(attachmentId), [variant]: url });
+    return url;
+  },
+
+  async retainFiles(attachmentIds) {
+    for (const id of downloadUrlsById.keys())
+      if (!attachmentIds.has(id)) downloadUrlsById.delete(id);
+  },
 };

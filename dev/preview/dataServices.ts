@@ -2,7 +2,13 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Connectivity } from '../../src/services/connectivity';
 import type { DataServices } from '../../src/services/dataServices';
-import { fileStorage, keyValueStorage, secureStorage } from './browserStorage';
+import {
+  attachmentCache,
+  cacheStorage,
+  fileStorage,
+  keyValueStorage,
+  secureStorage,
+} from './browserStorage';
 import { push } from './push';
 
 function subscribeToEvents(target: EventTarget, eventTypes: string[], listener: () => void) {
@@ -21,8 +27,10 @@ const connectivity: Connectivity = {
 
 export const previewDataServices: Omit<DataServices, 'apiUrl'> = {
   keyValueStorage,
+  cacheStorage,
   secureStorage,
   fileStorage,
+  attachmentCache,
   connectivity,
   push,
   createId: randomUUID,

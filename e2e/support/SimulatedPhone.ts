@@ -19,6 +19,7 @@ export class SimulatedPhone {
   getNextFault: () => Fault = () => 'none';
   readonly faultCounts: Partial<Record<Fault, number>> = {};
   private storage = createMemoryStorage();
+  private cacheStorage = createMemoryStorage();
   private process = { isKilled: false };
 
   private constructor(readonly user: ApiAccount) {}
@@ -48,6 +49,7 @@ export class SimulatedPhone {
     const { account, isConnected } = this;
     this.process.isKilled = true;
     this.storage = createMemoryStorage([...this.storage.entries]);
+    this.cacheStorage = createMemoryStorage([...this.cacheStorage.entries]);
     await this.openAccount();
     void account.close();
     this.setConnected(isConnected);
@@ -69,6 +71,7 @@ export class SimulatedPhone {
       apiUrl: getServerUrl(),
       httpAdapter: this.createAdapter(this.process),
       keyValueStorage: this.storage,
+      cacheStorage: this.cacheStorage,
       fileStorage: undefined,
       createId: randomUUID,
     };

@@ -26,18 +26,23 @@ export async function restartOffline(page: Page) {
   await page.unrouteAll();
 }
 
-/** Returns everything that the app has in its key-value storage, as one text. */
-export function readStorage(page: Page): Promise<string> {
-  return page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        const opening = indexedDB.open('tercet-entries');
-        opening.onsuccess = () => {
-          const reading = opening.result.transaction('entries').objectStore('entries').getAll();
-          reading.onsuccess = () => resolve(reading.result.join('\n'));
-        };
-      }),
-  );
+function readDatabase(databaseName: string): Promise<string> {
+  return new Promise((resolve) => {
+    const opening = indexedDB.open(databaseName);
+    // Creating the database here would leave it without the app's object store.
+    opening.onupgradeneeded = () => opening.transaction.abort();
+    opening.onerror = () => resolve('');
+    opening.onsuccess = () => {
+      const reading = opening.result.transaction('entries').objectStore('entries').getAll();
+      reading.onsuccess = () => resolve(reading.result.join('\n'));
+    };
+  });
+}
+
+/** Returns everything that the app has in its queue, drafts and cache, as one text. */
+export async function readStorage(page: Page): Promise<string> {
+  const names = ['tercet-entries', 'tercet-cache'];
+  return (await Promise.all(names.map((name) => page.evaluate(readDatabase, name)))).join('\n');
 }
 
 /** Renames an item from the item list, and returns to the list. */

@@ -1,5 +1,8 @@
 export const MAX_ATTACHMENT_BYTES = 52_428_800;
 
+/** The total size of downloaded attachments that stay on the phone. */
+export const MAX_ATTACHMENT_CACHE_BYTES = 5 * MAX_ATTACHMENT_BYTES;
+
 /** The longer side of a compressed camera photo, in pixels. */
 export const CAMERA_PHOTO_MAX_SIDE = 2048;
 export const CAMERA_PHOTO_QUALITY = 0.8;

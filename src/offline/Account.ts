@@ -3,7 +3,9 @@ import type { Item, Session, User } from '../api/schema.gen';
 import type { DataServices } from '../services/dataServices';
 import { CacheWriter } from './cache/CacheWriter';
 import { createQueryClient } from './cache/createQueryClient';
+import { evictItems } from './cache/evictItems';
 import { loadCache, type StoredCache } from './cache/loadCache';
+import { moveLegacyCache } from './cache/moveLegacyCache';
 import { persistQueries } from './cache/queryPersistence';
 import { DraftStore, type Draft } from './DraftStore';
 import { ItemCache } from './items/ItemCache';
@@ -17,7 +19,7 @@ import type { Viewer } from './types';
 
 export type AccountServices = Pick<
   DataServices,
-  'apiUrl' | 'httpAdapter' | 'keyValueStorage' | 'fileStorage' | 'createId'
+  'apiUrl' | 'httpAdapter' | 'keyValueStorage' | 'cacheStorage' | 'fileStorage' | 'createId'
 >;
 
 export function getAccountKeyPrefix(userId: string): string {
@@ -49,14 +51,18 @@ export class Account {
     const keyPrefix = getAccountKeyPrefix(session.user.id);
     const queueStore = new QueueStore(storage, `${keyPrefix}queue/`, mutationDefinitions);
     await queueStore.load();
-    const cache = await loadCache(storage, getCacheKeyPrefix(session.user.id));
+    const cacheKeyPrefix = getCacheKeyPrefix(session.user.id);
+    await moveLegacyCache(storage, services.cacheStorage, cacheKeyPrefix);
+    const cache = await loadCache(services.cacheStorage, cacheKeyPrefix);
     const drafts = await DraftStore.load(storage, keyPrefix);
-    return new Account(session, services, onSessionEnd, queueStore, cache, drafts);
+    const account = new Account(session, services, onSessionEnd, queueStore, cache, drafts);
+    evictItems(account);
+    return account;
   }
 
   private constructor(
     { token, user }: Session,
-    { apiUrl, httpAdapter, keyValueStorage, fileStorage, createId }: AccountServices,
+    { apiUrl, httpAdapter, keyValueStorage, cacheStorage, fileStorage, createId }: AccountServices,
     onSessionEnd: () => void,
     queueStore: QueueStore,
     cache: StoredCache,
@@ -76,13 +82,12 @@ export class Account {
     });
     if (cache.wasUnreadable) this.status.setState({ storageProblem: 'unreadable' });
 
-    this.cacheWriter = new CacheWriter(keyValueStorage, getCacheKeyPrefix(user.id), this.status);
+    this.cacheWriter = new CacheWriter(cacheStorage, getCacheKeyPrefix(user.id), this.status);
     persistQueries(this.queryClient, cache.queries, this.cacheWriter);
     this.items = new ItemCache(cache.items, this.cacheWriter);
     this.feed = new ChangeFeed(cache.cursors, this);
     this.queue = new MutationQueue(queueStore, this, fileStorage);
     this.localItems = new LocalItems(this.items, this.queue, user.id);
-    // Drafts are stored beside the cache, so they stay when it is erased.
     const draftWriter = new CacheWriter(keyValueStorage, getAccountKeyPrefix(user.id), this.status);
     this.drafts = new DraftStore(drafts, draftWriter);
   }

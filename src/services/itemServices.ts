@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { DateLocale } from '../utils/dates';
+import type { FileSource } from './storage';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -35,12 +36,6 @@ export interface AttachmentPicker {
   takePhoto(): Promise<PickedFile[]>;
   /** Resolves, once, with the result of a `takePhoto` during which Android ended the app. */
   getPendingPhoto(): Promise<PickedFile[]>;
-}
-
-/** A local file, or a URL with the headers that authorize its download. */
-export interface FileSource {
-  uri: string;
-  headers?: Record<string, string>;
 }
 
 export interface AttachmentOpener {

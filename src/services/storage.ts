@@ -7,7 +7,7 @@ export interface StringStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** Durable storage whose operations take effect in the order of their calls. */
+/** Storage whose operations take effect in the order of their calls. */
 export interface KeyValueStorage extends StringStorage {
   getEntries(keyPrefix: string): Promise<[key: string, value: string][]>;
   removeEntries(keyPrefix: string): Promise<void>;
@@ -28,6 +28,22 @@ export interface FileStorage {
   createFormData(fieldName: string, file: UploadFile): Promise<FormData>;
   deleteFile(durableUri: string): Promise<void>;
   deleteUserFiles(userId: string): Promise<void>;
+}
+
+/** A local file, or a URL with the headers that authorize its download. */
+export interface FileSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+export type AttachmentVariant = 'content' | 'thumbnail';
+
+/** Holds downloaded attachments, up to a total size. The system may purge them. */
+export interface AttachmentCache {
+  /** Returns the URI of the local copy, after downloading it from `source` if there is none. */
+  getFile(attachmentId: string, variant: AttachmentVariant, source: FileSource): Promise<string>;
+  /** Deletes the files of every attachment that is not in `attachmentIds`. */
+  retainFiles(attachmentIds: ReadonlySet<string>): Promise<void>;
 }
 
 export class StorageWriteError extends Error {

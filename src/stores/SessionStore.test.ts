@@ -10,6 +10,7 @@ import {
 import { createFakeBackend } from '../../test/fakeBackend';
 import { createFakeDataServices } from '../../test/fakeDataServices';
 import { createItemActions } from '../offline/items/createItemActions';
+import { getAttachmentsKey } from '../offline/mutations/attachments';
 import { queryKeys } from '../offline/queryKeys';
 import { SessionStore } from './SessionStore';
 import { showSnackbar, useSnackbarStore } from './snackbar';
@@ -84,8 +85,28 @@ test('signing out erases the token, cache, queue, files and push registration', 
 
   expect(services.secureStorage.entries.size).toBe(0);
   expect(services.keyValueStorage.entries.size).toBe(0);
+  expect(services.cacheStorage.entries.size).toBe(0);
   expect(services.fileStorage.deleteUserFiles).toHaveBeenCalledWith(backend.user.id);
   expect(services.push.unregister).toHaveBeenCalled();
+});
+
+test('signing out deletes the downloaded attachments', async () => {
+  const { services } = await startSession();
+  services.attachmentCache.retainFiles.mockClear();
+
+  await store.signOut();
+
+  expect(services.attachmentCache.retainFiles).toHaveBeenCalledWith(new Set());
+});
+
+test('losing a project deletes its downloaded attachments only', async () => {
+  const { account, services } = await startSession();
+  account.queryClient.setQueryData(getAttachmentsKey(DEFAULT_PROJECT_ID, 'item'), [{ id: 'lost' }]);
+  account.queryClient.setQueryData(getAttachmentsKey('other', 'item'), [{ id: 'retained' }]);
+
+  account.feed.purgeProject(DEFAULT_PROJECT_ID);
+
+  expect(services.attachmentCache.retainFiles).toHaveBeenLastCalledWith(new Set(['retained']));
 });
 
 test('signing out hides the account’s snackbar', async () => {
@@ -103,11 +124,10 @@ test('an expired session leaves only the queue in storage', async () => {
 
   await createTask();
 
-  await waitUntil(() =>
-    expect([...services.keyValueStorage.entries.keys()]).toEqual([
-      `account/${account.userId}/queue/1`,
-    ]),
-  );
+  await waitUntil(() => expect(services.cacheStorage.entries.size).toBe(0));
+  expect([...services.keyValueStorage.entries.keys()]).toEqual([
+    `account/${account.userId}/queue/1`,
+  ]);
 });
 
 describe('after the session expires', () => {

@@ -4,6 +4,7 @@ import { createApiClient, type ApiClient } from '../api/apiClient';
 import type { Session, User } from '../api/schema.gen';
 import { Account, getAccountKeyPrefix, getCacheKeyPrefix } from '../offline/Account';
 import { startAlerts } from '../offline/alerts/startAlerts';
+import { startPruningAttachments } from '../offline/cache/startPruningAttachments';
 import { startSync } from '../offline/sync/startSync';
 import type { DataServices } from '../services/dataServices';
 import { createSerialExecutor } from '../utils/createSerialExecutor';
@@ -83,6 +84,7 @@ export class SessionStore {
       void services.push.unregister();
       await services.keyValueStorage.removeEntries(getAccountKeyPrefix(session.user.id));
       await services.fileStorage.deleteUserFiles(session.user.id);
+      await this.eraseCache(session.user.id);
     });
 
   /** Keeps the queue and erases the cache, since the session may have been revoked on purpose. */
@@ -92,8 +94,13 @@ export class SessionStore {
       await this.closeAccount(user.email);
       void this.services.push.unregister();
       await this.services.secureStorage.removeItem(SESSION_STORAGE_KEY);
-      await this.services.keyValueStorage.removeEntries(getCacheKeyPrefix(user.id));
+      await this.eraseCache(user.id);
     });
+  }
+
+  private async eraseCache(userId: string): Promise<void> {
+    await this.services.cacheStorage.removeEntries(getCacheKeyPrefix(userId));
+    await this.services.attachmentCache.retainFiles(new Set());
   }
 
   private storeSession(session: Session): Promise<void> {
@@ -113,8 +120,10 @@ export class SessionStore {
       onAlert: alerts.showAlert,
       onSessionEnd,
     });
+    const stopPruning = startPruningAttachments(account.queryClient, services.attachmentCache);
     this.stopBackgroundWork = () => {
       stopSync();
+      stopPruning();
       return alerts.stop();
     };
     this.state.setState({ account, user: session.user, expiredEmail: null });

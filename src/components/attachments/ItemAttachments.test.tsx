@@ -46,20 +46,27 @@ test('a denied camera leads to the phone’s settings', async () => {
   await waitFor(() => expect(openSettings).toHaveBeenCalled());
 });
 
-test('a file is opened with the session’s token', async () => {
-  const { services } = await renderAttachment({
-    fileName: 'plan.pdf',
-    mimeType: 'application/pdf',
+const pdf = { fileName: 'plan.pdf', mimeType: 'application/pdf' };
+
+test('a file is downloaded with the session’s token', async () => {
+  const { services } = await renderAttachment(pdf);
+
+  await pressControl(/^plan.pdf/);
+
+  expect(services.attachmentCache.getFile).toHaveBeenCalledWith('file', 'content', {
+    uri: expect.stringContaining('/attachments/file/content'),
+    headers: { Authorization: expect.stringMatching(/^Bearer /) },
   });
+});
+
+test('a file is opened from its cached copy', async () => {
+  const { services } = await renderAttachment(pdf);
 
   await pressControl(/^plan.pdf/);
 
   await waitFor(() =>
     expect(services.attachmentOpener.openFile).toHaveBeenCalledWith(
-      {
-        uri: expect.stringContaining('/attachments/file/content'),
-        headers: { Authorization: expect.stringMatching(/^Bearer /) },
-      },
+      { uri: 'file:///attachments/file.content' },
       'plan.pdf',
       'application/pdf',
     ),

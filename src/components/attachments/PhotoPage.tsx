@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { Item } from '../../api/schema.gen';
-import { useAttachmentSource } from '../../hooks/attachments/useAttachmentSource';
+import { usePhotoUri } from '../../hooks/attachments/useAttachmentFile';
 import { useOpenAttachment } from '../../hooks/attachments/useOpenAttachment';
 import type { ItemAttachment } from '../../offline/mutations/attachments';
 import { formatFileSize } from '../../utils/attachments/files';
-import { EmptyState, Header, IconButton, Spinner } from '../ui';
+import { EmptyState, ErrorState, Header, IconButton, Spinner } from '../ui';
 import { AttachmentMenuButton } from './AttachmentMenuButton';
 import { ZoomableView } from './ZoomableView';
 
@@ -24,9 +24,49 @@ interface PhotoPageProps {
 }
 
 export function PhotoPage({ item, photo, onSwipe }: PhotoPageProps) {
-  const source = useAttachmentSource(photo, 'content');
+  const { uri, hasFailed, retry } = usePhotoUri(photo, 'content');
   const { openAttachment, isOpening } = useOpenAttachment(photo);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+
+  function renderPhoto() {
+    if (hasFailed) {
+      return (
+        <ErrorState
+          title="Couldn’t download this photo"
+          message="Check your connection and try again."
+          onRetry={retry}
+        />
+      );
+    }
+    if (status === 'failed') {
+      return (
+        <EmptyState
+          drawing="error"
+          title="Can’t show this photo"
+          message="This phone can’t display its format."
+          action={{ label: 'Open in another app', onPress: openAttachment }}
+        />
+      );
+    }
+    return (
+      <ZoomableView onSwipe={onSwipe}>
+        {uri && (
+          <Image
+            source={{ uri, ...MAX_DECODED_SIZE }}
+            accessible
+            accessibilityLabel={photo.fileName}
+            contentFit="contain"
+            cachePolicy="memory"
+            allowDownscaling={Platform.OS === 'android'}
+            onLoad={() => setStatus('loaded')}
+            onError={() => setStatus('failed')}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {status === 'loading' && <Spinner size="large" style={StyleSheet.absoluteFill} />}
+      </ZoomableView>
+    );
+  }
 
   return (
     <>
@@ -45,29 +85,7 @@ export function PhotoPage({ item, photo, onSwipe }: PhotoPageProps) {
           </>
         }
       />
-      {status === 'failed' ? (
-        <EmptyState
-          drawing="error"
-          title="Can’t show this photo"
-          message="You may be offline, or this phone can’t display its format."
-          action={{ label: 'Open in another app', onPress: openAttachment }}
-        />
-      ) : (
-        <ZoomableView onSwipe={onSwipe}>
-          <Image
-            source={{ ...source, ...MAX_DECODED_SIZE }}
-            accessible
-            accessibilityLabel={photo.fileName}
-            contentFit="contain"
-            cachePolicy="memory"
-            allowDownscaling={Platform.OS === 'android'}
-            onLoad={() => setStatus('loaded')}
-            onError={() => setStatus('failed')}
-            style={StyleSheet.absoluteFill}
-          />
-          {status === 'loading' && <Spinner size="large" style={StyleSheet.absoluteFill} />}
-        </ZoomableView>
-      )}
+      {renderPhoto()}
     </>
   );
 }

@@ -3,19 +3,20 @@ import { useState } from 'react';
 import type { ItemAttachment } from '../../offline/mutations/attachments';
 import { useServices } from '../../services/ServicesContext';
 import { showSnackbar } from '../../stores/snackbar';
-import { useAttachmentSource } from './useAttachmentSource';
+import { useAttachmentFile } from './useAttachmentFile';
 
 /** Hands the file to the system, which offers to open, save or share it. */
 export function useOpenAttachment(attachment: ItemAttachment) {
   const { attachmentOpener } = useServices();
-  const source = useAttachmentSource(attachment, 'content');
+  const getFileUri = useAttachmentFile(attachment, 'content');
   const [isOpening, setIsOpening] = useState(false);
 
   async function openAttachment() {
     if (isOpening) return;
     setIsOpening(true);
     try {
-      await attachmentOpener.openFile(source, attachment.fileName, attachment.mimeType);
+      const uri = await getFileUri();
+      await attachmentOpener.openFile({ uri }, attachment.fileName, attachment.mimeType);
     } catch {
       showSnackbar({
         message: `Couldn’t open “${attachment.fileName}”. Check your connection and try again.`,

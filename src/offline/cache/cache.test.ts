@@ -10,7 +10,7 @@ async function openWithPendingEdit() {
   const device = await openTestAccount({ items: [item] });
   device.backend.setOnline(false);
   await device.updateItem(item, { title: 'Book the field' });
-  return { ...device, item, storage: device.services.keyValueStorage };
+  return { ...device, item, storage: device.services.cacheStorage };
 }
 
 test('a cold start without a connection has the projects, the items and the edits', async () => {
@@ -45,15 +45,48 @@ test('a cache of another format is erased, and the queue is kept', async () => {
   expect(queue.entries).toHaveLength(1);
 });
 
+test('the queue survives the system’s purge of the cache', async () => {
+  const { restart, storage, item, backend } = await openWithPendingEdit();
+  storage.entries.clear();
+
+  const { queue } = await restart();
+  backend.setOnline(true);
+  await queue.flush();
+
+  expect(backend.items.get(item.id).title).toBe('Book the field');
+});
+
+describe('a cache that an earlier release stored beside the queue', () => {
+  async function restartFromLegacyStorage() {
+    const { restart, storage, services, item } = await openWithPendingEdit();
+    await services.keyValueStorage.writeBatch([...storage.entries]);
+    storage.entries.clear();
+    return { ...(await restart()), item };
+  }
+
+  test('opens whole without a connection', async () => {
+    const { account, item } = await restartFromLegacyStorage();
+
+    expect(account.queryClient.getQueryData(queryKeys.projects)).toHaveLength(1);
+    expect(account.localItems.getItem(item.id).title).toBe('Book the field');
+  });
+
+  test('leaves the storage that is backed up', async () => {
+    const { services } = await restartFromLegacyStorage();
+
+    expect(await services.keyValueStorage.getEntries(CACHE_KEY_PREFIX)).toEqual([]);
+  });
+});
+
 test('rows that a full disk refused are reported, and stored once there is space', async () => {
   const { account, services, restart } = await openTestAccount();
   const item = buildItem();
-  services.keyValueStorage.isFull = true;
+  services.cacheStorage.isFull = true;
   account.items.upsertItems([item]);
   await account.cacheWriter.flush();
   expect(account.status.getState().storageProblem).toBe('full');
 
-  services.keyValueStorage.isFull = false;
+  services.cacheStorage.isFull = false;
 
   expect((await restart()).account.items.getItem(item.id)).toEqual(item);
 });
@@ -71,10 +104,10 @@ test('the bytes written for an edit do not grow with the cache', async () => {
   async function measureEdit(itemCount) {
     const items = Array.from({ length: itemCount }, () => buildItem());
     const { services, queue, updateItem } = await openTestAccount({ items });
-    services.keyValueStorage.writtenByteCount = 0;
+    services.cacheStorage.writtenByteCount = 0;
     await updateItem(items[0], { status: 'completed' });
     await queue.flush();
-    return services.keyValueStorage.writtenByteCount;
+    return services.cacheStorage.writtenByteCount;
   }
 
   expect(await measureEdit(10_000)).toBe(await measureEdit(1));

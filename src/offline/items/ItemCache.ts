@@ -58,6 +58,11 @@ export class ItemCache {
     );
   }
 
+  /** Drops items that still exist on the server, so that any later response may bring them back. */
+  forgetItems(itemIds: string[]): void {
+    this.write([], itemIds);
+  }
+
   purgeProject(projectId: string): void {
     this.purgeCountsByProject.set(projectId, ++this.purgeCount);
     for (const [id, removal] of this.removalsById) {

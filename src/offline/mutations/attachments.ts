@@ -1,3 +1,5 @@
+import type { QueryKey } from '@tanstack/react-query';
+
 import type { Attachment } from '../../api/schema.gen';
 import type { PickedFile } from '../../services/itemServices';
 import { queryKeys } from '../queryKeys';
@@ -12,6 +14,10 @@ export interface ItemAttachment extends Attachment {
 
 export function getAttachmentsKey(projectId: string, itemId: string) {
   return queryKeys.itemResource(projectId, itemId, 'attachments');
+}
+
+export function isAttachmentsKey([root, , resource, , itemResource]: QueryKey): boolean {
+  return root === 'project' && resource === 'item' && itemResource === 'attachments';
 }
 
 const upload = defineMutation<ItemChildTarget & PickedFile, ItemAttachment>({

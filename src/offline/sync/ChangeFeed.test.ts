@@ -71,7 +71,7 @@ test('losing an item removes it and its comments from storage', async () => {
   await account.syncProject(projectId);
   await account.cacheWriter.flush();
 
-  expect([...services.keyValueStorage.entries].join()).not.toContain(item.id);
+  expect([...services.cacheStorage.entries].join()).not.toContain(item.id);
 });
 
 test.each([
@@ -85,7 +85,7 @@ test.each([
   await discoverLoss(account);
   await account.cacheWriter.flush();
 
-  expect([...services.keyValueStorage.entries].join()).not.toContain(projectId);
+  expect([...services.cacheStorage.entries].join()).not.toContain(projectId);
 });
 
 test('a reset discards the cached items and keeps the queue', async () => {

@@ -1,3 +1,6 @@
+import { Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 /** Loads the module anew, since it keeps its connection. `calls` records the database's use. */
@@ -15,7 +18,8 @@ function loadStorage() {
       calls.push('COMMIT');
     },
   });
-  return { storage: require('./keyValueStorage').keyValueStorage, openDatabaseAsync, calls };
+  const { keyValueStorage: storage, cacheStorage } = require('./keyValueStorage');
+  return { storage, cacheStorage, openDatabaseAsync, calls };
 }
 
 test('a batch removes and writes its keys in one transaction', async () => {
@@ -43,4 +47,21 @@ test('a database that failed to open is opened again by the next call', async ()
   await expect(storage.getItem('key')).rejects.toThrow('disk is full');
 
   expect(await storage.getItem('key')).toBeNull();
+});
+
+test('the durable database is in the default directory, which the system never purges', async () => {
+  const { storage, openDatabaseAsync } = loadStorage();
+
+  await storage.getItem('key');
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith('tercet.db', undefined, undefined);
+});
+
+test('on iOS only, the cache database is in the cache directory, which backups skip', async () => {
+  const { cacheStorage, openDatabaseAsync } = loadStorage();
+
+  await cacheStorage.getItem('key');
+
+  const expectedDirectory = Platform.select({ ios: Paths.cache.uri });
+  expect(openDatabaseAsync).toHaveBeenCalledWith('tercet-cache.db', undefined, expectedDirectory);
 });

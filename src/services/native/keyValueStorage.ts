@@ -1,13 +1,18 @@
+import { Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import { createSerialExecutor } from '../../utils/createSerialExecutor';
 import type { KeyValueStorage, StorageChange } from '../storage';
 
-// expo-sqlite/kv-store runs one statement per key, so reading 10,000 cached items at start would
-// take tens of thousands of native calls. These statements handle any number of keys at once.
+// Without secure_delete, a signed-out user's rows would stay readable in the file's free pages.
 const CREATE_SCHEMA = `
   PRAGMA journal_mode = WAL;
+  PRAGMA secure_delete = ON;
   CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);`;
+
+// expo-sqlite/kv-store runs one statement per key, so reading 10,000 cached items at start would
+// take tens of thousands of native calls. These statements handle any number of keys at once.
 const HAS_PREFIX = 'key >= ?1 AND key < ?1 || char(1114111)';
 const UPSERT_ENTRIES =
   'INSERT OR REPLACE INTO entries SELECT value ->> 0, value ->> 1 FROM json_each(?)';
@@ -18,56 +23,66 @@ interface EntryRow {
   value: string;
 }
 
-let database: SQLiteDatabase | undefined;
-const runSerially = createSerialExecutor();
+function createSqliteStorage(databaseName: string, directoryUri?: string): KeyValueStorage {
+  let database: SQLiteDatabase | undefined;
+  const runSerially = createSerialExecutor();
 
-function withDatabase<Result>(run: (connection: SQLiteDatabase) => Promise<Result>) {
-  return runSerially(async () => {
-    if (!database) {
-      const connection = await openDatabaseAsync('tercet.db');
-      await connection.execAsync(CREATE_SCHEMA);
-      database = connection;
-    }
-    return run(database);
-  });
+  function withDatabase<Result>(run: (connection: SQLiteDatabase) => Promise<Result>) {
+    return runSerially(async () => {
+      if (!database) {
+        const connection = await openDatabaseAsync(databaseName, undefined, directoryUri);
+        await connection.execAsync(CREATE_SCHEMA);
+        database = connection;
+      }
+      return run(database);
+    });
+  }
+
+  function writeBatch(changes: StorageChange[]): Promise<void> {
+    const entries = changes.filter(([, value]) => value !== null);
+    const removedKeys = changes.filter(([, value]) => value === null).map(([key]) => key);
+    return withDatabase((connection) =>
+      connection.withTransactionAsync(async () => {
+        await connection.runAsync(DELETE_KEYS, JSON.stringify(removedKeys));
+        await connection.runAsync(UPSERT_ENTRIES, JSON.stringify(entries));
+      }),
+    );
+  }
+
+  return {
+    writeBatch,
+    setItem: (key, value) => writeBatch([[key, value]]),
+    removeItem: (key) => writeBatch([[key, null]]),
+
+    async getItem(key) {
+      const row = await withDatabase((connection) =>
+        connection.getFirstAsync<EntryRow>('SELECT key, value FROM entries WHERE key = ?', key),
+      );
+      return row?.value ?? null;
+    },
+
+    async getEntries(keyPrefix) {
+      const rows = await withDatabase((connection) =>
+        connection.getAllAsync<EntryRow>(
+          `SELECT key, value FROM entries WHERE ${HAS_PREFIX}`,
+          keyPrefix,
+        ),
+      );
+      return rows.map(({ key, value }) => [key, value]);
+    },
+
+    async removeEntries(keyPrefix) {
+      await withDatabase((connection) =>
+        connection.runAsync(`DELETE FROM entries WHERE ${HAS_PREFIX}`, keyPrefix),
+      );
+    },
+  };
 }
 
-function writeBatch(changes: StorageChange[]): Promise<void> {
-  const entries = changes.filter(([, value]) => value !== null);
-  const removedKeys = changes.filter(([, value]) => value === null).map(([key]) => key);
-  return withDatabase((connection) =>
-    connection.withTransactionAsync(async () => {
-      await connection.runAsync(DELETE_KEYS, JSON.stringify(removedKeys));
-      await connection.runAsync(UPSERT_ENTRIES, JSON.stringify(entries));
-    }),
-  );
-}
+export const keyValueStorage = createSqliteStorage('tercet.db');
 
-export const keyValueStorage: KeyValueStorage = {
-  writeBatch,
-  setItem: (key, value) => writeBatch([[key, value]]),
-  removeItem: (key) => writeBatch([[key, null]]),
-
-  async getItem(key) {
-    const row = await withDatabase((connection) =>
-      connection.getFirstAsync<EntryRow>('SELECT key, value FROM entries WHERE key = ?', key),
-    );
-    return row?.value ?? null;
-  },
-
-  async getEntries(keyPrefix) {
-    const rows = await withDatabase((connection) =>
-      connection.getAllAsync<EntryRow>(
-        `SELECT key, value FROM entries WHERE ${HAS_PREFIX}`,
-        keyPrefix,
-      ),
-    );
-    return rows.map(({ key, value }) => [key, value]);
-  },
-
-  async removeEntries(keyPrefix) {
-    await withDatabase((connection) =>
-      connection.runAsync(`DELETE FROM entries WHERE ${HAS_PREFIX}`, keyPrefix),
-    );
-  },
-};
+// iOS backs up everything outside its cache directory. Android's backup is off for the whole app.
+export const cacheStorage = createSqliteStorage(
+  'tercet-cache.db',
+  Platform.OS === 'ios' ? Paths.cache.uri : undefined,
+);
