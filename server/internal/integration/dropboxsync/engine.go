@@ -5,11 +5,9 @@ package dropboxsync
 import (
 	"context"
 	"errors"
-	"fmt"
 	"time"
 
 	"github.com/dropbox/dropbox-sdk-go-unofficial/v6/dropbox/files"
-	"gorm.io/gorm"
 
 	"tercet/server/internal/api"
 	"tercet/server/internal/attachment"
@@ -60,16 +58,4 @@ func (e *Engine) sync(ctx context.Context, session *integration.Session) error {
 		err = run.deleteOrphanedUploads(ctx)
 	}
 	return errors.Join(err, run.uploadAttachments(ctx))
-}
-
-// recordFile marks a Dropbox file as handled, so that no later listing imports it.
-func (r *syncRun) recordFile(db *gorm.DB, fileID string, isSkipped bool) error {
-	err := db.Exec(`
-		INSERT INTO dropbox_files (project_id, file_id, is_skipped) VALUES (?, ?, ?)
-		ON CONFLICT (project_id, file_id) DO UPDATE SET is_skipped = excluded.is_skipped`,
-		r.session.ProjectID, fileID, isSkipped).Error
-	if err != nil {
-		return fmt.Errorf("record Dropbox file %s: %w", fileID, err)
-	}
-	return nil
 }

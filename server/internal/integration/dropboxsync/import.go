@@ -50,18 +50,16 @@ func (r *syncRun) importPage(ctx context.Context, page *files.ListFolderResult) 
 // importFile tries a skipped file again when it changes, but reports it only once.
 func (r *syncRun) importFile(ctx context.Context, file *files.FileMetadata) error {
 	db := r.platform.DB.WithContext(ctx)
-	var records []struct{ IsSkipped bool }
-	err := db.Raw("SELECT is_skipped FROM dropbox_files WHERE project_id = ? AND file_id = ?", r.session.ProjectID, file.Id).Scan(&records).Error
-	isRecorded := len(records) > 0
-	if err != nil || (isRecorded && !records[0].IsSkipped) {
+	record, err := r.findFileRecord(db, file.Id)
+	if err != nil || (record != nil && !record.IsSkipped) {
 		return err
 	}
-	isOwnUpload, err := r.isUnconfirmedUpload(ctx, file)
+	isUpload, err := r.isUploadedFile(ctx, file)
 	if err != nil {
 		return err
 	}
-	if isOwnUpload {
-		return r.recordFile(db, file.Id, false)
+	if isUpload {
+		return r.saveFileRecord(db, fileRecord{FileID: file.Id, IsUpload: true})
 	}
 
 	stored, err := r.downloadFile(ctx, file)
@@ -74,7 +72,7 @@ func (r *syncRun) importFile(ctx context.Context, file *files.FileMetadata) erro
 		return nil
 	case skipReason == "":
 		return err
-	case isRecorded:
+	case record != nil:
 		return nil
 	default:
 		return r.reportSkippedFile(ctx, file, skipReason)
@@ -124,7 +122,7 @@ func (r *syncRun) attachFile(ctx context.Context, file *files.FileMetadata, stor
 		if _, err := r.attachments.Add(write, inbox, attachment.Attachment{File: stored, DropboxPath: &file.PathDisplay}, r.origin); err != nil {
 			return err
 		}
-		return r.recordFile(write.Tx.DB, file.Id, false)
+		return r.saveFileRecord(write.Tx.DB, fileRecord{FileID: file.Id})
 	})
 }
 
@@ -138,6 +136,6 @@ func (r *syncRun) reportSkippedFile(ctx context.Context, file *files.FileMetadat
 		if err := comment.Add(write, inbox, comment.Comment{Kind: api.CommentKindSystem, Text: text}); err != nil {
 			return err
 		}
-		return r.recordFile(write.Tx.DB, file.Id, true)
+		return r.saveFileRecord(write.Tx.DB, fileRecord{FileID: file.Id, IsSkipped: true})
 	})
 }

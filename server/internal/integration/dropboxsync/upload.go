@@ -51,7 +51,8 @@ func (r *syncRun) uploadAttachment(ctx context.Context, attachmentID uuid.UUID) 
 		return fmt.Errorf("hash attachment %s: %w", attachmentID, err)
 	}
 	err = r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
-		return r.selectUploads(tx.DB).Where("attachment_id = ?", attachmentID).Update("content_hash", contentHash).Error
+		return r.selectUploads(tx.DB).Where("attachment_id = ?", attachmentID).
+			Updates(map[string]any{"content_hash": contentHash, "folder_id": r.session.TargetID}).Error
 	})
 	if err != nil {
 		return err
@@ -95,7 +96,7 @@ func (r *syncRun) uploadFile(ctx context.Context, name, contentHash string, cont
 
 func (r *syncRun) finishUpload(ctx context.Context, source attachment.Attachment, uploaded *files.FileMetadata) error {
 	return r.dequeueUpload(ctx, source, func(write *access.Write, target *item.Item) error {
-		if err := r.recordFile(write.Tx.DB, uploaded.Id, false); err != nil {
+		if err := r.saveFileRecord(write.Tx.DB, fileRecord{FileID: uploaded.Id, IsUpload: true}); err != nil {
 			return err
 		}
 		if err := write.Tx.Model(&source).Where("dropbox_path IS NULL").Update("dropbox_path", uploaded.PathDisplay).Error; err != nil {

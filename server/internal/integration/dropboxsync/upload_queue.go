@@ -3,10 +3,7 @@ package dropboxsync
 import (
 	"context"
 	"fmt"
-	"slices"
-	"strings"
 
-	"github.com/dropbox/dropbox-sdk-go-unofficial/v6/dropbox/files"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -62,18 +59,6 @@ func (r *syncRun) listUploadIDs(ctx context.Context) (attachmentIDs []uuid.UUID,
 		return nil, fmt.Errorf("list pending uploads: %w", err)
 	}
 	return attachmentIDs, nil
-}
-
-// isUnconfirmedUpload reports whether file is the result of an upload whose response was lost.
-func (r *syncRun) isUnconfirmedUpload(ctx context.Context, file *files.FileMetadata) (bool, error) {
-	var uploads []pendingUpload
-	if err := r.selectUploads(r.platform.DB.WithContext(ctx)).Where("content_hash = ?", file.ContentHash).Find(&uploads).Error; err != nil {
-		return false, fmt.Errorf("list attempted uploads: %w", err)
-	}
-	hasFileName := func(name string) bool { return strings.EqualFold(name, file.Name) }
-	return slices.ContainsFunc(uploads, func(upload pendingUpload) bool {
-		return slices.ContainsFunc(listCandidateNames(upload.FileName, upload.AttachmentID), hasFileName)
-	}), nil
 }
 
 // deleteOrphanedUploads deletes the uploads whose attachment is gone.
