@@ -67,7 +67,7 @@ func (s *Service) acquireSession(ctx context.Context, integrationID uuid.UUID) (
 	if result.Error != nil || result.RowsAffected == 0 {
 		return nil, result.Error
 	}
-	return &Session{Integration: leased, Client: s.newAccountClient(leased.AccountID), platform: s.platform}, nil
+	return &Session{Integration: leased, Client: s.newAccountClient(leased.AccountID, connector.Provider), platform: s.platform}, nil
 }
 
 // finishSync releases the lease and records the outcome.

@@ -108,7 +108,7 @@ func (s *Service) callProvider(ctx context.Context, actor access.Actor, integrat
 
 	callCtx, cancel := context.WithTimeout(ctx, interactiveTimeout)
 	defer cancel()
-	err = call(callCtx, connector.Provider, s.newAccountClient(integration.AccountID))
+	err = call(callCtx, connector.Provider, s.newAccountClient(integration.AccountID, connector.Provider))
 	if errors.Is(err, provider.ErrGrantRevoked) {
 		if err := s.markRevoked(ctx, integration); err != nil {
 			return Integration{}, err

@@ -9,6 +9,8 @@ import (
 
 	"github.com/google/uuid"
 	"golang.org/x/oauth2"
+
+	"tercet/server/internal/integration/provider"
 )
 
 // refreshMargin is how long before its expiry an access token is replaced.
@@ -18,13 +20,14 @@ const refreshMargin = time.Minute
 type accountTransport struct {
 	service   *Service
 	accountID uuid.UUID
+	settings  provider.OAuth
 
 	mutex sync.Mutex
 	token *oauth2.Token
 }
 
-func (s *Service) newAccountClient(accountID uuid.UUID) *http.Client {
-	return newProviderClient(&accountTransport{service: s, accountID: accountID})
+func (s *Service) newAccountClient(accountID uuid.UUID, remote provider.Provider) *http.Client {
+	return newProviderClient(&accountTransport{service: s, accountID: accountID, settings: remote.OAuth()})
 }
 
 // newTokenClient returns a client for a token that has no stored account.
@@ -50,14 +53,14 @@ func (s *Service) isExpiring(token *oauth2.Token) bool {
 	return !token.Expiry.IsZero() && token.Expiry.Before(s.platform.Clock.Now().Add(refreshMargin))
 }
 
-// RoundTrip answers a 401 with one refresh and one retry.
+// RoundTrip answers a refused access token with one refresh and one retry.
 func (t *accountTransport) RoundTrip(request *http.Request) (*http.Response, error) {
 	accessToken, err := t.getAccessToken(request.Context(), "")
 	if err != nil {
 		return nil, err
 	}
 	response, err := t.service.transport.RoundTrip(authorizeRequest(request, accessToken))
-	if err != nil || response.StatusCode != http.StatusUnauthorized {
+	if err != nil || !t.isTokenRefused(response) {
 		return response, err
 	}
 	_ = response.Body.Close()
@@ -74,6 +77,10 @@ func (t *accountTransport) RoundTrip(request *http.Request) (*http.Response, err
 		return nil, errors.New("access token was refreshed, but the streamed request body cannot be resent")
 	}
 	return t.service.transport.RoundTrip(retry)
+}
+
+func (t *accountTransport) isTokenRefused(response *http.Response) bool {
+	return response.StatusCode == http.StatusUnauthorized || (t.settings.IsTokenExpired != nil && t.settings.IsTokenExpired(response))
 }
 
 // getAccessToken returns an unexpired token other than refusedToken.

@@ -98,7 +98,17 @@ func TestDropboxMovedFolderStaysConnected(t *testing.T) {
 	assert.Equal(t, []string{"plan.txt"}, c.listInboxFileNames(t))
 }
 
-func TestDropboxFileOfDeletedAttachmentIsKeptAndNotImportedAgain(t *testing.T) {
+func TestDropboxFileOfDeletedAttachmentIsKept(t *testing.T) {
+	c := newDropboxConnection(t)
+	c.importFile(t, "plan.txt")
+
+	c.deleteAttachment(t, c.owner.ListAttachments(t, c.getOnlyItem(t))[0])
+	c.notify(t)
+
+	assert.Contains(t, c.readFolder(), "plan.txt")
+}
+
+func TestDropboxFileOfDeletedAttachmentIsNotImportedAgain(t *testing.T) {
 	c := newDropboxConnection(t)
 	c.importFile(t, "plan.txt")
 
@@ -106,7 +116,6 @@ func TestDropboxFileOfDeletedAttachmentIsKeptAndNotImportedAgain(t *testing.T) {
 	c.fake.ResetCursors()
 	c.notify(t)
 
-	assert.Contains(t, c.readFolder(), "plan.txt")
 	assert.Empty(t, c.listInboxFileNames(t))
 }
 
@@ -136,6 +145,16 @@ func TestDropboxSkippedFileIsImportedOnceAcceptable(t *testing.T) {
 	c.notify(t)
 
 	assert.Equal(t, []string{"notes.txt"}, c.listInboxFileNames(t))
+}
+
+func TestDropboxFileDeletedBeforeItsDownloadIsIgnored(t *testing.T) {
+	c := newDropboxConnection(t)
+	c.addFile("draft.txt", "draft")
+	c.fake.DeleteEntry(account, "/Fair/draft.txt")
+
+	c.importFile(t, "plan.txt")
+
+	assert.Equal(t, []string{"plan.txt"}, c.listInboxFileNames(t))
 }
 
 func TestDropboxFileIsImportedAfterOutage(t *testing.T) {

@@ -54,6 +54,10 @@ func (c *connection) configure(t *testing.T, body JSON) {
 	c.server.RunSyncs(t)
 }
 
+func (c *connection) chooseTarget(t *testing.T, body JSON) testserver.Response {
+	return c.installer.Send(t, http.MethodPut, testserver.GetIntegrationPath(c.integration)+"/target", body)
+}
+
 func (c *connection) disconnect(t *testing.T) {
 	c.owner.Send(t, http.MethodDelete, testserver.GetIntegrationPath(c.integration), nil).RequireSuccess(t)
 	c.server.RunJobs(t)

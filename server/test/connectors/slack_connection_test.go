@@ -31,6 +31,33 @@ func TestSlackChannelsOfEveryPageAreListedByName(t *testing.T) {
 	assert.Equal(t, []string{"announcements", "design", "general", "random", "spring-fair", "volunteers"}, names)
 }
 
+func TestSlackExpiredChannelCursorFailsListing(t *testing.T) {
+	c := newSlackConnection(t)
+	c.fake.ExpiresChannelCursors.Store(true)
+
+	response := c.installer.Send(t, http.MethodGet, c.getTargetsPath(), nil)
+
+	response.RequireProblem(t, http.StatusBadGateway, "provider_unavailable")
+}
+
+func TestSlackChannelRequiresItemType(t *testing.T) {
+	c := newSlackConnection(t)
+
+	response := c.chooseTarget(t, JSON{"targetId": channelID})
+
+	response.RequireFieldError(t, "itemType")
+}
+
+func TestSlackArchivedChannelIsRefused(t *testing.T) {
+	c := newSlackConnection(t)
+	general := fakeslack.GetChannelID(account, "general")
+	c.fake.EditChannel(general, "channel_archive", func(channel *fakeslack.Channel) { channel.IsArchived = true })
+
+	response := c.chooseTarget(t, JSON{"targetId": general, "itemType": "task"})
+
+	response.RequireProblem(t, http.StatusConflict, "target_missing")
+}
+
 func TestSlackPartialConsentIsRefused(t *testing.T) {
 	c := newUnconnectedSlack(t)
 	result := c.owner.SubmitConsent(t, c.project, api.IntegrationProviderSlack, account, fakeoauth.DecisionAllowFirstScope)
@@ -85,7 +112,7 @@ func TestSlackReconnectResumesBothDirections(t *testing.T) {
 }
 
 func TestSlackErrorCodesSetStatus(t *testing.T) {
-	c := newSlackConnection(t)
+	t.Parallel()
 	cases := []struct {
 		errorCode string
 		state     api.IntegrationState
@@ -96,13 +123,13 @@ func TestSlackErrorCodesSetStatus(t *testing.T) {
 		{"not_in_channel", api.IntegrationStateConnected, api.IntegrationErrorReasonTargetForbidden},
 		{"is_archived", api.IntegrationStateConnected, api.IntegrationErrorReasonTargetMissing},
 		{"missing_scope", api.IntegrationStateConnected, api.IntegrationErrorReasonTargetForbidden},
-		{"token_expired", api.IntegrationStateConnected, api.IntegrationErrorReasonProviderUnavailable},
+		{"token_expired", api.IntegrationStateError, api.IntegrationErrorReasonGrantRevoked},
 		{"token_revoked", api.IntegrationStateError, api.IntegrationErrorReasonGrantRevoked},
 		{"account_inactive", api.IntegrationStateError, api.IntegrationErrorReasonGrantRevoked},
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.errorCode, func(t *testing.T) {
-			c.authorize(t, api.IntegrationProviderSlack)
+			c := newSlackConnection(t)
 			c.fake.FailMethod("conversations.info", testCase.errorCode)
 
 			c.advanceClock(t, maxRetryDelay)
@@ -152,6 +179,18 @@ func TestSlackSingleUseRefreshTokenIsRotated(t *testing.T) {
 
 	assert.Equal(t, 2, c.fake.OAuth.CountRefreshes())
 	c.requireStatus(t, api.IntegrationStateConnected, "")
+}
+
+func TestSlackTokenThatExpiresEarlyIsRefreshedWithinSync(t *testing.T) {
+	c := newUnconnectedSlack(t)
+	c.fake.RotatesTokens.Store(true)
+	c.connect(t, api.ItemTypeTask)
+	c.fake.OAuth.ExpireAccessTokens()
+
+	c.postMessage("Book the hall")
+	c.deliverEvents(t)
+
+	assert.Len(t, c.listItems(t), 1)
 }
 
 func TestSlackInvalidRefreshTokenRequiresReconnect(t *testing.T) {

@@ -195,6 +195,17 @@ func TestSlackHistoryRecoversMissedMessagesAtOnePagePerMinute(t *testing.T) {
 	assert.Equal(t, 3, c.fake.CountRequests("conversations.history"), "one request on connecting, and one per page")
 }
 
+func TestSlackHistoryRecoversMissedEditOfRecentMessage(t *testing.T) {
+	c := newSlackConnection(t)
+	_, timestamp := c.importMessage(t, "Book the hall")
+	c.server.Clock.Advance(time.Minute)
+	c.editMessage(timestamp, "Book the gym")
+
+	c.advanceClock(t, slacksync.HistoryScanInterval)
+
+	assert.Equal(t, "Book the gym", c.getOnlyItem(t).Title)
+}
+
 func TestSlackHistoryRateLimitDoesNotDelayEvents(t *testing.T) {
 	c := newSlackConnection(t)
 	c.fake.FailMethod("conversations.history", "ratelimited")

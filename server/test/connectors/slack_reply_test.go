@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tercet/server/internal/api"
+	"tercet/server/test/fakeslack"
 )
 
 func TestSlackReplyIsEscapedAndOmitsUneditedField(t *testing.T) {
@@ -103,5 +104,32 @@ func TestSlackReplyWaitsForRetryAfter(t *testing.T) {
 	c.advanceClock(t, time.Second)
 
 	assert.Empty(t, earlyReplies)
+	assert.Len(t, c.listReplyTexts(timestamp), 1)
+}
+
+func TestSlackRejectedReplyDoesNotBlockLaterOne(t *testing.T) {
+	c := newSlackConnection(t)
+	imported, timestamp := c.importMessage(t, "Book the hall")
+	c.fake.FailMethod("chat.postMessage", "restricted_action_thread_locked")
+	c.updateItem(t, imported, JSON{"title": "First"})
+	c.fake.FailMethod("chat.postMessage", "")
+
+	c.updateItem(t, imported, JSON{"title": "Second"})
+
+	replies := c.listReplyTexts(timestamp)
+	require.Len(t, replies, 1)
+	assert.Contains(t, replies[0], "Second")
+}
+
+func TestSlackReplyWaitsUntilBotIsBackInChannel(t *testing.T) {
+	c := newSlackConnection(t)
+	imported, timestamp := c.importMessage(t, "Book the hall")
+	c.fake.EditChannel(channelID, "channel_left", func(channel *fakeslack.Channel) { channel.HasBot = false })
+	c.updateItem(t, imported, JSON{"title": "Book the gym"})
+	c.advanceClock(t, maxRetryDelay)
+
+	c.fake.EditChannel(channelID, "member_joined_channel", func(channel *fakeslack.Channel) { channel.HasBot = true })
+	c.advanceClock(t, maxRetryDelay)
+
 	assert.Len(t, c.listReplyTexts(timestamp), 1)
 }

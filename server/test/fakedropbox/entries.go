@@ -119,7 +119,7 @@ func (e *Entry) toMetadata() jsonObject {
 	metadata := buildMetadata("folder", e.Path)
 	metadata["id"] = e.ID
 	if !e.IsFolder {
-		metadata[".tag"], metadata["rev"], metadata["content_hash"] = "file", "015f9a0c3", computeContentHash(e.Content)
+		metadata[".tag"], metadata["content_hash"] = "file", computeContentHash(e.Content)
 		metadata["size"], metadata["is_downloadable"] = cmp.Or(e.ReportedSize, len(e.Content)), !e.IsCloudDocument
 	}
 	return metadata

@@ -33,6 +33,9 @@ func describeUser(_ string, form url.Values) jsonObject {
 }
 
 func (s *Server) listChannels(account string, form url.Values) jsonObject {
+	if form.Has("cursor") && s.ExpiresChannelCursors.Load() {
+		return buildError("invalid_cursor")
+	}
 	channels := s.loadWorkspaceChannels(account)
 	start, _ := strconv.Atoi(form.Get("cursor"))
 	end := min(start+channelPageSize, len(channels))
@@ -77,13 +80,10 @@ func joinChannel(channel *Channel, _ url.Values) jsonObject {
 	return jsonObject{"channel": channel.toJSON()}
 }
 
-// listHistory treats every page cursor as expired.
 func (s *Server) listHistory(channel *Channel, form url.Values) jsonObject {
 	switch {
 	case s.now().Before(s.nextHistoryAt[channel.Account]):
 		return buildError("ratelimited")
-	case form.Has("cursor"):
-		return buildError("invalid_cursor")
 	case !channel.HasBot:
 		return buildError("not_in_channel")
 	}

@@ -28,6 +28,8 @@ type Server struct {
 	RotatesTokens atomic.Bool
 	// FailsAfterPosting makes chat.postMessage store its message and then answer internal_error.
 	FailsAfterPosting atomic.Bool
+	// ExpiresChannelCursors makes conversations.list answer invalid_cursor after its first page.
+	ExpiresChannelCursors atomic.Bool
 
 	now        func() time.Time
 	webhookURL string

@@ -28,6 +28,9 @@ type OAuth struct {
 	UsesPKCE         bool
 	// InvalidGrantCodes are the token endpoint's error codes for a revoked or expired grant.
 	InvalidGrantCodes []string
+	// IsTokenExpired recognizes an expired access token in a response other than a 401, and must leave
+	// the body readable. It may be nil.
+	IsTokenExpired func(response *http.Response) bool
 }
 
 // Account is the provider-side identity that a grant belongs to.

@@ -1,9 +1,12 @@
 package slacksync
 
 import (
+	"bytes"
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
+	"io"
 	"net/http"
 	"strings"
 
@@ -65,6 +68,16 @@ func (c accountClient) Do(request *http.Request) (*http.Response, error) {
 	}
 	_ = response.Body.Close()
 	return nil, provider.NewRateLimitError(response.Header)
+}
+
+// isTokenExpired reads the body, because Slack sends its errors with status 200. A body that is cut
+// short fails when the SDK decodes it.
+func isTokenExpired(response *http.Response) bool {
+	body, _ := io.ReadAll(response.Body)
+	_ = response.Body.Close()
+	response.Body = io.NopCloser(bytes.NewReader(body))
+	var result slack.SlackResponse
+	return json.Unmarshal(body, &result) == nil && result.Error == "token_expired"
 }
 
 func classifyError(err error) error {

@@ -54,6 +54,7 @@ func (p *Provider) OAuth() provider.OAuth {
 		Config:            oauth2.Config{ClientID: p.credentials.ClientID, ClientSecret: p.credentials.ClientSecret, Endpoint: p.endpoints.OAuth},
 		AuthorizeOptions:  []oauth2.AuthCodeOption{oauth2.SetAuthURLParam("scope", strings.Join(scopes, ","))},
 		InvalidGrantCodes: []string{"invalid_code", "code_already_used", "invalid_refresh_token", "token_revoked"},
+		IsTokenExpired:    isTokenExpired,
 	}
 }
 
