@@ -86,6 +86,14 @@ func (s *Server) DeleteEvent(eventID string) {
 	s.EditEvent(eventID, markDeleted)
 }
 
+// MoveEvent moves a single event to another calendar. It keeps its ID, as in Outlook, and its old
+// calendar lists a tombstone.
+func (s *Server) MoveEvent(event Event, calendarID string) {
+	s.EditEvent(event.ID, func(moved *Event) { moved.CalendarID = calendarID })
+	event.IsDeleted = true
+	s.ReplayEvent(event)
+}
+
 // ReplayEvent makes the next incremental list repeat version, an earlier copy of an event.
 func (s *Server) ReplayEvent(version Event) {
 	s.mutex.Lock()

@@ -189,6 +189,13 @@ func encodeGoogleEvent(event Event) object {
 	if event.Body != "" {
 		resource["description"] = event.Body
 	}
+	var attendees []object
+	for _, address := range event.Attendees {
+		attendees = append(attendees, object{"email": address})
+	}
+	if attendees != nil {
+		resource["attendees"] = attendees
+	}
 	if event.isMaster {
 		resource["recurrence"] = []string{"RRULE:FREQ=WEEKLY"}
 	}

@@ -27,7 +27,6 @@ func NewOutlook(baseURL string, now func() time.Time) (*Server, outlookcalendar.
 		RotatesRefreshToken: true,
 		GrantsRefreshToken:  func(query url.Values) bool { return strings.Contains(query.Get("scope"), "offline_access") },
 	}, dialect{
-		maxConcurrentRequests: 4,
 		writeUnauthorized: func(w http.ResponseWriter) {
 			writeGraphError(w, http.StatusUnauthorized, "InvalidAuthenticationToken")
 		},

@@ -36,7 +36,11 @@ func (g graphAPI) requireEvent(handler func(http.ResponseWriter, *http.Request, 
 }
 
 func (g graphAPI) getEvent(w http.ResponseWriter, request *http.Request, event *Event) {
-	fakeoauth.WriteJSON(w, http.StatusOK, g.encodeEvent(request, *event))
+	resource := g.encodeEvent(request, *event)
+	if request.FormValue("$expand") == "calendar($select=id)" {
+		resource["calendar"] = object{"id": event.CalendarID}
+	}
+	fakeoauth.WriteJSON(w, http.StatusOK, resource)
 }
 
 func (g graphAPI) createEvent(w http.ResponseWriter, request *http.Request, calendar *Calendar) {
@@ -162,6 +166,11 @@ func (g graphAPI) encodeEvent(request *http.Request, event Event) object {
 		document := "<html>\r\n<head>\r\n<style>p {margin:0}</style>\r\n</head>\r\n<body>\r\n" + event.Body + "\r\n</body>\r\n</html>"
 		resource["body"] = object{"contentType": "html", "content": document}
 	}
+	attendees := []object{}
+	for _, address := range event.Attendees {
+		attendees = append(attendees, object{"emailAddress": object{"address": address}})
+	}
+	resource["attendees"] = attendees
 	if event.IsPrivate {
 		resource["sensitivity"] = "private"
 	}

@@ -101,7 +101,19 @@ func TestReplayedOldVersionDoesNotRevertItem(t *testing.T) {
 	})
 }
 
-func TestRejectedEditIsKeptExplainedAndNotRetried(t *testing.T) {
+func TestRejectedEditStaysWithExplanation(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		imported, _ := c.importEvent(t, func(event *fakecalendar.Event) { event.IsInvitation = true })
+
+		c.user.UpdateItem(t, imported, JSON{"title": "Council visit"})
+		c.advanceClock(t, maxRetryDelay)
+
+		assert.Equal(t, "Council visit", c.getOnlyItem(t).Title)
+		assert.Len(t, c.listCommentTexts(t, imported, api.CommentKindSystem), 1)
+	})
+}
+
+func TestRejectedEditIsNotRetried(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		imported, _ := c.importEvent(t, func(event *fakecalendar.Event) { event.IsInvitation = true })
 		c.user.UpdateItem(t, imported, JSON{"title": "Council visit"})
@@ -110,8 +122,6 @@ func TestRejectedEditIsKeptExplainedAndNotRetried(t *testing.T) {
 
 		c.advanceClock(t, maxRetryDelay)
 
-		assert.Equal(t, "Council visit", c.getOnlyItem(t).Title)
-		assert.Len(t, c.listCommentTexts(t, imported, api.CommentKindSystem), 1)
 		assert.Equal(t, writeCount, c.countProviderWrites())
 		assert.Nil(t, c.getIntegration(t).ErrorReason)
 	})

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tercet/server/internal/api"
 	"tercet/server/test/fakecalendar"
@@ -15,11 +16,19 @@ import (
 
 func TestNewEventReachesCalendarWithoutSyncRequest(t *testing.T) {
 	c := newConnection(t, google)
-	created, event := c.exportItem(t, JSON{"body": "Bring the map.\nMeet at the gate."})
+
+	_, event := c.exportItem(t, JSON{"body": "Bring the map.\nMeet at the gate."})
 
 	assert.Equal(t, "Site walk", event.Title)
 	assert.Equal(t, "Bring the map.\nMeet at the gate.", event.Body)
 	assert.Equal(t, []time.Time{eventStart, eventStart.Add(time.Hour)}, []time.Time{event.Start, event.End})
+}
+
+func TestSyncedItemNamesItsCalendar(t *testing.T) {
+	c := newConnection(t, google)
+
+	created, _ := c.exportItem(t)
+
 	assert.Equal(t, []api.ExternalRef{{IntegrationID: c.integration.ID, Kind: string(c.kind), Name: "Spring Fair"}}, c.user.GetItem(t, created).ExternalRefs)
 }
 
@@ -106,65 +115,110 @@ func TestMarkupInBodyRoundTripsAsText(t *testing.T) {
 	})
 }
 
-func TestUntitledEventGetsPlaceholderThatIsNotWrittenBack(t *testing.T) {
+func TestUntitledEventGetsPlaceholderTitle(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		imported, _ := c.importEvent(t, setTitle(""))
+
+		assert.Equal(t, "(No title)", imported.Title)
+	})
+}
+
+func TestPlaceholderTitleIsNotWrittenBack(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		imported, _ := c.importEvent(t, setTitle(""))
 
 		c.user.UpdateItem(t, imported, JSON{"body": "Bring the map."})
 		c.server.RunSyncs(t)
 
-		assert.Equal(t, "(No title)", imported.Title)
 		assert.Empty(t, c.getOnlyEvent(t).Title)
 	})
 }
 
+var longTitle, longBody = strings.Repeat("é", 300), strings.Repeat("語", 25000)
+
+func TestLongTextIsCutForItem(t *testing.T) {
+	c := newConnection(t, google)
+
+	imported, _ := c.importEvent(t, setTitle(longTitle), setBody(longBody))
+
+	assert.Equal(t, strings.Repeat("é", 199)+"…", imported.Title)
+	assert.Len(t, []rune(imported.Body), 20000)
+}
+
 func TestCutTextIsNeverWrittenBack(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		longTitle, longBody := strings.Repeat("é", 300), strings.Repeat("語", 25000)
-		imported, _ := c.importEvent(t, func(event *fakecalendar.Event) { event.Title, event.Body = longTitle, longBody })
+		imported, _ := c.importEvent(t, setTitle(longTitle), setBody(longBody))
 
 		c.user.UpdateItem(t, imported, JSON{"endAt": eventStart.Add(2 * time.Hour)})
 		c.server.RunSyncs(t)
 
-		assert.Equal(t, strings.Repeat("é", 199)+"…", imported.Title)
-		assert.Len(t, []rune(imported.Body), 20000)
 		event := c.getOnlyEvent(t)
-		assert.Equal(t, eventStart.Add(2*time.Hour), event.End)
+		require.Equal(t, eventStart.Add(2*time.Hour), event.End)
 		assert.True(t, event.Title == longTitle && event.Body == longBody, "provider text must be unchanged")
 	})
 }
 
-func TestExclusiveAllDayEndIsOneDayAndIsWrittenBackUnchanged(t *testing.T) {
+var april6 = time.Date(2027, 4, 6, 0, 0, 0, 0, time.UTC)
+
+func setAllDayOnApril6(event *fakecalendar.Event) {
+	event.Start, event.End, event.AllDay = april6, april6.Add(day), true
+}
+
+func TestExclusiveAllDayEndIsImportedAsOneDay(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		april6 := time.Date(2027, 4, 6, 0, 0, 0, 0, time.UTC)
 		c.user.Send(t, http.MethodPatch, "/me", JSON{"timeZone": "America/Denver"}).RequireSuccess(t)
-		imported, _ := c.importEvent(t, func(event *fakecalendar.Event) { event.Start, event.End, event.AllDay = april6, april6.Add(day), true })
+
+		imported, _ := c.importEvent(t, setAllDayOnApril6)
+
+		assert.True(t, imported.AllDay)
+		assert.Equal(t, []time.Time{april6, april6}, []time.Time{imported.StartAt.MustGet(), imported.EndAt.MustGet()})
+	})
+}
+
+func TestAllDayDatesSurviveItemEdit(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		imported, _ := c.importEvent(t, setAllDayOnApril6)
 
 		c.user.UpdateItem(t, imported, JSON{"title": "Fair day"})
 		c.server.RunSyncs(t)
 
-		assert.True(t, imported.AllDay)
-		assert.Equal(t, []time.Time{april6, april6}, []time.Time{imported.StartAt.MustGet(), imported.EndAt.MustGet()})
 		event := c.getOnlyEvent(t)
 		assert.Equal(t, []time.Time{april6, april6.Add(day)}, []time.Time{event.Start, event.End})
 	})
 }
 
-func TestEventSwitchesToAllDayAndBack(t *testing.T) {
+func TestTimedEventBecomesAllDay(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		date := eventStart.Truncate(day)
 		created, _ := c.exportItem(t)
 
-		c.user.UpdateItem(t, created, JSON{"allDay": true, "startAt": date, "endAt": date.Add(day)})
-		c.server.RunSyncs(t)
-		allDayEvent := c.getOnlyEvent(t)
-		c.user.UpdateItem(t, created, JSON{"allDay": false, "startAt": eventStart, "endAt": eventStart})
+		c.user.UpdateItem(t, created, JSON{"allDay": true, "startAt": april6, "endAt": april6.Add(day)})
 		c.server.RunSyncs(t)
 
-		assert.True(t, allDayEvent.AllDay)
-		assert.Equal(t, date.Add(2*day), allDayEvent.End)
+		event := c.getOnlyEvent(t)
+		assert.True(t, event.AllDay)
+		assert.Equal(t, april6.Add(2*day), event.End)
+	})
+}
+
+func TestAllDayEventBecomesTimed(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		imported, _ := c.importEvent(t, setAllDayOnApril6)
+
+		c.user.UpdateItem(t, imported, JSON{"allDay": false, "startAt": eventStart, "endAt": eventStart})
+		c.server.RunSyncs(t)
+
 		assert.False(t, c.getOnlyEvent(t).AllDay)
 	})
+}
+
+func TestEventMadeAllDayAtProviderKeepsItemsDueDate(t *testing.T) {
+	c := newConnection(t, google)
+	_, event := c.exportItem(t, JSON{"dueAt": eventStart})
+	c.fake.EditEvent(event.ID, setAllDayOnApril6)
+
+	c.sync(t)
+
+	assert.Equal(t, eventStart.Truncate(day), c.getOnlyItem(t).DueAt.MustGet())
 }
 
 func TestPrivateEventIsNotImported(t *testing.T) {
@@ -177,7 +231,7 @@ func TestPrivateEventIsNotImported(t *testing.T) {
 	})
 }
 
-func TestEventMadePrivateStopsSyncingAndKeepsItem(t *testing.T) {
+func TestEventMadePrivateLeavesItemUnlinked(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		_, event := c.importEvent(t)
 		c.fake.EditEvent(event.ID, func(event *fakecalendar.Event) { event.IsPrivate, event.Title = true, "Doctor" })

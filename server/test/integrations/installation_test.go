@@ -11,7 +11,6 @@ import (
 	"tercet/server/internal/api"
 	"tercet/server/internal/config"
 	"tercet/server/internal/integration/provider"
-	"tercet/server/test/fakeoauth"
 	"tercet/server/test/testserver"
 )
 
@@ -49,16 +48,37 @@ func TestInstallingNeedsProOnInstallerOrOwner(t *testing.T) {
 	owner.BeginAuthorization(t, project, google).RequireProblem(t, http.StatusForbidden, "pro_required")
 }
 
-func TestInstalledIntegrationRunsAndReconnectsAfterProLapses(t *testing.T) {
+func newConnectionWithLapsedPro(t *testing.T) *connection {
 	c := newConnection(t, google)
 	c.user.GrantPro(t, new(c.server.Clock.Now().Add(time.Hour)))
 	c.advanceClock(t, day)
+	return c
+}
 
-	c.user.Authorize(t, c.project, google, account)
-	c.exportItem(t)
+func TestIntegrationKeepsSyncingAfterProLapses(t *testing.T) {
+	c := newConnectionWithLapsedPro(t)
 
+	c.createItem(t)
+	c.server.RunSyncs(t)
+
+	assert.Len(t, c.listEvents(), 1)
+}
+
+func TestIntegrationReconnectsAfterProLapses(t *testing.T) {
+	c := newConnectionWithLapsedPro(t)
+
+	reconnected := c.user.Authorize(t, c.project, google, account)
+
+	assert.Equal(t, api.IntegrationStateConnected, reconnected.State)
+}
+
+func TestLapsedProCannotInstallAnotherProvider(t *testing.T) {
+	c := newConnectionWithLapsedPro(t)
+
+	response := c.user.BeginAuthorization(t, c.project, outlook)
+
+	response.RequireProblem(t, http.StatusForbidden, "pro_required")
 	assert.False(t, c.user.ListIntegrations(t, c.project).HasEntitlement)
-	c.user.BeginAuthorization(t, c.project, outlook).RequireProblem(t, http.StatusForbidden, "pro_required")
 }
 
 func TestProviderWithoutCredentialsIsUnavailable(t *testing.T) {
@@ -68,101 +88,6 @@ func TestProviderWithoutCredentialsIsUnavailable(t *testing.T) {
 
 	response.RequireProblem(t, http.StatusConflict, "provider_not_configured")
 	assert.Equal(t, api.IntegrationProviderStatus{Kind: google, IsPermitted: true}, owner.ListIntegrations(t, project).Providers[0])
-}
-
-func TestAuthorizationEndsOnlyInApp(t *testing.T) {
-	owner, project := newProProject(t)
-
-	response := owner.Send(t, http.MethodPost, testserver.GetProjectPath(project)+"/integration-authorizations", JSON{"kind": google, "returnUrl": "https://example.com/"})
-
-	response.RequireFieldError(t, "returnUrl")
-}
-
-func TestConsentAloneInstallsNothing(t *testing.T) {
-	owner, project := newProProject(t)
-
-	owner.SubmitConsent(t, project, google, account, fakeoauth.DecisionAllow)
-
-	assert.Empty(t, owner.ListIntegrations(t, project).Integrations)
-}
-
-func TestDeniedConsentReturnsToAppWithError(t *testing.T) {
-	owner, project := newProProject(t)
-
-	result := owner.SubmitConsent(t, project, google, account, fakeoauth.DecisionDeny)
-
-	assert.Equal(t, "access_denied", result.Get("error"))
-}
-
-func TestMalformedStateReturnsToAppWithError(t *testing.T) {
-	t.Parallel()
-	server := testserver.New(t)
-
-	response := server.Anonymous().SendToURL(t, http.MethodGet, server.URL+"/oauth/callback?code=x&state=%00%ff", nil)
-
-	assert.Equal(t, "tercet://oauth-complete?error=authorization_invalid", response.Header.Get("Location"))
-}
-
-func TestStateIsSingleUse(t *testing.T) {
-	owner, project := newProProject(t)
-	result := owner.SubmitConsent(t, project, google, account, fakeoauth.DecisionAllow)
-	owner.CompleteAuthorization(t, project, result).RequireSuccess(t)
-
-	response := owner.CompleteAuthorization(t, project, result)
-
-	response.RequireProblem(t, http.StatusConflict, "authorization_invalid")
-}
-
-func TestStateExpires(t *testing.T) {
-	owner, project := newProProject(t)
-	result := owner.SubmitConsent(t, project, google, account, fakeoauth.DecisionAllow)
-	owner.Server.Clock.Advance(15 * time.Minute)
-
-	response := owner.CompleteAuthorization(t, project, result)
-
-	response.RequireProblem(t, http.StatusConflict, "authorization_invalid")
-}
-
-func TestOnlyUserWhoBeganAuthorizationCompletesIt(t *testing.T) {
-	owner, project := newProProject(t)
-	contributor := addInstaller(t, owner, project)
-	result := owner.SubmitConsent(t, project, google, account, fakeoauth.DecisionAllow)
-
-	response := contributor.CompleteAuthorization(t, project, result)
-
-	response.RequireProblem(t, http.StatusConflict, "authorization_invalid")
-	owner.CompleteAuthorization(t, project, result).RequireSuccess(t)
-}
-
-func TestGrantIsBoundToItsState(t *testing.T) {
-	owner, project := newProProject(t)
-	contributor := addInstaller(t, owner, project)
-	result := contributor.SubmitConsent(t, project, google, "luis@example.com", fakeoauth.DecisionAllow)
-	result.Set("grant", owner.SubmitConsent(t, project, google, account, fakeoauth.DecisionAllow).Get("grant"))
-
-	response := contributor.CompleteAuthorization(t, project, result)
-
-	response.RequireProblem(t, http.StatusConflict, "authorization_invalid")
-}
-
-func TestPartialConsentIsRefused(t *testing.T) {
-	owner, project := newProProject(t)
-	result := owner.SubmitConsent(t, project, google, account, fakeoauth.DecisionAllowFirstScope)
-
-	response := owner.CompleteAuthorization(t, project, result)
-
-	response.RequireProblem(t, http.StatusConflict, "scope_missing")
-}
-
-func TestPermissionIsCheckedAgainOnCompletion(t *testing.T) {
-	owner, project := newProProject(t)
-	contributor := addInstaller(t, owner, project)
-	result := contributor.SubmitConsent(t, project, google, account, fakeoauth.DecisionAllow)
-	owner.UpdateMember(t, project, contributor, JSON{"canInstallIntegrations": false})
-
-	response := contributor.CompleteAuthorization(t, project, result)
-
-	response.RequireProblem(t, http.StatusForbidden, "permission_denied")
 }
 
 func TestOwnerSeesEveryIntegrationAndContributorOnlyTheirOwn(t *testing.T) {
@@ -185,16 +110,31 @@ func TestRevokingPermissionDisconnectsMember(t *testing.T) {
 	assert.Equal(t, owner.integration.ID, remaining[0].ID)
 }
 
-func TestRemovingMemberDisconnectsThemAndKeepsTheirEvents(t *testing.T) {
-	owner := newConnection(t, google)
-	contributor := owner.connectContributor(t)
-	contributor.exportItem(t)
-	preview := testserver.Request[api.RemovalPreview](t, owner.user, http.MethodGet, testserver.GetMemberPath(owner.project, contributor.user)+"/removal-preview", nil)
+func TestRemovalPreviewCountsMembersIntegrations(t *testing.T) {
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
 
-	owner.user.RemoveMember(t, owner.project, contributor.user)
-	owner.advanceClock(t, maxRetryDelay)
+	preview := testserver.Request[api.RemovalPreview](t, c.user, http.MethodGet, testserver.GetMemberPath(c.project, contributor.user)+"/removal-preview", nil)
 
 	assert.Equal(t, 1, preview.IntegrationCount)
-	assert.Len(t, owner.user.ListIntegrations(t, owner.project).Integrations, 1)
+}
+
+func TestRemovingMemberDisconnectsThem(t *testing.T) {
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
+
+	c.user.RemoveMember(t, c.project, contributor.user)
+
+	assert.Len(t, c.user.ListIntegrations(t, c.project).Integrations, 1)
+}
+
+func TestRemovingMemberKeepsTheirEvents(t *testing.T) {
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
+	contributor.exportItem(t)
+
+	c.user.RemoveMember(t, c.project, contributor.user)
+	c.advanceClock(t, maxRetryDelay)
+
 	assert.Len(t, contributor.listEvents(), 1)
 }

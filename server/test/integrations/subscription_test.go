@@ -46,12 +46,19 @@ func getSubscription(t *testing.T, user *testserver.Client) api.Subscription {
 	return testserver.Request[api.Subscription](t, user, http.MethodGet, "/subscription", nil)
 }
 
-func TestCheckoutNamesUserAndPlanAndGrantsNothing(t *testing.T) {
+func TestCheckoutURLNamesUserAndPlan(t *testing.T) {
 	user := newCustomer(t)
 
 	checkout := testserver.Request[api.Checkout](t, user, http.MethodPost, "/subscription/checkouts", JSON{"plan": "yearly"})
 
 	assert.Equal(t, "https://shop.example.com?plan=yearly&source=app&userId="+user.ID.String(), checkout.URL)
+}
+
+func TestCheckoutGrantsNothing(t *testing.T) {
+	user := newCustomer(t)
+
+	user.Send(t, http.MethodPost, "/subscription/checkouts", JSON{"plan": "yearly"}).RequireSuccess(t)
+
 	assert.Equal(t, api.EntitlementFree, getSubscription(t, user).Entitlement)
 }
 

@@ -18,11 +18,18 @@ func (c *connection) chooseTarget(t *testing.T, targetID string) testserver.Resp
 
 func TestOnlyWritableCalendarsAreOffered(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		readOnlyID := c.fake.AddCalendar(fakecalendar.Calendar{Account: account, Name: "Holidays", IsReadOnly: true})
+		c.fake.AddCalendar(fakecalendar.Calendar{Account: account, Name: "Holidays", IsReadOnly: true})
 
 		targets := testserver.Request[api.IntegrationTargetList](t, c.user, http.MethodGet, testserver.GetIntegrationPath(c.integration)+"/targets", nil)
 
 		assert.ElementsMatch(t, []api.IntegrationTarget{{ID: c.calendarID, Name: "Spring Fair"}, {ID: account, Name: "Personal"}}, targets.Data)
+	})
+}
+
+func TestReadOnlyCalendarIsRefused(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		readOnlyID := c.fake.AddCalendar(fakecalendar.Calendar{Account: account, Name: "Holidays", IsReadOnly: true})
+
 		c.chooseTarget(t, readOnlyID).RequireProblem(t, http.StatusConflict, "target_forbidden")
 	})
 }
@@ -33,7 +40,7 @@ func TestUnknownCalendarIsRefused(t *testing.T) {
 	})
 }
 
-func TestNewCalendarReceivesEventsAndOldOneKeepsItsOwn(t *testing.T) {
+func TestItemSyncsWithNewlyChosenCalendar(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		created, _ := c.exportItem(t)
 		target := testserver.Request[api.IntegrationTarget](t, c.user, http.MethodPost, testserver.GetIntegrationPath(c.integration)+"/targets", JSON{"name": "Fair 2027"})
@@ -42,11 +49,20 @@ func TestNewCalendarReceivesEventsAndOldOneKeepsItsOwn(t *testing.T) {
 		c.server.RunSyncs(t)
 
 		assert.Len(t, c.fake.ListEvents(target.ID), 1)
-		assert.Len(t, c.listEvents(), 1)
 		refs := c.user.GetItem(t, created).ExternalRefs
 		require.Len(t, refs, 1)
 		assert.Equal(t, "Fair 2027", refs[0].Name)
 	})
+}
+
+func TestPreviousCalendarKeepsItsEvents(t *testing.T) {
+	c := newConnection(t, google)
+	c.exportItem(t)
+
+	c.chooseTarget(t, account).RequireSuccess(t)
+	c.advanceClock(t, maxRetryDelay)
+
+	assert.Len(t, c.listEvents(), 1)
 }
 
 func TestCalendarServesOneIntegrationPerProject(t *testing.T) {
@@ -74,4 +90,26 @@ func TestOutlookRefusesDuplicateCalendarName(t *testing.T) {
 	response := c.user.Send(t, http.MethodPost, testserver.GetIntegrationPath(c.integration)+"/targets", JSON{"name": "Spring Fair"})
 
 	response.RequireProblem(t, http.StatusConflict, "target_rejected")
+}
+
+func TestDeletedCalendarIsReportedAsMissing(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.fake.DeleteCalendar(c.calendarID)
+
+		c.sync(t)
+
+		current := c.getIntegration(t)
+		assert.Equal(t, api.IntegrationStateConnected, current.State)
+		assert.Equal(t, new(api.IntegrationErrorReasonTargetMissing), current.ErrorReason)
+	})
+}
+
+func TestRevokedGrantWhileListingRequiresReconnect(t *testing.T) {
+	c := newConnection(t, google)
+	c.fake.OAuth.RevokeAccount(account)
+
+	response := c.user.Send(t, http.MethodGet, testserver.GetIntegrationPath(c.integration)+"/targets", nil)
+
+	response.RequireProblem(t, http.StatusConflict, "grant_revoked")
+	assert.Equal(t, api.IntegrationStateError, c.getIntegration(t).State)
 }

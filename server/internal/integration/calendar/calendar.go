@@ -52,7 +52,10 @@ type Event struct {
 	// CreationKey is the key that was passed to CreateEvent, for an event that Tercet created.
 	CreationKey uuid.UUID `json:"creationKey"`
 	UpdatedAt   time.Time `json:"updatedAt"`
-	// IsExcluded marks private events and entries that are not meetings, such as working locations.
+	// HasAttendees means that deleting the event can send cancellations.
+	HasAttendees bool `json:"hasAttendees"`
+	// IsExcluded marks a private event, an entry that is not a meeting, such as a working location,
+	// and an event that kept its ID when it moved to another calendar.
 	IsExcluded bool `json:"isExcluded"`
 }
 

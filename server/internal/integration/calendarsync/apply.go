@@ -44,7 +44,7 @@ func (r *syncRun) checkLinks(ctx context.Context) error {
 func (r *syncRun) checkLink(ctx context.Context, checked *link) error {
 	event, err := r.calendar.GetEvent(ctx, checked.EventID)
 	if errors.Is(err, calendar.ErrEventNotFound) && checked.hasUnlinkedInvitation() && !checked.IsDeleting {
-		// The user removed a duplicate. Deleting the item would cancel the organizer's meeting.
+		// Only a duplicate is gone. Deleting the item would cancel the organizer's meeting.
 		checked.EventID = checked.InvitationID
 		checked.unlink(stateDetached)
 		return r.checkLink(ctx, checked)

@@ -105,9 +105,10 @@ func (e *Engine) sync(ctx context.Context, session *integration.Session) error {
 	if err := run.pullChanges(ctx); err != nil {
 		return err
 	}
-	err = run.checkLinks(ctx)
-	if !provider.IsIntegrationWide(err) {
-		err = errors.Join(err, run.pushChanges(ctx))
+	for _, step := range []func(context.Context) error{run.checkLinks, run.replaceCopiesWithInvitations, run.pushChanges} {
+		if err = errors.Join(err, step(ctx)); provider.IsIntegrationWide(err) {
+			break
+		}
 	}
 	return errors.Join(err, run.updateExternalRefs(ctx))
 }

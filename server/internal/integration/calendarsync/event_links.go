@@ -16,14 +16,13 @@ import (
 // findEventLinks maps event IDs to links. That includes a link whose creation lost its response, and
 // the link of a single event that has become a series, which continues with the first occurrence.
 func (r *syncRun) findEventLinks(ctx context.Context, events []calendar.Event) (map[string]*link, error) {
-	var eventIDs, seriesIDs []string
+	var seriesIDs []string
 	for _, event := range events {
-		eventIDs = append(eventIDs, event.ID)
 		if event.SeriesID != "" {
 			seriesIDs = append(seriesIDs, event.SeriesID)
 		}
 	}
-	creationKeys := listCreationKeys(events)
+	eventIDs, creationKeys := listEventIDs(events), listCreationKeys(events)
 	var known, creating, madeRecurring []*link
 	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
 		return errors.Join(
@@ -67,6 +66,37 @@ func (r *syncRun) omitOtherProjectsEvents(ctx context.Context, events []calendar
 		return nil, fmt.Errorf("find links of other projects: %w", err)
 	}
 	return slices.DeleteFunc(events, func(event calendar.Event) bool { return slices.Contains(otherProjectKeys, event.CreationKey) }), nil
+}
+
+// omitPurgedItemsEvents drops the events that survived the deletion of an item that is now purged.
+// An event that was deleted with its item, and then restored at the provider, is imported anew.
+func (r *syncRun) omitPurgedItemsEvents(ctx context.Context, events []calendar.Event) ([]calendar.Event, error) {
+	if len(events) == 0 {
+		return nil, nil
+	}
+	eventIDs := listEventIDs(events)
+	var purged []link
+	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
+		return r.selectLinksIncludingPurged(tx.DB).
+			Where("item_id IS NULL AND state NOT IN ?", []linkState{stateCancelled, stateDeleted}).
+			Where("event_id IN ? OR invitation_id IN ? OR id IN ?", eventIDs, eventIDs, listCreationKeys(events)).Find(&purged).Error
+	})
+	if err != nil {
+		return nil, fmt.Errorf("find links of purged items: %w", err)
+	}
+	return slices.DeleteFunc(events, func(event calendar.Event) bool {
+		return slices.ContainsFunc(purged, func(l link) bool {
+			return l.EventID == event.ID || l.InvitationID == event.ID || l.ID == event.CreationKey
+		})
+	}), nil
+}
+
+func listEventIDs(events []calendar.Event) []string {
+	eventIDs := make([]string, len(events))
+	for index, event := range events {
+		eventIDs[index] = event.ID
+	}
+	return eventIDs
 }
 
 func listCreationKeys(events []calendar.Event) []uuid.UUID {

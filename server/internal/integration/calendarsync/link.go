@@ -19,7 +19,7 @@ const (
 	// stateRejected means that the provider refused to create the event from the item's fields.
 	stateRejected linkState = "rejected"
 	stateLinked   linkState = "linked"
-	// stateDetached means that the item stays, although its event is private or deleted.
+	// stateDetached means that the item stays, although its event is excluded or deleted.
 	stateDetached linkState = "detached"
 	// stateCancelled means that the event was deleted at the provider, and then the item.
 	stateCancelled linkState = "cancelled"
@@ -128,6 +128,11 @@ func (r *syncRun) newLink(itemID uuid.UUID) *link {
 }
 
 func (r *syncRun) selectLinks(db *gorm.DB) *gorm.DB {
+	return r.selectLinksIncludingPurged(db).Where("calendar_links.item_id IS NOT NULL")
+}
+
+// selectLinksIncludingPurged adds the links that have outlived their item.
+func (r *syncRun) selectLinksIncludingPurged(db *gorm.DB) *gorm.DB {
 	return db.Model(&link{}).Where("calendar_links.project_id = ? AND calendar_links.kind = ? AND calendar_links.calendar_key = ?",
 		r.session.ProjectID, r.session.Kind, r.calendarKey)
 }
@@ -142,7 +147,7 @@ func (r *syncRun) findLink(db *gorm.DB, itemID uuid.UUID) (*link, error) {
 }
 
 func updateLink(db *gorm.DB, updated *link) error {
-	if err := db.Model(updated).Select("*").Omit("invitation_id").Updates(updated).Error; err != nil {
+	if err := db.Model(updated).Select("*").Omit("item_id", "invitation_id").Updates(updated).Error; err != nil {
 		return fmt.Errorf("update calendar link %s: %w", updated.ID, err)
 	}
 	return nil

@@ -29,7 +29,7 @@ func (r *syncRun) findKnownMeetings(db *gorm.DB, events []calendar.Event) (known
 	for index, event := range events {
 		keys[index] = event.MeetingKey
 	}
-	err = db.Where("project_id = ? AND meeting_key IN ? AND meeting_key <> ''", r.session.ProjectID, keys).Find(&known.links).Error
+	err = db.Where("project_id = ? AND meeting_key IN ? AND meeting_key <> '' AND item_id IS NOT NULL", r.session.ProjectID, keys).Find(&known.links).Error
 	if err != nil || len(known.links) == 0 {
 		return known, err
 	}
@@ -111,7 +111,7 @@ func (r *syncRun) findLinkableMeetings(write *access.Write, events []calendar.Ev
 func (r *syncRun) hasMeetingOfItem(ctx context.Context, itemID uuid.UUID) (bool, error) {
 	var count int64
 	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
-		return r.selectLinks(tx.DB).Where(`state = ? AND meeting_key = ANY(ARRAY(
+		return r.selectLinksIncludingPurged(tx.DB).Where(`state = ? AND meeting_key = ANY(ARRAY(
 			SELECT meeting_key FROM calendar_links WHERE item_id = ? AND meeting_key <> ''))`, stateLinked, itemID).Count(&count).Error
 	})
 	return count > 0, err

@@ -110,6 +110,9 @@ func (r *syncRun) applyListedEvents(ctx context.Context, events []calendar.Event
 	if unlinked, err = r.omitOtherProjectsEvents(ctx, unlinked); err != nil {
 		return err
 	}
+	if unlinked, err = r.omitPurgedItemsEvents(ctx, unlinked); err != nil {
+		return err
+	}
 	if unlinked, err = r.omitDuplicateMeetings(ctx, unlinked); err != nil || len(unlinked)+len(changed) == 0 {
 		return err
 	}

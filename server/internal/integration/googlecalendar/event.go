@@ -42,11 +42,12 @@ func decodeEvent(resource *calendarapi.Event) (calendar.Event, error) {
 			Body:     decodeDescription(resource.Description),
 			Schedule: calendar.NewSchedule(start, end, resource.Start.Date != ""),
 		},
-		ID:         resource.Id,
-		ETag:       resource.Etag,
-		SeriesID:   resource.RecurringEventId,
-		MeetingKey: calendar.NewMeetingKey(resource.ICalUID, originalStart),
-		UpdatedAt:  updatedAt,
+		ID:           resource.Id,
+		ETag:         resource.Etag,
+		SeriesID:     resource.RecurringEventId,
+		MeetingKey:   calendar.NewMeetingKey(resource.ICalUID, originalStart),
+		UpdatedAt:    updatedAt,
+		HasAttendees: len(resource.Attendees) > 0,
 		IsExcluded: resource.Visibility == "private" || resource.Visibility == "confidential" ||
 			(resource.EventType != "" && resource.EventType != "default"),
 	}

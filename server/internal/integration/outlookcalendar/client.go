@@ -15,12 +15,28 @@ import (
 )
 
 type calendarClient struct {
-	graph        graphClient
-	calendarPath string
+	graph      graphClient
+	calendarID string
 }
 
+// GetEvent excludes an event that has moved, since its ID finds it in any calendar of the mailbox.
 func (c *calendarClient) GetEvent(ctx context.Context, eventID string) (calendar.Event, error) {
-	return c.requestEvent(ctx, graphRequest{method: http.MethodGet, path: buildEventPath(eventID)})
+	var resource eventResource
+	request := graphRequest{method: http.MethodGet, path: buildEventPath(eventID) + "?$expand=calendar($select=id)"}
+	if err := c.graph.send(ctx, request, &resource); err != nil {
+		return calendar.Event{}, c.classifyEventError(ctx, err)
+	}
+	event, err := decodeEvent(resource)
+	if err != nil || resource.Calendar.ID == "" || resource.Calendar.ID == c.calendarID {
+		return event, err
+	}
+	// Graph can report a calendar under another ID than the one that it was chosen by.
+	current, err := c.graph.getCalendar(ctx, c.calendarID)
+	if err != nil {
+		return calendar.Event{}, err
+	}
+	event.IsExcluded = event.IsExcluded || resource.Calendar.ID != current.ID
+	return event, nil
 }
 
 func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID, fields calendar.Fields) (calendar.Event, bool, error) {
@@ -28,7 +44,7 @@ func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID,
 	write.TransactionID = creationKey.String()
 
 	var created eventResource
-	err := c.graph.send(ctx, graphRequest{method: http.MethodPost, path: c.calendarPath + "/events", body: write}, &created)
+	err := c.graph.send(ctx, graphRequest{method: http.MethodPost, path: buildCalendarPath(c.calendarID) + "/events", body: write}, &created)
 	var response *graphError
 	if errors.As(err, &response) && response.ExistingEventID != "" {
 		existing, err := c.GetEvent(ctx, response.ExistingEventID)
@@ -42,9 +58,12 @@ func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID,
 }
 
 func (c *calendarClient) UpdateEvent(ctx context.Context, eventID, etag string, patch calendar.Patch) (calendar.Event, error) {
-	return c.requestEvent(ctx, graphRequest{
-		method: http.MethodPatch, path: buildEventPath(eventID), body: encodePatch(patch), ifMatch: etag,
-	})
+	var updated eventResource
+	request := graphRequest{method: http.MethodPatch, path: buildEventPath(eventID), body: encodePatch(patch), ifMatch: etag}
+	if err := c.graph.send(ctx, request, &updated); err != nil {
+		return calendar.Event{}, c.classifyEventError(ctx, err)
+	}
+	return decodeEvent(updated)
 }
 
 func (c *calendarClient) DeleteEvent(ctx context.Context, eventID string) error {
@@ -55,25 +74,16 @@ func (c *calendarClient) DeleteEvent(ctx context.Context, eventID string) error 
 	return err
 }
 
-func (c *calendarClient) requestEvent(ctx context.Context, request graphRequest) (calendar.Event, error) {
-	var resource eventResource
-	if err := c.graph.send(ctx, request, &resource); err != nil {
-		return calendar.Event{}, c.classifyEventError(ctx, err)
-	}
-	return decodeEvent(resource)
-}
-
 // classifyEventError reads the calendar to learn whether a 403 or 404 concerns only the event.
 func (c *calendarClient) classifyEventError(ctx context.Context, err error) error {
 	isNotFound := errors.Is(err, errNotFound)
 	if !isNotFound && !errors.Is(err, provider.ErrTargetForbidden) {
 		return err
 	}
-	var resource calendarResource
-	if err := c.graph.send(ctx, graphRequest{method: http.MethodGet, path: c.calendarPath}, &resource); err != nil {
-		return fmt.Errorf("verify calendar: %w", classifyCalendarError(err))
-	}
+	resource, calendarErr := c.graph.getCalendar(ctx, c.calendarID)
 	switch {
+	case calendarErr != nil:
+		return fmt.Errorf("verify calendar: %w", calendarErr)
 	case isNotFound:
 		return calendar.ErrEventNotFound
 	case resource.CanEdit:
@@ -89,7 +99,7 @@ func (c *calendarClient) Subscribe(ctx context.Context, request calendar.Subscri
 	}
 	err := c.graph.send(ctx, graphRequest{method: http.MethodPost, path: "/subscriptions", body: map[string]string{
 		"changeType":               "created,updated,deleted",
-		"resource":                 c.calendarPath + "/events",
+		"resource":                 buildCalendarPath(c.calendarID) + "/events",
 		"notificationUrl":          request.URL,
 		"lifecycleNotificationUrl": request.URL,
 		"expirationDateTime":       request.ExpiresAt.Format(time.RFC3339),

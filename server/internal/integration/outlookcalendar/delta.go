@@ -17,7 +17,7 @@ func (c *calendarClient) ListChanges(ctx context.Context, cursor string, window 
 		"startDateTime": {window.Start.Format(time.RFC3339)},
 		"endDateTime":   {window.End.Format(time.RFC3339)},
 	}.Encode()
-	link := cmp.Or(cursor, c.graph.baseURL+c.calendarPath+"/calendarView/delta"+windowQuery)
+	link := cmp.Or(cursor, c.graph.baseURL+buildCalendarPath(c.calendarID)+"/calendarView/delta"+windowQuery)
 	resources, deltaLink, err := listAll[eventResource](ctx, c.graph, link)
 	if err != nil {
 		return calendar.Changes{}, classifyCalendarError(err)

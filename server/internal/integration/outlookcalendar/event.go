@@ -44,6 +44,9 @@ type eventResource struct {
 	IsCancelled    bool             `json:"isCancelled"`
 	Sensitivity    string           `json:"sensitivity"`
 	LastModified   time.Time        `json:"lastModifiedDateTime"`
+	Attendees      []struct{}       `json:"attendees"`
+	// Calendar is set only by $expand.
+	Calendar calendarResource `json:"calendar"`
 }
 
 // eventWrite is the body of a create or an update. Omitted fields keep their values.
@@ -87,12 +90,13 @@ func decodeEvent(resource eventResource) (calendar.Event, error) {
 			Body:     decodeBody(resource.Body),
 			Schedule: calendar.NewSchedule(start, end, resource.IsAllDay),
 		},
-		ID:         resource.ID,
-		ETag:       resource.ETag,
-		SeriesID:   resource.SeriesMasterID,
-		MeetingKey: calendar.NewMeetingKey(cmp.Or(resource.UID, resource.ICalUID), originalStart),
-		UpdatedAt:  resource.LastModified.Truncate(time.Microsecond),
-		IsExcluded: resource.Sensitivity != "" && resource.Sensitivity != "normal",
+		ID:           resource.ID,
+		ETag:         resource.ETag,
+		SeriesID:     resource.SeriesMasterID,
+		MeetingKey:   calendar.NewMeetingKey(cmp.Or(resource.UID, resource.ICalUID), originalStart),
+		UpdatedAt:    resource.LastModified.Truncate(time.Microsecond),
+		HasAttendees: len(resource.Attendees) > 0,
+		IsExcluded:   resource.Sensitivity != "" && resource.Sensitivity != "normal",
 	}
 	if creationKey, err := uuid.Parse(resource.TransactionID); err == nil && resource.SeriesMasterID == "" {
 		event.CreationKey = creationKey

@@ -137,6 +137,12 @@ func listAll[T any](ctx context.Context, client graphClient, link string) (value
 	return values, deltaLink, nil
 }
 
+func (c graphClient) getCalendar(ctx context.Context, calendarID string) (calendarResource, error) {
+	var resource calendarResource
+	err := c.send(ctx, graphRequest{method: http.MethodGet, path: buildCalendarPath(calendarID)}, &resource)
+	return resource, classifyCalendarError(err)
+}
+
 // classifyCalendarError is for requests where a 404 refers to the calendar.
 func classifyCalendarError(err error) error {
 	if errors.Is(err, errNotFound) {

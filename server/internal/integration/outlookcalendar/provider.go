@@ -103,10 +103,9 @@ func (p *Provider) CreateTarget(ctx context.Context, client *http.Client, _, nam
 
 // PrepareTarget verifies write access.
 func (p *Provider) PrepareTarget(ctx context.Context, client *http.Client, calendarID string) (provider.Target, error) {
-	var resource calendarResource
-	request := graphRequest{method: http.MethodGet, path: buildCalendarPath(calendarID)}
-	if err := p.newGraphClient(client).send(ctx, request, &resource); err != nil {
-		return provider.Target{}, classifyCalendarError(err)
+	resource, err := p.newGraphClient(client).getCalendar(ctx, calendarID)
+	if err != nil {
+		return provider.Target{}, err
 	}
 	if !resource.CanEdit {
 		return provider.Target{}, fmt.Errorf("%w: canEdit is false", provider.ErrTargetForbidden)
@@ -116,7 +115,7 @@ func (p *Provider) PrepareTarget(ctx context.Context, client *http.Client, calen
 
 // OpenCalendar returns the client for one calendar.
 func (p *Provider) OpenCalendar(_ context.Context, client *http.Client, calendarID string) (calendar.Client, error) {
-	return &calendarClient{graph: p.newGraphClient(client), calendarPath: buildCalendarPath(calendarID)}, nil
+	return &calendarClient{graph: p.newGraphClient(client), calendarID: calendarID}, nil
 }
 
 // ParseNotifications decodes a batch of change and lifecycle notifications.

@@ -1,0 +1,102 @@
+package integrations_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"tercet/server/test/fakecalendar"
+)
+
+// lateInvitation is a meeting that Tercet copied to an attendee's calendar before its invitation
+// arrived there. The attendee's calendar has not synced since.
+type lateInvitation struct {
+	organizer, attendee *connection
+	copied, invitation  fakecalendar.Event
+}
+
+// forEachLateInvitation makes the project's owner the attendee, so that they may delete the item.
+func forEachLateInvitation(t *testing.T, test func(t *testing.T, m lateInvitation)) {
+	forEachProvider(t, func(t *testing.T, attendee *connection) {
+		organizer := attendee.connectContributor(t)
+		organizer.importEvent(t, setSharedUID)
+		copied := attendee.getOnlyEvent(t)
+		invitation := attendee.fake.AddEvent(attendee.buildEvent(setSharedUID, setBody("Invitation from Luis")))
+		test(t, lateInvitation{organizer, attendee, copied, invitation})
+	})
+}
+
+func TestLateInvitationReplacesOurCopy(t *testing.T) {
+	forEachLateInvitation(t, func(t *testing.T, m lateInvitation) {
+		m.attendee.sync(t)
+
+		assert.Equal(t, m.invitation.ID, m.attendee.getOnlyEvent(t).ID)
+	})
+}
+
+func TestLateInvitationIsLinkedWithoutChangingItem(t *testing.T) {
+	forEachLateInvitation(t, func(t *testing.T, m lateInvitation) {
+		expected := m.attendee.getOnlyItem(t)
+
+		m.attendee.sync(t)
+		m.attendee.advanceClock(t, maxRetryDelay)
+
+		assert.Equal(t, expected, m.attendee.getOnlyItem(t))
+	})
+}
+
+func TestLostResponseWhileReplacingOurCopyDoesNotCancelMeeting(t *testing.T) {
+	forEachLateInvitation(t, func(t *testing.T, m lateInvitation) {
+		m.attendee.fake.InjectFault(fakecalendar.Fault{Method: http.MethodDelete, Effect: fakecalendar.LostResponse})
+
+		m.attendee.sync(t)
+		m.attendee.advanceClock(t, maxRetryDelay)
+		m.attendee.advancePastUndoPeriod(t)
+
+		assert.Len(t, m.organizer.listEvents(), 1)
+	})
+}
+
+func TestOurCopyWithAttendeesStaysBesideLateInvitation(t *testing.T) {
+	forEachLateInvitation(t, func(t *testing.T, m lateInvitation) {
+		m.attendee.fake.EditEvent(m.copied.ID, func(event *fakecalendar.Event) { event.Attendees = []string{"marta@example.com"} })
+
+		m.attendee.sync(t)
+
+		assert.Len(t, m.attendee.listEvents(), 2)
+	})
+}
+
+func TestOurCopyStaysWhenLateInvitationIsDeletedFirst(t *testing.T) {
+	forEachLateInvitation(t, func(t *testing.T, m lateInvitation) {
+		m.attendee.fake.InjectFault(fakecalendar.Fault{PathSuffix: m.invitation.ID, Before: func() { m.attendee.fake.DeleteEvent(m.invitation.ID) }})
+
+		m.attendee.sync(t)
+
+		assert.Equal(t, m.copied.ID, m.attendee.getOnlyEvent(t).ID)
+	})
+}
+
+func TestRemovingOurCopyBesideInvitationDoesNotCancelMeeting(t *testing.T) {
+	forEachLateInvitation(t, func(t *testing.T, m lateInvitation) {
+		m.attendee.fake.DeleteEvent(m.copied.ID)
+
+		m.attendee.sync(t)
+		m.attendee.advancePastUndoPeriod(t)
+
+		assert.Len(t, m.organizer.listEvents(), 1)
+	})
+}
+
+func TestInvitationToOurCopyDoesNotDeleteOriginalEvent(t *testing.T) {
+	author := newConnection(t, google)
+	author.makeTransparent(t)
+	member := author.connectContributor(t)
+	_, original := author.importEvent(t)
+	author.fake.AddEvent(author.buildEvent(func(event *fakecalendar.Event) { event.UID = member.getOnlyEvent(t).UID }))
+
+	author.sync(t)
+
+	assert.Contains(t, author.listEvents(), original)
+}
