@@ -1,6 +1,7 @@
 package main
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 	"time"
@@ -9,31 +10,73 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tercet/server/internal/api"
+	"tercet/server/test/testserver"
 )
 
-var commandTime = time.Date(2027, 3, 1, 12, 0, 0, 0, time.UTC)
-
-func TestSubscriptionArgumentsSelectEntitlementAndExpiry(t *testing.T) {
-	for commandLine, expected := range map[string]struct {
-		entitlement api.Entitlement
-		expiresAt   *time.Time
-	}{
-		"grant ana@example.com":                      {api.EntitlementPro, nil},
-		"grant ana@example.com 2028-03-01T12:00:00Z": {api.EntitlementPro, new(commandTime.AddDate(1, 0, 0))},
-		"revoke ana@example.com":                     {api.EntitlementFree, nil},
-	} {
-		entitlement, expiresAt, err := parseSubscriptionArguments(strings.Fields(commandLine), commandTime)
-
-		require.NoError(t, err, commandLine)
-		assert.Equal(t, expected.entitlement, entitlement, commandLine)
-		assert.Equal(t, expected.expiresAt, expiresAt, commandLine)
-	}
+func newCustomer(t *testing.T) *testserver.Client {
+	t.Parallel()
+	return testserver.New(t).CreateUser(t)
 }
 
-func TestInvalidSubscriptionArgumentsAreRefused(t *testing.T) {
-	for _, commandLine := range []string{"", "grant", "give ana@example.com", "grant ana@example.com tomorrow", "grant ana@example.com 2020-01-01T00:00:00Z"} {
-		_, _, err := parseSubscriptionArguments(strings.Fields(commandLine), commandTime)
+func getSubscription(t *testing.T, user *testserver.Client) api.Subscription {
+	return testserver.Request[api.Subscription](t, user, http.MethodGet, "/subscription", nil)
+}
 
-		assert.Error(t, err, commandLine)
+func TestSubscriptionGrantGivesProWithoutExpiry(t *testing.T) {
+	user := newCustomer(t)
+
+	require.NoError(t, runSubscriptionCommand(t.Context(), user.Server.App, []string{"grant", user.Email}))
+
+	subscription := getSubscription(t, user)
+	assert.Equal(t, api.EntitlementPro, subscription.Entitlement)
+	assert.True(t, subscription.ExpiresAt.IsNull())
+}
+
+func TestSubscriptionGrantGivesProUntilExpiry(t *testing.T) {
+	user := newCustomer(t)
+
+	require.NoError(t, runSubscriptionCommand(t.Context(), user.Server.App, []string{"grant", user.Email, "2028-01-31T00:00:00Z"}))
+
+	subscription := getSubscription(t, user)
+	assert.Equal(t, api.EntitlementPro, subscription.Entitlement)
+	assert.Equal(t, time.Date(2028, 1, 31, 0, 0, 0, 0, time.UTC), subscription.ExpiresAt.MustGet())
+}
+
+func TestSubscriptionGrantIgnoresCaseOfEmail(t *testing.T) {
+	user := newCustomer(t)
+
+	require.NoError(t, runSubscriptionCommand(t.Context(), user.Server.App, []string{"grant", strings.ToUpper(user.Email)}))
+
+	assert.Equal(t, api.EntitlementPro, getSubscription(t, user).Entitlement)
+}
+
+func TestSubscriptionRevokeEndsPro(t *testing.T) {
+	user := newCustomer(t)
+	user.GrantPro(t, nil)
+
+	require.NoError(t, runSubscriptionCommand(t.Context(), user.Server.App, []string{"revoke", user.Email}))
+
+	assert.Equal(t, api.EntitlementFree, getSubscription(t, user).Entitlement)
+}
+
+func TestInvalidSubscriptionCommandIsRefused(t *testing.T) {
+	user := newCustomer(t)
+	for name, row := range map[string]struct {
+		arguments       []string
+		expectedMessage string
+	}{
+		"no arguments":     {nil, "usage:"},
+		"no email":         {[]string{"grant"}, "usage:"},
+		"unknown action":   {[]string{"give", user.Email}, "usage:"},
+		"malformed expiry": {[]string{"grant", user.Email, "tomorrow"}, "RFC 3339"},
+		"past expiry":      {[]string{"grant", user.Email, "2020-01-01T00:00:00Z"}, "in the future"},
+		"unknown email":    {[]string{"grant", "nobody@example.com"}, "user not found"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			err := runSubscriptionCommand(t.Context(), user.Server.App, row.arguments)
+
+			require.ErrorContains(t, err, row.expectedMessage)
+			assert.Equal(t, api.EntitlementFree, getSubscription(t, user).Entitlement)
+		})
 	}
 }
