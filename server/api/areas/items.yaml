@@ -242,7 +242,9 @@ components:
     ChecklistOperationKind: { type: string, enum: [add, update, move, remove] }
     ChecklistOperation:
       type: object
-      description: An `add` of an existing entry, or another operation on a missing one, is ignored.
+      description: >-
+        An `update` with `text` adds a missing entry again. Any other operation on a missing entry
+        is ignored, and so is an `add` of an existing one.
       required: [kind, id]
       properties:
         kind: { $ref: '#/components/schemas/ChecklistOperationKind' }

@@ -33,8 +33,10 @@ func (c checklist) applyOperations(operations []api.ChecklistOperation) (checkli
 func (c checklist) applyOperation(operation api.ChecklistOperation) checklist {
 	index := c.findIndex(operation.ID)
 	exists := index < len(c)
+	// An edit restores an entry that another user deleted meanwhile, so that its text is not lost.
+	isTextEdit := operation.Kind == api.ChecklistOperationKindUpdate && operation.Text != nil
 	switch {
-	case operation.Kind == api.ChecklistOperationKindAdd && !exists:
+	case (operation.Kind == api.ChecklistOperationKindAdd || isTextEdit) && !exists:
 		entry := api.ChecklistEntry{
 			ID:   operation.ID,
 			Text: optional.Get(operation.Text),

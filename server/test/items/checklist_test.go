@@ -65,3 +65,14 @@ func TestChecklistPastItsLimitIsRefused(t *testing.T) {
 
 	assert.Equal(t, "too_many", response.RequireFieldError(t, "checklist").Code)
 }
+
+func TestTextEditRestoresEntryThatWasDeletedMeanwhile(t *testing.T) {
+	f := newTransparentFixture(t)
+	call, pay := newEntry("Call"), newEntry("Pay")
+	task := f.owner.CreateItem(t, f.project, JSON{"checklist": []api.ChecklistEntry{call, pay}})
+	f.owner.UpdateItem(t, task, JSON{"checklistOperations": []JSON{{"kind": "remove", "id": call.ID}}})
+
+	f.other.UpdateItem(t, task, JSON{"checklistOperations": []JSON{{"kind": "update", "id": call.ID, "text": "Call before noon"}}})
+
+	assert.Equal(t, []api.ChecklistEntry{pay, {ID: call.ID, Text: "Call before noon"}}, f.owner.GetItem(t, task).Checklist)
+}

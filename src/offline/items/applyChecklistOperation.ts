@@ -7,14 +7,14 @@ function insertBefore(entries: ChecklistEntry[], entry: ChecklistEntry, beforeId
     : [...entries.slice(0, index), entry, ...entries.slice(index)];
 }
 
-/** Mirrors the server: adding an existing entry, or changing a missing one, does nothing. */
+/** Mirrors the server: only an addition or a text edit creates a missing entry. */
 export function applyChecklistOperation(
   checklist: ChecklistEntry[],
   { kind, id, text, done, beforeId }: ChecklistOperation,
 ): ChecklistEntry[] {
   const entry = checklist.find((other) => other.id === id);
   if (!entry) {
-    return kind === 'add'
+    return kind === 'add' || (kind === 'update' && text !== undefined)
       ? insertBefore(checklist, { id, text: text ?? '', done: done ?? false }, beforeId)
       : checklist;
   }

@@ -68,6 +68,12 @@ test.each([
     expected: { checklist: [buildEntry('c'), { ...buildEntry('a'), done: true }] },
   },
   {
+    name: 'a text edit restores a checklist entry that was deleted meanwhile',
+    item: { checklist: [buildEntry('a')] },
+    patch: { checklistOperations: [{ kind: 'update', id: 'b', text: 'b' }] },
+    expected: { checklist: [buildEntry('a'), buildEntry('b')] },
+  },
+  {
     name: 'adding a checklist entry that exists does nothing',
     item: { checklist: [buildEntry('a')] },
     patch: { checklistOperations: [{ kind: 'add', id: 'a', text: 'other' }] },
