@@ -1663,8 +1663,9 @@ paths:
       - $ref: "#/components/parameters/Id"
     get:
       operationId: exportProjectJson
-      summary: Export the visible items, comments and quick notes, in a form that
-        imports back
+      summary: Export the visible items, comments, reminders and quick notes
+      description: The file has no attachments. It imports back if it is within the
+        import limits.
       responses:
         "200":
           description: The export.
@@ -2927,8 +2928,9 @@ components:
         - remove
     ChecklistOperation:
       type: object
-      description: An `add` of an existing entry, or another operation on a missing
-        one, is ignored.
+      description: An `update` with `text` adds a missing entry again. Any other
+        operation on a missing entry is ignored, and so is an `add` of an
+        existing one.
       required:
         - kind
         - id
@@ -4453,6 +4455,22 @@ components:
         createdAt:
           type: string
           format: date-time
+    ExportedReminder:
+      type: object
+      required:
+        - audience
+        - fireAt
+        - sent
+      properties:
+        audience:
+          $ref: "#/components/schemas/ReminderAudience"
+        fireAt:
+          type: string
+          format: date-time
+        offsetMinutes:
+          type: integer
+        sent:
+          type: boolean
     ExportedItem:
       type: object
       required:
@@ -4506,6 +4524,11 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/ExportedComment"
+        reminders:
+          type: array
+          x-go-type-skip-optional-pointer: true
+          items:
+            $ref: "#/components/schemas/ExportedReminder"
     CalendarFeed:
       type: object
       required:

@@ -49,7 +49,8 @@ paths:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     get:
       operationId: exportProjectJson
-      summary: Export the visible items, comments and quick notes, in a form that imports back
+      summary: Export the visible items, comments, reminders and quick notes
+      description: The file has no attachments. It imports back if it is within the import limits.
       responses:
         '200':
           description: The export.
@@ -241,6 +242,14 @@ components:
         authorName: { type: string }
         text: { type: string }
         createdAt: { type: string, format: date-time }
+    ExportedReminder:
+      type: object
+      required: [audience, fireAt, sent]
+      properties:
+        audience: { $ref: '#/components/schemas/ReminderAudience' }
+        fireAt: { type: string, format: date-time }
+        offsetMinutes: { type: integer }
+        sent: { type: boolean }
     ExportedItem:
       type: object
       required: [type, title, body, isDone, allDay, assignees, tags, checklist, comments]
@@ -259,6 +268,10 @@ components:
         tags: { type: array, items: { type: string } }
         checklist: { type: array, items: { $ref: '#/components/schemas/ExportedChecklistEntry' } }
         comments: { type: array, items: { $ref: '#/components/schemas/ExportedComment' } }
+        reminders:
+          type: array
+          x-go-type-skip-optional-pointer: true
+          items: { $ref: '#/components/schemas/ExportedReminder' }
     CalendarFeed:
       type: object
       required: [url]

@@ -11,6 +11,7 @@ import (
 	"tercet/server/internal/database"
 	"tercet/server/internal/item"
 	"tercet/server/internal/optional"
+	"tercet/server/internal/reminder"
 )
 
 const (
@@ -33,24 +34,28 @@ func (e *Export) visitItems(visit func(api.ExportedItem) error) error {
 		if len(items) == 0 {
 			return nil
 		}
-		commentsByItemID, err := e.loadComments(items)
+		itemIDs := optional.MapList(items, func(row item.Item) uuid.UUID { return row.ID })
+		remindersByItemID, err := reminder.Export(e.db, e.member.UserID, itemIDs)
+		if err != nil {
+			return err
+		}
+		commentsByItemID, err := e.loadComments(itemIDs)
 		if err != nil {
 			return err
 		}
 		for index := range items {
 			last = &items[index]
-			if err := visit(e.convertItem(last, commentsByItemID[last.ID])); err != nil {
+			if err := visit(e.convertItem(last, commentsByItemID[last.ID], remindersByItemID[last.ID])); err != nil {
 				return err
 			}
 		}
 	}
 }
 
-func (e *Export) loadComments(items []item.Item) (map[uuid.UUID][]api.ExportedComment, error) {
-	itemIDs := optional.MapList(items, func(row item.Item) uuid.UUID { return row.ID })
+func (e *Export) loadComments(itemIDs database.UUIDArray) (map[uuid.UUID][]api.ExportedComment, error) {
 	var comments []comment.Comment
 	err := comment.Query(e.db).
-		Where("comments.item_id = ANY(?) AND comments.kind <> ?", database.UUIDArray(itemIDs), api.CommentKindActivity).
+		Where("comments.item_id = ANY(?) AND comments.kind <> ?", itemIDs, api.CommentKindActivity).
 		Order("comments.sequence_number").Find(&comments).Error
 	if err != nil {
 		return nil, fmt.Errorf("load comments for export: %w", err)
@@ -63,7 +68,7 @@ func (e *Export) loadComments(items []item.Item) (map[uuid.UUID][]api.ExportedCo
 	return commentsByItemID, nil
 }
 
-func (e *Export) convertItem(row *item.Item, comments []api.ExportedComment) api.ExportedItem {
+func (e *Export) convertItem(row *item.Item, comments []api.ExportedComment, reminders []api.ExportedReminder) api.ExportedItem {
 	exported := api.ExportedItem{
 		Type:       row.Type,
 		Title:      row.Title,
@@ -77,6 +82,7 @@ func (e *Export) convertItem(row *item.Item, comments []api.ExportedComment) api
 		Assignees:  lookUpAll(e.peopleByID, row.AssigneeIDs),
 		Tags:       lookUpAll(e.tagNamesByID, row.TagIDs),
 		Comments:   optional.ToList(comments),
+		Reminders:  reminders,
 		Checklist: optional.MapList(row.Checklist, func(entry api.ChecklistEntry) api.ExportedChecklistEntry {
 			return api.ExportedChecklistEntry{Text: entry.Text, Done: entry.Done}
 		}),

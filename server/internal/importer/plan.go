@@ -16,13 +16,14 @@ import (
 
 // plan holds the rows that importing a file into one project creates.
 type plan struct {
-	file         *importfile.Result
-	people       personIndex
-	tags         *tagIndex
-	items        []item.Draft
-	comments     []comment.Comment
-	quickNotes   []plannedQuickNote
-	adjustedRows []api.ImportProblem
+	file              *importfile.Result
+	people            personIndex
+	tags              *tagIndex
+	items             []item.Draft
+	remindersByItemID map[uuid.UUID][]api.ExportedReminder
+	comments          []comment.Comment
+	quickNotes        []plannedQuickNote
+	adjustedRows      []api.ImportProblem
 }
 
 type plannedQuickNote struct {
@@ -39,14 +40,14 @@ func buildPlan(db *gorm.DB, projectID uuid.UUID, file *importfile.Result) (*plan
 	if err != nil {
 		return nil, err
 	}
-	result := &plan{file: file, people: people, tags: tags}
+	result := &plan{file: file, people: people, tags: tags, remindersByItemID: map[uuid.UUID][]api.ExportedReminder{}}
 	for _, draft := range file.Drafts {
 		result.addItem(draft)
 	}
 	for index, note := range file.QuickNotes {
 		result.addQuickNote(index+1, note)
 	}
-	// Unused tags come last, so that maxNewTagCount drops them before any tag in use.
+	// This adds the declared tags that nothing uses.
 	for _, declared := range file.Tags {
 		tags.resolveID(declared.Name)
 	}
@@ -92,6 +93,7 @@ func (p *plan) addItem(source *importfile.Draft) {
 
 	draft.Body = source.Body
 	p.items = append(p.items, draft)
+	p.remindersByItemID[draft.ID] = source.Reminders
 	p.adjustedRows = append(p.adjustedRows, source.Adjustments...)
 	for _, imported := range source.Comments {
 		p.comments = append(p.comments, comment.Comment{

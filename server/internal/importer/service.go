@@ -20,6 +20,7 @@ import (
 	"tercet/server/internal/platform"
 	"tercet/server/internal/quicknote"
 	"tercet/server/internal/ratelimit"
+	"tercet/server/internal/reminder"
 	"tercet/server/internal/tag"
 )
 
@@ -116,6 +117,9 @@ func (s *Service) storePlan(write *access.Write, plan *plan) error {
 		if err := comment.AddMany(write, plan.comments); err != nil {
 			return err
 		}
+	}
+	if err := reminder.Import(write, plan.remindersByItemID); err != nil {
+		return err
 	}
 	for _, note := range plan.quickNotes {
 		if err := quicknote.Import(write, note.draft, note.tagIDs); err != nil {

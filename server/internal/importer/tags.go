@@ -14,8 +14,9 @@ import (
 	"tercet/server/internal/tag"
 )
 
-// maxNewTagCount keeps a column of unique values from flooding a project with tags.
-const maxNewTagCount = 200
+// maxUndeclaredTagCount keeps a column of unique values from flooding a project with tags. The tags
+// that an export declares count as rows instead.
+const maxUndeclaredTagCount = 200
 
 var (
 	hexColor = regexp.MustCompile(`^#[0-9A-Fa-f]{6}$`)
@@ -52,7 +53,7 @@ func (i *tagIndex) resolveID(name string) (tagID uuid.UUID, isKept bool) {
 		return tagID, true
 	}
 	isValidName := strings.TrimSpace(name) != "" && utf8.RuneCountInString(name) <= importfile.MaxTagLength
-	if !isValidName || len(i.created) == maxNewTagCount {
+	if !isValidName || len(i.created) == len(i.colorsByName)+maxUndeclaredTagCount {
 		return uuid.Nil, false
 	}
 

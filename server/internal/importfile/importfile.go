@@ -20,8 +20,9 @@ const (
 	MaxSizeBytes = 20 << 20
 	// MaxRowCount is the limit on data rows, cards or items in a file.
 	MaxRowCount = 20_000
-	// maxCommentCount bounds how long an import holds the project lock.
-	maxCommentCount = 100_000
+	// maxChildCount is the limit on comments and reminders. It bounds how long an import holds the
+	// project lock.
+	maxChildCount = 100_000
 )
 
 // Options holds what a file does not say about itself.
@@ -80,8 +81,8 @@ func Parse(content []byte, options Options) (*Result, error) {
 	if err != nil {
 		return nil, err
 	}
-	if result.countComments() > maxCommentCount {
-		return nil, newFileError("import_too_many_rows", "file has more than %d comments", maxCommentCount)
+	if result.countChildren() > maxChildCount {
+		return nil, newFileError("import_too_many_rows", "file has more than %d comments and reminders", maxChildCount)
 	}
 	result.applyLimits()
 	return result, nil
@@ -92,9 +93,9 @@ func (r *Result) SkipRow(row int, title string, code api.ImportProblemCode) {
 	r.SkippedRows = append(r.SkippedRows, newProblem(row, title, code, ""))
 }
 
-func (r *Result) countComments() (commentCount int) {
+func (r *Result) countChildren() (childCount int) {
 	for _, draft := range r.Drafts {
-		commentCount += len(draft.Comments)
+		childCount += len(draft.Comments) + len(draft.Reminders)
 	}
-	return commentCount
+	return childCount
 }

@@ -32,14 +32,14 @@ func parseJSON(text []byte) (*Result, error) {
 
 	// The empty structs count the rows without holding them.
 	var outline struct {
-		TercetExportVersion      int
-		Cards, Items, QuickNotes []struct{}
+		TercetExportVersion            int
+		Cards, Items, QuickNotes, Tags []struct{}
 	}
 	if err := decodeJSON(text, &outline); err != nil {
 		return nil, err
 	}
 	switch {
-	case len(outline.Cards)+len(outline.Items)+len(outline.QuickNotes) > MaxRowCount:
+	case len(outline.Cards)+len(outline.Items)+len(outline.QuickNotes)+len(outline.Tags) > MaxRowCount:
 		return nil, errTooManyRows
 	case outline.TercetExportVersion > ExportVersion:
 		return nil, newFileError("import_newer_version", "tercetExportVersion %d is newer than %d", outline.TercetExportVersion, ExportVersion)

@@ -7,6 +7,7 @@ import (
 	"unicode/utf8"
 
 	"tercet/server/internal/api"
+	"tercet/server/internal/reminder"
 	"tercet/server/internal/validation"
 )
 
@@ -18,6 +19,7 @@ func (r *Result) applyLimits() {
 		draft.fitTags()
 		draft.fitChecklist()
 		draft.fitComments()
+		draft.fitReminders()
 		switch {
 		case draft.Title == "":
 			r.SkipRow(draft.Row, draft.Body, api.ImportProblemCodeMissingTitle)
@@ -121,4 +123,16 @@ func (d *Draft) fitComments() {
 		}
 	}
 	d.Comments = comments
+}
+
+func (d *Draft) fitReminders() {
+	var reminders []api.ExportedReminder
+	for _, exported := range d.Reminders {
+		if reminder.CanImport(exported) && len(reminders) < reminder.MaxImportedCount {
+			reminders = append(reminders, exported)
+		} else {
+			d.KeepInBody(api.ImportProblemCodeUnreadableValue, "Reminder", formatDate(exported.FireAt, false))
+		}
+	}
+	d.Reminders = reminders
 }

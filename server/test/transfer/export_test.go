@@ -1,6 +1,7 @@
 package transfer_test
 
 import (
+	"fmt"
 	"strings"
 	"testing"
 	"time"
@@ -78,6 +79,17 @@ func TestImportedCommentNamesItsAuthor(t *testing.T) {
 	copyPath := f.importIntoNewProject(t, downloadText(t, f.owner, f.path+"/export.json"))
 
 	assert.Equal(t, "Luis Ortega: On my way", exportJSON(t, f.owner, copyPath).Items[0].Comments[0].Text)
+}
+
+func TestTagsPastLimitOfOtherFormatsImportBack(t *testing.T) {
+	f := newFixture(t)
+	for index := range 201 {
+		f.owner.CreateTag(t, f.project, fmt.Sprint("Tag ", index))
+	}
+
+	copyPath := f.importIntoNewProject(t, downloadText(t, f.owner, f.path+"/export.json"))
+
+	assert.Len(t, exportJSON(t, f.owner, copyPath).Tags, 201)
 }
 
 func TestQuickNoteImportsBack(t *testing.T) {

@@ -1,6 +1,7 @@
 package transfer_test
 
 import (
+	"fmt"
 	"strings"
 	"testing"
 
@@ -62,6 +63,19 @@ func TestImportReusesTagWithoutLetterCase(t *testing.T) {
 	f.importFile(t, "Title,Tags\nBook the hall,VENUE")
 
 	assert.Equal(t, []uuid.UUID{venue.ID}, f.owner.ListItems(t, f.project, "")[0].TagIds)
+}
+
+func TestSpreadsheetAddsAtMostTwoHundredTags(t *testing.T) {
+	f := newFixture(t)
+	rows := []string{"Title,Tags"}
+	for index := range 201 {
+		rows = append(rows, fmt.Sprint("Book the hall,Tag ", index))
+	}
+
+	preview := f.previewFile(t, strings.Join(rows, "\n"))
+
+	assert.Len(t, preview.NewTagNames, 200)
+	assert.Equal(t, []api.ImportProblem{{Row: 202, Title: "Book the hall", Code: api.ImportProblemCodeTagNotKept, Value: "Tag 200"}}, preview.AdjustedRows)
 }
 
 func TestImportNeedsOrderOfAmbiguousDates(t *testing.T) {

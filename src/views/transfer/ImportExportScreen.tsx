@@ -24,15 +24,15 @@ const exportOptions: { format: ExportFormat; icon: IconName; title: string; subt
   {
     format: 'json',
     icon: 'archive-outline',
-    title: 'Full copy (JSON)',
+    title: 'Tercet file (JSON)',
     subtitle:
-      'The Taks, comments and quick notes that you see, without attachments. Imports back into Tercet.',
+      'The Taks, comments, reminders and quick notes that you see, without attachments. Imports back, up to 20 MB and 20,000 Taks.',
   },
   {
     format: 'csv',
     icon: 'grid-outline',
     title: 'Spreadsheet (CSV)',
-    subtitle: 'One row for each Tak, for Excel, Numbers or Google Sheets.',
+    subtitle: 'One row for each Tak, without comments, reminders or attachments.',
   },
 ];
 
