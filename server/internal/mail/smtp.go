@@ -85,7 +85,8 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	if err != nil {
 		return fmt.Errorf("create SMTP client: %w", err)
 	}
-	if err := client.DialAndSendWithContext(ctx, composed); err != nil {
+	// A connection that breaks after the server accepted the message must not cause a second copy.
+	if err := client.DialAndSendWithContext(ctx, composed); err != nil && !composed.IsDelivered() {
 		return fmt.Errorf("send mail: %w", err)
 	}
 	return nil
