@@ -45,11 +45,27 @@ type Config struct {
 // Parse returns the validated configuration in environment, a map of variable names to values.
 func Parse(environment map[string]string) (Config, error) {
 	parsed, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if _, isMalformed := errors.AsType[env.ParseError](err); isMalformed {
+		return Config{}, nameMalformedVariables(environment)
+	}
 	if err != nil {
 		return Config{}, err
 	}
 	parsed.PublicURL = strings.TrimRight(parsed.PublicURL, "/")
 	return parsed, parsed.validate()
+}
+
+// nameMalformedVariables parses each variable alone, because an env.ParseError names only the field
+// of Config.
+func nameMalformedVariables(environment map[string]string) error {
+	var problems []error
+	for name, value := range environment {
+		_, err := env.ParseAsWithOptions[Config](env.Options{Environment: map[string]string{name: value}})
+		if parseErr, isMalformed := errors.AsType[env.ParseError](err); isMalformed {
+			problems = append(problems, fmt.Errorf("%s: %w", name, parseErr.Err))
+		}
+	}
+	return errors.Join(problems...)
 }
 
 // DeriveKey returns a 32-byte key that depends on SecretKey and is independent for each purpose.

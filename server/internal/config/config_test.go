@@ -50,6 +50,10 @@ func TestParseNamesInvalidVariable(t *testing.T) {
 		"PUSH_GATEWAY_URL":         "localhost:8088",
 		"BCRYPT_COST":              "4",
 		"DATABASE_MAX_CONNECTIONS": "0",
+		"WORKER_CONCURRENCY":       "ten",
+		"LOG_LEVEL":                "verbose",
+		"CHECKOUT_URL":             "checkout.example.com",
+		"CHECKOUT_WEBHOOK_SECRET":  "short",
 	}
 	for name, value := range invalidValues {
 		environment := createEnvironment()
