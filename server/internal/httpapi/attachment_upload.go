@@ -6,6 +6,7 @@ import (
 	"io"
 	"mime/multipart"
 	"net/http"
+	"os"
 
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
@@ -13,6 +14,9 @@ import (
 	"tercet/server/internal/media"
 	"tercet/server/internal/optional"
 )
+
+// Clients retry a 408, so an upload that a weak connection cut short is not dropped.
+var errIncompleteUpload = apperror.New(http.StatusRequestTimeout, "incomplete_upload", "the request ended before the file did")
 
 // UploadAttachment streams the multipart field "file" into a new attachment.
 func (s *Server) UploadAttachment(ctx context.Context, request api.UploadAttachmentRequestObject) (api.UploadAttachmentResponseObject, error) {
@@ -29,6 +33,9 @@ func (s *Server) UploadAttachment(ctx context.Context, request api.UploadAttachm
 func findFilePart(body *multipart.Reader) (*multipart.Part, error) {
 	for {
 		part, err := body.NextPart()
+		if errors.Is(err, os.ErrDeadlineExceeded) || errors.Is(err, io.ErrUnexpectedEOF) {
+			return nil, errIncompleteUpload
+		}
 		if err != nil {
 			return nil, apperror.InvalidField("file", "required", "the multipart body must have a field named file")
 		}
@@ -49,6 +56,5 @@ func (r uploadReader) Read(buffer []byte) (int, error) {
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		return count, media.ErrFileTooLarge
 	}
-	// Clients retry a 408, so an upload that a weak connection cut short is not dropped.
-	return count, apperror.New(http.StatusRequestTimeout, "incomplete_upload", "the request ended before the file did")
+	return count, errIncompleteUpload
 }

@@ -17,6 +17,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tercet/server/internal/api"
+	"tercet/server/test/testserver"
 )
 
 func TestClientThatNeverFinishesItsHeadersIsDropped(t *testing.T) {
@@ -28,6 +29,27 @@ func TestClientThatNeverFinishesItsHeadersIsDropped(t *testing.T) {
 
 	_, err := io.ReadAll(connection)
 	assert.NotErrorIs(t, err, os.ErrDeadlineExceeded)
+}
+
+func TestStalledJSONBodyAnswers408(t *testing.T) {
+	t.Parallel()
+	owner, _ := newDeployment(t).startServer(t).createProject(t)
+	head := formatRequestHead(owner, http.MethodPost, "/projects") + "Content-Type: application/json\r\nContent-Length: 100\r\n\r\n"
+
+	status, _, _ := readResponse(t, sendRawRequest(t, owner.Server, head+`{"name":`))
+
+	assert.Equal(t, http.StatusRequestTimeout, status)
+}
+
+func TestUploadThatStallsBeforeItsFileAnswers408(t *testing.T) {
+	t.Parallel()
+	owner, project := newDeployment(t).startServer(t).createProject(t)
+	head := formatRequestHead(owner, http.MethodPost, testserver.GetItemPath(owner.CreateItem(t, project))+"/attachments") +
+		"Content-Type: multipart/form-data; boundary=boundary\r\nContent-Length: 1000\r\n\r\n"
+
+	status, _, _ := readResponse(t, sendRawRequest(t, owner.Server, head))
+
+	assert.Equal(t, http.StatusRequestTimeout, status)
 }
 
 func TestStalledUploadsAreDroppedAndBlockNoWrite(t *testing.T) {
@@ -62,6 +84,27 @@ func TestDownloadThatIsNeverReadIsDropped(t *testing.T) {
 	connection := sendRawRequest(t, server.Server, formatRequestHead(owner, http.MethodGet, attachmentPath+"/content")+"\r\n")
 	owner.CreateItem(t, project)
 	waitUntil(t, "the server logs the end of the download", func() bool { return strings.Contains(server.getOutput(), "/attachments/:id/content") })
+
+	_, _, err := readResponse(t, connection)
+	assert.ErrorIs(t, err, io.ErrUnexpectedEOF)
+}
+
+func TestExportThatIsNeverReadIsDropped(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	server := d.startServer(t)
+	owner, project := server.createProject(t)
+	owner.CreateItem(t, project)
+	// The export is larger than the kernel's socket buffers.
+	d.query(t, `INSERT INTO comments (id, item_id, project_id, author_id, kind, text, search_text, created_at)
+		SELECT gen_random_uuid(), id, project_id, created_by, 'comment', repeat('a', 4000), '', now()
+		FROM items, generate_series(1, 9000)`)
+	head := formatRequestHead(owner, http.MethodGet, testserver.GetProjectPath(project)+"/export.json")
+
+	connection := sendRawRequest(t, server.Server, head+"\r\n")
+	waitUntil(t, "the server logs the end of the export", func() bool {
+		return strings.Contains(server.getOutput(), "export aborted")
+	})
 
 	_, _, err := readResponse(t, connection)
 	assert.ErrorIs(t, err, io.ErrUnexpectedEOF)
