@@ -1,0 +1,39 @@
+//go:build unix
+
+package faults_test
+
+import (
+	"net/http"
+	"os/exec"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tercet/server/internal/api"
+	"tercet/server/test/testserver"
+)
+
+func TestSubscriptionCommandGrantsPro(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	user := d.startServer(t).CreateUser(t)
+	command := exec.Command(binaryPath, "subscription", "grant", user.Email)
+	command.Env = d.getEnvironment()
+
+	require.NoError(t, runCommand(command))
+
+	subscription := testserver.Request[api.Subscription](t, user, http.MethodGet, "/subscription", nil)
+	assert.Equal(t, api.EntitlementPro, subscription.Entitlement)
+}
+
+func TestMigrateCommandNeedsOnlyDatabaseURL(t *testing.T) {
+	t.Parallel()
+	databaseName := cluster.createDatabase(t)
+	command := exec.Command(binaryPath, "migrate")
+	command.Env = []string{"DATABASE_URL=" + cluster.getURL(databaseName)}
+
+	require.NoError(t, runCommand(command))
+
+	assert.Equal(t, []string{"0"}, cluster.query(t, databaseName, "SELECT count(*)::text FROM items"))
+}
