@@ -25,9 +25,11 @@ func NormalizeEmail(field, value string) (string, error) {
 	email := strings.TrimSpace(value)
 	address, err := mail.ParseAddress(email)
 	_, domain, _ := strings.Cut(email, "@")
-	isASCII := utf8.RuneCountInString(email) == len(email)
-	if err != nil || address.Address != email || !strings.Contains(domain, ".") || !isASCII {
+	if err != nil || address.Address != email || !strings.Contains(domain, ".") {
 		return "", apperror.InvalidField(field, "invalid_email", "must be an email address")
+	}
+	if utf8.RuneCountInString(email) != len(email) {
+		return "", apperror.InvalidField(field, "invalid_email", "must be ASCII; write an internationalized domain in Punycode")
 	}
 	return strings.ToLower(email), nil
 }

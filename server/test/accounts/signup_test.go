@@ -86,3 +86,12 @@ func TestSignUpNamesInvalidField(t *testing.T) {
 		})
 	}
 }
+
+func TestNonASCIIEmailIsRefusedWithItsReason(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+
+	response := requestCode(t, server, "josé@example.com")
+
+	assert.Contains(t, response.RequireFieldError(t, "email").Detail, "ASCII")
+}
