@@ -1,4 +1,4 @@
-import { Appearance, TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, TextInput } from 'react-native';
 
 function addStyles(css: string): void {
   const element = document.createElement('style');
@@ -33,6 +33,8 @@ export function setUpBrowser(): void {
     focusElement.call(this, this.closest('[role=dialog]') ? { preventScroll: true } : options);
   };
   cancelClicksAfterDrags();
+  // A page cannot move a screen reader's focus.
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => {} });
   // A page cannot override the browser's color scheme.
   Object.assign(Appearance, { setColorScheme: () => {} });
   addStyles('input:focus, textarea:focus { outline: none } textarea { field-sizing: content }');

@@ -8,6 +8,11 @@ interface Overlay {
   isClosing: boolean;
 }
 
+/** Returns the highest overlay that is not closing. */
+export function getTopOverlay(overlays: readonly Overlay[]): Overlay | undefined {
+  return overlays.filter((overlay) => !overlay.isClosing).at(-1);
+}
+
 /**
  * Holds the sheets drawn above the navigator, lowest first. Each host has its own, so that no
  * sheet outlives the account whose data it shows.

@@ -24,6 +24,8 @@ export const sizes = {
 
 export const TRANSITION_DURATION_MS = 200;
 
+export const MAX_FONT_SCALE = 2;
+
 /** Caps text scaling in bars and other parts whose height cannot follow their text. */
 export const COMPACT_FONT_SCALE = 1.3;
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Project } from '../../api/schema.gen';
 import { useDeleteProject } from '../../hooks/projects/useProjectDeletion';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
+import { useScreenReaderFocus } from '../../hooks/ui/useScreenReaderFocus';
 import type { RootNavigation } from '../../navigation/types';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { describeAudience } from '../../utils/projects/visibility';
@@ -30,6 +31,7 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
   const navigation = useNavigation<RootNavigation>();
   const user = useCurrentUser();
   const isOpen = useDrawerStatus() === 'open';
+  const headingRef = useScreenReaderFocus(isOpen);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
   const returnHome = () => navigation.popTo('Home', { screen: 'Projects' });
@@ -55,7 +57,7 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
         style={[styles.close, { top: insets.top + spacing.xs }]}
       />
       <View style={styles.summary}>
-        <Text role="heading" variant="title">
+        <Text ref={headingRef} role="heading" variant="title">
           {project.name}
         </Text>
         <Text variant="metadata" color="textSecondary">

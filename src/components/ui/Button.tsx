@@ -11,7 +11,7 @@ const labelColors = {
   secondary: 'text',
 } satisfies Record<string, ColorName>;
 
-interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: keyof typeof labelColors;
   icon?: IconName;

@@ -1,11 +1,14 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
-import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useScreenReaderFocus } from '../../hooks/ui/useScreenReaderFocus';
 import { resolveConfirmation, type ConfirmationOptions } from '../../stores/confirmation';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
-import { Button } from './Button';
+import { ButtonPair } from './ButtonPair';
 import { Text } from './Text';
+
+/** The share of the window's height beyond which the dialog scrolls. */
+const MAX_HEIGHT_RATIO = 0.8;
 
 // Paper's Dialog and Portal require the Material icon font; its Modal does not.
 export function ConfirmDialog({
@@ -17,7 +20,8 @@ export function ConfirmDialog({
 }: ConfirmationOptions) {
   const { colors } = useTheme();
   const styles = useStyles();
-  useAnnouncement(title);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const headingRef = useScreenReaderFocus();
 
   return (
     <Modal
@@ -27,23 +31,24 @@ export function ConfirmDialog({
       theme={{ colors: { backdrop: colors.backdrop } }}
       contentContainerStyle={styles.dialog}
     >
-      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-        <Text role="heading" variant="title">
+      <ScrollView
+        role="alertdialog"
+        aria-label={title}
+        style={{ maxHeight }}
+        contentContainerStyle={styles.content}
+      >
+        <Text ref={headingRef} role="heading" variant="title">
           {title}
         </Text>
         {!!message && <Text color="textSecondary">{message}</Text>}
         <View style={styles.actions}>
-          <Button
-            label={cancelLabel}
-            variant="secondary"
-            onPress={() => resolveConfirmation(false)}
-            style={styles.action}
-          />
-          <Button
-            label={confirmLabel}
-            variant={destructive ? 'danger' : 'primary'}
-            onPress={() => resolveConfirmation(true)}
-            style={styles.action}
+          <ButtonPair
+            secondary={{ label: cancelLabel, onPress: () => resolveConfirmation(false) }}
+            primary={{
+              label: confirmLabel,
+              variant: destructive ? 'danger' : 'primary',
+              onPress: () => resolveConfirmation(true),
+            }}
           />
         </View>
       </ScrollView>
@@ -58,11 +63,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { padding: spacing.xl, gap: spacing.sm },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    gap: spacing.sm,
-    marginTop: spacing.lg,
-  },
-  action: { flexGrow: 1, minWidth: '40%' },
+  actions: { marginTop: spacing.lg },
 }));

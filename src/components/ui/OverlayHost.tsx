@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { resolveConfirmation, useConfirmationStore } from '../../stores/confirmation';
-import { createOverlayStore, OverlayStoreContext } from '../../stores/overlays';
+import { createOverlayStore, getTopOverlay, OverlayStoreContext } from '../../stores/overlays';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Snackbar } from './Snackbar';
 
@@ -15,7 +15,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
   const [store] = useState(createOverlayStore);
   const overlays = useStore(store.state);
   const confirmation = useConfirmationStore((state) => state.confirmation);
-  const topOverlay = overlays.filter((overlay) => !overlay.isClosing).at(-1);
+  const topOverlay = getTopOverlay(overlays);
 
   // The host unmounts when the session ends, which cancels an unanswered dialog.
   useEffect(() => () => resolveConfirmation(false), []);
@@ -37,7 +37,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
         </View>
       ))}
       <Snackbar position={topOverlay ? 'top' : 'bottom'} />
-      {confirmation && <ConfirmDialog {...confirmation} />}
+      {confirmation && <ConfirmDialog key={confirmation.title} {...confirmation} />}
     </OverlayStoreContext>
   );
 }

@@ -1,9 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { Button, Sheet, Text } from '.';
+
+const sendAccessibilityEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent);
+
+beforeEach(() => sendAccessibilityEvent.mockClear());
+
+function getFocusedText() {
+  return sendAccessibilityEvent.mock.lastCall?.[0].props.children;
+}
 
 async function openSheet(sheetProps = {}) {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -30,10 +39,39 @@ test('an open sheet hides the screen from screen readers', async () => {
   expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
 });
 
-test('a sheet is announced to screen readers when it opens', async () => {
-  await openSheet({ title: 'Assignees' });
+test.each([{ title: 'Assignees' }, { label: 'Assignees' }])(
+  'a sheet with %j moves the screen reader to its heading',
+  async (sheetProps) => {
+    await openSheet(sheetProps);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Assignees');
+    await waitFor(() => expect(getFocusedText()).toBe('Assignees'));
+  },
+);
+
+test('a dialog moves the screen reader to its heading', async () => {
+  const { pressBackButton } = await openSheet({ hasUnsavedChanges: true });
+
+  await pressBackButton();
+
+  await waitFor(() => expect(getFocusedText()).toBe('Discard your changes?'));
+});
+
+test('a dialog hides the sheet under it from screen readers', async () => {
+  const { pressBackButton } = await openSheet({ hasUnsavedChanges: true });
+
+  await pressBackButton();
+
+  expect(screen.queryByText('Content')).toBeNull();
+});
+
+test('the screen reader returns to the sheet when a dialog closes', async () => {
+  const { pressBackButton } = await openSheet({ title: 'Assignees', hasUnsavedChanges: true });
+  await pressBackButton();
+  await waitFor(() => expect(getFocusedText()).toBe('Discard your changes?'));
+
+  await pressControl('Keep editing');
+
+  await waitFor(() => expect(getFocusedText()).toBe('Assignees'));
 });
 
 test('the back button closes the sheet', async () => {
@@ -48,7 +86,7 @@ test('a sheet with unsaved changes stays open when the user keeps editing', asyn
   const { pressBackButton } = await openSheet({ hasUnsavedChanges: true });
 
   await pressBackButton();
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Keep editing' })));
+  await pressControl('Keep editing');
 
   expect(screen.getByText('Content')).toBeOnTheScreen();
 });

@@ -1,14 +1,16 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { confirmDiscard } from '../../stores/confirmation';
-import { useOverlayStore } from '../../stores/overlays';
-import { createThemedStyles, radii, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme';
+import { useScreenReaderFocus } from '../../hooks/ui/useScreenReaderFocus';
+import { confirmDiscard, useConfirmationStore } from '../../stores/confirmation';
+import { getTopOverlay, useOverlayStore } from '../../stores/overlays';
+import { createThemedStyles, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme';
+import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 import { IsInSheetContext } from './TextInput';
 
@@ -24,11 +26,7 @@ export interface SheetFrameProps extends PropsWithChildren {
   padded?: boolean;
   /** Asks before closing. */
   hasUnsavedChanges?: boolean;
-  /** A fixed height, such as "85%", for children that bring their own sheet-aware list. */
-  height?: `${number}%`;
 }
-
-const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
 
 export function SheetFrame({
   overlayId,
@@ -38,11 +36,10 @@ export function SheetFrame({
   headerAction,
   padded = false,
   hasUnsavedChanges = false,
-  height,
   children,
 }: SheetFrameProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   // Runs from -1 (closed) to 0 (open).
   const animatedIndex = useSharedValue(-1);
@@ -51,8 +48,9 @@ export function SheetFrame({
   const isClosing = useStore(state, (overlays) =>
     overlays.some((overlay) => overlay.id === overlayId && overlay.isClosing),
   );
-
-  useAnnouncement(label);
+  const isTopSheet = useStore(state, (overlays) => getTopOverlay(overlays)?.id === overlayId);
+  const isDialogOpen = useConfirmationStore(({ confirmation }) => !!confirmation);
+  const headingRef = useScreenReaderFocus(isTopSheet && !isDialogOpen);
 
   async function requestClose() {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
@@ -76,27 +74,6 @@ export function SheetFrame({
     return () => clearTimeout(timer);
   }, [isClosing, overlayId, removeOverlay]);
 
-  const content = (
-    <IsInSheetContext value>
-      <View
-        role="dialog"
-        aria-label={label}
-        onAccessibilityEscape={requestClose}
-        style={height ? styles.fill : { paddingBottom: insets.bottom + spacing.md }}
-      >
-        {!!title && (
-          <View style={styles.header}>
-            <Text role="heading" variant="title" numberOfLines={3} style={styles.fill}>
-              {title}
-            </Text>
-            {headerAction}
-          </View>
-        )}
-        <View style={[padded && styles.padded, !!height && styles.fill]}>{children}</View>
-      </View>
-    </IsInSheetContext>
-  );
-
   return (
     <>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -107,39 +84,49 @@ export function SheetFrame({
           style={styles.backdrop}
         />
       </Animated.View>
-      <BottomSheet
+      <SheetPanel
         ref={sheetRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION_CONFIG}
-        enableDynamicSizing={!height}
-        snapPoints={height && [height]}
         enablePanDownToClose={!hasUnsavedChanges}
-        keyboardBlurBehavior="restore"
-        topInset={insets.top + spacing.lg}
         animatedIndex={animatedIndex}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
         onClose={isClosing ? () => removeOverlay(overlayId) : onClose}
       >
-        {height ? (
-          content
-        ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            {content}
-          </BottomSheetScrollView>
-        )}
-      </BottomSheet>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-label={label}
+            onAccessibilityEscape={requestClose}
+            style={{ paddingBottom: bottom + spacing.md }}
+          >
+            {title ? (
+              <View style={styles.header}>
+                <Text
+                  ref={headingRef}
+                  role="heading"
+                  variant="title"
+                  numberOfLines={3}
+                  style={styles.title}
+                >
+                  {title}
+                </Text>
+                {headerAction}
+              </View>
+            ) : (
+              <Text ref={headingRef} role="heading" style={styles.invisibleHeading}>
+                {label}
+              </Text>
+            )}
+            <IsInSheetContext value>
+              <View style={padded && styles.padded}>{children}</View>
+            </IsInSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </SheetPanel>
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  fill: { flex: 1 },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  background: { backgroundColor: colors.background, borderRadius: radii.sheet },
-  handle: { width: 36, backgroundColor: colors.border },
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -148,5 +135,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.gutter,
     marginBottom: spacing.xs,
   },
+  title: { flex: 1 },
+  // Screen readers skip a view that has no area.
+  invisibleHeading: { height: 1, overflow: 'hidden', color: 'transparent' },
   padded: { paddingHorizontal: spacing.gutter, gap: spacing.md },
 }));

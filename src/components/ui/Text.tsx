@@ -1,7 +1,9 @@
+import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
   fonts,
+  MAX_FONT_SCALE,
   typography,
   useTheme,
   type ColorName,
@@ -10,6 +12,7 @@ import {
 } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
@@ -21,6 +24,7 @@ export function Text({
   color = 'text',
   weight,
   align,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...props
 }: TextProps) {
@@ -28,7 +32,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
       style={[
         typography[variant],

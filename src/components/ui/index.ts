@@ -4,6 +4,7 @@ export * from './AvatarStack';
 export * from './Badge';
 export * from './Banner';
 export * from './Button';
+export * from './ButtonPair';
 export * from './Card';
 export * from './CardSeparator';
 export * from './Chip';
