@@ -1,5 +1,5 @@
 import { darkColors, lightColors } from './colors';
-import { brandColors, tagPalette } from './palettes';
+import { avatarPalette, brandColors } from './palettes';
 
 const MINIMUM_CONTRAST = 4.5;
 const textColors = [
@@ -41,8 +41,8 @@ test.each([
 });
 
 test('initials are readable on every avatar color', () => {
-  const unreadableColors = tagPalette.filter(
-    ({ color }) => getContrast(color, brandColors.ink) < MINIMUM_CONTRAST,
+  const unreadableColors = avatarPalette.filter(
+    (color) => getContrast(color, brandColors.ink) < MINIMUM_CONTRAST,
   );
 
   expect(unreadableColors).toEqual([]);

@@ -31,18 +31,35 @@ export const tagPalette = [
   { name: 'Blue', color: '#8CC8FF' },
 ] as const;
 
-function selectPaletteColor(index: number): string {
+/** For the members of a project who find every tag color taken. */
+const extraAvatarColors = [
+  '#B5DB57',
+  '#D9B48F',
+  '#7C9CFF',
+  '#FF74A8',
+  '#E6ECEF',
+  '#D482F2',
+  '#FFF0A0',
+  '#8FA8B5',
+];
+
+export const avatarPalette = [...tagPalette.map(({ color }) => color), ...extraAvatarColors];
+
+function selectTagColor(index: number): string {
   return (tagPalette[index % tagPalette.length] ?? tagPalette[0]).color;
 }
 
 /** Returns the default color for a project's next tag. */
 export function getNextTagColor(tagCount: number): string {
-  return selectPaletteColor(tagCount);
+  return selectTagColor(tagCount);
 }
 
 /** Returns the color that `userId` hashes to, or the next one that is not in `usedColors`. */
 export function getAvatarColor(userId: string, usedColors: readonly string[] = []): string {
   const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  const candidates = tagPalette.map((_, offset) => selectPaletteColor(checksum + offset));
-  return candidates.find((color) => !usedColors.includes(color)) ?? selectPaletteColor(checksum);
+  const candidates = [
+    ...tagPalette.map((_, offset) => selectTagColor(checksum + offset)),
+    ...extraAvatarColors,
+  ];
+  return candidates.find((color) => !usedColors.includes(color)) ?? selectTagColor(checksum);
 }
