@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildProject, buildUser, DEFAULT_PROJECT_ID } from '../test/builders';
@@ -32,7 +32,8 @@ test('a link opened while signed out is followed after sign-in', async () => {
   await fillField('Email', 'ana@example.com');
   await pressControl('Continue');
   await fillField('Password', 'correct horse');
-  await pressControl('Sign in');
+  // The app mounts over several ticks, which would outlast the `act` scope of `pressControl`.
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 
   expect(await screen.findByRole('heading', { name: 'Spring Fair' })).toBeOnTheScreen();
 });

@@ -1,6 +1,15 @@
 // Only factories are registered here, so a pure-logic test loads none of these libraries.
 require('react-native-gesture-handler/jestSetup');
 
+// The preset reports React Native 1000.0, which sends the drawer down its path for versions before
+// 0.82, through the deprecated InteractionManager.
+const { NativeModules, ReactNativeVersion } = require('react-native');
+const platformConstants = NativeModules.PlatformConstants.getConstants();
+NativeModules.PlatformConstants.getConstants = () => ({
+  ...platformConstants,
+  reactNativeVersion: ReactNativeVersion,
+});
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

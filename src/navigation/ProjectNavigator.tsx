@@ -29,7 +29,7 @@ export function ProjectNavigator({ route }: ScreenProps<'Project'>) {
         drawerPosition: 'right',
         drawerType: 'front',
         drawerStyle: { width: '84%', backgroundColor: colors.background, overflow: 'hidden' },
-        overlayColor: colors.backdrop,
+        overlayStyle: { backgroundColor: colors.backdrop },
         // An edge swipe would compete with the rows' swipe actions and Android's back gesture.
         swipeEdgeWidth: 0,
       }}
