@@ -44,9 +44,7 @@ export function InviteeRow({
           )
         }
       >
-        <Text numberOfLines={1} ellipsizeMode="middle">
-          {invitation.email}
-        </Text>
+        <Text>{invitation.email}</Text>
         <View style={styles.status}>
           {isBusy ? <Spinner /> : <Badge label="Invited" color="warning" outlined />}
           <Text variant="metadata" color="textSecondary">

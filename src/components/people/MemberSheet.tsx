@@ -50,5 +50,5 @@ export function MemberSheet({ project, member, onClose }: MemberSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  email: { marginHorizontal: spacing.gutter, marginTop: -spacing.md, marginBottom: spacing.sm },
+  email: { marginHorizontal: spacing.gutter, marginTop: -spacing.sm, marginBottom: spacing.sm },
 });

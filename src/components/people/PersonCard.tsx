@@ -53,7 +53,7 @@ export function PersonCard({
           <View style={styles.avatar}>
             <Avatar user={{ id: userId, displayName }} size={36} />
           </View>
-          <Text weight="semiBold" numberOfLines={2} style={styles.name}>
+          <Text weight="semiBold" style={styles.name}>
             {isViewer ? `${displayName} (you)` : displayName}
           </Text>
         </Touchable>
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   },
   // Centers the avatar on the name and the counts together.
   avatar: { top: 10 },
-  name: { flex: 1, marginVertical: spacing.xs },
+  name: { flex: 1, minWidth: 0, marginVertical: spacing.xs },
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

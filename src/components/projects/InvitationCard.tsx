@@ -6,7 +6,7 @@ import {
   useDeclineInvitation,
 } from '../../hooks/invitations/useReceivedInvitations';
 import { createThemedStyles, spacing } from '../../theme';
-import { Avatar, Button, Card, confirmAction, RequestError, Text } from '../ui';
+import { Avatar, ButtonPair, Card, confirmAction, RequestError, Text } from '../ui';
 
 export function InvitationCard({ invitation }: { invitation: Invitation }) {
   const styles = useStyles();
@@ -37,23 +37,20 @@ export function InvitationCard({ invitation }: { invitation: Invitation }) {
         </View>
       </View>
       <RequestError error={accept.error ?? decline.error} />
-      <View style={styles.row}>
-        <Button
-          label="Decline"
-          variant="secondary"
-          loading={decline.isPending}
-          disabled={isBusy}
-          onPress={confirmDecline}
-          style={styles.fill}
-        />
-        <Button
-          label="Accept"
-          loading={accept.isPending}
-          disabled={isBusy}
-          onPress={() => accept.mutate()}
-          style={styles.fill}
-        />
-      </View>
+      <ButtonPair
+        secondary={{
+          label: 'Decline',
+          loading: decline.isPending,
+          disabled: isBusy,
+          onPress: confirmDecline,
+        }}
+        primary={{
+          label: 'Accept',
+          loading: accept.isPending,
+          disabled: isBusy,
+          onPress: () => accept.mutate(),
+        }}
+      />
     </Card>
   );
 }

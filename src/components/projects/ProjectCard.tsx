@@ -114,8 +114,13 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
     gap: 2,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  title: { flex: 1, minWidth: 0 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.md,
+  },
+  title: { flexGrow: 1, flexBasis: '60%' },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

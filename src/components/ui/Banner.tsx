@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useTheme, type ColorName } from '../../theme';
+import { COMPACT_FONT_SCALE, spacing, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import type { LabeledAction } from './SectionHeader';
 import { Text } from './Text';
@@ -26,11 +26,18 @@ export function Banner({ message, icon, iconColor = 'warning', color, action }: 
       <Text
         variant={color ? 'secondary' : 'metadata'}
         color={color ? 'chrome' : 'text'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.message}
       >
         {message}
       </Text>
-      {action && <TextButton {...action} color={color ? 'chrome' : 'accent'} />}
+      {action && (
+        <TextButton
+          {...action}
+          color={color ? 'chrome' : 'accent'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        />
+      )}
     </View>
   );
 }

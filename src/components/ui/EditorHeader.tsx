@@ -29,6 +29,7 @@ export function EditorHeader({
       <TextButton
         label="Cancel"
         size="body"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         color="textSecondary"
         onPress={() => navigation.goBack()}
         style={styles.action}
@@ -46,6 +47,7 @@ export function EditorHeader({
       <TextButton
         label={saveLabel}
         size="body"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         loading={isSaving}
         disabled={saveDisabled}
         onPress={onSave}

@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title?: string;
   subtitle?: string;
-  /** Secondary text at the trailing edge. */
+  /** Secondary text beside `title`, or under it when both do not fit on one line. */
   value?: string;
   icon?: IconName;
   iconColor?: ColorName;
@@ -49,9 +49,16 @@ export function ListRow({
       )}
       <View style={styles.body}>
         {!!title && (
-          <Text color={color} style={dimmedStyle}>
-            {title}
-          </Text>
+          <View style={styles.titleLine}>
+            <Text color={color} style={[styles.title, dimmedStyle]}>
+              {title}
+            </Text>
+            {!!value && (
+              <Text color="textSecondary" style={styles.value}>
+                {value}
+              </Text>
+            )}
+          </View>
         )}
         {!!subtitle && (
           <Text variant="metadata" color="textSecondary">
@@ -60,11 +67,6 @@ export function ListRow({
         )}
         {children}
       </View>
-      {!!value && (
-        <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {hasChevron ? <Icon name="chevron-forward" size={18} /> : trailing}
     </>
   );
@@ -91,5 +93,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   dimmed: { opacity: 0.5 },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
   body: { flex: 1, gap: 2, paddingVertical: spacing.md },
-  value: { maxWidth: '55%', paddingVertical: spacing.sm },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
 }));

@@ -5,7 +5,7 @@ import { brandColors, spacing, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface OptionRowProps extends Omit<ListRowProps, 'title' | 'value' | 'onPress'> {
+interface OptionRowProps extends Omit<ListRowProps, 'title' | 'onPress'> {
   label: string;
   checked: boolean;
   /** Receives the state that the user asked for. */
@@ -61,8 +61,8 @@ export function SwitchRow(props: OptionRowProps) {
         value={props.checked}
         color={colors.accent}
         thumbColor={brandColors.paper}
-        trackColor={{ true: colors.accent, false: colors.border }}
-        ios_backgroundColor={colors.border}
+        trackColor={{ true: colors.accent, false: colors.outline }}
+        ios_backgroundColor={colors.outline}
       />
     </View>
   );

@@ -33,7 +33,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   track: {
     height: 4,
     borderRadius: radii.round,
-    backgroundColor: isDark ? colors.chrome : colors.border,
+    backgroundColor: isDark ? colors.chrome : colors.outline,
     overflow: 'hidden',
   },
   fill: { flex: 1, borderRadius: radii.round },

@@ -45,10 +45,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     minHeight: 36,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.gutter,
     backgroundColor: colors.sectionHeader,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.sm },
 }));

@@ -40,7 +40,7 @@ export function Snackbar({ position }: { position: 'top' | 'bottom' }) {
       onLayout={(event) => useSnackbarStore.setState({ height: event.nativeEvent.layout.height })}
     >
       <View role="status" style={styles.snackbar}>
-        <Text variant="secondary" color="onButton" numberOfLines={4} style={styles.message}>
+        <Text variant="secondary" color="onButton" numberOfLines={8} style={styles.message}>
           {message}
         </Text>
         {action && (

@@ -12,6 +12,7 @@ interface TextButtonProps extends Omit<TouchableProps, 'children'> {
   size?: 'secondary' | 'body';
   icon?: IconName;
   loading?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /** An action without a fill. It has no horizontal padding, so it aligns with the text near it. */
@@ -21,6 +22,7 @@ export function TextButton({
   size = 'secondary',
   icon,
   loading = false,
+  maxFontSizeMultiplier,
   disabled,
   style,
   ...props
@@ -38,7 +40,13 @@ export function TextButton({
       ) : (
         icon && <Icon name={icon} size={18} color={color} />
       )}
-      <Text variant={size} weight="semiBold" color={color} style={styles.label}>
+      <Text
+        variant={size}
+        weight="semiBold"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     alignItems: 'center',
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: isDark ? colors.chrome : colors.border,
+    borderColor: isDark ? colors.chrome : colors.outline,
     backgroundColor: colors.chrome,
   },
   focused: { borderColor: colors.accent },

@@ -5,7 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
-import { createThemedStyles, fonts, typography, useTheme } from '../../theme';
+import { createThemedStyles, fonts, MAX_FONT_SCALE, typography, useTheme } from '../../theme';
 
 export type TextInputHandle = NativeTextInput;
 
@@ -29,7 +29,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       {...props}
       style={[styles.input, style]}

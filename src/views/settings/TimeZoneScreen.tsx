@@ -2,15 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  EmptyState,
-  Header,
-  RadioRow,
-  RequestError,
-  Screen,
-  Text,
-  TextField,
-} from '../../components/ui';
+import { EmptyState, Header, RadioRow, RequestError, Screen, TextField } from '../../components/ui';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import { useNow } from '../../hooks/dates/useNow';
 import { useUpdateProfile } from '../../hooks/settings/useAccountMutations';
@@ -40,11 +32,7 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>) {
         subtitle={timeZone === deviceTimeZone ? 'This phone’s time zone' : region}
         checked={timeZone === selectedTimeZone}
         divider
-        trailing={
-          <Text variant="secondary" color="textSecondary">
-            {formatTime(nowMs, { ...dateContext, timeZone })}
-          </Text>
-        }
+        value={formatTime(nowMs, { ...dateContext, timeZone })}
         onChange={() => update.mutate({ timeZone }, { onSuccess: () => navigation.goBack() })}
       />
     );
