@@ -11,16 +11,18 @@ import { TimeZoneRows } from '../../components/settings/TimeZoneRows';
 import { SubscriptionRow } from '../../components/subscription/SubscriptionRow';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Header, ListRow, Screen, SectionHeader, Spinner, Text } from '../../components/ui';
+import { getPrivacyPolicyUrl } from '../../config/privacyPolicyUrl';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
-import { useSignOut } from '../../hooks/settings/useAccountMutations';
-import { usePendingCount } from '../../hooks/sync/usePendingCount';
+import { useSignOut, useUnsavedCount } from '../../hooks/settings/useAccountMutations';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import { openLink } from '../../utils/openLink';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { bottom } = useSafeAreaInsets();
   const user = useCurrentUser();
-  const pendingCount = usePendingCount();
+  const unsavedCount = useUnsavedCount();
+  const privacyPolicyUrl = getPrivacyPolicyUrl();
   const { signOut, isSigningOut } = useSignOut();
   const [openSheet, setOpenSheet] = useState<'name' | 'password' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -60,7 +62,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <ListRow
           icon="cloud-upload-outline"
           title="Pending changes"
-          value={pendingCount > 0 ? String(pendingCount) : 'None'}
+          value={unsavedCount > 0 ? String(unsavedCount) : 'None'}
           onPress={() => navigation.navigate('PendingChanges')}
         />
         <ListRow
@@ -68,6 +70,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           title="Deleted projects"
           onPress={() => navigation.navigate('DeletedProjects')}
         />
+        {!!privacyPolicyUrl && (
+          <ListRow
+            role="link"
+            icon="shield-checkmark-outline"
+            title="Privacy policy"
+            onPress={() => openLink(privacyPolicyUrl)}
+          />
+        )}
         <ListRow
           icon="log-out-outline"
           title="Sign out"

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { buildProject, buildUser } from '../../../test/builders';
 import { createFakeBackend } from '../../../test/fakeBackend';
@@ -14,6 +15,10 @@ jest.mock('expo-localization', () => {
   const localization = jest.requireActual('expo-localization');
   return { ...localization, useCalendars: () => [{ timeZone: 'America/New_York' }] };
 });
+
+jest.mock('../../config/privacyPolicyUrl', () => ({
+  getPrivacyPolicyUrl: () => 'https://example.com/privacy',
+}));
 
 function CreateProjectButton() {
   const { createProject } = useProjectMutations();
@@ -74,6 +79,26 @@ describe('Settings', () => {
     await loadThemePreference(services.keyValueStorage);
 
     expect(useThemePreference.getState().preference).toBe('light');
+  });
+
+  test('Privacy policy opens the configured page', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderScreen(SettingsScreen);
+
+    await pressControl('Privacy policy', 'link');
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.com/privacy');
+  });
+
+  test('Pending changes counts a refused change', async () => {
+    const backend = createFakeBackend();
+    backend.refuse('POST /projects', 403, 'permission_denied');
+    await renderScreen(SettingsWithEdit, { backend });
+
+    await pressControl('Edit');
+    await screen.findByRole('button', { name: 'Review' });
+
+    expect(screen.getByRole('button', { name: /Pending changes/ })).toHaveTextContent(/1$/);
   });
 
   test('signing out warns about changes that have not synced', async () => {
