@@ -73,6 +73,27 @@ test('a custom repeat sends its interval and weekdays', async () => {
   expect(body.recurrence).toEqual({ frequency: 'weekly', interval: 2, weekdays: [7] });
 });
 
+test('closing the date sheet asks before dropping a chosen time', async () => {
+  await renderItemDetail({ item: { dueAt: '2027-03-10T16:00:00Z' } });
+  await pressControl(/^Date:/);
+  fireEvent.changeText(screen.getByLabelText('Due time'), '08:15');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('closing the repeat sheet asks before dropping a custom repeat', async () => {
+  await renderItemDetail({ item: { dueAt: '2027-03-10T16:00:00Z' } });
+  await pressControl('Repeat: Never');
+  await pressControl('Custom', 'radio');
+  await pressControl('Increase the interval');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('a tick changes only its own step', async () => {
   const checklist = [
     { id: 'first', text: 'Measure', done: false },

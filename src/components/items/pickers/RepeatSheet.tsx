@@ -15,6 +15,7 @@ interface RepeatSheetProps {
 
 export function RepeatSheet({ recurrence, onChange, onClose }: RepeatSheetProps) {
   const [customRecurrence, setCustomRecurrence] = useState<Recurrence | null>(null);
+  const initialCustomRecurrence = recurrence ?? DEFAULT_CUSTOM_RECURRENCE;
   const currentLabel = recurrence && formatRecurrence(recurrence);
   const isCustom =
     currentLabel !== null && !RECURRENCE_PRESETS.map(formatRecurrence).includes(currentLabel);
@@ -29,6 +30,9 @@ export function RepeatSheet({ recurrence, onChange, onClose }: RepeatSheetProps)
       <Sheet
         title={formatRecurrence(customRecurrence)}
         label="Custom repeat"
+        hasUnsavedChanges={
+          formatRecurrence(customRecurrence) !== formatRecurrence(initialCustomRecurrence)
+        }
         onClose={onClose}
         headerAction={
           <TextButton label="Done" size="body" onPress={() => applyRecurrence(customRecurrence)} />
@@ -57,7 +61,7 @@ export function RepeatSheet({ recurrence, onChange, onClose }: RepeatSheetProps)
         label="Custom"
         subtitle={isCustom ? currentLabel : undefined}
         checked={isCustom}
-        onChange={() => setCustomRecurrence(recurrence ?? DEFAULT_CUSTOM_RECURRENCE)}
+        onChange={() => setCustomRecurrence(initialCustomRecurrence)}
       />
     </Sheet>
   );

@@ -12,6 +12,7 @@ import {
 import {
   EMPTY_SCHEDULE,
   isEndBeforeStart,
+  isSameSchedule,
   listDayPresets,
 } from '../../../utils/items/scheduleEdits';
 import { ListRow, SectionHeader, Sheet, TextButton, type IconName } from '../../ui';
@@ -34,9 +35,10 @@ interface ScheduleSheetProps {
 export function ScheduleSheet({ item, onChange, onClose }: ScheduleSheetProps) {
   const context = useDateContext();
   const isDated = getItemDate(item) !== null;
-  const [schedule, setSchedule] = useState(() =>
+  const [initialSchedule] = useState(() =>
     isDated ? pickSchedule(item) : moveToDay(item, context.today, context.timeZone),
   );
+  const [schedule, setSchedule] = useState(initialSchedule);
   const draft = { type: item.type, ...schedule };
   const isInvalid = isEndBeforeStart(schedule);
 
@@ -48,6 +50,7 @@ export function ScheduleSheet({ item, onChange, onClose }: ScheduleSheetProps) {
   return (
     <Sheet
       title={item.type === 'event' ? 'Date and time' : 'Due date'}
+      hasUnsavedChanges={!isSameSchedule(initialSchedule, schedule)}
       onClose={onClose}
       headerAction={
         <TextButton
