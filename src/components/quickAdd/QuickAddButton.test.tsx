@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildMember, buildProject, buildTag, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createPlanningBackend } from '../../../test/fakePlanningData';
@@ -36,6 +37,19 @@ test('the sheet stays open and empty for the next item', async () => {
 
   expect(await screen.findByText('Added “Collect the keys”')).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('screen readers are told that the item was added', async () => {
+  const { backend } = await openQuickAdd();
+  typeTitle('Order the buns');
+
+  await addTask(backend);
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Added “Order the buns”',
+    ),
+  );
 });
 
 test('a suggestion completes the name and assigns that member', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ItemType, Project } from '../../api/schema.gen';
 import { ITEM_TYPES } from '../../config/items';
 import type { QuickAdd } from '../../hooks/quickAdd/useQuickAdd';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { spacing } from '../../theme';
 import { ITEM_TYPE_LABELS } from '../../utils/items/status';
 import { completeReference, findPartialReference } from '../../utils/quickAdd/references';
@@ -39,6 +40,8 @@ export function QuickAddForm({
   const [caretIndex, setCaretIndex] = useState(0);
   const [openField, setOpenField] = useState<OptionField | null>(null);
   const partial = findPartialReference(text, caretIndex);
+  const addedMessage = addedTitle && `Added “${addedTitle}”`;
+  useAnnouncement(addedMessage);
 
   /** Keeps the caret's distance from the end of the text, as the input does. */
   function editText(nextText: string) {
@@ -122,15 +125,9 @@ export function QuickAddForm({
             onSubmitEditing={quickAdd.addItem}
           />
           <FieldError message={quickAdd.error} />
-          {!!addedTitle && (
-            <Text
-              role="status"
-              aria-live="polite"
-              variant="metadata"
-              color="success"
-              numberOfLines={1}
-            >
-              Added “{addedTitle}”
+          {!!addedMessage && (
+            <Text variant="metadata" color="success" numberOfLines={1}>
+              {addedMessage}
             </Text>
           )}
         </View>
