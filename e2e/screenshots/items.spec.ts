@@ -182,6 +182,20 @@ test('photos, conflicts, offline and permissions', async ({ openPhone }) => {
   await capture(page, 'detail-gone');
 });
 
+test('drafts', async ({ openPhone }) => {
+  const { ana, luis, item } = await createSharedItem();
+  const page = await openPhone(luis);
+  await openItemInProject(page);
+  await page.getByRole('textbox', { name: 'New step' }).fill('Ask about the side room');
+  await page.getByRole('textbox', { name: 'Write a comment' }).fill('The caretaker has the keys.');
+
+  await ana.api.DELETE('/items/{id}', withId(item));
+  await getButton(page, 'Review').waitFor();
+  await capture(page, 'drafts-banner');
+  await getButton(page, 'Review').click();
+  await capture(page, 'drafts');
+});
+
 test('extremes', async ({ openPhone }) => {
   const ana = await createAccount();
   const people = await Promise.all(

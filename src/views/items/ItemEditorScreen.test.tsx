@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
-import { pressControl } from '../../../test/interactions';
+import { fillField, pressControl } from '../../../test/interactions';
 import { buildPickedFile, createItemBackend, waitForRequest } from '../../../test/itemScreens';
 import { renderScreen } from '../../../test/renderScreen';
 import { ItemEditorScreen } from './ItemEditorScreen';
@@ -21,11 +21,9 @@ async function renderEditor({ item, presetFields, setUp } = {}) {
   return { ...rendered, backend };
 }
 
-const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
 test('an error appears under the title, and the typed text stays', async () => {
   await renderEditor();
-  typeInto('Title', 'a'.repeat(201));
+  await fillField('Title', 'a'.repeat(201));
 
   await pressControl('Save');
 
@@ -53,7 +51,7 @@ test('changing an event to a task and back keeps its end', async () => {
   const dates = { startAt: '2027-03-10T16:00:00Z', endAt: '2027-03-12T18:00:00Z' };
   const item = buildItem({ type: 'event', ...dates });
   const { backend } = await renderEditor({ item });
-  typeInto('Title', 'Site walk');
+  await fillField('Title', 'Site walk');
 
   await pressControl('Task', 'radio');
   await pressControl('Event', 'radio');
@@ -76,7 +74,7 @@ test('changing an undated task to an event and back adds no date', async () => {
 test('a save names the title that the editor started from, despite a live update', async () => {
   const item = buildItem({ title: 'Original' });
   const { backend } = await renderEditor({ item });
-  typeInto('Title', 'Mine');
+  await fillField('Title', 'Mine');
   await act(async () => backend.changeItem({ ...item, title: 'Theirs' }));
 
   await pressControl('Save');
@@ -87,7 +85,7 @@ test('a save names the title that the editor started from, despite a live update
 
 test('Cancel asks before discarding typed text', async () => {
   const { navigation } = await renderEditor();
-  typeInto('Title', 'Hire a van');
+  await fillField('Title', 'Hire a van');
 
   await pressControl('Cancel');
   await pressControl('Keep editing');
@@ -124,7 +122,7 @@ test('a tag created in the picker is put on the item', async () => {
   const { backend } = await renderEditor({ presetFields: { title: 'Hire a van' } });
 
   await pressControl('Add tags');
-  typeInto('Find or create a tag', 'transport');
+  await fillField('Find or create a tag', 'transport');
   await pressControl('Create “transport”');
   await screen.findByRole('checkbox', { name: 'transport', checked: true });
   await pressControl('Done');
@@ -160,7 +158,7 @@ test('a new item is sent before its reminder and its file', async () => {
 
 test('a new item is created with its checklist', async () => {
   const { backend } = await renderEditor({ presetFields: { title: 'Hire a van' } });
-  typeInto('New step', 'Compare prices');
+  await fillField('New step', 'Compare prices');
   await pressControl('Add step');
 
   await pressControl('Save');
@@ -171,7 +169,7 @@ test('a new item is created with its checklist', async () => {
 
 test('Save includes a step that was typed but not added', async () => {
   const { backend } = await renderEditor({ presetFields: { title: 'Hire a van' } });
-  typeInto('New step', 'Compare prices');
+  await fillField('New step', 'Compare prices');
 
   await pressControl('Save');
 
