@@ -8,6 +8,7 @@ import type { MutationDescription } from './queue/defineMutation';
 /** What Pending changes shows for a draft. */
 export interface DraftDescription extends MutationDescription {
   projectId?: string;
+  itemId?: string;
   /** The screen whose form restores the draft as it opens. */
   route?: { name: string; params: object };
 }

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
+import { useLocalItems } from '../../hooks/items/useLocalItems';
 import { useProject } from '../../hooks/projects/useProject';
 import { useAccount } from '../../hooks/useAccount';
 import type { Draft } from '../../offline/DraftStore';
@@ -9,8 +10,10 @@ import { ChangeCard } from './ChangeCard';
 export function DraftCard({ draft }: { draft: Draft }) {
   const navigation = useNavigation();
   const { drafts } = useAccount();
-  const { key, projectId = '', route } = draft;
+  const { key, projectId = '', itemId, route } = draft;
   const { project } = useProject(projectId);
+  const { itemsById } = useLocalItems();
+  const hasTarget = project !== undefined && (!itemId || itemsById.has(itemId));
 
   const continueAction = route && {
     label: 'Continue',
@@ -28,7 +31,7 @@ export function DraftCard({ draft }: { draft: Draft }) {
       projectName={project?.name}
       changedAt={draft.editedAt}
       copyableText={draft.typedText}
-      action={project && continueAction}
+      action={hasTarget ? continueAction : undefined}
       onDiscard={discardDraft}
     />
   );

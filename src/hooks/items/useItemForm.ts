@@ -53,6 +53,7 @@ export function useItemForm(params: ItemEditorParams, item: Item | undefined) {
         summary: item ? `Edit “${item.title}”` : `New ${values.type}`,
         typedText: getTypedText(values),
         projectId,
+        itemId,
         route: { name: 'ItemEditor', params: reopenParams },
       },
     );

@@ -164,6 +164,17 @@ describe('the detail screen', () => {
     expect(await screen.findByText('Ask about parking')).toBeOnTheScreen();
   });
 
+  test('does not offer to continue on an item that is gone', async () => {
+    const app = await startApp(ItemDetailScreen, itemParams);
+    await fillField('New step', 'Ask about parking');
+
+    await act(async () => app.backend.changeItem({ ...item, deletedAt: '2027-03-10T16:00:00Z' }));
+
+    await pressControl('Review');
+    await screen.findByText('Ask about parking');
+    expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+  });
+
   test('offers a comment when a link replaces its item', async () => {
     const app = await startApp(ItemDetailScreen, itemParams);
     await fillField('Write a comment', 'Ask about parking');
