@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { queryKeys } from '../../offline/queryKeys';
 import { getRows } from '../../offline/queryRows';
@@ -19,13 +20,19 @@ export function useDeletedItems(projectId: string) {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
   });
-  // A queued restore puts the item back among the live ones before this list is refetched.
-  const liveIds = new Set(useCachedItems(projectId).map(({ id }) => id));
+  const liveItems = useCachedItems(projectId);
+  // FlashList reports its end again for each new array, which would repeat a failing page forever.
+  const items = useMemo(() => {
+    // A queued restore puts the item back among the live ones before this list is refetched.
+    const liveIds = new Set(liveItems.map(({ id }) => id));
+    return getRows(query.data).filter(({ id }) => !liveIds.has(id));
+  }, [query.data, liveItems]);
 
   return {
     ...useQueryState(query),
-    items: getRows(query.data).filter(({ id }) => !liveIds.has(id)),
+    items,
     isFetchingNextPage: query.isFetchingNextPage,
+    hasNextPageFailed: query.isFetchNextPageError,
     fetchNextPage: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
   };
 }

@@ -12,6 +12,7 @@ import {
   Screen,
   SkeletonRows,
   Spinner,
+  TextButton,
 } from '../../components/ui';
 import { RESTORE_PERIOD_DAYS } from '../../config/items';
 import { useDeletedItems } from '../../hooks/items/useDeletedItems';
@@ -19,9 +20,15 @@ import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 
 export function DeletedItemsScreen({ route }: ScreenProps<'DeletedItems'>) {
-  const { items, isLoading, error, refresh, isFetchingNextPage, fetchNextPage } = useDeletedItems(
-    route.params.projectId,
-  );
+  const { items, isLoading, error, refresh, isFetchingNextPage, hasNextPageFailed, fetchNextPage } =
+    useDeletedItems(route.params.projectId);
+
+  function renderFooter() {
+    if (isFetchingNextPage) return <Spinner style={styles.spinner} />;
+    if (hasNextPageFailed)
+      return <TextButton label="Couldn’t load more. Retry" onPress={fetchNextPage} />;
+    return null;
+  }
 
   function renderContent() {
     if (isLoading) return <SkeletonRows />;
@@ -42,7 +49,7 @@ export function DeletedItemsScreen({ route }: ScreenProps<'DeletedItems'>) {
         renderItem={({ item }) => <DeletedItemRow item={item} />}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
         onEndReached={fetchNextPage}
-        ListFooterComponent={isFetchingNextPage ? <Spinner style={styles.spinner} /> : null}
+        ListFooterComponent={renderFooter()}
       />
     );
   }
