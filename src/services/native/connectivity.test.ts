@@ -38,3 +38,12 @@ test.each([
 
   expect(listener).toHaveBeenCalledWith(expected);
 });
+
+test('returning to the foreground reads the network state again', () => {
+  connectivity.subscribeToForeground(jest.fn());
+  NetInfo.refresh.mockClear();
+
+  AppState.addEventListener.mock.lastCall[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
+});

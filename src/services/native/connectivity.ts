@@ -11,9 +11,11 @@ export const connectivity: Connectivity = {
     NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
 
   subscribeToForeground(listener) {
-    const subscription = AppState.addEventListener('change', (state) =>
-      listener(state !== 'background'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS sends no network events to an app in the background.
+      if (state === 'active') void NetInfo.refresh();
+      listener(state !== 'background');
+    });
     return () => subscription.remove();
   },
 };

@@ -16,6 +16,7 @@ jest.mock('expo-notifications', () => ({
   dismissNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
 }));
 
 const alert = { alertId: 'reminder:1:2', kind: 'reminder', title: 'Book the hall', body: '' };
@@ -79,4 +80,10 @@ test('only Android gets the channel that the server’s pushes name', async () =
 
   const channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
   expect(channelIds).toEqual(Platform.OS === 'android' ? ['alerts'] : []);
+});
+
+test('the badge is set on iOS only, since 0 would empty Android’s tray', async () => {
+  await push.setBadgeCount(0);
+
+  expect(Notifications.setBadgeCountAsync.mock.calls).toEqual(Platform.OS === 'ios' ? [[0]] : []);
 });

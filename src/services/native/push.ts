@@ -133,6 +133,7 @@ export const push: PushService = {
   cancelAlert: (alertId) => Notifications.cancelScheduledNotificationAsync(alertId),
 
   async setBadgeCount(count) {
-    await Notifications.setBadgeCountAsync(count);
+    // Android derives the badge from the tray, and a count of 0 would dismiss every notification.
+    if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
   },
 };
