@@ -9,6 +9,7 @@ import { createMemoryStorage } from './memoryStorage';
 function createFakeFileStorage() {
   return {
     copyToDurableStorage: jest.fn(async (_, userId, name) => `file:///uploads/${userId}/${name}`),
+    resolveUri: jest.fn(async (uri) => uri),
     /** The backend's handler receives `{ [fieldName]: file }` as the body. */
     createFormData: jest.fn(async (fieldName, file) => JSON.stringify({ [fieldName]: file })),
     deleteFile: jest.fn(async () => undefined),

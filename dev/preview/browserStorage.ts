@@ -57,13 +57,18 @@ export const secureStorage: StringStorage = {
   removeItem: async (key) => localStorage.removeItem(key),
 };
 
-/** A copy's object URL is its key. After a reload the URL no longer displays, but still uploads. */
+/** A copy's first object URL is its key, and is no longer valid after a reload. */
 export const fileStorage: FileStorage = {
   async copyToDurableStorage(sourceUri) {
     const blob = await (await fetch(sourceUri)).blob();
     const uri = URL.createObjectURL(blob);
     await set(uri, blob, fileStore);
     return uri;
+  },
+
+  async resolveUri(durableUri) {
+    const blob = await get<Blob>(durableUri, fileStore);
+    return blob ? URL.createObjectURL(blob) : durableUri;
   },
 
   async createFormData(fieldName, { uri, name, mimeType }) {

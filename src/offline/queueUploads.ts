@@ -12,6 +12,11 @@ export async function queueUploads(
 ): Promise<void> {
   for (const file of files) {
     const uri = await fileStorage.copyToDurableStorage(file.uri, userId, file.fileName);
-    await queue.enqueue(attachmentMutations.upload, { ...file, ...target, id: createId(), uri });
+    try {
+      await queue.enqueue(attachmentMutations.upload, { ...file, ...target, id: createId(), uri });
+    } catch (error) {
+      await fileStorage.deleteFile(uri);
+      throw error;
+    }
   }
 }

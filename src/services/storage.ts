@@ -25,6 +25,8 @@ export interface UploadFile {
 export interface FileStorage {
   /** Returns the URI of the copy. */
   copyToDurableStorage(sourceUri: string, userId: string, fileName: string): Promise<string>;
+  /** Returns where the copy is now, since its stored URI can be outdated. */
+  resolveUri(durableUri: string): Promise<string>;
   createFormData(fieldName: string, file: UploadFile): Promise<FormData>;
   deleteFile(durableUri: string): Promise<void>;
   deleteUserFiles(userId: string): Promise<void>;

@@ -8,9 +8,10 @@ import { useApi } from '../useApi';
 /** Returns a function that resolves with a local URI, and downloads the file first if it must. */
 export function useAttachmentFile({ id, localUri }: ItemAttachment, variant: AttachmentVariant) {
   const api = useApi();
-  const { attachmentCache } = useServices();
+  const { attachmentCache, fileStorage } = useServices();
   const source = api.getDownloadSource(`/attachments/{id}/${variant}`, { path: { id } });
-  return async () => localUri ?? attachmentCache.getFile(id, variant, source);
+  return () =>
+    localUri ? fileStorage.resolveUri(localUri) : attachmentCache.getFile(id, variant, source);
 }
 
 /** Loads a photo's local URI for display. A failed download is repeated on reconnect. */

@@ -48,3 +48,11 @@ test('deleting a user’s files includes the last opened attachment', async () =
 
   expect(directory.exists).toBe(false);
 });
+
+test('a stored URI resolves to the copy in today’s container', async () => {
+  const uri = await copyPickedFile();
+
+  const outdatedUri = uri.replace(/^.*\/uploads\//, 'file:///old-container/uploads/');
+
+  expect(await fileStorage.resolveUri(outdatedUri)).toBe(uri);
+});

@@ -37,6 +37,8 @@ export const fileStorage: FileStorage = {
     return copy.uri;
   },
 
+  resolveUri: async (durableUri) => resolveFile(durableUri).uri,
+
   async createFormData(fieldName, { uri, name, mimeType }) {
     const file = resolveFile(uri);
     // React Native reports a missing file as a network error, which would be retried forever.
