@@ -1,6 +1,7 @@
 import { getData, withId } from '../../dev/demo/Account';
 import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { attachFiles, createSharedItem, openItemInProject, pdfFile } from '../support/items';
 import { openProject } from '../support/navigation';
 import {
   getRow,
@@ -98,4 +99,33 @@ test('a refused edit says why and keeps its text', async ({ openPhone }) => {
     page.getByText('It was deleted, or you no longer have access to it.', { exact: true }),
   ).toBeVisible();
   await expect(page.getByText('Book the field', { exact: true })).toBeVisible();
+});
+
+test('an item that was never opened shows its comments after an offline restart', async ({
+  openPhone,
+}) => {
+  const { ana, luis, item } = await createSharedItem();
+  await ana.api.POST('/items/{id}/comments', { ...withId(item), body: { text: 'Keys are in' } });
+  const page = await openPhone(luis);
+  await expect.poll(() => readStorage(page)).toContain('"kind":"comment"');
+  await restartOffline(page);
+
+  await openItemInProject(page);
+
+  await expect(page.getByText('Keys are in')).toBeVisible();
+});
+
+test('a file that was opened before opens offline', async ({ openPhone }) => {
+  const { ana, luis } = await createSharedItem();
+  const [senderPage, page] = await Promise.all([openPhone(ana), openPhone(luis)]);
+  await Promise.all([openItemInProject(senderPage), openItemInProject(page)]);
+  await attachFiles(senderPage, [pdfFile]);
+  const openFile = () =>
+    Promise.all([page.waitForEvent('download'), page.getByText(pdfFile.name).click()]);
+  await openFile();
+  await goOffline(page);
+
+  const [download] = await openFile();
+
+  expect(download.suggestedFilename()).toBe(pdfFile.name);
 });

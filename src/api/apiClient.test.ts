@@ -10,15 +10,27 @@ function createClient(respond = () => ({ status: 200, headers: {} })) {
   return { api, getConfig: () => httpAdapter.mock.calls[0][0] };
 }
 
-test('a request carries the token, escapes path values and repeats array parameters', async () => {
+test('a request carries the token', async () => {
   const { api, getConfig } = createClient();
 
-  await api.get('/projects/{id}/items', { path: { id: 'a/b' }, query: { type: ['task', 'note'] } });
+  await api.get('/me');
 
   expect(getConfig().headers.Authorization).toBe('Bearer secret');
-  expect(axios.getUri(getConfig())).toBe(
-    'https://tercet.test/api/v1/projects/a%2Fb/items?type=task&type=note',
-  );
+});
+
+test.each([
+  ['escapes a path value', { path: { id: 'a/b' } }, '/projects/a%2Fb/items'],
+  [
+    'repeats an array parameter',
+    { path: { id: 'a' }, query: { type: ['task', 'note'] } },
+    '/projects/a/items?type=task&type=note',
+  ],
+])('a URL %s', async (_, options, expectedPath) => {
+  const { api, getConfig } = createClient();
+
+  await api.get('/projects/{id}/items', options);
+
+  expect(axios.getUri(getConfig())).toBe(`https://tercet.test/api/v1${expectedPath}`);
 });
 
 test('a problem response becomes an ApiError', async () => {

@@ -1,0 +1,32 @@
+import { withId } from '../../dev/demo/Account';
+import { expect, test } from '../support/fixtures';
+import {
+  attachFiles,
+  createPhoto,
+  createSharedItem,
+  getButton,
+  openItemInProject,
+} from '../support/items';
+import { goOffline, readStorage } from '../support/offline';
+import { captureScreen } from '../support/screenshots';
+
+test('details that are not cached', async ({ openPhone }) => {
+  const { ana, luis, item } = await createSharedItem();
+  const senderPage = await openPhone(ana);
+  await openItemInProject(senderPage);
+  await attachFiles(senderPage, [await createPhoto(senderPage, 'Hall.png')]);
+  await expect.poll(async () => (await ana.getItem(item)).attachmentCount).toBe(1);
+  const page = await openPhone(luis);
+  await page.route('**/comments', (route) => route.fulfill({ status: 500 }));
+  await ana.api.POST('/items/{id}/comments', { ...withId(item), body: { text: 'Keys are in' } });
+  await expect.poll(() => readStorage(page)).toContain('"commentCount":1');
+  await expect.poll(() => readStorage(page)).toContain('Hall.png');
+  await goOffline(page);
+  await page.unrouteAll();
+
+  await openItemInProject(page);
+  await page.getByText('1 comment will load').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'sync/detail-not-cached');
+  await getButton(page, 'View Hall.png').click();
+  await captureScreen(page, 'sync/photo-not-cached');
+});
