@@ -8,6 +8,8 @@ const BUILD_NUMBER = 1;
 const BACKGROUND_COLOR = '#0A3649';
 const ACCENT_COLOR = '#08717A';
 
+const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
+
 const firebasePlugins: ExpoConfig['plugins'] = [
   // `pod install` aborts when static frameworks are combined with Swift Package Manager.
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
@@ -64,6 +66,14 @@ const config: ExpoConfig = {
     userInterfaceStyle: 'automatic',
     googleServicesFile: hasFirebaseConfig ? iosConfigPath : undefined,
     config: { usesNonExemptEncryption: false },
+    // A development build reaches the bundler and the server over HTTP. Android needs no setting:
+    // only its debug manifest allows cleartext traffic.
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: isDevelopmentBuild,
+      },
+    },
     privacyManifests,
   },
   android: {
@@ -80,10 +90,12 @@ const config: ExpoConfig = {
     // Without it, Android 12 and later may deliver a local reminder late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
