@@ -22,25 +22,26 @@ export function CalendarOptions({
 }: CalendarOptionsProps) {
   return (
     <View style={styles.row}>
-      {showsTasks !== undefined && (
-        <Chip
-          role="checkbox"
-          label="Show tasks"
-          icon={showsTasks ? 'checkmark-circle' : 'ellipse-outline'}
-          selected={showsTasks}
-          onPress={() => onChangeShowsTasks(!showsTasks)}
-        />
-      )}
+      <View style={styles.side}>
+        {showsTasks !== undefined && (
+          <Chip
+            role="checkbox"
+            label="Show tasks"
+            icon={showsTasks ? 'checkmark-circle' : 'ellipse-outline'}
+            selected={showsTasks}
+            onPress={() => onChangeShowsTasks(!showsTasks)}
+          />
+        )}
+      </View>
       {isGridExpanded !== undefined && (
         <IconButton
           icon={isGridExpanded ? 'chevron-up' : 'chevron-down'}
           label={isGridExpanded ? 'Show two weeks' : 'Show the whole month'}
           size={20}
           onPress={() => onChangeGridExpanded(!isGridExpanded)}
-          style={styles.expander}
         />
       )}
-      {action && <TextButton {...action} style={styles.action} />}
+      <View style={styles.side}>{action && <TextButton {...action} style={styles.action} />}</View>
     </View>
   );
 }
@@ -52,6 +53,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.xs,
   },
-  expander: { marginLeft: spacing.lg },
+  // Sides of equal width center the arrow between them. With large text they grow and wrap.
+  side: { flexDirection: 'row', flexGrow: 1, minWidth: 140 },
   action: { marginLeft: 'auto' },
 });
