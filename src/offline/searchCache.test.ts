@@ -42,6 +42,19 @@ test('finds a cached comment under the title of its item', () => {
   ]);
 });
 
+test('returns the newest comments up to the limit', () => {
+  const item = buildItem({ commentCount: 2 });
+  const content = createContent({ items: [item] });
+  const comments = [
+    { id: 'older', text: 'Hall', createdAt: '2027-03-01T09:00:00Z' },
+    { id: 'newer', text: 'Hall', createdAt: '2027-03-02T09:00:00Z' },
+  ];
+  const pages = [buildPage(comments)];
+  content.queryClient.setQueryData(getCommentsKey(item.projectId, item.id), { pages });
+
+  expect(searchCache(content, 'comments', ['hall'], 1)).toMatchObject([{ id: 'newer' }]);
+});
+
 test('finds a quick note by words from its title and its text', () => {
   const quickNotes = [{ id: 'note', projectId: 'fair', title: 'Handbook', text: 'Bring water' }];
 

@@ -47,6 +47,7 @@ function searchComments({ queryClient, items }: CachedContent, terms: string[], 
         comment,
       }));
     })
+    .sort((left, right) => Date.parse(right.comment.createdAt) - Date.parse(left.comment.createdAt))
     .slice(0, limit)
     .map(({ item, comment }) => ({
       id: comment.id,

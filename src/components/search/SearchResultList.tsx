@@ -40,9 +40,16 @@ export const SearchResultList = memo(function SearchResultList({
   const search = useSearch(parameters);
   const { terms, groups, isOnline, isFromCache, isSearching, fetchNextPage, refresh } = search;
 
+  const showAllResults = { label: 'All results', onPress: () => onChangeSection(undefined) };
+
+  function getNoMatchAction(): LabeledAction | undefined {
+    if (parameters.section) return showAllResults;
+    if (parameters.projectId) return { label: 'Search all projects', onPress: onSearchEverywhere };
+    return undefined;
+  }
+
   function getHeaderAction({ section, hasMore }: ResultGroup): LabeledAction | undefined {
-    if (parameters.section)
-      return { label: 'All results', onPress: () => onChangeSection(undefined) };
+    if (parameters.section) return showAllResults;
     return hasMore ? { label: 'See all', onPress: () => onChangeSection(section) } : undefined;
   }
 
@@ -77,11 +84,7 @@ export const SearchResultList = memo(function SearchResultList({
           drawing="search"
           title="No matches"
           message="Try fewer words, or part of a word."
-          action={
-            parameters.projectId
-              ? { label: 'Search all projects', onPress: onSearchEverywhere }
-              : undefined
-          }
+          action={getNoMatchAction()}
         />
       );
     }

@@ -177,3 +177,17 @@ test('a later page that fails can be fetched again, under the loaded results', a
   expect(await screen.findByText('Hall keys')).toBeOnTheScreen();
   expect(screen.getByText('Book the hall')).toBeOnTheScreen();
 });
+
+test('a section that has no matches left offers all results', async () => {
+  const backend = createPlanningBackend();
+  const items = { data: [buildItem({ title: 'Book the hall' })], nextCursor: 'next' };
+  backend.on('GET /search', ({ query }) => buildResults(query.section ? {} : { items }));
+  await renderSearch(backend);
+  typeQuery('hall');
+  await pressControl('See all');
+  await screen.findByText('No matches');
+
+  await pressControl('All results');
+
+  expect(await screen.findByText('Book the hall')).toBeOnTheScreen();
+});
