@@ -46,6 +46,16 @@ func TestLateInvitationIsLinkedWithoutChangingItem(t *testing.T) {
 	})
 }
 
+func TestOrganizersEditIsNotPushedToLateInvitation(t *testing.T) {
+	forEachLateInvitation(t, func(t *testing.T, m lateInvitation) {
+		m.organizer.fake.EditEvent(m.organizer.getOnlyEvent(t).ID, setTitle("Council visit"))
+
+		m.organizer.sync(t)
+
+		assert.Zero(t, m.attendee.fake.CountRequests(http.MethodPatch))
+	})
+}
+
 func TestLostResponseWhileReplacingOurCopyDoesNotCancelMeeting(t *testing.T) {
 	forEachLateInvitation(t, func(t *testing.T, m lateInvitation) {
 		m.attendee.fake.InjectFault(fakecalendar.Fault{Method: http.MethodDelete, Effect: fakecalendar.LostResponse})

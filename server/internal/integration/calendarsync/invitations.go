@@ -10,16 +10,16 @@ import (
 	"tercet/server/internal/integration"
 	"tercet/server/internal/integration/calendar"
 	"tercet/server/internal/integration/provider"
+	"tercet/server/internal/item"
 )
 
 // replaceCopiesWithInvitations removes the duplicate that an invitation makes when it reaches the
 // calendar after Tercet has copied the same meeting there.
 func (r *syncRun) replaceCopiesWithInvitations(ctx context.Context) error {
 	var links []*link
-	err := r.session.Transact(ctx, func(tx *database.Tx, installer access.Member) error {
+	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
 		return r.selectLinks(tx.DB).
 			Where("invitation_id NOT IN ('', event_id) AND state = ? AND NOT is_deleting AND event_ends_at >= ?", stateLinked, r.now).
-			Where("EXISTS (SELECT FROM items WHERE items.id = item_id AND type = 'event' AND deleted_at IS NULL AND ?)", installer.VisibleItem()).
 			Find(&links).Error
 	})
 	if err != nil {
@@ -31,6 +31,14 @@ func (r *syncRun) replaceCopiesWithInvitations(ctx context.Context) error {
 // replaceCopyWithInvitation keeps an event that Tercet did not create, or that has an unmerged edit
 // or attendees, who would get a cancellation. After a lost response, checkLink links the invitation.
 func (r *syncRun) replaceCopyWithInvitation(ctx context.Context, copyLink *link) error {
+	var source *item.Item
+	err := r.session.Transact(ctx, func(tx *database.Tx, installer access.Member) (err error) {
+		source, err = findEventItem(tx.DB, installer, copyLink.ItemID)
+		return err
+	})
+	if err != nil || source == nil || source.DeletedAt != nil {
+		return err
+	}
 	copied, err := r.calendar.GetEvent(ctx, copyLink.EventID)
 	if errors.Is(err, calendar.ErrEventNotFound) {
 		return r.checkLink(ctx, copyLink)
@@ -58,9 +66,10 @@ func (r *syncRun) replaceCopyWithInvitation(ctx context.Context, copyLink *link)
 	case err != nil:
 		return fmt.Errorf("delete duplicate event of item %s: %w", copyLink.ItemID, err)
 	}
-	// The item follows the organizer's event, so the invitation's differences from it are not edits.
+	// The item syncs with the organizer's event, whose provider updates the invitation, so no
+	// difference between the item and the invitation is an edit.
 	invitation = normalizeEvent(invitation)
 	copyLink.recordEvent(invitation)
-	copyLink.EventDigest = computeDigest(invitation.Fields)
+	copyLink.ItemDigest, copyLink.EventDigest, copyLink.SentDigest = computeDigest(getItemFields(source)), computeDigest(invitation.Fields), digest{}
 	return r.saveLink(ctx, copyLink)
 }
