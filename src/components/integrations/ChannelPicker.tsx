@@ -23,6 +23,7 @@ export function ChannelPicker({ integration, project }: TargetPickerProps) {
   const matches = targets.filter(({ name }) =>
     `#${name}`.includes(searchText.trim().toLowerCase()),
   );
+  const selected = matches.find(({ id }) => id === targetId);
 
   const header = (
     <>
@@ -63,7 +64,7 @@ export function ChannelPicker({ integration, project }: TargetPickerProps) {
       query={query}
       actionLabel="Start syncing"
       isSaving={isChoosing}
-      onSave={targetId ? () => chooseTarget({ targetId, itemType }) : undefined}
+      onSave={selected && (() => chooseTarget({ targetId: selected.id, itemType }))}
     >
       <FlatList
         data={matches}

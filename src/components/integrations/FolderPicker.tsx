@@ -41,7 +41,7 @@ export function FolderPicker({ integration, project }: TargetPickerProps) {
           data={targets}
           keyExtractor={({ id }) => id}
           ListEmptyComponent={<ListRow title="No folders in here" color="textSecondary" />}
-          ListFooterComponent={
+          ListHeaderComponent={
             <TargetNotice>
               New attachments that you can see are copied to the folder. Its files are attached to a
               “Dropbox inbox” note that is visible to {describeAudience(project)}.

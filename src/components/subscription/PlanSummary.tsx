@@ -8,7 +8,7 @@ import { Badge, Logo, Text } from '../ui';
 
 interface PlanDescription {
   badge: string;
-  color?: ColorName;
+  color: ColorName;
   message: string;
 }
 
@@ -23,6 +23,7 @@ function describePlan({ entitlement }: Subscription, endDate: string | null): Pl
   }
   return {
     badge: 'You’re on Free',
+    color: 'textSecondary',
     message: 'Connect the tools you already use.',
   };
 }

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildProject, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createFakeBackend } from '../../../test/fakeBackend';
 import { buildIntegration, buildOverview } from '../../../test/integrationBuilders';
-import { pressControl } from '../../../test/interactions';
+import { fillField, pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { IntegrationTargetScreen } from './IntegrationTargetScreen';
 
@@ -79,6 +79,15 @@ test('a channel is saved with its item type', async () => {
   await pressControl('Start syncing');
 
   expect(await waitForConfiguration()).toEqual({ targetId: 'id:fair-crew', itemType: 'note' });
+});
+
+test('a channel that the search hides cannot be saved', async () => {
+  await renderPicker('slack', { root: ['general', 'fair-crew'] });
+  await pressControl('#general', 'radio');
+
+  await fillField('Channel', 'fair');
+
+  expect(screen.getByRole('button', { name: 'Start syncing' })).toBeDisabled();
 });
 
 test('a folder is created inside the open one, and chosen', async () => {

@@ -8,6 +8,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { IntegrationsScreen } from './IntegrationsScreen';
 
 const COMPLETE_ROUTE = 'POST /projects/{id}/integration-authorizations/complete';
+const member = { id: 'luis', displayName: 'Luis Ortega' };
 
 async function renderIntegrations(overviewFields = {}) {
   const overview = buildOverview(overviewFields);
@@ -109,14 +110,19 @@ test('a lost channel says what to fix, without the reconnect banner', async () =
   expect(screen.queryByRole('button', { name: 'Reconnect' })).toBeNull();
 });
 
-test('the owner can disconnect a member’s integration, but not reconnect it', async () => {
+test('the owner cannot reconnect a member’s integration', async () => {
+  await renderIntegrations({
+    integrations: [buildIntegration({ state: 'error', installedBy: member })],
+  });
+
+  expect(screen.queryByRole('button', { name: 'Reconnect' })).toBeNull();
+});
+
+test('the owner can disconnect a member’s integration', async () => {
   const { backend, overview } = await renderIntegrations({
-    integrations: [
-      buildIntegration({ state: 'error', installedBy: { id: 'luis', displayName: 'Luis Ortega' } }),
-    ],
+    integrations: [buildIntegration({ installedBy: member })],
   });
   backend.on('DELETE /integrations/{id}', () => void overview.integrations.pop());
-  expect(screen.queryByRole('button', { name: 'Reconnect' })).toBeNull();
 
   await pressControl('Disconnect');
   await screen.findByText(/Nothing is deleted/);
