@@ -2106,7 +2106,8 @@ components:
         - activity
     ConflictField:
       type: string
-      description: What a conflict comment preserves; `event` is a whole calendar version.
+      description: What a conflict comment preserves; `event` is a whole calendar
+        version. The comment of a checklist entry has none.
       enum:
         - title
         - body
@@ -2945,6 +2946,11 @@ components:
           minLength: 1
           maxLength: 500
           description: Required for `add`.
+        baseText:
+          type: string
+          maxLength: 500
+          description: For `update`, the text that the editor started from. It works like
+            `baseTitle`.
         done:
           type: boolean
         beforeId:

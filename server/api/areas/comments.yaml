@@ -56,7 +56,9 @@ components:
       enum: [comment, conflict, system, activity]
     ConflictField:
       type: string
-      description: What a conflict comment preserves; `event` is a whole calendar version.
+      description: >-
+        What a conflict comment preserves; `event` is a whole calendar version. The comment of a
+        checklist entry has none.
       enum: [title, body, event]
     Comment:
       type: object

@@ -250,6 +250,10 @@ components:
         kind: { $ref: '#/components/schemas/ChecklistOperationKind' }
         id: { type: string, format: uuid }
         text: { type: string, minLength: 1, maxLength: 500, description: Required for `add`. }
+        baseText:
+          type: string
+          maxLength: 500
+          description: For `update`, the text that the editor started from. It works like `baseTitle`.
         done: { type: boolean }
         beforeId:
           type: string

@@ -20,6 +20,9 @@ func RecordItemChange(write *access.Write, change item.Change) error {
 	if change.OverwrittenBody != "" {
 		comments = append(comments, NewConflict(api.ConflictFieldBody, change.OverwrittenBody))
 	}
+	for _, text := range change.OverwrittenEntries {
+		comments = append(comments, Comment{Kind: api.CommentKindConflict, Text: text})
+	}
 	if activity := buildActivity(change); activity != (api.Activity{}) {
 		comments = append(comments, Comment{Kind: api.CommentKindActivity, Activity: &activity})
 	}

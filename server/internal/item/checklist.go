@@ -55,6 +55,24 @@ func (c checklist) applyOperation(operation api.ChecklistOperation) checklist {
 	return c
 }
 
+// listOverwrittenTexts returns the texts of c that operations replace unseen to give updated.
+func (c checklist) listOverwrittenTexts(updated checklist, operations []api.ChecklistOperation) (texts []string) {
+	for _, stored := range c {
+		// A later edit of the same entry starts from the actor's own text.
+		firstEditIndex := slices.IndexFunc(operations, func(operation api.ChecklistOperation) bool {
+			return operation.ID == stored.ID && operation.Text != nil
+		})
+		updatedIndex := updated.findIndex(stored.ID)
+		if firstEditIndex < 0 || updatedIndex == len(updated) {
+			continue
+		}
+		if text := findOverwrittenText(stored.Text, updated[updatedIndex].Text, operations[firstEditIndex].BaseText); text != "" {
+			texts = append(texts, text)
+		}
+	}
+	return texts
+}
+
 // findIndex returns the index of entryID, or the checklist's length if it is missing.
 func (c checklist) findIndex(entryID uuid.UUID) int {
 	if index := slices.IndexFunc(c, func(entry api.ChecklistEntry) bool { return entry.ID == entryID }); index >= 0 {

@@ -31,11 +31,12 @@ func (w *Writer) Update(
 	}
 
 	change := Change{
-		Before:           &before,
-		After:            target,
-		Origin:           origin,
-		OverwrittenTitle: findOverwrittenText(before.Title, updated.Title, request.BaseTitle),
-		OverwrittenBody:  findOverwrittenText(before.Body, updated.Body, request.BaseBody),
+		Before:             &before,
+		After:              target,
+		Origin:             origin,
+		OverwrittenTitle:   findOverwrittenText(before.Title, updated.Title, request.BaseTitle),
+		OverwrittenBody:    findOverwrittenText(before.Body, updated.Body, request.BaseBody),
+		OverwrittenEntries: checklist(before.Checklist).listOverwrittenTexts(updated.Checklist, optional.Get(request.ChecklistOperations)),
 	}
 	if request.Status != nil && updated.setDone(actorID, IsDoneStatus(*request.Status), write.Now) {
 		change.Status = new(getStatus(updated.Type, IsDoneStatus(*request.Status)))

@@ -30,6 +30,8 @@ type Change struct {
 	Status *api.ItemStatus
 	// OverwrittenTitle and OverwrittenBody hold stored text that the actor replaced unseen.
 	OverwrittenTitle, OverwrittenBody string
+	// OverwrittenEntries holds the same for checklist entries.
+	OverwrittenEntries []string
 	// PreviousOccurrence is the completed task that a created item repeats.
 	PreviousOccurrence *Item
 }

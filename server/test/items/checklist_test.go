@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tercet/server/internal/api"
 	"tercet/server/test/testserver"
@@ -75,4 +76,33 @@ func TestTextEditRestoresEntryThatWasDeletedMeanwhile(t *testing.T) {
 	f.other.UpdateItem(t, task, JSON{"checklistOperations": []JSON{{"kind": "update", "id": call.ID, "text": "Call before noon"}}})
 
 	assert.Equal(t, []api.ChecklistEntry{pay, {ID: call.ID, Text: "Call before noon"}}, f.owner.GetItem(t, task).Checklist)
+}
+
+func newTextEdit(entry api.ChecklistEntry, text string) JSON {
+	return JSON{"kind": "update", "id": entry.ID, "text": text, "baseText": entry.Text}
+}
+
+func TestOverwrittenEntryIsSavedAsConflictComment(t *testing.T) {
+	f := newTransparentFixture(t)
+	call := newEntry("Call")
+	task := f.owner.CreateItem(t, f.project, JSON{"checklist": []api.ChecklistEntry{call}})
+	f.owner.UpdateItem(t, task, JSON{"checklistOperations": []JSON{newTextEdit(call, "Call the hall")}})
+
+	f.other.UpdateItem(t, task, JSON{"checklistOperations": []JSON{newTextEdit(call, "Call before noon")}})
+
+	comments := f.owner.ListComments(t, task)
+	require.Len(t, comments, 1)
+	assert.Equal(t, api.CommentKindConflict, comments[0].Kind)
+	assert.Equal(t, "Call the hall", comments[0].Text)
+}
+
+func TestEditingEntryTwiceInOneUpdateMakesNoConflict(t *testing.T) {
+	f := newTransparentFixture(t)
+	call := newEntry("Call")
+	task := f.owner.CreateItem(t, f.project, JSON{"checklist": []api.ChecklistEntry{call}})
+	editedCall := api.ChecklistEntry{ID: call.ID, Text: "Call the hall"}
+
+	f.owner.UpdateItem(t, task, JSON{"checklistOperations": []JSON{newTextEdit(call, editedCall.Text), newTextEdit(editedCall, "Call before noon")}})
+
+	assert.Empty(t, f.owner.ListComments(t, task))
 }

@@ -108,6 +108,21 @@ test('a tick changes only its own step', async () => {
   });
 });
 
+test('an edit of a step names the text that it started from', async () => {
+  const checklist = [{ id: 'first', text: 'Measure', done: false }];
+  const { backend } = await renderItemDetail({ item: { checklist } });
+  await pressControl('Edit Measure');
+  fireEvent.changeText(screen.getByLabelText('Step'), 'Measure the stage');
+
+  await pressControl('Done');
+
+  expect((await waitForRequest(backend, UPDATE_ROUTE)).body).toEqual({
+    checklistOperations: [
+      { kind: 'update', id: 'first', text: 'Measure the stage', baseText: 'Measure' },
+    ],
+  });
+});
+
 test('a step that someone else deletes while it is edited returns with the typed text', async () => {
   const checklist = [{ id: 'first', text: 'Measure', done: false }];
   const { backend, item } = await renderItemDetail({ item: { checklist } });

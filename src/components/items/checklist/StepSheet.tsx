@@ -37,8 +37,7 @@ export function StepSheet({ checklist, entry, onOperation, onClose }: StepSheetP
 
   function saveText() {
     if (!isChanged) return closeSheet();
-    // The server ignores an update of an entry that someone else has deleted.
-    return applyAndClose({ kind: isDeleted ? 'add' : 'update', id, text: text.trim() });
+    return applyAndClose({ kind: 'update', id, text: text.trim(), baseText: entry.text });
   }
 
   return (
