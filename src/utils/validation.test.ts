@@ -30,3 +30,7 @@ test.each(['', 'ana', 'ana@', 'ana@example', 'ana moreno@example.com'])(
     expect(emailSchema.safeParse(text).success).toBe(false);
   },
 );
+
+test('an email with an accent is refused with the reason', () => {
+  expect(emailSchema.safeParse('josé@example.com').error.issues[0].message).toMatch(/accents/);
+});

@@ -25,9 +25,14 @@ const EMAIL_PATTERN = new RegExp(
 );
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
+export const NON_ASCII_EMAIL_MESSAGE =
+  'Tercet can’t send mail to an address with accents or non-Latin letters.';
+export const ASCII_PATTERN = /^[ -~]*$/;
+
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(254, INVALID_EMAIL_MESSAGE)
+  .regex(ASCII_PATTERN, NON_ASCII_EMAIL_MESSAGE)
   .regex(EMAIL_PATTERN, INVALID_EMAIL_MESSAGE);

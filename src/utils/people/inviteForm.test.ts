@@ -14,6 +14,10 @@ test('the error names the invalid address', () => {
   expect(getError('a@example.com luis')).toBe('“luis” isn’t an email address.');
 });
 
+test('an address with an accent is refused with the reason', () => {
+  expect(getError('josé@example.com')).toMatch(/^“josé@example.com”: .* accents/);
+});
+
 test('more than 50 addresses are refused', () => {
   const emails = Array.from({ length: 51 }, (_, index) => `person${index}@example.com`);
 

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import type { InvitationBatch } from '../../api/schema.gen';
 import { joinNames } from '../joinNames';
 import { formatCount } from '../text';
-import { emailSchema } from '../validation';
+import { ASCII_PATTERN, emailSchema, NON_ASCII_EMAIL_MESSAGE } from '../validation';
 
 const MAX_EMAIL_COUNT = 50;
 
@@ -22,13 +22,19 @@ function findInvalidEmail(emails: string[]): string | undefined {
   return emails.find((email) => !emailSchema.safeParse(email).success);
 }
 
+function describeInvalidEmail(email: string): string {
+  return email.includes('@') && !ASCII_PATTERN.test(email)
+    ? `“${email}”: ${NON_ASCII_EMAIL_MESSAGE}`
+    : `“${email}” isn’t an email address.`;
+}
+
 const emailListSchema = z
   .array(z.string())
   .min(1, 'Enter at least one email address.')
   .max(MAX_EMAIL_COUNT, `Invite up to ${MAX_EMAIL_COUNT} people at a time.`)
   .refine(
     (emails) => !findInvalidEmail(emails),
-    (emails) => ({ message: `“${findInvalidEmail(emails)}” isn’t an email address.` }),
+    (emails) => ({ message: describeInvalidEmail(findInvalidEmail(emails) ?? '') }),
   );
 
 export const inviteFormSchema = z.object({
