@@ -98,6 +98,17 @@ func TestCodeRequestsAreLimitedPerEmailUntilRetryAfter(t *testing.T) {
 	requestCode(t, server, "ana@example.com").RequireSuccess(t)
 }
 
+func TestCodeRequestsAreLimitedToTwentyPerDay(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	for range 20 {
+		server.RequestCode(t, "ana@example.com")
+		server.Clock.Advance(15 * time.Minute)
+	}
+
+	requestCode(t, server, "ana@example.com").RequireProblem(t, 429, "rate_limited")
+}
+
 func TestCodeRequestReportsMailOutage(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)

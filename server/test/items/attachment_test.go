@@ -150,6 +150,27 @@ func TestImageHasScaledThumbnail(t *testing.T) {
 	assert.Equal(t, image.Rect(0, 0, 480, 300), thumbnail.Bounds())
 }
 
+func TestTruncatedImageHasNoThumbnail(t *testing.T) {
+	f := newTransparentFixture(t)
+	var content bytes.Buffer
+	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 960, 600))))
+	attached := uploadFile(t, f.owner, f.owner.CreateItem(t, f.project), "plan.png", content.Bytes()[:content.Len()/2])
+
+	response := f.owner.Send(t, "GET", getAttachmentPath(attached)+"/thumbnail", nil)
+
+	response.RequireProblem(t, 404, "not_found")
+}
+
+func TestImagePastFiftyMegapixelsHasNoThumbnail(t *testing.T) {
+	f := newTransparentFixture(t)
+	// A GIF header gives the width and the height, here 8,000 each, in little-endian order.
+	header := []byte("GIF89a\x40\x1f\x40\x1f\x00\x00\x00")
+
+	attached := uploadFile(t, f.owner, f.owner.CreateItem(t, f.project), "poster.gif", header)
+
+	assert.False(t, attached.HasThumbnail)
+}
+
 func TestRetriedUploadStoresOneFile(t *testing.T) {
 	f := newTransparentFixture(t)
 	task, key := f.owner.CreateItem(t, f.project), testserver.WithNewIdempotencyKey()

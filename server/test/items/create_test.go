@@ -79,6 +79,16 @@ func TestInvalidItemIsRefusedByField(t *testing.T) {
 	}
 }
 
+func TestInviteeCannotBeAssigned(t *testing.T) {
+	f := newTransparentFixture(t)
+	invitee := f.CreateUser(t)
+	f.owner.Invite(t, f.project, invitee.Email)
+
+	response := f.owner.Send(t, "POST", f.getItemsPath(), JSON{"type": "task", "title": "Book the hall", "assigneeIds": listIDs(invitee)})
+
+	assert.Equal(t, "not_member", response.RequireFieldError(t, "assigneeIds").Code)
+}
+
 func TestStaleAssigneeAndTagAreSkippedAndReported(t *testing.T) {
 	f := newTransparentFixture(t)
 	tag := f.owner.CreateTag(t, f.project, "venue")

@@ -80,6 +80,18 @@ func TestPurgeDeletesExpiredItemAndItsFiles(t *testing.T) {
 	assert.Empty(t, f.listMediaFiles(t))
 }
 
+func TestPurgeResetsFeedOfClientThatMissedDeletion(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.owner.CreateItem(t, f.project)
+	cursor := f.contributor.GetProject(t, f.project).ChangeCursor
+	f.owner.DeleteItem(t, task)
+	f.advanceDays(t, 30)
+
+	f.RunJobs(t)
+
+	assert.True(t, f.contributor.ListChanges(t, f.project, cursor).Reset)
+}
+
 func TestProjectPurgeDeletesItemsAndFiles(t *testing.T) {
 	f := newTransparentFixture(t)
 	uploadText(t, f.owner, f.owner.CreateItem(t, f.project, JSON{"assigneeIds": listIDs(f.other)}))

@@ -53,6 +53,18 @@ func TestInvalidReminderIsRefusedByField(t *testing.T) {
 	}
 }
 
+func TestTwentyFirstUnsentReminderIsRefused(t *testing.T) {
+	f := newTransparentFixture(t)
+	task, body := f.owner.CreateItem(t, f.project), JSON{"fireAt": "2027-03-01T13:00:00Z"}
+	for range 20 {
+		createReminder(t, f.owner, task, body)
+	}
+
+	response := f.owner.Send(t, "POST", getRemindersPath(task), body)
+
+	assert.Equal(t, "too_many", response.RequireFieldError(t, "fireAt").Code)
+}
+
 func TestReminderDoesNotFireEarly(t *testing.T) {
 	f := newTransparentFixture(t)
 	createReminder(t, f.owner, f.owner.CreateItem(t, f.project), JSON{"fireAt": "2027-03-01T13:00:00Z"})

@@ -73,3 +73,14 @@ func TestStartAloneIsRefusedForTask(t *testing.T) {
 
 	response.RequireFieldError(t, "startAt")
 }
+
+func TestQueuedTextSurvivesAssigneeWhoWasRemoved(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.owner.CreateItem(t, f.project)
+	f.owner.RemoveMember(t, f.project, f.other)
+
+	updated := f.contributor.UpdateItem(t, task, JSON{"body": "Offline edit", "addAssigneeIds": listIDs(f.other)})
+
+	assert.Equal(t, "Offline edit", updated.Body)
+	assert.Equal(t, new(listIDs(f.other)), updated.SkippedAssigneeIds)
+}

@@ -97,6 +97,19 @@ func TestOverwrittenBodyIsSavedAsConflictComment(t *testing.T) {
 	assert.Equal(t, 1, updated.CommentCount)
 }
 
+func TestOverwrittenTitleIsSavedAsConflictComment(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.owner.CreateItem(t, f.project)
+	f.owner.UpdateItem(t, task, JSON{"title": "Book the barn", "baseTitle": task.Title})
+
+	f.contributor.UpdateItem(t, task, JSON{"title": "Book the marquee", "baseTitle": task.Title})
+
+	comments := f.owner.ListComments(t, task)
+	require.Len(t, comments, 1)
+	assert.Equal(t, new(api.ConflictFieldTitle), comments[0].ConflictField)
+	assert.Equal(t, "Book the barn", comments[0].Text)
+}
+
 func TestIdenticalConcurrentTitlesMakeNoConflict(t *testing.T) {
 	f := newTransparentFixture(t)
 	task := f.owner.CreateItem(t, f.project)

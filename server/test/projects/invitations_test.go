@@ -177,6 +177,24 @@ func TestResendIsLimitedToFiveMailsPerHour(t *testing.T) {
 	assert.Len(t, server.Mail.ListMessages("luis@example.com"), 5)
 }
 
+func TestSenderIsLimitedToThreeHundredInvitationsPerHour(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	owner := server.CreateUser(t)
+	path := testserver.GetProjectPath(owner.CreateProject(t, api.ProjectVisibilityPrivate)) + "/invitations"
+	for range 6 {
+		emails := make([]string, 50)
+		for index := range emails {
+			emails[index] = testserver.CreateEmail()
+		}
+		owner.Send(t, "POST", path+"/batch", testserver.JSON{"emails": emails}).RequireSuccess(t)
+	}
+
+	response := owner.Send(t, "POST", path, testserver.JSON{"email": "luis@example.com"})
+
+	response.RequireProblem(t, 429, "rate_limited")
+}
+
 func TestRevokedInvitationIsNotMailed(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)

@@ -130,3 +130,12 @@ func TestExportSpansBatches(t *testing.T) {
 
 	require.Len(t, export.Items, 501)
 }
+
+func TestExportsAreLimitedToSixtyPerHour(t *testing.T) {
+	f := newFixture(t)
+	for range 60 {
+		downloadText(t, f.owner, f.path+"/export.csv")
+	}
+
+	f.owner.Send(t, "GET", f.path+"/export.json", nil).RequireProblem(t, 429, "rate_limited")
+}
