@@ -23,25 +23,31 @@ export class AlertPresenter {
     await this.push.showAlert(alert);
   }
 
-  /** Makes the system's schedule equal to the future alerts of `schedule`. */
-  async setSchedule(schedule: ScheduledAlert[]): Promise<void> {
-    const upcoming = schedule.filter(
-      ({ alert, timeMs }) => timeMs > Date.now() && !this.log.wasShown(alert.alertId),
-    );
-    const upcomingIds = new Set(upcoming.map(({ alert }) => alert.alertId));
-
+  /** Cancels every scheduled alert that is not among the future alerts of `schedule`. */
+  async cancelOtherAlerts(schedule: ScheduledAlert[]): Promise<void> {
+    const upcomingIds = new Set(this.selectUpcoming(schedule).map(({ alert }) => alert.alertId));
     for (const alertId of this.log.getAlertIds()) {
       if (upcomingIds.has(alertId) || this.log.wasShown(alertId)) continue;
       await this.push.cancelAlert(alertId);
       this.scheduledJsonById.delete(alertId);
       await this.log.setTime(alertId, undefined);
     }
-    for (const { alert, timeMs } of upcoming) {
+  }
+
+  /** Gives the future alerts of `schedule` to the system. */
+  async scheduleAlerts(schedule: ScheduledAlert[]): Promise<void> {
+    for (const { alert, timeMs } of this.selectUpcoming(schedule)) {
       const json = JSON.stringify(alert);
       if (this.scheduledJsonById.get(alert.alertId) === json) continue;
       await this.push.showAlert(alert, new Date(timeMs));
       this.scheduledJsonById.set(alert.alertId, json);
       await this.log.setTime(alert.alertId, timeMs);
     }
+  }
+
+  private selectUpcoming(schedule: ScheduledAlert[]): ScheduledAlert[] {
+    return schedule.filter(
+      ({ alert, timeMs }) => timeMs > Date.now() && !this.log.wasShown(alert.alertId),
+    );
   }
 }

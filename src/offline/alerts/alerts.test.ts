@@ -95,6 +95,19 @@ test('a reminder that rang while the app was closed is not shown again for its l
   expect(push.shownAlerts).toEqual([]);
 });
 
+test('a scheduled reminder survives an offline start with a purged cache', async () => {
+  const { account, alerts, backend, restart, services, getScheduledTimes } = await startDevice();
+  await alerts.stop();
+  await account.close();
+  backend.setOnline(false);
+  services.cacheStorage.entries.clear();
+
+  startAlerts((await restart()).account, services);
+  await runPendingWork();
+
+  expect(getScheduledTimes()).toEqual([reminder.fireAt]);
+});
+
 test('a reminder’s push that comes early replaces the scheduled alert for good', async () => {
   const { account, alerts, push, getScheduledTimes } = await startDevice();
 

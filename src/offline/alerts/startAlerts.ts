@@ -62,9 +62,11 @@ export function startAlerts(
     const { pushEnabled = true, mutedKinds = [] } = settings.getCurrentResult().data ?? {};
     const isGranted = currentPermission === 'granted';
     const isEnabled = isGranted && pushEnabled && !mutedKinds.includes('reminder');
-    await presenter.setSchedule(
-      isEnabled ? getReminderSchedule(account, reminders.getCurrentResult().data ?? []) : [],
-    );
+    const upcoming = reminders.getCurrentResult().data;
+    const schedule = isEnabled ? getReminderSchedule(account, upcoming ?? []) : [];
+    // After a purge of the cache, the reminders are unknown until they are refetched.
+    if (upcoming || !isEnabled) await presenter.cancelOtherAlerts(schedule);
+    await presenter.scheduleAlerts(schedule);
     if (isGranted) void runTask(runRegistration, registerDevice);
   }
 
