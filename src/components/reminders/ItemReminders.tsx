@@ -20,7 +20,7 @@ export function ItemReminders({ item }: { item: Local<Item> }) {
 
   const failureNotice = isOnline
     ? 'Couldn’t load the reminders. Pull down to retry.'
-    : 'Some reminders may not show while you’re offline.';
+    : 'Some reminders may not show offline.';
 
   return (
     <RemindersRow
