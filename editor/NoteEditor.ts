@@ -3,11 +3,13 @@ import { Editor } from '@tiptap/core';
 import type { QuickNoteContent } from '../src/api/schema.gen';
 import { isSameContent, type NoteEdit } from '../src/utils/quickNotes/mergeNoteEdit';
 import { applyRemoteHtml } from './applyRemoteHtml';
-import { createClipboardParser } from './clipboardParser';
 import { createConflictNotice } from './conflictNotice';
 import { createElement } from './dom';
 import { noteExtensions } from './extensions';
 import { createLinkForm, createLinkPreview } from './linkBar';
+import { createClipboardParser } from './paste/clipboardParser';
+import { createPictureNotice } from './paste/pictureNotice';
+import { convertWordLists } from './paste/wordLists';
 import { TitleField } from './TitleField';
 import { createToolbar } from './toolbar';
 
@@ -39,6 +41,7 @@ export class NoteEditor {
         createToolbar(this.editor, linkForm.open),
         linkForm.element,
         createLinkPreview(this.editor, listeners.onOpenLink, linkForm.open),
+        createPictureNotice(this.editor),
       ]),
       createConflictNotice(this.editor),
       createElement('div', { className: 'note-scroller' }, [article]),
@@ -77,6 +80,8 @@ export class NoteEditor {
       extensions: noteExtensions,
       // The share page's Content-Security-Policy forbids inline style sheets.
       injectCSS: false,
+      // The other rules read pasted text as Markdown, and would drop the asterisks of 2 * 3 * 4.
+      enablePasteRules: ['link'],
       onUpdate: ({ transaction }) => {
         // Remote changes and the initial block IDs stay out of the history, and are not edits.
         if (transaction.getMeta('addToHistory') === false) return;
@@ -91,6 +96,7 @@ export class NoteEditor {
           'aria-label': 'Note text',
           'aria-multiline': 'true',
         },
+        transformPastedHTML: convertWordLists,
         clipboardParser: createClipboardParser(editor.schema),
         scrollMargin: 32,
         scrollThreshold: 32,

@@ -22,3 +22,13 @@ export function getElement(selector: string): HTMLElement {
   if (!element) throw new Error(`No element matches ${selector}`);
   return element;
 }
+
+/** Parses `html` into a template, whose content runs no script and loads no image. */
+export function parseInertHtml(html: string): HTMLTemplateElement {
+  return createElement('template', { innerHTML: html });
+}
+
+/** Skips an assignment of the same `text`, which a screen reader would announce again. */
+export function setLiveText(element: HTMLElement, text: string): void {
+  if (element.textContent !== text) element.textContent = text;
+}

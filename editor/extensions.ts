@@ -9,6 +9,7 @@ import { StarterKit } from '@tiptap/starter-kit';
 
 import { CONFLICT_ATTRIBUTE } from '../src/utils/quickNotes/blocks';
 import { isAllowedLinkUrl } from '../src/utils/quickNotes/linkUrls';
+import { createRandomId } from './createRandomId';
 
 // The markup that these extensions produce must equal the server's sanitizer policy. The fixture
 // server/internal/quicknote/testdata/editor-output.html ties the two together.
@@ -61,6 +62,8 @@ const NoteLink = Link.extend({
 
 // The checkbox is part of the editing view only, so stored notes hold no form controls.
 const NoteTaskItem = TaskItem.extend({
+  // The inherited rule reads only the entry's first `div`, and drops the text around it.
+  parseHTML: () => [{ tag: 'li[data-type="taskItem"]', priority: 51 }],
   renderHTML: ({ HTMLAttributes }) => [
     'li',
     mergeAttributes(HTMLAttributes, { 'data-type': 'taskItem' }),
@@ -70,10 +73,6 @@ const NoteTaskItem = TaskItem.extend({
   nested: true,
   a11y: { checkboxLabel: (node) => node.textContent || 'Empty entry' },
 });
-
-function createBlockId(): string {
-  return [...crypto.getRandomValues(new Uint32Array(2))].map((part) => part.toString(36)).join('');
-}
 
 export const noteExtensions: Extensions = [
   // A trailing paragraph added on load would turn viewing a note into an edit.
@@ -90,7 +89,7 @@ export const noteExtensions: Extensions = [
       ...['paragraph', 'heading', 'codeBlock', 'horizontalRule', 'blockquote'],
       ...['bulletList', 'orderedList', 'listItem', 'taskList', 'taskItem'],
     ],
-    generateID: createBlockId,
+    generateID: createRandomId,
     filterTransaction: (transaction) => !transaction.getMeta(REMOTE_CHANGE_KEY),
   }),
 ];

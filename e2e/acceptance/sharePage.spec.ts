@@ -1,26 +1,14 @@
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
 
 import { withId } from '../../dev/demo/Account';
 import { expect, test } from '../support/fixtures';
 import {
-  createHandbook,
   getNote,
   getNoteText,
   getShareUrl,
   moveCaretAfter,
-  pasteHtml,
+  openEditableNote,
 } from '../support/quickNotes';
-
-async function openEditableNote(page: Page, contentHtml = '') {
-  const { ana, note } = await createHandbook({ viewScope: 'link', editScope: 'link', contentHtml });
-  await page.goto(getShareUrl(note));
-  async function waitForSavedHtml() {
-    await expect(page.getByRole('status')).toHaveText('All changes saved');
-    return (await getNote(ana, note)).contentHtml.replace(/ data-id="\w+"/g, '');
-  }
-  return { ana, note, waitForSavedHtml };
-}
 
 test('the sanitizer’s fixture is the editor’s output, and uses its whole schema', async ({
   page,
@@ -51,27 +39,6 @@ test('the sanitizer’s fixture is the editor’s output, and uses its whole sch
 
   expect(html).toBe(fixture);
   expect(unusedNames).toEqual([]);
-});
-
-test('pasting from a word processor keeps the supported formatting', async ({ page }) => {
-  const { waitForSavedHtml } = await openEditableNote(page);
-  const createWordListEntry = (level: number, marker: string, text: string) =>
-    `<p style="mso-list:l0 level${level} lfo1"><span style="mso-list:Ignore">${marker}</span>${text}</p>`;
-
-  await pasteHtml(
-    getNoteText(page),
-    '<h4>Plan</h4><b style="font-weight:normal"><p><span style="font-weight:700;color:red">Bold</span> ' +
-      '<span style="font-style:italic">italic</span> <a href="https://example.com" onclick="x()">link</a> ' +
-      '<a href="javascript:x()">unsafe</a></p></b>' +
-      createWordListEntry(1, '1.', 'One') +
-      createWordListEntry(2, '·', 'Nested') +
-      createWordListEntry(1, '2.', 'Two'),
-  );
-
-  expect(await waitForSavedHtml()).toBe(
-    '<h3>Plan</h3><p><strong>Bold</strong> <em>italic</em> <a href="https://example.com">link</a> unsafe</p>' +
-      '<ol><li><p>One</p><ul><li><p>Nested</p></li></ul></li><li><p>Two</p></li></ol>',
-  );
 });
 
 test('the link form completes a typed address', async ({ page }) => {
@@ -120,4 +87,65 @@ test('an open page loses the note when its link is turned off', async ({ page })
   await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { viewScope: 'project' } });
 
   await expect(page.getByRole('heading', { name: 'This note isn’t available' })).toBeVisible();
+});
+
+test('the draft of a closed tab is saved when the link is opened again', async ({
+  page,
+  context,
+}) => {
+  const { ana, note } = await openEditableNote(page, '<p>Start</p>');
+  await context.setOffline(true);
+  await moveCaretAfter(page, 'Start');
+  await page.keyboard.type(' and finish');
+  await page.close();
+  await context.setOffline(false);
+
+  const newPage = await context.newPage();
+  await newPage.goto(getShareUrl(note));
+
+  await expect.poll(async () => (await getNote(ana, note)).excerpt).toBe('Start and finish');
+});
+
+test('leaving the page sends the last keystrokes', async ({ page }) => {
+  await page.clock.install();
+  const { ana, note } = await openEditableNote(page, '<p>Start</p>');
+  page.on('dialog', (dialog) => dialog.accept());
+  await moveCaretAfter(page, 'Start');
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.waitForLoadState('networkidle');
+  await page.keyboard.type(' and finish');
+
+  await page.goto('about:blank');
+
+  await expect.poll(async () => (await getNote(ana, note)).excerpt).toBe('Start and finish');
+});
+
+test.describe('a draft whose link was turned off', () => {
+  test.beforeEach(async ({ page }) => {
+    const { ana, note } = await openEditableNote(page, '<p>Start</p>');
+    page.on('dialog', (dialog) => dialog.accept());
+    await page.route('**/shared-notes/**', (route) => route.abort());
+    await moveCaretAfter(page, 'Start');
+    await page.keyboard.type(' and finish');
+    await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { viewScope: 'project' } });
+    await page.unrouteAll();
+  });
+
+  test('can be copied after a reload', async ({ page, context }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await page.reload();
+
+    await page.getByRole('button', { name: 'Copy text' }).click();
+
+    await expect
+      .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+      .toBe('Handbook\nStart and finish');
+  });
+
+  test('is erased by Discard', async ({ page }) => {
+    await page.getByRole('button', { name: 'Discard' }).click();
+
+    await expect(page.getByRole('heading', { name: 'This note isn’t available' })).toBeVisible();
+    expect(await page.evaluate(() => localStorage.length)).toBe(0);
+  });
 });

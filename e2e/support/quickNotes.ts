@@ -57,11 +57,27 @@ export async function moveCaretAfter(editor: Page | FrameLocator, text: string) 
   await getNoteText(editor).press('End');
 }
 
-export async function pasteHtml(noteText: Locator, html: string) {
-  await noteText.click();
-  await noteText.evaluate((element, clipboardHtml) => {
-    const clipboardData = new DataTransfer();
-    clipboardData.setData('text/html', clipboardHtml);
-    element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
-  }, html);
+/** Pastes at the caret. `type` is text/html, text/plain, or the media type of a file. */
+export async function pasteContent(noteText: Locator, content: string, type = 'text/html') {
+  await noteText.evaluate(
+    (element, clipboard) => {
+      const clipboardData = new DataTransfer();
+      if (clipboard.type.startsWith('text/'))
+        clipboardData.setData(clipboard.type, clipboard.content);
+      else clipboardData.items.add(new File([clipboard.content], 'file', { type: clipboard.type }));
+      element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
+    },
+    { content, type },
+  );
+}
+
+/** Opens the share page of a new note that anyone with the link can edit. */
+export async function openEditableNote(page: Page, contentHtml = '') {
+  const { ana, note } = await createHandbook({ viewScope: 'link', editScope: 'link', contentHtml });
+  await page.goto(getShareUrl(note));
+  async function waitForSavedHtml() {
+    await expect(page.getByRole('status')).toHaveText('All changes saved');
+    return (await getNote(ana, note)).contentHtml.replace(/ data-id="\w+"/g, '');
+  }
+  return { ana, note, waitForSavedHtml };
 }

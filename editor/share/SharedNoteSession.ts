@@ -41,6 +41,11 @@ export class SharedNoteSession {
     this.unsentEdits = appendEdit(this.unsentEdits, edit);
   }
 
+  discardEdits(): void {
+    this.sentEdit = undefined;
+    this.unsentEdits = [];
+  }
+
   /** Saves the unsaved edits, or fetches other people's. Calls must not overlap. */
   async synchronize(): Promise<void> {
     if (this.canEdit && this.unsavedEdits.length > 0 && !getLimitMessage(this.getContent())) {

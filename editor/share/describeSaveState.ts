@@ -2,9 +2,11 @@ import { getLimitMessage } from '../../src/utils/quickNotes/noteLimits';
 import { hasStatus } from './sharedNoteApi';
 import type { SharedNoteSession } from './SharedNoteSession';
 
-interface SaveState {
+export interface SaveState {
   label: string;
   warning?: string;
+  /** The link no longer allows the unsaved edits. */
+  isRefused?: boolean;
 }
 
 /** Describes `session` to the visitor. `error` is the failure of its last synchronization. */
@@ -15,10 +17,11 @@ export function describeSaveState(session: SharedNoteSession, error: unknown): S
   }
 
   const label = 'Not saved';
-  if (!session.canEdit || hasStatus(error, 404)) {
+  if (error ? hasStatus(error, 404) : !session.canEdit) {
     return {
       label,
-      warning: 'This link no longer allows editing. Copy your changes before you close the page.',
+      warning: 'This link no longer allows editing, so your changes are only in this browser.',
+      isRefused: true,
     };
   }
   const limitMessage = getLimitMessage(session.getContent());

@@ -5,6 +5,8 @@ import type {
 } from '../../src/api/schema.gen';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+/** Browsers refuse a larger request that is to outlive its page. */
+const MAX_KEEPALIVE_BYTES = 64 * 1024;
 
 export class ResponseError extends Error {
   constructor(
@@ -40,11 +42,14 @@ export function createSharedNoteApi(shareToken: string): SharedNoteApi {
   return {
     getNote: () => fetchJson(noteUrl),
     getStatus: () => fetchJson(`${noteUrl}/status`),
-    updateNote: (body) =>
-      fetchJson(noteUrl, {
+    updateNote(request) {
+      const body = new TextEncoder().encode(JSON.stringify(request));
+      return fetchJson(noteUrl, {
         method: 'PATCH',
         headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify(body),
-      }),
+        body,
+        keepalive: body.length <= MAX_KEEPALIVE_BYTES,
+      });
+    },
   };
 }

@@ -1,67 +1,87 @@
 import type { SharedNote } from '../../src/api/schema.gen';
-import { createElement, getElement } from '../dom';
+import type { NoteEdit } from '../../src/utils/quickNotes/mergeNoteEdit';
+import { formatNoteText, getNoteTitle } from '../../src/utils/quickNotes/noteLabels';
+import { getElement, setLiveText } from '../dom';
 import { NoteEditor } from '../NoteEditor';
 import { describeSaveState } from './describeSaveState';
-import { loadDraft, storeDraft } from './draftStorage';
+import { claimDrafts, storeDraft } from './draftStorage';
+import { SaveWarning } from './SaveWarning';
 import { createSharedNoteApi, hasStatus, ResponseError } from './sharedNoteApi';
 import { SharedNoteSession } from './SharedNoteSession';
 
 const SYNCHRONIZE_INTERVAL_MS = 1500;
 
+/** The page of a link that no longer works has no note, but still shows the visitor's draft. */
+function readNote([firstEdit]: NoteEdit[]): SharedNote | undefined {
+  const noteJson = document.querySelector('#note-data')?.textContent;
+  if (noteJson) return JSON.parse(noteJson);
+  return firstEdit && { ...firstEdit.base, version: 0, canEdit: false };
+}
+
 /** Replaces the server-rendered note with the editor, and keeps it in step with the server. */
 export function startSharePage(): void {
-  const main = getElement('main');
-  const note: SharedNote = JSON.parse(getElement('#note-data').textContent);
+  const draft = claimDrafts();
+  const note = readNote(draft);
+  if (!note) return;
+
   const api = createSharedNoteApi(location.pathname.split('/').at(-1) ?? '');
-  const session = new SharedNoteSession(api, note, loadDraft());
+  const session = new SharedNoteSession(api, note, draft);
   const hasUnsavedEdits = () => session.unsavedEdits.length > 0;
   let lastError: unknown;
+  let isSynchronizing = false;
+  let timer: number | undefined;
 
   const status = getElement('.save-status');
-  const warning = createElement('div', { className: 'notice notice-error', role: 'alert' });
+  const warning = new SaveWarning(
+    () => formatNoteText(session.getContent()),
+    () => {
+      session.discardEdits();
+      render();
+    },
+  );
   const editor = new NoteEditor({
     onEdit: (edit) => {
       session.addEdit(edit);
-      renderSaveState();
+      updateSaveState();
     },
     onOpenLink: (url) => window.open(url, '_blank', 'noopener,noreferrer'),
   });
 
-  function renderSaveState(): void {
-    const { label, warning: message = '' } = describeSaveState(session, lastError);
-    // Screen readers announce every assignment to a live region.
-    if (status.textContent !== label) status.textContent = label;
-    if (warning.textContent !== message) warning.textContent = message;
-    warning.hidden = message === '';
+  function updateSaveState(): void {
+    storeDraft(session.unsavedEdits);
+    const saveState = describeSaveState(session, lastError);
+    setLiveText(status, saveState.label);
+    warning.show(saveState);
   }
 
   function render(): void {
     const content = session.getContent();
     editor.showContent(content);
     editor.setEditable(session.canEdit && !hasStatus(lastError, 404));
-    document.title = `${content.title || 'Untitled note'} · Tercet`;
-    renderSaveState();
+    document.title = `${getNoteTitle(content)} · Tercet`;
+    updateSaveState();
   }
 
   async function synchronize(): Promise<void> {
-    if (!document.hidden || hasUnsavedEdits()) {
-      lastError = await session.synchronize().catch((error: unknown) => error);
-      // The server answers the reload with its page for a link that no longer works.
-      if (hasStatus(lastError, 404) && !hasUnsavedEdits()) return location.reload();
-      storeDraft(session.unsavedEdits);
-      render();
-    }
+    if (isSynchronizing || (document.hidden && !hasUnsavedEdits())) return;
+    window.clearTimeout(timer);
+    isSynchronizing = true;
+    lastError = await session.synchronize().catch((error: unknown) => error);
+    isSynchronizing = false;
+    // The server answers the reload with its page for a link that no longer works.
+    if (hasStatus(lastError, 404) && !hasUnsavedEdits()) return location.reload();
+    render();
     const retryAfterMs = lastError instanceof ResponseError ? lastError.retryAfterMs : 0;
-    setTimeout(synchronize, retryAfterMs || SYNCHRONIZE_INTERVAL_MS);
+    timer = window.setTimeout(synchronize, retryAfterMs || SYNCHRONIZE_INTERVAL_MS);
   }
 
   window.addEventListener('beforeunload', (event) => {
     if (hasUnsavedEdits()) event.preventDefault();
   });
-  // A phone may discard a hidden page without `beforeunload`. A reload also hides the page first.
-  document.addEventListener('visibilitychange', () => storeDraft(session.unsavedEdits));
+  // Saves before a phone suspends or closes the hidden page, and resumes polling on return.
+  document.addEventListener('visibilitychange', synchronize);
 
   render();
-  main.replaceChildren(warning, editor.element);
-  setTimeout(synchronize, SYNCHRONIZE_INTERVAL_MS);
+  getElement('main').replaceChildren(warning.element, editor.element);
+  void synchronize();
 }

@@ -16,12 +16,8 @@
   padding: 16px 16px 0;
 }
 
-.app-page .note-controls {
+.app-page .note:not(.read-only) .note-controls {
   display: flex;
   flex-direction: column-reverse;
   order: 1;
-}
-
-.app-page .read-only .note-controls {
-  display: none;
 }

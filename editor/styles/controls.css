@@ -95,6 +95,8 @@
 
 .notice {
   display: flex;
+  flex-wrap: wrap;
+  justify-content: flex-end;
   align-items: center;
   padding: 4px 4px 4px 16px;
   background: var(--warning);
@@ -105,11 +107,11 @@
 }
 
 .notice p {
-  flex: 1;
+  flex: 1 1 12em;
   margin: 4px 0;
 }
 
 .notice-error {
-  padding: 12px 16px;
+  padding-block: 8px;
   background: var(--danger);
 }

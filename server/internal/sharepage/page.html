@@ -31,9 +31,8 @@
       <div class="note-content">{{.ContentHTML}}</div>
     </article>
   </main>
-  <footer>Anyone with this link can read this note.</footer>
+  <footer>Anyone with this link can {{if .Note.CanEdit}}read and edit{{else}}read{{end}} this note.</footer>
   <script id="note-data" type="application/json">{{.Note}}</script>
-  <script src="..{{.ScriptPath}}" defer></script>
   {{- else}}
   <main>
     <div class="page-message">
@@ -43,5 +42,6 @@
     </div>
   </main>
   {{- end}}
+  <script src="..{{.ScriptPath}}" defer></script>
 </body>
 </html>

@@ -1,7 +1,13 @@
-import type { QuickNoteSummary, UserSummary } from '../../api/schema.gen';
+import type { QuickNoteContent, QuickNoteSummary, UserSummary } from '../../api/schema.gen';
+import { extractPlainText } from './noteHtml';
 
 export function getNoteTitle({ title }: { title: string }): string {
   return title.trim() || 'Untitled note';
+}
+
+/** Returns the title and the text without markup. */
+export function formatNoteText({ title, contentHtml }: QuickNoteContent): string {
+  return `${title}\n${extractPlainText(contentHtml)}`.trim();
 }
 
 /** Says who can see a note. */
