@@ -8,6 +8,7 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Button, ErrorState, Header, Screen, Text } from '../../components/ui';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import { useNoteVersion } from '../../hooks/quickNotes/useNoteVersions';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { showSnackbar } from '../../stores/snackbar';
 import { createThemedStyles, spacing } from '../../theme';
@@ -19,6 +20,7 @@ export function QuickNoteVersionScreen({ navigation, route }: ScreenProps<'Quick
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dateContext = useDateContext();
+  const isOnline = useIsOnline();
   const { content, restoreVersion, isRestoring, error, refresh } = useNoteVersion(noteId, version);
 
   async function restoreAndReturn() {
@@ -39,11 +41,14 @@ export function QuickNoteVersionScreen({ navigation, route }: ScreenProps<'Quick
           <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
             <Button
               label="Restore this version"
+              disabled={!isOnline}
               loading={isRestoring}
               onPress={() => runReportingErrors(restoreAndReturn())}
             />
             <Text variant="metadata" color="textSecondary" align="center">
-              The current text stays in the history.
+              {isOnline
+                ? 'The current text stays in the history.'
+                : 'Restoring needs a connection.'}
             </Text>
           </View>
         </>
