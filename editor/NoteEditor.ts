@@ -29,7 +29,7 @@ export class NoteEditor {
   constructor(private readonly listeners: NoteEditorListeners) {
     this.titleField = new TitleField(
       () => this.reportEdit({ title: this.titleField.getValue() }),
-      () => this.editor.chain().setTextSelection(1).run() && this.editor.view.focus(),
+      () => this.focusTextStart(),
     );
     const article = createElement('article', {}, [this.titleField.element]);
     article.addEventListener('click', (event) => this.openClickedLink(event));
@@ -103,6 +103,12 @@ export class NoteEditor {
       },
     });
     return editor;
+  }
+
+  private focusTextStart(): void {
+    this.editor.commands.focus('start');
+    // The command focuses on the next frame, which would leave a fast keystroke in the title.
+    this.editor.view.focus();
   }
 
   private reportEdit(change: Partial<QuickNoteContent>): void {

@@ -46,3 +46,12 @@ export function serveQuickNotes(backend, initialNotes) {
   });
   return notes;
 }
+
+/** Tells the app, through the socket and the change feed, that the project's notes changed. */
+export function announceNoteChange(backend) {
+  backend.on('GET /projects/{id}/changes', (_, listChanges) => ({
+    ...listChanges(),
+    changedResources: ['quickNotes'],
+  }));
+  backend.sendLiveMessage({ type: 'projectChanged', projectId: DEFAULT_PROJECT_ID });
+}

@@ -148,7 +148,7 @@ test('a member restores the text that a visitor erased', async ({ openPhone, pag
   await expect(getNoteText(visitor)).toContainText('Arrive by eight.');
 });
 
-test('a note is tagged and deleted from its menu', async ({ openPhone }) => {
+test('a note is tagged from its menu', async ({ openPhone }) => {
   const { ana, project, note } = await createHandbook({});
   const tag = await ana.createTag(project, 'venue');
   const phone = await openPhone(ana);
@@ -159,10 +159,19 @@ test('a note is tagged and deleted from its menu', async ({ openPhone }) => {
   await phone.getByRole('button', { name: 'Tags' }).click();
   await phone.getByRole('checkbox', { name: 'venue' }).click();
   await phone.getByRole('button', { name: 'Done' }).click();
+
   await expect.poll(async () => (await getNote(ana, note)).tagIds).toEqual([tag.id]);
+});
+
+test('a note is deleted from its menu', async ({ openPhone }) => {
+  const { ana } = await createHandbook({});
+  const phone = await openPhone(ana);
+  await openNoteList(phone);
+  await openNote(phone);
 
   await phone.getByRole('button', { name: 'More' }).click();
   await phone.getByRole('button', { name: 'Delete note' }).click();
   await phone.getByRole('button', { name: 'Delete', exact: true }).click();
+
   await expect(phone.getByText('No quick notes yet')).toBeVisible();
 });

@@ -52,6 +52,15 @@ test('the link form completes a typed address', async ({ page }) => {
   expect(await waitForSavedHtml()).toBe('<p><a href="https://example.com/map">Map</a></p>');
 });
 
+test('Enter in the title moves to the start of a leading list', async ({ page }) => {
+  const { waitForSavedHtml } = await openEditableNote(page, '<ul><li><p>Tent</p></li></ul>');
+
+  await page.getByRole('textbox', { name: 'Title' }).press('Enter');
+  await page.keyboard.type('Big ');
+
+  expect(await waitForSavedHtml()).toBe('<ul><li><p>Big Tent</p></li></ul>');
+});
+
 test('undo takes back one’s own typing, and not what arrived meanwhile', async ({ page }) => {
   const { ana, note, waitForSavedHtml } = await openEditableNote(page, '<p>Mine</p>');
   await moveCaretAfter(page, 'Mine');
@@ -107,12 +116,13 @@ test('the draft of a closed tab is saved when the link is opened again', async (
 });
 
 test('leaving the page sends the last keystrokes', async ({ page }) => {
-  await page.clock.install();
+  // Without timers there is no autosave.
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(60_000);
   const { ana, note } = await openEditableNote(page, '<p>Start</p>');
+  await page.waitForLoadState('networkidle');
   page.on('dialog', (dialog) => dialog.accept());
   await moveCaretAfter(page, 'Start');
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await page.waitForLoadState('networkidle');
   await page.keyboard.type(' and finish');
 
   await page.goto('about:blank');

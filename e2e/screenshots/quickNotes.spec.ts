@@ -13,6 +13,7 @@ import {
   moveCaretAfter,
   openNote,
   openNoteList,
+  pasteContent,
 } from '../support/quickNotes';
 import { holdRequests } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
@@ -104,6 +105,9 @@ test('list, editor, sharing and history', async ({ openPhone }) => {
   await captureScreen(phone, 'quickNotes/history');
   await phone.getByRole('button', { name: 'By you' }).last().click();
   await captureScreen(phone, 'quickNotes/version');
+  await phone.context().setOffline(true);
+  await captureScreen(phone, 'quickNotes/version-offline');
+  await phone.context().setOffline(false);
   await pressButton('Back');
   await pressButton('Back');
 
@@ -133,6 +137,15 @@ test('loading, error, empty and over the limit', async ({ openPhone }) => {
 
   await phone.getByRole('button', { name: 'New quick note' }).click();
   await captureScreen(phone, 'quickNotes/editor-new');
+  await pasteContent(
+    getNoteText(getEditorFrame(phone)),
+    '<img alt="Site map"><table><tr><th>Stall</th><th>Power</th><th>Cost</th></tr>' +
+      '<tr><td>Books</td><td>No</td><td>25</td></tr><tr><td>Coffee</td><td>Yes</td><td>40</td></tr></table>',
+  );
+  await captureScreen(phone, 'quickNotes/editor-pasted');
+  await phone.getByRole('button', { name: 'Share', exact: true }).click();
+  await captureScreen(phone, 'quickNotes/sharing-small');
+  await phone.getByRole('button', { name: 'Close' }).first().dispatchEvent('click');
   await getEditorFrame(phone)
     .getByRole('textbox', { name: 'Title' })
     .fill('A long title '.repeat(16));
@@ -141,7 +154,7 @@ test('loading, error, empty and over the limit', async ({ openPhone }) => {
 });
 
 test('share page', async ({ page, browser }) => {
-  const { note } = await createHandbook({ ...handbook, editScope: 'link' });
+  const { ana, note } = await createHandbook({ ...handbook, editScope: 'link' });
   await page.goto(getShareUrl(note));
   await captureScreen(page, 'quickNotes/share-page');
   await page.setViewportSize({ width: 1200, height: 800 });
@@ -157,4 +170,10 @@ test('share page', async ({ page, browser }) => {
   await scriptlessPage.goto(`${getServerUrl()}/n/unknown`);
   await captureScreen(scriptlessPage, 'quickNotes/share-page-bad-link');
   await scriptlessPage.close();
+
+  await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { viewScope: 'project' } });
+  await page.unrouteAll();
+  await page.setViewportSize({ width: 360, height: 640 });
+  await expect(page.getByRole('button', { name: 'Copy text' })).toBeVisible();
+  await captureScreen(page, 'quickNotes/share-page-link-off');
 });

@@ -66,14 +66,21 @@ func TestRemovedContributorIsNotListedAfterRejoining(t *testing.T) {
 	assert.Empty(t, f.listed.ListQuickNotes(t, f.project))
 }
 
-func TestRemovalResetsLinksOnlyWhenAsked(t *testing.T) {
+func TestRemovalKeepsLinksByDefault(t *testing.T) {
 	f := newFixture(t)
 	note := f.createNote(t, "link", "owner")
 
 	f.projectOwner.RemoveMember(t, f.project, f.listed)
+
 	assert.Equal(t, http.StatusOK, f.getLinkStatus(t, note))
+}
+
+func TestRemovalResetsLinksWhenAsked(t *testing.T) {
+	f := newFixture(t)
+	note := f.createNote(t, "link", "owner")
 
 	f.projectOwner.Send(t, http.MethodDelete, testserver.GetMemberPath(f.project, f.member)+"?resetNoteLinks=true", nil).RequireSuccess(t)
+
 	assert.Equal(t, http.StatusNotFound, f.getLinkStatus(t, note))
 }
 

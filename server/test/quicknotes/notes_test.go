@@ -125,12 +125,18 @@ func TestListFiltersByTag(t *testing.T) {
 	assert.Equal(t, tagged.ID, page.Data[0].ID)
 }
 
-func TestAnotherProjectsTagOrUserIsRefused(t *testing.T) {
+func TestAnotherProjectsTagIsRefused(t *testing.T) {
 	f := newFixture(t)
 	note := f.createNote(t, "project", "owner")
 	foreignTag := f.author.CreateTag(t, f.author.CreateProject(t, api.ProjectVisibilityPrivate), "venue")
 
 	sendPatch(t, f.author, note, JSON{"addTagIds": []any{foreignTag.ID}}).RequireFieldError(t, "tagIds")
+}
+
+func TestNonMemberIsRefusedAsContributor(t *testing.T) {
+	f := newFixture(t)
+	note := f.createNote(t, "project", "owner")
+
 	sendPatch(t, f.author, note, JSON{"editorIds": []any{f.server.CreateUser(t).ID}}).RequireFieldError(t, "editorIds")
 }
 

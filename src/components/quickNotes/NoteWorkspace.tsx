@@ -12,8 +12,7 @@ import type { Local } from '../../offline/types';
 import { confirmAction } from '../../stores/confirmation';
 import { createThemedStyles, spacing } from '../../theme';
 import { copyText } from '../../utils/copyText';
-import { extractPlainText } from '../../utils/quickNotes/noteHtml';
-import { getNoteTitle } from '../../utils/quickNotes/noteLabels';
+import { formatNoteText, getNoteTitle } from '../../utils/quickNotes/noteLabels';
 import { runReportingErrors } from '../../utils/runReportingErrors';
 import { TagSheet } from '../items/pickers/TagSheet';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -40,8 +39,8 @@ export function NoteWorkspace({ note, actions, autoFocus }: NoteWorkspaceProps) 
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const editor = useRef<NoteEditorHandle>(null);
   const [openSheet, setOpenSheet] = useState<SheetName>();
-  const draft = useNoteDraft(actions.saveEdit);
-  const allowLeaving = useUnsavedChangesGuard(draft.errorMessage !== undefined);
+  const draft = useNoteDraft(note, actions.saveEdit);
+  const allowLeaving = useUnsavedChangesGuard(draft.errorMessage !== undefined, draft.discard);
 
   const getContent = () => draft.getState().content ?? note;
   const closeSheet = () => setOpenSheet(undefined);
@@ -49,11 +48,6 @@ export function NoteWorkspace({ note, actions, autoFocus }: NoteWorkspaceProps) 
   function showSheet(name: SheetName) {
     editor.current?.blur();
     setOpenSheet(name);
-  }
-
-  function copyContent() {
-    const { title, contentHtml } = getContent();
-    return copyText(`${title}\n${extractPlainText(contentHtml)}`);
   }
 
   async function confirmDelete() {
@@ -95,7 +89,7 @@ export function NoteWorkspace({ note, actions, autoFocus }: NoteWorkspaceProps) 
           color="danger"
           icon="warning"
           message={draft.errorMessage}
-          action={{ label: 'Copy text', onPress: copyContent }}
+          action={{ label: 'Copy text', onPress: () => copyText(formatNoteText(getContent())) }}
         />
       ) : (
         <SyncBanner />

@@ -8,6 +8,9 @@ import { formatTimeAgo } from '../../utils/dates';
 import { Card, Icon, Text, TextButton, type IconName } from '../ui';
 import type { LabeledAction } from '../ui/SectionHeader';
 
+/** More than six lines hold. A quick note's draft can exceed a mebibyte, which is slow to lay out. */
+const PREVIEW_LENGTH = 1000;
+
 interface ChangeCardProps extends PropsWithChildren {
   icon: { name: IconName; color: ColorName };
   summary: string;
@@ -46,7 +49,7 @@ export function ChangeCard({
         {!!copyableText && (
           <View style={styles.typedText}>
             <Text variant="secondary" numberOfLines={6} selectable>
-              {copyableText}
+              {copyableText.slice(0, PREVIEW_LENGTH)}
             </Text>
           </View>
         )}

@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { getRows } from '../../offline/queryRows';
 import { getQuickNoteKey } from '../../offline/quickNoteQueries';
@@ -22,9 +23,11 @@ export function useNoteVersions(projectId: string, id: string) {
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
   });
+  // The list asks for the next page again whenever this array changes identity.
+  const versions = useMemo(() => getRows(query.data), [query.data]);
 
   return {
-    versions: getRows(query.data),
+    versions,
     fetchNextPage(): void {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
     },

@@ -19,15 +19,11 @@ function hasContent(note: Local<CachedQuickNote>): note is Local<QuickNote> {
 export function useQuickNote(projectId: string, id: string, isEnabled = true) {
   const account = useAccount();
   const isUnsynced = useIsUnsynced(id);
-  const query = useQuery({
-    ...getQuickNoteOptions(account, { id, projectId }),
-    enabled: isEnabled && !isUnsynced,
-  });
+  const options = getQuickNoteOptions(account, { id, projectId });
+  const query = useQuery({ ...options, enabled: isEnabled && !isUnsynced });
   // The observer reports new data a tick after the queue drops the saved entry. Reading the cache
   // directly keeps that render from showing the text as it was before the save.
-  const storedNote = account.queryClient.getQueryData(
-    getQuickNoteOptions(account, { id, projectId }).queryKey,
-  );
+  const storedNote = account.queryClient.getQueryData(options.queryKey);
   const storedNotes = useMemo(() => (storedNote ? [storedNote] : []), [storedNote]);
   const note = usePendingRows<CachedQuickNote>(quickNoteMutations, storedNotes, { id }).find(
     hasContent,

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProject, buildTag, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createFakeBackend } from '../../../test/fakeBackend';
-import { buildQuickNote, serveQuickNotes } from '../../../test/fakeQuickNotes';
+import { announceNoteChange, buildQuickNote, serveQuickNotes } from '../../../test/fakeQuickNotes';
 import { pressControl } from '../../../test/interactions';
 import { waitForRequest } from '../../../test/itemScreens';
+import { replaceNoteText } from '../../../test/noteEditor';
 import { renderScreen } from '../../../test/renderScreen';
 import { extractPlainText } from '../../utils/quickNotes/noteHtml';
 import { QuickNoteEditorScreen } from './QuickNoteEditorScreen';
@@ -28,17 +29,11 @@ async function renderEditor(initialNotes = [buildQuickNote()], params = {}) {
   return { backend, notes, getStoredText, ...rendered };
 }
 
-async function replaceText(text, replacement) {
-  const field = await screen.findByLabelText('Note text');
-  await waitFor(() => expect(field).toBeEnabled());
-  fireEvent.changeText(field, field.props.value.replace(text, replacement));
-}
-
 test('an offline edit that meets a newer version is merged and resent', async () => {
   const { backend, notes, getStoredText } = await renderEditor();
   await screen.findByLabelText('Note text');
   act(() => backend.setOnline(false));
-  await replaceText('First', 'First, mine');
+  await replaceNoteText('First', 'First, mine');
   await screen.findByText('Saved on this phone');
   const note = notes.get('note-1');
   const contentHtml = note.contentHtml.replace('Second', 'Second, theirs');
@@ -53,7 +48,7 @@ test('an offline edit that meets a newer version is merged and resent', async ()
 
 test('typing just before leaving is saved', async () => {
   const { getStoredText } = await renderEditor();
-  await replaceText('First', 'Last words');
+  await replaceNoteText('First', 'Last words');
 
   await pressControl('Back');
 
@@ -63,7 +58,7 @@ test('typing just before leaving is saved', async () => {
 test('a draft past the limit is kept, explained and guarded', async () => {
   const { backend } = await renderEditor();
 
-  await replaceText('First', 'x'.repeat(1024 * 1024));
+  await replaceNoteText('First', 'x'.repeat(1024 * 1024));
   await screen.findByText(/too long to save/);
   await pressControl('Back');
 
@@ -76,7 +71,7 @@ test('a draft past the limit is kept, explained and guarded', async () => {
 test('a draft past the limit is reported before the next autosave', async () => {
   await renderEditor();
 
-  await replaceText('First', 'x'.repeat(1024 * 1024));
+  await replaceNoteText('First', 'x'.repeat(1024 * 1024));
 
   expect(screen.getByText(/too long to save/)).toBeOnTheScreen();
 });
@@ -87,11 +82,7 @@ test('a tag added by someone else while the picker is open is not removed', asyn
   await pressControl('Tags');
   await pressControl('venue', 'checkbox');
   notes.set('note-1', buildQuickNote({ tagIds: [foodTag.id] }));
-  backend.on('GET /projects/{id}/changes', (_, listChanges) => ({
-    ...listChanges(),
-    changedResources: ['quickNotes'],
-  }));
-  act(() => backend.sendLiveMessage({ type: 'projectChanged', projectId: DEFAULT_PROJECT_ID }));
+  act(() => announceNoteChange(backend));
   await waitFor(() =>
     expect(screen.getAllByText('food', { includeHiddenElements: true })).toHaveLength(2),
   );
@@ -107,7 +98,7 @@ test('a new note is created by its first edit, and not by opening it', async () 
   await screen.findByText('New note');
   expect(notes.size).toBe(0);
 
-  await replaceText('', '<p data-id="a">Hello</p>');
+  await replaceNoteText('', '<p data-id="a">Hello</p>');
 
   await waitFor(() => expect(getStoredText()).toBe('Hello'));
 });
