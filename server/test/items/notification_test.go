@@ -77,6 +77,17 @@ func TestInvitationAlertsExistingUser(t *testing.T) {
 	assert.Equal(t, f.project.Name, inbox[0].ProjectName)
 }
 
+func TestPurgedProjectLeavesNoInvitationAlert(t *testing.T) {
+	f := newPrivateFixture(t)
+	f.owner.Invite(t, f.project, f.CreateUser(t).Email)
+	f.owner.DeleteProject(t, f.project)
+	f.Clock.Advance(30 * 24 * time.Hour)
+
+	f.RunJobs(t)
+
+	assert.Zero(t, f.CountRows(t, "notifications"))
+}
+
 func TestInboxHidesItemAfterAccessIsLost(t *testing.T) {
 	f := newPrivateFixture(t)
 	task := f.owner.CreateItem(t, f.project, JSON{"assigneeIds": listIDs(f.contributor)})
