@@ -19,6 +19,8 @@ const (
 	publishBufferSize = 16384
 	publishBatchSize  = 500
 	publishTimeout    = time.Second
+	// publishDelay lets the events of many requests share one message.
+	publishDelay = 10 * time.Millisecond
 )
 
 // event is addressed to the members of ProjectID, or else to UserID.
@@ -120,6 +122,9 @@ func (b *Broker) sendBatches(ctx context.Context) {
 				b.logger.Warn("live updates cannot reach other processes", "error", err)
 			}
 			wasFailing = err != nil
+			if len(events) < publishBatchSize {
+				time.Sleep(publishDelay)
+			}
 		}
 	}
 }
