@@ -53,9 +53,19 @@ func (s *Service) List(ctx context.Context, actor access.Actor, itemID uuid.UUID
 // ListUpcoming returns the unsent reminders that would alert actor, soonest first.
 func (s *Service) ListUpcoming(ctx context.Context, actor access.Actor, cursor *string) (api.ReminderPage, error) {
 	query := queryReminders(s.platform.DB.WithContext(ctx)).
-		Where("NOT reminders.sent").Where(canFireSQL).Where("? = ANY("+recipientsSQL+")", actor.ID).
+		Where(buildUnsentCandidatesCondition(actor.ID)).
+		Where(canFireSQL).Where("? = ANY("+recipientsSQL+")", actor.ID).
 		Where(access.BuildVisibleItemsCondition(actor.ID))
 	return listPage(query, cursor)
+}
+
+// buildUnsentCandidatesCondition selects the unsent reminders that userID set, or whose item they
+// are assigned to. recipientsSQL has no index, so without this a query reads every user's reminders.
+func buildUnsentCandidatesCondition(userID uuid.UUID) clause.Expr {
+	return gorm.Expr(`reminders.id = ANY(ARRAY(
+		SELECT id FROM reminders WHERE user_id = ? AND NOT sent
+		UNION SELECT id FROM item_assignees JOIN reminders USING (item_id) WHERE item_assignees.user_id = ? AND NOT sent))`,
+		userID, userID)
 }
 
 func listPage(query *gorm.DB, cursor *string) (api.ReminderPage, error) {
