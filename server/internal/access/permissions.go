@@ -4,6 +4,8 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
@@ -44,6 +46,20 @@ func (m Member) RequireItemDeletion(creatorID uuid.UUID) error {
 	return require(m.IsOwner() || m.UserID == creatorID, "only its creator or the project owner may delete or restore an item")
 }
 
+// DeletableItems is the condition for the items that pass RequireItemDeletion.
+func (m Member) DeletableItems() clause.Expr {
+	if m.IsOwner() {
+		return m.VisibleItems()
+	}
+	return gorm.Expr("(items.project_id = ? AND items.created_by = ?)", m.ProjectID, m.UserID)
+}
+
+// RequireAttachmentDeletion guards deleting an attachment.
+func (m Member) RequireAttachmentDeletion(uploaderID, itemCreatorID uuid.UUID) error {
+	return require(m.IsOwner() || m.UserID == uploaderID || m.UserID == itemCreatorID,
+		"only its uploader, the item's creator or the project owner may delete an attachment")
+}
+
 // RequireCommentEdit guards editing a comment.
 func (m Member) RequireCommentEdit(authorID uuid.UUID) error {
 	return require(m.UserID == authorID, "only its author may edit a comment")
@@ -64,6 +80,16 @@ func (m Member) RequireIntegrationInstall(provider api.IntegrationProvider) erro
 	permissions := m.Permissions()
 	return require(permissions.CanInstallIntegrations && slices.Contains(permissions.AllowedProviders, provider),
 		"canInstallIntegrations is required for provider "+string(provider))
+}
+
+// SeesIntegration reports whether the member may see, sync and disconnect an integration.
+func (m Member) SeesIntegration(installerID uuid.UUID) bool {
+	return m.IsOwner() || m.UserID == installerID
+}
+
+// RequireIntegrationConfiguration guards browsing the provider account and choosing the target.
+func (a Actor) RequireIntegrationConfiguration(installerID uuid.UUID) error {
+	return require(a.ID == installerID, "only its installer may configure an integration")
 }
 
 func require(isAllowed bool, detail string) error {

@@ -4,23 +4,19 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"tercet/server/internal/api"
-	"tercet/server/internal/apperror"
 )
 
 // BuildVisibleNotesCondition is the condition on the table quick_notes for the notes that a user can view.
 // The project's visibility plays no part, and the project owner has no special right.
 func BuildVisibleNotesCondition(userID uuid.UUID) clause.Expr {
-	return clause.Expr{
-		SQL: `(quick_notes.project_id IN (
-				SELECT memberships.project_id FROM memberships JOIN projects ON projects.id = memberships.project_id
-				WHERE memberships.user_id = ? AND memberships.status = 'active' AND projects.deleted_at IS NULL)
-			AND (quick_notes.view_scope <> 'contributors' OR quick_notes.owner_id = ? OR EXISTS (
-				SELECT FROM quick_note_editors WHERE note_id = quick_notes.id AND user_id = ?)))`,
-		Vars: []any{userID, userID, userID},
-	}
+	return gorm.Expr(`(quick_notes.project_id = ANY(?)
+		AND (quick_notes.view_scope <> 'contributors' OR quick_notes.owner_id = ? OR EXISTS (
+			SELECT FROM quick_note_editors WHERE note_id = quick_notes.id AND user_id = ?)))`,
+		SelectProjectIDs(userID), userID, userID)
 }
 
 // QuickNoteSharing holds the facts of a quick note that permissions depend on. Its methods take a
@@ -55,18 +51,12 @@ func (s QuickNoteSharing) CanSeeShareToken(userID uuid.UUID) bool {
 
 // RequireEdit returns a 403 error unless the user can edit.
 func (s QuickNoteSharing) RequireEdit(userID uuid.UUID) error {
-	if !s.CanEdit(userID) {
-		return apperror.PermissionDenied("editScope " + string(s.EditScope) + " does not include this user")
-	}
-	return nil
+	return require(s.CanEdit(userID), "editScope "+string(s.EditScope)+" does not include this user")
 }
 
 // RequireNoteOwner returns a 403 error unless the user owns the note.
 func (s QuickNoteSharing) RequireNoteOwner(userID uuid.UUID) error {
-	if userID != s.OwnerID {
-		return apperror.PermissionDenied("only the note's owner can change its permissions or delete it")
-	}
-	return nil
+	return require(userID == s.OwnerID, "only the note's owner can change its permissions or delete it")
 }
 
 // RequireLinkControl returns a 403 error unless the member can reset or turn off the link.

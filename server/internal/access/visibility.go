@@ -56,6 +56,19 @@ func BuildItemVisibilitySQL(userIDExpression string) string {
 				OR items.created_by = viewer.user_id OR viewer.user_id = ANY(items.assignee_ids)))`
 }
 
+// SelectProjectIDs is the uuid[] of the projects that userID can open.
+func SelectProjectIDs(userID uuid.UUID) clause.Expr {
+	return gorm.Expr(`ARRAY(
+		SELECT memberships.project_id FROM memberships JOIN projects ON projects.id = memberships.project_id
+		WHERE memberships.user_id = ? AND memberships.status = 'active' AND projects.deleted_at IS NULL)`, userID)
+}
+
+// BuildProjectItemsCondition is BuildVisibleItemsCondition for a query that has no other way into
+// the items table. The redundant project condition lets it use the indexes that start with project_id.
+func BuildProjectItemsCondition(userID uuid.UUID) clause.Expr {
+	return gorm.Expr("(items.project_id = ANY(?) AND ?)", SelectProjectIDs(userID), BuildVisibleItemsCondition(userID))
+}
+
 // BuildHiddenItemsCondition matches the items of member's project that some active member cannot see.
 func BuildHiddenItemsCondition(member Member) clause.Expr {
 	if member.Visibility == api.ProjectVisibilityTransparent {
