@@ -10,6 +10,9 @@ import (
 
 func TestIPv6AddressesOfOneSubnetShareSubject(t *testing.T) {
 	assert.Equal(t, ratelimit.GetIPSubject("2001:db8::1"), ratelimit.GetIPSubject("2001:db8::2"))
+}
+
+func TestIPv6AddressesOfDifferentSubnetsHaveDifferentSubjects(t *testing.T) {
 	assert.NotEqual(t, ratelimit.GetIPSubject("2001:db8::1"), ratelimit.GetIPSubject("2001:db8:0:1::1"))
 }
 
