@@ -153,7 +153,7 @@ test('quick add sets the date, repeat, assignee and tag from one line', async ({
   expect(new Date(item!.dueAt!)).toEqual(new Date(getRelativeDate(1, '09:00')));
 });
 
-test('search finds only visible items and comments, also offline', async ({ openPhone }) => {
+test('search finds only visible items and comments', async ({ openPhone }) => {
   const { ana, luis, project } = await createSpringFair();
   const task = await ana.createItem(project, {
     title: 'Print the café menu',
@@ -167,9 +167,22 @@ test('search finds only visible items and comments, also offline', async ({ open
   await searchFor(page, 'menu CAFE');
   await expect(page.getByText('The menu needs cafe prices')).toBeVisible();
   await expect(page.getByText('Secret café menu')).toBeHidden();
+});
 
+test('offline, search finds an item on the phone and says so', async ({ openPhone }) => {
+  const { ana, project } = await createSpringFair();
+  await ana.createItem(project, { title: 'Print the café menu' });
+  const page = await openPhone(ana);
+  await openProject(page, 'Spring Fair');
+  await page.getByText('Print the café menu').waitFor();
+  await page
+    .getByRole('button', { name: /^Search/ })
+    .last()
+    .click();
   await page.context().setOffline(true);
+
   await searchFor(page, 'cafe print');
+
   await expect(page.getByText('Searching this phone only')).toBeVisible();
-  await expect(page.getByText('Print the café menu')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Print the café menu' })).toBeVisible();
 });
