@@ -3,6 +3,11 @@ import { defineConfig } from '@playwright/test';
 import { testTimeZone } from './e2e/support/environment';
 import { findChromium } from './scripts/findChromium';
 
+const screenshotViewports = {
+  'small-phone': { width: 360, height: 640 },
+  'large-phone': { width: 430, height: 932 },
+};
+
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
@@ -25,6 +30,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 240_000 },
+    ...Object.entries(screenshotViewports).map(([name, viewport]) => ({
+      name,
+      testDir: 'e2e/screenshots',
+      timeout: 240_000,
+      use: { viewport },
+    })),
   ],
 });

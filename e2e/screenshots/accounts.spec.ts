@@ -27,8 +27,7 @@ test('sign-in and sign-up', async ({ openPhone }) => {
 
   await enterMailedCode(page, email);
   await pressButton(page, 'Create account');
-  await page.setViewportSize({ width: 360, height: 640 });
-  await captureScreen(page, 'accounts/profile-setup-small');
+  await captureScreen(page, 'accounts/profile-setup');
 });
 
 test('settings', async ({ openPhone }) => {

@@ -37,10 +37,9 @@ test('inbox with alerts', async ({ openPhone }) => {
   await enablePush(page);
   await openTab(page, 'Inbox');
   await captureScreen(page, 'inbox/inbox');
-  await page.setViewportSize({ width: 360, height: 640 });
   await goOffline(page);
   await page.getByRole('button', { name: /assigned you Confirm/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'inbox/inbox-offline-small');
+  await captureScreen(page, 'inbox/inbox-offline');
 });
 
 test('inbox without alerts', async ({ openPhone }) => {

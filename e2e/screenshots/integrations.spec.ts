@@ -94,14 +94,13 @@ test('integrations', async ({ openPhone }) => {
     await captureScreen(page, `integrations/list-${name}`);
   }
 
-  await page.setViewportSize({ width: 360, height: 640 });
   await getProviderCard(page, 'Outlook Calendar')
     .getByRole('button', { name: 'Disconnect' })
     .click();
-  await captureScreen(page, 'integrations/disconnect-small');
+  await captureScreen(page, 'integrations/disconnect');
   await confirmDialog(page, 'Cancel');
   await goOffline(page);
-  await captureScreen(page, 'integrations/list-offline-small');
+  await captureScreen(page, 'integrations/list-offline');
 });
 
 test('target pickers', async ({ openPhone }) => {

@@ -219,7 +219,6 @@ test('extremes', async ({ openPhone }) => {
     tagIds: tags.map(({ id }) => id),
   });
   const page = await openPhone(ana);
-  await page.setViewportSize({ width: 360, height: 640 });
   await openProject(page, 'Spring Fair');
   await getItemRow(page, title).waitFor();
   await capture(page, 'extremes-list');

@@ -4,7 +4,6 @@ import { createUniqueEmail } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { attachFiles, openItem, pdfFile, sendComment } from '../support/items';
 import { openProject, openTab } from '../support/navigation';
-import { LARGE_PHONE, SMALL_PHONE } from '../support/phoneSizes';
 import { closeSheet, getTitleInput, searchFor, typeInQuickAdd } from '../support/planning';
 import { chooseFromProjectMenu, pressButton, signUp } from '../support/projects';
 import { getEditorFrame, getNoteText } from '../support/quickNotes';
@@ -18,20 +17,13 @@ const LONG_TITLE = 'Agree the safety plan with the council, the school and every
   .trim();
 const TASK_TITLE = 'Book the hall';
 
-async function captureSizes(page: Page, name: string) {
-  for (const size of [LARGE_PHONE, SMALL_PHONE]) {
-    await page.setViewportSize(size);
-    await captureScreen(page, `journey/${name}-${size.width}`);
-  }
-}
-
 async function createProject(page: Page) {
   await pressButton(page, 'Create project');
   await page.getByRole('textbox', { name: 'Name' }).fill(PROJECT_NAME);
   await page.getByRole('textbox', { name: 'Description' }).fill('Stalls, permits and volunteers');
-  await captureSizes(page, '02-project-form');
+  await captureScreen(page, 'journey/02-project-form');
   await pressButton(page, 'Save');
-  await captureSizes(page, '03-items-empty');
+  await captureScreen(page, 'journey/03-items-empty');
 }
 
 async function invitePeople(page: Page, emails: string[]) {
@@ -40,7 +32,7 @@ async function invitePeople(page: Page, emails: string[]) {
   await page.getByRole('textbox', { name: 'Email addresses' }).fill(emails.join(', '));
   await pressButton(page, 'Send invitations');
   await expect(page.getByText('Invited', { exact: true })).toHaveCount(emails.length);
-  await captureSizes(page, '04-people-invited');
+  await captureScreen(page, 'journey/04-people-invited');
 }
 
 async function addItems(page: Page) {
@@ -56,7 +48,7 @@ async function addItems(page: Page) {
   await page.getByRole('radio', { name: 'Task' }).click();
   await getTitleInput(page).fill(`${TASK_TITLE} today @Luis #venue`);
   await pressButton(page, 'New tag “venue”');
-  await captureSizes(page, '06-quick-add');
+  await captureScreen(page, 'journey/06-quick-add');
 
   await pressButton(page, 'More details');
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -65,25 +57,25 @@ async function addItems(page: Page) {
   await page.getByRole('textbox', { name: 'New step' }).fill('Compare the rates');
   await pressButton(page, 'Add step');
   await page.getByRole('textbox', { name: 'New step' }).fill('Pay the deposit');
-  await captureSizes(page, '07-editor-new');
+  await captureScreen(page, 'journey/07-editor-new');
   await pressButton(page, 'Save');
   await page.getByText('0/2').waitFor();
-  await captureSizes(page, '08-items');
+  await captureScreen(page, 'journey/08-items');
 }
 
 async function completeTask(page: Page) {
   await openTab(page, 'Inbox');
-  await captureSizes(page, '09-inbox');
+  await captureScreen(page, 'journey/09-inbox');
   await openTab(page, 'Focus');
-  await captureSizes(page, '10-focus');
+  await captureScreen(page, 'journey/10-focus');
   await openItem(page, TASK_TITLE);
-  await captureSizes(page, '11-detail');
+  await captureScreen(page, 'journey/11-detail');
   await pressButton(page, 'Edit');
-  await captureSizes(page, '12-editor-existing');
+  await captureScreen(page, 'journey/12-editor-existing');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Mark complete');
   await sendComment(page, 'Booked. The caretaker has the keys.');
-  await captureSizes(page, '13-thread');
+  await captureScreen(page, 'journey/13-thread');
 }
 
 async function writeHandbook(page: Page) {
@@ -94,23 +86,23 @@ async function writeHandbook(page: Page) {
   await getNoteText(editor).fill('Arrive by 8:00 and sign in at the main gate.');
   await page.getByText('Saved just now').waitFor();
   await pressButton(page, 'Share');
-  await captureSizes(page, '14-sharing');
+  await captureScreen(page, 'journey/14-sharing');
   await closeSheet(page);
   await pressButton(page, 'Back');
-  await captureSizes(page, '15-quick-notes');
+  await captureScreen(page, 'journey/15-quick-notes');
 }
 
 async function reviewProject(page: Page) {
   await openTab(page, 'Calendar');
-  await captureSizes(page, '16-calendar');
+  await captureScreen(page, 'journey/16-calendar');
   await openTab(page, 'People');
-  await captureSizes(page, '17-people');
+  await captureScreen(page, 'journey/17-people');
   await chooseFromProjectMenu(page, 'Integrations');
-  await captureSizes(page, '18-integrations');
+  await captureScreen(page, 'journey/18-integrations');
   await pressButton(page, 'Back');
   await pressButton(page, 'Search');
   await searchFor(page, 'the');
-  await captureSizes(page, '19-search');
+  await captureScreen(page, 'journey/19-search');
 }
 
 test('three people plan a fair, from sign-up to the end', async ({ openPhone }) => {
@@ -118,14 +110,14 @@ test('three people plan a fair, from sign-up to the end', async ({ openPhone }) 
   const [ana, luis, marta] = [await openPhone(), await openPhone(), await openPhone()];
   const [luisEmail, martaEmail] = [createUniqueEmail('luis'), createUniqueEmail('marta')];
 
-  await captureSizes(ana, '01-sign-in');
+  await captureScreen(ana, 'journey/01-sign-in');
   await signUp(ana, createUniqueEmail('ana'), 'Ana Moreno');
   await createProject(ana);
   await invitePeople(ana, [luisEmail, martaEmail]);
 
   await signUp(luis, luisEmail, 'Luis Ortega');
   await signUp(marta, martaEmail, 'Marta Fernández de Córdoba y Villanueva');
-  await captureSizes(marta, '05-invitation');
+  await captureScreen(marta, 'journey/05-invitation');
   await pressButton(luis, 'Accept');
   await pressButton(marta, 'Accept');
   await expect(ana.getByText('Private · 3 people').first()).toBeVisible();
@@ -135,11 +127,11 @@ test('three people plan a fair, from sign-up to the end', async ({ openPhone }) 
   await writeHandbook(ana);
   await reviewProject(ana);
 
-  await captureSizes(marta, '20-projects');
+  await captureScreen(marta, 'journey/20-projects');
   await pressButton(marta, 'Settings');
-  await captureSizes(marta, '21-settings');
+  await captureScreen(marta, 'journey/21-settings');
   await pressButton(marta, 'Back');
   await openProject(marta, PROJECT_NAME);
   await chooseFromProjectMenu(marta, 'Leave project');
-  await captureSizes(marta, '22-leave');
+  await captureScreen(marta, 'journey/22-leave');
 });

@@ -4,7 +4,6 @@ import { createAccount, createDemo, getRelativeDate } from '../support/accounts'
 import { captureAfter } from '../support/captureAfter';
 import { test } from '../support/fixtures';
 import { openProject, openTab } from '../support/navigation';
-import { SMALL_PHONE } from '../support/phoneSizes';
 import { closeSheet, getChip, getTitleInput, searchFor, typeInQuickAdd } from '../support/planning';
 import { pressButton } from '../support/projects';
 import { holdRequests } from '../support/requests';
@@ -36,8 +35,7 @@ test('focus', async ({ openPhone }) => {
   await page.context().setOffline(true);
   await page.getByRole('radio', { name: 'Venue' }).click();
   await page.getByRole('checkbox', { name: 'Complete Confirm the stall layout' }).click();
-  await page.setViewportSize(SMALL_PHONE);
-  await captureAfter(page, /“Venue” hides/, 'focus/filtered-offline-small');
+  await captureAfter(page, /“Venue” hides/, 'focus/filtered-offline');
 });
 
 test('focus without items', async ({ openPhone }) => {
@@ -77,10 +75,9 @@ test('quick add', async ({ openPhone }) => {
   await pressButton(page, 'Date: none');
   await captureAfter(page, /^Added/, 'quick-add/added');
 
-  await page.setViewportSize(SMALL_PHONE);
   await getTitleInput(page).fill(`${LONG_TITLE} too every mon and thu 9am @Luis @Marta #venue`);
   await pressButton(page, 'Add task');
-  await captureScreen(page, 'quick-add/too-long-small');
+  await captureScreen(page, 'quick-add/too-long');
 });
 
 test('calendar', async ({ openPhone }) => {
@@ -103,11 +100,11 @@ test('calendar', async ({ openPhone }) => {
   await page.getByRole('checkbox', { name: 'Show tasks' }).click();
   await page.getByRole('radio', { name: 'Agenda' }).click();
   await captureScreen(page, 'calendar/agenda-with-tasks');
-  await page.getByRole('radio', { name: 'Month' }).click();
-  await page.setViewportSize(SMALL_PHONE);
-  await captureScreen(page, 'calendar/month-small');
-  await pressButton(page, 'Show the whole month');
-  await captureScreen(page, 'calendar/month-small-expanded');
+  if (test.info().project.name === 'small-phone') {
+    await page.getByRole('radio', { name: 'Month' }).click();
+    await pressButton(page, 'Show the whole month');
+    await captureScreen(page, 'calendar/month-expanded');
+  }
 });
 
 test('calendar without items', async ({ openPhone }) => {
@@ -207,7 +204,6 @@ test('search', async ({ openPhone }) => {
   await captureAfter(page, 'Retry', 'search/error');
   await page.unrouteAll();
   await page.context().setOffline(true);
-  await page.setViewportSize(SMALL_PHONE);
   await searchFor(page, 'the');
-  await captureAfter(page, /You’re offline\. Searching/, 'search/offline-small');
+  await captureAfter(page, /You’re offline\. Searching/, 'search/offline');
 });

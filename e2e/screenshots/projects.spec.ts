@@ -83,7 +83,7 @@ test('people, as the owner', async ({ openPhone }) => {
   await captureScreen(page, 'people/removal-sheet');
 });
 
-test('a contributor with long names on a small phone', async ({ openPhone }) => {
+test('a contributor with long names', async ({ openPhone }) => {
   const owner = await createAccount(
     'María de los Ángeles Fernández de Córdoba y Wolfeschlegelsteinhausen',
   );
@@ -93,15 +93,14 @@ test('a contributor with long names on a small phone', async ({ openPhone }) => 
   await owner.invite(project, createUniqueEmail('someone.with.a.very.long.address'));
   await owner.invite(await owner.createProject({ name: 'Choir' }), luis.email);
   const page = await openPhone(luis);
-  await page.setViewportSize({ width: 360, height: 640 });
 
   await expect(page.getByRole('button', { name: 'Accept' })).toBeVisible();
-  await captureScreen(page, 'projects/list-invitation-small');
+  await captureScreen(page, 'projects/list-invitation');
   await openProject(page, name);
   await openTab(page, 'People');
-  await captureScreen(page, 'people/contributor-small');
+  await captureScreen(page, 'people/contributor');
   await pressButton(page, 'Project menu');
-  await captureScreen(page, 'projects/menu-contributor-small');
+  await captureScreen(page, 'projects/menu-contributor');
   await pressButton(page, 'Leave project');
-  await captureScreen(page, 'people/leave-small');
+  await captureScreen(page, 'people/leave');
 });

@@ -26,7 +26,7 @@ export const test = baseTest.extend<Fixtures>({
         {
           serverUrl: getServerUrl(),
           previewUrl: getPreviewUrl(),
-          hasInsets: testInfo.project.name === 'screenshots',
+          hasInsets: testInfo.project.name !== 'acceptance',
         },
       );
       const page = await context.newPage();

@@ -1,13 +1,14 @@
-import type { Page } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
 
 const colorSchemes = ['dark', 'light'] as const;
 const transitionMs = 400;
 
-/** Saves the page as screenshots/<name>.<theme>.png, in both themes. */
+/** Saves the page as screenshots/<Playwright project>/<name>.<theme>.png, in both themes. */
 export async function captureScreen(page: Page, name: string) {
+  const outputDirectory = `screenshots/${test.info().project.name}`;
   for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(transitionMs);
-    await page.screenshot({ path: `screenshots/${name}.${colorScheme}.png` });
+    await page.screenshot({ path: `${outputDirectory}/${name}.${colorScheme}.png` });
   }
 }
