@@ -1,5 +1,9 @@
+import type { Page } from '@playwright/test';
+
+import { withId } from '../../dev/demo/Account';
 import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { signIn } from '../support/navigation';
 import {
   createHandbook,
   getEditorFrame,
@@ -174,4 +178,47 @@ test('a note is deleted from its menu', async ({ openPhone }) => {
   await phone.getByRole('button', { name: 'Delete', exact: true }).click();
 
   await expect(phone.getByText('No quick notes yet')).toBeVisible();
+});
+
+test.describe('a title that is too long to save', () => {
+  const longTitle = 'Questions for the council. '.repeat(8).trim();
+
+  async function typeLongTitle(phone: Page) {
+    await openNoteList(phone);
+    const editor = await openNote(phone);
+    await editor.getByRole('textbox', { name: 'Title' }).fill(longTitle);
+    await expect(phone.getByText('Not saved')).toBeVisible();
+  }
+
+  test('is offered after its project is deleted', async ({ openPhone }) => {
+    const { ana, project } = await createHandbook({});
+    const phone = await openPhone(ana);
+    await typeLongTitle(phone);
+
+    await ana.api.DELETE('/projects/{id}', withId(project));
+
+    await phone.getByRole('button', { name: 'Review' }).last().click();
+    await expect(phone.getByText(longTitle, { exact: true })).toBeVisible();
+  });
+
+  test('is back in the editor after the session expired', async ({ openPhone }) => {
+    const { ana, note } = await createHandbook({});
+    const phone = await openPhone(ana);
+    await typeLongTitle(phone);
+    await phone.route('**/api/v1/projects/**', (route) =>
+      route.continue({
+        headers: { ...route.request().headers(), authorization: 'Bearer expired' },
+      }),
+    );
+    // The change makes the app send a request.
+    await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { viewScope: 'project' } });
+    await expect(phone.getByRole('textbox', { name: 'Email' })).toBeVisible();
+    await phone.unrouteAll();
+
+    await signIn(phone, ana);
+    await openNoteList(phone);
+    const editor = await openNote(phone);
+
+    await expect(editor.getByRole('textbox', { name: 'Title' })).toHaveValue(longTitle);
+  });
 });

@@ -143,6 +143,7 @@ test('loading, error, empty and over the limit', async ({ openPhone }) => {
       '<tr><td>Books</td><td>No</td><td>25</td></tr><tr><td>Coffee</td><td>Yes</td><td>40</td></tr></table>',
   );
   await captureScreen(phone, 'quickNotes/editor-pasted');
+  await getEditorFrame(phone).getByRole('button', { name: 'OK' }).click();
   await phone.getByRole('button', { name: 'Share', exact: true }).click();
   await captureScreen(phone, 'quickNotes/sharing-small');
   await phone.getByRole('button', { name: 'Close' }).first().dispatchEvent('click');
@@ -159,7 +160,8 @@ test('share page', async ({ page, browser }) => {
   await captureScreen(page, 'quickNotes/share-page');
   await page.setViewportSize({ width: 1200, height: 800 });
   await page.route('**/shared-notes/**', (route) => route.abort());
-  await getNoteText(page).press('a');
+  await moveCaretAfter(page, 'Closed shoes');
+  await page.keyboard.type(' or boots');
   await page.getByRole('button', { name: 'Link', exact: true }).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'quickNotes/share-page-desktop-error');

@@ -8,7 +8,7 @@ import { hasPictures } from './pictures';
 /** Creates the warning that appears when a paste or a drop leaves a picture out. */
 export function createPictureNotice(editor: Editor): HTMLElement {
   const element = createElement('div', { className: 'notice', role: 'alert', hidden: true }, [
-    createElement('p', {}, ['Pictures were left out. A note holds only text.']),
+    createElement('p', {}, ['Pictures were left out of the note.']),
     createButton('OK', () => (element.hidden = true)),
   ]);
 

@@ -143,7 +143,7 @@ article {
 .note-content li[data-checked]::before {
   content: '';
   position: absolute;
-  top: calc(10px + 0.775em - 11px);
+  top: calc(10px + 0.775rem - 11px);
   left: 0;
   box-sizing: border-box;
   width: 22px;
@@ -171,7 +171,7 @@ article {
 
 .note-content li[data-checked] input {
   position: absolute;
-  top: calc(10px + 0.775em - 22px);
+  top: calc(10px + 0.775rem - 22px);
   left: -14px;
   width: 44px;
   height: 44px;

@@ -31,7 +31,7 @@
       <div class="note-content">{{.ContentHTML}}</div>
     </article>
   </main>
-  <footer>Anyone with this link can {{if .Note.CanEdit}}read and edit{{else}}read{{end}} this note.</footer>
+  <footer>Anyone with this link can read this note.</footer>
   <script id="note-data" type="application/json">{{.Note}}</script>
   {{- else}}
   <main>

@@ -25,6 +25,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './ListRow';
 export * from './Logo';
+export * from './NextPageFooter';
 export * from './OptionRows';
 export * from './ProgressBar';
 export * from './PullToRefresh';

@@ -28,6 +28,8 @@ export function useNoteVersions(projectId: string, id: string) {
 
   return {
     versions,
+    isFetchingNextPage: query.isFetchingNextPage,
+    hasNextPageFailed: query.isFetchNextPageError,
     fetchNextPage(): void {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
     },

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { DeletedItemRow } from '../../components/items/DeletedItemRow';
@@ -8,27 +7,18 @@ import {
   EmptyState,
   ErrorState,
   Header,
+  NextPageFooter,
   PullToRefresh,
   Screen,
   SkeletonRows,
-  Spinner,
-  TextButton,
 } from '../../components/ui';
 import { RESTORE_PERIOD_DAYS } from '../../config/items';
 import { useDeletedItems } from '../../hooks/items/useDeletedItems';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 
 export function DeletedItemsScreen({ route }: ScreenProps<'DeletedItems'>) {
   const { items, isLoading, error, refresh, isFetchingNextPage, hasNextPageFailed, fetchNextPage } =
     useDeletedItems(route.params.projectId);
-
-  function renderFooter() {
-    if (isFetchingNextPage) return <Spinner style={styles.spinner} />;
-    if (hasNextPageFailed)
-      return <TextButton label="Couldn’t load more. Retry" onPress={fetchNextPage} />;
-    return null;
-  }
 
   function renderContent() {
     if (isLoading) return <SkeletonRows />;
@@ -49,7 +39,13 @@ export function DeletedItemsScreen({ route }: ScreenProps<'DeletedItems'>) {
         renderItem={({ item }) => <DeletedItemRow item={item} />}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
         onEndReached={fetchNextPage}
-        ListFooterComponent={renderFooter()}
+        ListFooterComponent={
+          <NextPageFooter
+            isFetching={isFetchingNextPage}
+            hasFailed={hasNextPageFailed}
+            onRetry={fetchNextPage}
+          />
+        }
       />
     );
   }
@@ -62,5 +58,3 @@ export function DeletedItemsScreen({ route }: ScreenProps<'DeletedItems'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ spinner: { padding: spacing.gutter } });

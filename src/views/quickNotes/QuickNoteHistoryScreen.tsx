@@ -10,6 +10,7 @@ import {
   Header,
   Icon,
   ListRow,
+  NextPageFooter,
   PullToRefresh,
   Screen,
   SkeletonRows,
@@ -29,7 +30,15 @@ export function QuickNoteHistoryScreen({ navigation, route }: ScreenProps<'Quick
   const { projectId, noteId } = route.params;
   const { userId } = useAccount();
   const dateContext = useDateContext();
-  const { versions, fetchNextPage, isLoading, error, refresh } = useNoteVersions(projectId, noteId);
+  const {
+    versions,
+    fetchNextPage,
+    isFetchingNextPage,
+    hasNextPageFailed,
+    isLoading,
+    error,
+    refresh,
+  } = useNoteVersions(projectId, noteId);
 
   function renderVersion(row: QuickNoteVersion) {
     const { version, savedAt, author, title, excerpt, textLength } = row;
@@ -74,6 +83,13 @@ export function QuickNoteHistoryScreen({ navigation, route }: ScreenProps<'Quick
         keyExtractor={({ version }) => String(version)}
         renderItem={({ item }) => renderVersion(item)}
         onEndReached={fetchNextPage}
+        ListFooterComponent={
+          <NextPageFooter
+            isFetching={isFetchingNextPage}
+            hasFailed={hasNextPageFailed}
+            onRetry={fetchNextPage}
+          />
+        }
         refreshControl={<PullToRefresh onRefresh={refresh} />}
       />
     );
