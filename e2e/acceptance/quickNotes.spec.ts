@@ -214,6 +214,8 @@ test.describe('a title that is too long to save', () => {
     await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { viewScope: 'project' } });
     await expect(phone.getByRole('textbox', { name: 'Email' })).toBeVisible();
     await phone.unrouteAll();
+    // Unlike a phone, the preview has a URL, which would reopen the note by itself.
+    await phone.goto(new URL(phone.url()).origin);
 
     await signIn(phone, ana);
     await openNoteList(phone);

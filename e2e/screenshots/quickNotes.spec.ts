@@ -123,7 +123,6 @@ test('loading, error, empty and over the limit', async ({ openPhone }) => {
   const ana = await createAccount('Ana Moreno');
   await ana.createProject({ name: 'Spring Fair' });
   const phone = await openPhone();
-  await phone.setViewportSize({ width: 360, height: 640 });
   const failRequests = await holdRequests(phone, '**/api/v1/projects/*/quick-notes*');
   await signIn(phone, ana);
   await openNoteList(phone);
@@ -144,9 +143,6 @@ test('loading, error, empty and over the limit', async ({ openPhone }) => {
   );
   await captureScreen(phone, 'quickNotes/editor-pasted');
   await getEditorFrame(phone).getByRole('button', { name: 'OK' }).click();
-  await phone.getByRole('button', { name: 'Share', exact: true }).click();
-  await captureScreen(phone, 'quickNotes/sharing-small');
-  await phone.getByRole('button', { name: 'Close' }).first().dispatchEvent('click');
   await getEditorFrame(phone)
     .getByRole('textbox', { name: 'Title' })
     .fill('A long title '.repeat(16));
@@ -158,13 +154,12 @@ test('share page', async ({ page, browser }) => {
   const { ana, note } = await createHandbook({ ...handbook, editScope: 'link' });
   await page.goto(getShareUrl(note));
   await captureScreen(page, 'quickNotes/share-page');
-  await page.setViewportSize({ width: 1200, height: 800 });
   await page.route('**/shared-notes/**', (route) => route.abort());
   await moveCaretAfter(page, 'Closed shoes');
   await page.keyboard.type(' or boots');
   await page.getByRole('button', { name: 'Link', exact: true }).click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'quickNotes/share-page-desktop-error');
+  await captureScreen(page, 'quickNotes/share-page-error');
 
   const scriptlessPage = await browser.newPage({ javaScriptEnabled: false });
   await scriptlessPage.goto(getShareUrl(note));
@@ -175,7 +170,13 @@ test('share page', async ({ page, browser }) => {
 
   await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { viewScope: 'project' } });
   await page.unrouteAll();
-  await page.setViewportSize({ width: 360, height: 640 });
   await expect(page.getByRole('button', { name: 'Copy text' })).toBeVisible();
   await captureScreen(page, 'quickNotes/share-page-link-off');
+});
+
+test('share page on a desktop', async ({ page }) => {
+  const { note } = await createHandbook({ ...handbook, editScope: 'link' });
+  await page.setViewportSize({ width: 1200, height: 800 });
+  await page.goto(getShareUrl(note));
+  await captureScreen(page, 'quickNotes/share-page-desktop');
 });
