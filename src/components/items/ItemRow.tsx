@@ -6,6 +6,7 @@ import type { Item } from '../../api/schema.gen';
 import { useItemActions } from '../../hooks/items/useItemActions';
 import { useMemberLookup } from '../../hooks/items/useMemberLookup';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
+import { RETURN_IF_OPEN } from '../../navigation/returnIfOpen';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { getStatusActionLabel, isDone, isMarkedBy } from '../../utils/items/status';
 import { AvatarStack, Icon, Text, Touchable } from '../ui';
@@ -68,7 +69,11 @@ export const ItemRow = memo(function ItemRow(props: ItemMetadataProps) {
             nativeEvent.actionName === 'reschedule' ? openScheduleSheet() : toggleStatus()
           }
           onPress={() =>
-            navigation.navigate('ItemDetail', { projectId: item.projectId, itemId: item.id })
+            navigation.navigate(
+              'ItemDetail',
+              { projectId: item.projectId, itemId: item.id },
+              RETURN_IF_OPEN,
+            )
           }
           style={styles.content}
         >

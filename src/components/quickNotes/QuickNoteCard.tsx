@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { QuickNoteSummary } from '../../api/schema.gen';
 import { useNow } from '../../hooks/dates/useNow';
 import { useAccount } from '../../hooks/useAccount';
+import { RETURN_IF_OPEN } from '../../navigation/returnIfOpen';
 import type { Local } from '../../offline/types';
 import { spacing } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
@@ -26,7 +27,11 @@ export const QuickNoteCard = memo(function QuickNoteCard({
     <Touchable
       style={styles.touchable}
       onPress={() =>
-        navigation.navigate('QuickNoteEditor', { projectId: note.projectId, noteId: note.id })
+        navigation.navigate(
+          'QuickNoteEditor',
+          { projectId: note.projectId, noteId: note.id },
+          RETURN_IF_OPEN,
+        )
       }
     >
       <Card style={styles.card}>

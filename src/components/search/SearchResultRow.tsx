@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Item, Project, SearchSection } from '../../api/schema.gen';
 import { useDateContext } from '../../hooks/dates/useDateContext';
+import { RETURN_IF_OPEN } from '../../navigation/returnIfOpen';
 import { coverColors, spacing, type ColorName } from '../../theme';
 import { formatSchedule } from '../../utils/dates';
 import type { SearchResult } from '../../utils/search/searchResults';
@@ -47,10 +48,10 @@ export function SearchResultRow({ section, result, terms, project }: SearchResul
   const titleLineCount = section === 'comments' ? 2 : undefined;
 
   function openResult() {
-    if (itemId) navigation.navigate('ItemDetail', { projectId, itemId });
+    if (itemId) navigation.navigate('ItemDetail', { projectId, itemId }, RETURN_IF_OPEN);
     else if (section === 'quickNotes')
-      navigation.navigate('QuickNoteEditor', { projectId, noteId: id });
-    else navigation.navigate('Project', { projectId });
+      navigation.navigate('QuickNoteEditor', { projectId, noteId: id }, RETURN_IF_OPEN);
+    else navigation.navigate('Project', { projectId }, RETURN_IF_OPEN);
   }
 
   return (

@@ -15,7 +15,7 @@ export type ItemEditorParams = {
   itemId?: string;
   /** The values that a new item starts with. */
   presetFields?: Partial<CreateItemRequest>;
-  /** Names the stored draft of a new item to continue. */
+  /** Names the stored draft of a new item to continue, and becomes the item's ID. */
   draftId?: string;
   /** Photos that were taken while Android ended the app. */
   recoveredFiles?: PickedFile[];
@@ -31,8 +31,17 @@ export type ItemRoutes = {
 
 export const itemScreens = (
   <>
-    <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
-    <Stack.Screen name="ItemEditor" component={ItemEditorScreen} options={editorScreenOptions} />
+    <Stack.Screen
+      name="ItemDetail"
+      component={ItemDetailScreen}
+      getId={({ params }) => params.itemId}
+    />
+    <Stack.Screen
+      name="ItemEditor"
+      component={ItemEditorScreen}
+      options={editorScreenOptions}
+      getId={({ params }) => params.itemId}
+    />
     <Stack.Screen name="AssignedItems" component={AssignedItemsScreen} />
     <Stack.Screen name="DeletedItems" component={DeletedItemsScreen} />
     <Stack.Screen

@@ -23,6 +23,7 @@ import { getNewCommentDraftOptions, getNewStepDraftOptions } from '../../hooks/i
 import { useItem } from '../../hooks/items/useItem';
 import { useItemActions } from '../../hooks/items/useItemActions';
 import { useAccount } from '../../hooks/useAccount';
+import { RETURN_IF_OPEN } from '../../navigation/returnIfOpen';
 import type { ScreenProps } from '../../navigation/types';
 import { queryKeys } from '../../offline/queryKeys';
 
@@ -48,7 +49,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   ];
   useDraftGuard(item ? draftOptions.map(({ key }) => key) : []);
 
-  const openEditor = () => navigation.navigate('ItemEditor', { projectId, itemId });
+  const openEditor = () => navigation.navigate('ItemEditor', { projectId, itemId }, RETURN_IF_OPEN);
 
   async function deleteAndLeave(itemToDelete: Item) {
     if (await confirmDelete(itemToDelete)) navigation.goBack();
@@ -64,9 +65,8 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
     shouldScrollToEnd.current = false;
   }
 
-  // A link can replace the item on this screen. The key then closes its sheets and forms.
   return (
-    <Screen key={itemId}>
+    <Screen>
       <Header
         title={isTitleHidden ? item?.title : undefined}
         actions={
