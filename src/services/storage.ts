@@ -48,6 +48,14 @@ export interface AttachmentCache {
   retainFiles(attachmentIds: ReadonlySet<string>): Promise<void>;
 }
 
+export class MissingFileError extends Error {
+  override readonly name = 'MissingFileError';
+
+  constructor(readonly fileName: string) {
+    super(`picked file ${fileName} does not exist`);
+  }
+}
+
 export class StorageWriteError extends Error {
   override readonly name = 'StorageWriteError';
   readonly code = 'storage_write_failed';

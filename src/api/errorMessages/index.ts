@@ -1,3 +1,4 @@
+import { MissingFileError } from '../../services/storage';
 import { ApiError } from '../ApiError';
 import type { FieldError } from '../schema.gen';
 import { accountErrorMessages } from './accounts';
@@ -29,6 +30,9 @@ export function getErrorMessage(error: unknown): string {
       statusMessages[error.status] ??
       UNKNOWN_ERROR_MESSAGE
     );
+  }
+  if (error instanceof MissingFileError) {
+    return `“${error.fileName}” is no longer on this phone. Remove it and try again.`;
   }
   const code = error instanceof Error && 'code' in error ? String(error.code) : '';
   return messages[code] ?? UNKNOWN_ERROR_MESSAGE;

@@ -33,7 +33,7 @@ export function CommentComposer({ projectId, itemId, item, onSend }: CommentComp
     draft.setText('');
     onSend();
     const isSaved = await runReportingErrors(createComment(content));
-    if (!isSaved) draft.setText((typedSince) => content.text + typedSince);
+    if (!isSaved) draft.restoreText(content.text);
   }
 
   if (!item && !draft.text) return null;

@@ -19,7 +19,7 @@ export function useCommentDraft(
   candidates: Mention[],
   savedMentions: Mention[] = [],
 ) {
-  const { text, setText, isChanged, removeDraft } = useDraftText(options);
+  const { text, setText, restoreText, isChanged, removeDraft } = useDraftText(options);
   const [caretIndex, setCaretIndex] = useState<number | null>(null);
   // Tells apart two people with the same name.
   const [pickedMentions, setPickedMentions] = useState(savedMentions);
@@ -34,6 +34,7 @@ export function useCommentDraft(
   return {
     text,
     setText,
+    restoreText,
     isChanged,
     removeDraft,
     setCaretIndex,

@@ -4,29 +4,19 @@ import { useForm } from 'react-hook-form';
 
 import type { Item } from '../../api/schema.gen';
 import type { ItemEditorParams } from '../../navigation/areas/items';
-import {
-  createFormValues,
-  createItemFormSchema,
-  getTypedText,
-  type ItemFormValues,
-} from '../../utils/items/itemForm';
+import { refreshItemDraft, type ItemDraft } from '../../utils/items/itemDraft';
+import { createFormValues, createItemFormSchema, getTypedText } from '../../utils/items/itemForm';
 import { useDraft } from '../drafts/useDraft';
 import { useDraftGuard } from '../drafts/useDraftGuard';
 import { useCurrentUser } from '../session/useCurrentUser';
 import { useAccount } from '../useAccount';
-
-interface ItemDraft {
-  /** The base of the patch, so that a restored draft does not revert what others changed since. */
-  initialValues: ItemFormValues;
-  values: ItemFormValues;
-}
 
 /** The editor's form, which is kept as a draft from its first change until Save or Discard. */
 export function useItemForm(params: ItemEditorParams, item: Item | undefined) {
   const { projectId, itemId, presetFields = {}, recoveredFiles = [] } = params;
   const { timeZone } = useCurrentUser();
   const { createId } = useAccount();
-  // Each new item has its own draft, so that starting another one overwrites nothing.
+  // A new item is created with this ID, so a draft that outlives its save cannot add a second one.
   const [draftId] = useState(() => itemId ?? params.draftId ?? createId());
   const reopenParams = { projectId, itemId, presetFields, draftId };
   const draftKey = `item/${draftId}`;
@@ -34,7 +24,8 @@ export function useItemForm(params: ItemEditorParams, item: Item | undefined) {
 
   const [{ initialValues, values: startValues }] = useState((): ItemDraft => {
     const values = createFormValues(item ?? presetFields, Date.now(), timeZone);
-    return draft.restoredValue ?? { initialValues: values, values };
+    if (!draft.restoredValue) return { initialValues: values, values };
+    return item ? refreshItemDraft(draft.restoredValue, values) : draft.restoredValue;
   });
   const form = useForm({
     defaultValues: { ...startValues, files: [...startValues.files, ...recoveredFiles] },
@@ -66,5 +57,12 @@ export function useItemForm(params: ItemEditorParams, item: Item | undefined) {
   // A running save cannot be discarded. If it fails after the screen is left, the draft remains.
   const allowLeaving = useDraftGuard(form.formState.isSubmitting ? [] : [draftKey]);
 
-  return { form, initialValues, reopenParams, removeDraft: draft.remove, allowLeaving };
+  return {
+    form,
+    itemId: draftId,
+    initialValues,
+    reopenParams,
+    removeDraft: draft.remove,
+    allowLeaving,
+  };
 }

@@ -44,7 +44,7 @@ export function useQuickAdd(projectId: string, defaults: QuickAddDefaults, draft
   const members = useMemberTargets(projectId);
   const { tags } = useTags(projectId);
   const { createItem } = useItemMutations();
-  const { text, setText, isChanged, removeDraft } = useDraftText({
+  const { text, setText, restoreText, isChanged, removeDraft } = useDraftText({
     key: draftKey,
     summary: 'Quick add',
     projectId,
@@ -84,7 +84,7 @@ export function useQuickAdd(projectId: string, defaults: QuickAddDefaults, draft
       setDismissedPhrases([]);
       setAddedTitle(title);
     } catch (writeError) {
-      setText((newerText) => `${text} ${newerText}`.trim());
+      restoreText(text);
       setError(getErrorMessage(writeError));
     }
   }

@@ -6,8 +6,10 @@ import type { Local } from '../types';
 /** Returns the functions that queue item changes. Each resolves when its change is stored. */
 export function createItemActions({ queue, createId }: Account) {
   return {
-    async createItem(projectId: string, body: Omit<CreateItemRequest, 'id'>): Promise<string> {
-      const id = createId();
+    async createItem(
+      projectId: string,
+      { id = createId(), ...body }: CreateItemRequest,
+    ): Promise<string> {
       await queue.enqueue(itemMutations.create, { id, projectId, body });
       return id;
     },

@@ -18,6 +18,16 @@ test('a copy outlives the picked file', async () => {
   expect(await new File(uri).text()).toBe('content');
 });
 
+test('the copy of a purged file fails with its name', async () => {
+  const copying = fileStorage.copyToDurableStorage(
+    new File(Paths.cache, 'purged').uri,
+    'ana',
+    'a.pdf',
+  );
+
+  await expect(copying).rejects.toMatchObject({ name: 'MissingFileError', fileName: 'a.pdf' });
+});
+
 test('a file name never becomes a path', async () => {
   expect(await copyPickedFile('../../plan.pdf')).toMatch(/\/uploads\/ana\/[\da-f-]+\.pdf$/);
 });

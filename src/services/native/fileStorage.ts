@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { StorageWriteError, type FileStorage } from '../storage';
+import { MissingFileError, StorageWriteError, type FileStorage } from '../storage';
 
 const UPLOAD_DIRECTORY = 'uploads';
 /** Where attachmentOpener.ts and Expo's pickers leave copies of the user's files. */
@@ -24,15 +24,16 @@ function resolveFile(uri: string): File {
 
 export const fileStorage: FileStorage = {
   async copyToDurableStorage(sourceUri, userId, fileName) {
+    const source = new File(sourceUri);
     const directory = getUserDirectory(userId);
     const extension = fileName.match(/\.\w{1,10}$/)?.[0] ?? '';
     const copy = new File(directory, randomUUID() + extension);
     try {
       directory.create({ intermediates: true, idempotent: true });
-      await new File(sourceUri).copy(copy);
+      await source.copy(copy);
     } catch (error) {
       if (copy.exists) copy.delete();
-      throw new StorageWriteError(error);
+      throw source.exists ? new StorageWriteError(error) : new MissingFileError(fileName);
     }
     return copy.uri;
   },

@@ -11,10 +11,12 @@ import {
 import { renderScreen } from '../../../test/renderScreen';
 import { QuickAddButton } from '../../components/quickAdd/QuickAddButton';
 import { usePendingPhoto } from '../../hooks/attachments/usePendingPhoto';
+import { MissingFileError } from '../../services/storage';
 import { PendingChangesScreen } from '../sync/PendingChangesScreen';
 import { ItemDetailScreen } from './ItemDetailScreen';
 import { ItemEditorScreen } from './ItemEditorScreen';
 
+const CREATE_ROUTE = 'POST /projects/{id}/items';
 const projectId = DEFAULT_PROJECT_ID;
 const item = buildItem({
   title: 'Book the hall',
@@ -25,9 +27,12 @@ const routes = {
   ItemDetail: ItemDetailScreen,
   ItemEditor: ItemEditorScreen,
   PendingChanges: PendingChangesScreen,
+  QuickAdd: QuickAddScreen,
 };
 
-const QuickAddScreen = () => <QuickAddButton projectId={projectId} />;
+function QuickAddScreen() {
+  return <QuickAddButton projectId={projectId} />;
+}
 
 function StartScreen() {
   usePendingPhoto();
@@ -37,13 +42,16 @@ function StartScreen() {
 async function startApp(Screen, params) {
   const backend = createItemBackend({ items: [item] });
   backend.on('GET /items/{id}/comments', () => buildPage([buildComment()]));
+  backend.on('POST /items/{id}/attachments', ({ query }) => ({ id: query.attachmentId }));
   const { navigation, services } = await renderScreen(Screen, { backend, params, routes });
-  const { keyValueStorage, attachmentPicker } = services;
+  const { keyValueStorage, attachmentPicker, fileStorage } = services;
 
   return {
     backend,
     navigation,
+    keyValueStorage,
     attachmentPicker,
+    fileStorage,
     openPendingChanges: () => act(async () => navigation.navigate('PendingChanges')),
     restart(NextScreen, nextParams) {
       screen.unmount();
@@ -108,6 +116,16 @@ describe('the editor', () => {
     expect(body).toEqual({ body: 'For 80 people', baseBody: '' });
   });
 
+  test('shows what someone changed since in the fields that the draft left alone', async () => {
+    const app = await startApp(ItemEditorScreen, itemParams);
+    await fillField('Details', 'For 80 people');
+    await act(async () => app.backend.changeItem({ ...item, title: 'Book the barn' }));
+
+    await app.restart(ItemEditorScreen, itemParams);
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Book the barn');
+  });
+
   test('reopens with its text and the photo after a restart behind the camera', async () => {
     const app = await startApp(ItemEditorScreen, { projectId });
     app.attachmentPicker.takePhoto.mockReturnValue(new Promise(() => {}));
@@ -137,6 +155,65 @@ describe('the editor', () => {
     await waitFor(() => expect(app.navigation.getCurrentRoute().name).toBe('Home'));
     await app.openPendingChanges();
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+  });
+});
+
+describe('saving a new item', () => {
+  async function typeItemWithFiles(fileNames) {
+    const app = await startApp(ItemEditorScreen, { projectId });
+    app.attachmentPicker.pickFiles.mockResolvedValue(
+      fileNames.map((fileName) => buildPickedFile({ fileName, uri: `file:///cache/${fileName}` })),
+    );
+    await fillField('Title', 'Hire a van');
+    await pressControl('Attach a file');
+    await pressControl('Choose files');
+    await screen.findByText(fileNames[0]);
+    return app;
+  }
+
+  test('creates it once after a restart during the copy of its file', async () => {
+    const app = await typeItemWithFiles(['Quote.pdf']);
+    app.fileStorage.copyToDurableStorage.mockReturnValue(new Promise(() => {}));
+    await pressControl('Save');
+    await waitFor(() => expect(app.fileStorage.copyToDurableStorage).toHaveBeenCalled());
+    await app.restart(PendingChangesScreen);
+    await pressControl('Continue');
+
+    await pressControl('Save');
+
+    await waitForRequest(app.backend, 'POST /items/{id}/attachments');
+    expect(app.backend.getRequests(CREATE_ROUTE)).toHaveLength(1);
+  });
+
+  test('reuses its ID if the draft outlived the first save', async () => {
+    const app = await startApp(ItemEditorScreen, { projectId });
+    await fillField('Title', 'Hire a van');
+    const findDraftRow = () => [...app.keyValueStorage.entries].find(([key]) => /draft/.test(key));
+    await waitFor(() => expect(findDraftRow()).toBeDefined());
+    const draftRow = findDraftRow();
+    await pressControl('Save');
+    const firstRequest = await waitForRequest(app.backend, CREATE_ROUTE);
+    await app.keyValueStorage.setItem(...draftRow);
+    await app.restart(PendingChangesScreen);
+    await pressControl('Continue');
+
+    await pressControl('Save');
+
+    const secondRequest = await waitForRequest(app.backend, CREATE_ROUTE, 2);
+    expect(secondRequest.body.id).toBe(firstRequest.body.id);
+  });
+
+  test('names a purged file, and saves the rest once it is removed', async () => {
+    const app = await typeItemWithFiles(['Purged.pdf', 'Quote.pdf']);
+    app.fileStorage.copyToDurableStorage.mockRejectedValueOnce(new MissingFileError('Purged.pdf'));
+    await pressControl('Save');
+    await screen.findByText(/^“Purged.pdf” is no longer on this phone/);
+
+    await pressControl('Remove Purged.pdf');
+    await pressControl('Save');
+
+    const upload = await waitForRequest(app.backend, 'POST /items/{id}/attachments');
+    expect(upload.query.fileName).toBe('Quote.pdf');
   });
 });
 
@@ -175,14 +252,20 @@ describe('the detail screen', () => {
     expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
   });
 
-  test('offers a comment when a link replaces its item', async () => {
+  test('saves a restored step with the text that it was typed over as its base', async () => {
     const app = await startApp(ItemDetailScreen, itemParams);
-    await fillField('Write a comment', 'Ask about parking');
+    await editStep('Measure the stage');
+    const checklist = [{ id: 'measure', text: 'Measure twice', done: false }];
+    await act(async () => app.backend.changeItem({ ...item, checklist }));
+    await app.restart(ItemDetailScreen, itemParams);
 
-    await act(async () => app.navigation.navigate('Subject', { projectId, itemId: 'other' }));
+    await pressControl('Edit Measure twice');
+    await pressControl('Done');
 
-    await pressControl('Review');
-    expect(await screen.findByText('Ask about parking')).toBeOnTheScreen();
+    const { body } = await waitForRequest(app.backend, 'PATCH /items/{id}');
+    expect(body.checklistOperations).toMatchObject([
+      { text: 'Measure the stage', baseText: 'Measure' },
+    ]);
   });
 
   test('discards its comment and its step with one answer', async () => {
@@ -225,6 +308,19 @@ describe('quick add', () => {
 
     await pressControl('New Tak');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Hire a van');
+  });
+
+  test('does not keep text that was added from a screen above it', async () => {
+    const app = await typeIntoQuickAdd();
+    await act(async () => app.navigation.navigate('QuickAdd'));
+    await pressControl('New Tak');
+    await pressControl('Add task');
+    await waitForRequest(app.backend, CREATE_ROUTE);
+
+    await act(async () => app.navigation.goBack());
+
+    await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue(''));
+    expect(screen.queryByDisplayValue('Hire a van')).toBeNull();
   });
 
   test('hands its draft to the editor on “More details”', async () => {

@@ -17,7 +17,7 @@ interface StepSheetProps {
 
 export function StepSheet({ checklist, entry, onOperation, onClose }: StepSheetProps) {
   const { id } = entry;
-  const { text, setText, isChanged, removeDraft } = useDraftText({
+  const { text, baseText, setText, isChanged, removeDraft } = useDraftText({
     key: `step/${id}`,
     savedText: entry.text,
     summary: 'Edit a step',
@@ -37,7 +37,7 @@ export function StepSheet({ checklist, entry, onOperation, onClose }: StepSheetP
 
   function saveText() {
     if (!isChanged) return closeSheet();
-    return applyAndClose({ kind: 'update', id, text: text.trim(), baseText: entry.text });
+    return applyAndClose({ kind: 'update', id, text: text.trim(), baseText });
   }
 
   return (

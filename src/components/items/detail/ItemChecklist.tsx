@@ -14,9 +14,7 @@ export function ItemChecklist({ item }: { item: Item }) {
     const patch = { checklistOperations: [operation] };
     const isSaved = await runReportingErrors(updateItem(item, patch));
     // A step that could not be queued returns to the field.
-    if (!isSaved && operation.kind === 'add') {
-      newStep.setText((typedSince) => `${operation.text}${typedSince}`);
-    }
+    if (!isSaved && operation.kind === 'add') newStep.restoreText(operation.text ?? '');
     return isSaved;
   }
 

@@ -46,11 +46,11 @@ export function ItemForm({
   const navigation = useNavigation<RootNavigation>();
   const route = useRoute();
   const { createId } = useAccount();
-  const { saveNewItem, saveChanges } = useSaveItem(projectId);
-  const { form, initialValues, reopenParams, removeDraft, allowLeaving } = useItemForm(
+  const { form, itemId, initialValues, reopenParams, removeDraft, allowLeaving } = useItemForm(
     params,
     item,
   );
+  const saveItem = useSaveItem(projectId, itemId, item);
   const { control, formState } = form;
   const type = useWatch({ control, name: 'type' });
   const [isSaved, setIsSaved] = useState(false);
@@ -62,12 +62,11 @@ export function ItemForm({
     navigation.dispatch({ ...StackActions.pop(), source: route.key, target: key });
   }
 
-  async function saveItem(formValues: ItemFormValues) {
+  async function saveAndClose(formValues: ItemFormValues) {
     // An earlier attempt's "Not saved yet" would outlive this screen.
     if (formState.submitCount > 0) hideSnackbar();
     const values = includeNewStep(formValues, createId());
-    const operation = item ? saveChanges(item, initialValues, values) : saveNewItem(values);
-    if (!(await runReportingErrors(operation))) return;
+    if (!(await runReportingErrors(saveItem(initialValues, values)))) return;
     setIsSaved(true);
     removeDraft();
     allowLeaving();
@@ -83,7 +82,7 @@ export function ItemForm({
         onSave={() => {
           // The keyboard could hide an error under the lower fields.
           Keyboard.dismiss();
-          void form.handleSubmit(saveItem, reportInvalidFields)();
+          void form.handleSubmit(saveAndClose, reportInvalidFields)();
         }}
       />
       {item && <StatusBand item={item} />}
