@@ -1,4 +1,4 @@
-import { DomUtils, ElementType, parseDocument } from 'htmlparser2';
+import { ElementType, parseDocument, Parser } from 'htmlparser2';
 
 import { assignUniqueIds, isContainer, listLeaves, type Block, type LeafBlock } from './blocks';
 
@@ -85,5 +85,8 @@ export function serializeBlocks(blocks: Block[]): string {
 /** Returns the note's text without markup, one line per block. */
 export function extractPlainText(html: string): string {
   const lines = listLeaves(parseBlocks(html)).map((leaf) => leaf.inlineHtml);
-  return DomUtils.textContent(parseDocument(lines.join('\n').replaceAll('<br>', '\n'))).trim();
+  let text = '';
+  const parser = new Parser({ ontext: (chunk) => (text += chunk) });
+  parser.end(lines.join('\n').replaceAll('<br>', '\n'));
+  return text.trim();
 }
