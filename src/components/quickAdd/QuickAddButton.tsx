@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
+import { getQuickAddDraftKey } from '../../hooks/items/draftOptions';
 import { useProjects } from '../../hooks/projects/useProjects';
 import type { QuickAddDefaults } from '../../hooks/quickAdd/useQuickAdd';
+import { useAccount } from '../../hooks/useAccount';
 import { useQuickAddProjectStore } from '../../stores/quickAddProject';
 import { FloatingButton } from '../ui';
 import { QuickAddSheet } from './QuickAddSheet';
@@ -16,6 +18,7 @@ function rememberProject(projectId: string): void {
 }
 
 export function QuickAddButton({ projectId, ...defaults }: QuickAddButtonProps) {
+  const { drafts } = useAccount();
   const { projects } = useProjects();
   const lastProjectId = useQuickAddProjectStore((state) => state.projectId);
   const [isOpen, setIsOpen] = useState(false);
@@ -25,9 +28,16 @@ export function QuickAddButton({ projectId, ...defaults }: QuickAddButtonProps) 
     : (projects.find(({ id }) => id === lastProjectId) ?? projects[0]);
   if (!project) return null;
 
+  function openSheet() {
+    // A draft outlives the remembered project, and must not move to one that other people see.
+    const draftProjectId = drafts.find(getQuickAddDraftKey())?.projectId;
+    if (!projectId && draftProjectId) rememberProject(draftProjectId);
+    setIsOpen(true);
+  }
+
   return (
     <>
-      <FloatingButton label="New Tak" onPress={() => setIsOpen(true)} />
+      <FloatingButton label="New Tak" onPress={openSheet} />
       {isOpen && (
         <QuickAddSheet
           project={project}

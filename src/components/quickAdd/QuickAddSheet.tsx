@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
 import type { Project } from '../../api/schema.gen';
+import { getQuickAddDraftKey } from '../../hooks/items/draftOptions';
 import { useQuickAdd, type QuickAddDefaults } from '../../hooks/quickAdd/useQuickAdd';
 import { Sheet } from '../ui';
 import { QuickAddForm } from './QuickAddForm';
@@ -27,7 +28,7 @@ export function QuickAddSheet({
   children,
 }: QuickAddSheetProps) {
   const navigation = useNavigation();
-  const draftKey = `quickAdd/${onChangeProject ? 'anyProject' : project.id}`;
+  const draftKey = getQuickAddDraftKey(onChangeProject ? undefined : project.id);
   const quickAdd = useQuickAdd(project.id, defaults, draftKey);
 
   function closeSheet() {

@@ -9,3 +9,8 @@ export function getNewStepDraftOptions(projectId: string, itemId: string): TextD
   const route = { name: 'ItemDetail', params: { projectId, itemId } };
   return { key: `newStep/${itemId}`, summary: 'Add a step', projectId, itemId, route };
 }
+
+/** Without `projectId`, it is the key of the quick add in which the user chooses the project. */
+export function getQuickAddDraftKey(projectId?: string): string {
+  return `quickAdd/${projectId ?? 'anyProject'}`;
+}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import type { ItemType } from '../../api/schema.gen';
@@ -54,6 +54,10 @@ export function useQuickAdd(projectId: string, defaults: QuickAddDefaults, draft
   const [dismissedPhrases, setDismissedPhrases] = useState<string[]>([]);
   const [error, setError] = useState<string>();
   const [addedTitle, setAddedTitle] = useState<string>();
+
+  // The draft records its project, which the user can change without typing.
+  const storeDraft = useEffectEvent(() => setText(text));
+  useEffect(() => storeDraft(), [projectId]);
 
   const options = { type, members, tags, dismissedPhrases, defaultDay, nowMs, dateContext };
   const parsed = parseQuickAdd(text, options);

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
+import { buildItem, buildPage, buildProject, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { fillField, pressControl } from '../../../test/interactions';
 import {
   buildComment,
@@ -12,6 +12,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { QuickAddButton } from '../../components/quickAdd/QuickAddButton';
 import { usePendingPhoto } from '../../hooks/attachments/usePendingPhoto';
 import { MissingFileError } from '../../services/storage';
+import { useQuickAddProjectStore } from '../../stores/quickAddProject';
 import { PendingChangesScreen } from '../sync/PendingChangesScreen';
 import { ItemDetailScreen } from './ItemDetailScreen';
 import { ItemEditorScreen } from './ItemEditorScreen';
@@ -39,8 +40,8 @@ function StartScreen() {
   return null;
 }
 
-async function startApp(Screen, params) {
-  const backend = createItemBackend({ items: [item] });
+async function startApp(Screen, params, projects = [buildProject()]) {
+  const backend = createItemBackend({ items: [item] }).seed({ projects });
   backend.on('GET /items/{id}/comments', () => buildPage([buildComment()]));
   backend.on('POST /items/{id}/attachments', ({ query }) => ({ id: query.attachmentId }));
   const { navigation, services } = await renderScreen(Screen, { backend, params, routes });
@@ -55,6 +56,7 @@ async function startApp(Screen, params) {
     openPendingChanges: () => act(async () => navigation.navigate('PendingChanges')),
     restart(NextScreen, nextParams) {
       screen.unmount();
+      useQuickAddProjectStore.setState({ projectId: null });
       const storedServices = { keyValueStorage, attachmentPicker };
       return renderScreen(NextScreen, {
         backend,
@@ -308,6 +310,20 @@ describe('quick add', () => {
 
     await pressControl('New Tak');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Hire a van');
+  });
+
+  test('restores its text in the project that was chosen for it', async () => {
+    const projects = [buildProject(), buildProject({ id: 'home', name: 'Home' })];
+    const app = await startApp(QuickAddButton, undefined, projects);
+    await pressControl('New Tak');
+    await fillField('Title', 'Call the doctor');
+    await pressControl('Project: Spring Fair');
+    await pressControl('Home', 'radio');
+    await app.restart(QuickAddButton);
+
+    await pressControl('New Tak');
+
+    expect(screen.getByRole('button', { name: 'Project: Home' })).toBeOnTheScreen();
   });
 
   test('does not keep text that was added from a screen above it', async () => {
