@@ -5,6 +5,7 @@ const UNAVAILABLE_MESSAGE = 'Tercet is busy right now. Try again in a moment.';
 export const commonErrorMessages: Record<string, string> = {
   network_error: 'Can’t reach Tercet. Check your connection and try again.',
   storage_write_failed: 'Couldn’t save on this phone. Free up some space and try again.',
+  id_conflict: 'It had already been saved.',
   required: 'This can’t be empty.',
   too_long: 'This is too long.',
   too_short: 'This is too short.',
