@@ -1,6 +1,7 @@
 import { buildItem, DEFAULT_PROJECT_ID, DEFAULT_USER_ID } from '../../../test/builders';
 import { openTestAccount } from '../../../test/openTestAccount';
 import { getItemListOptions } from '../items/itemListRange';
+import { getProjectsOptions } from '../projectQueries';
 import { queryKeys } from '../queryKeys';
 
 const CACHE_KEY_PREFIX = `account/${DEFAULT_USER_ID}/cache/`;
@@ -54,6 +55,20 @@ test('the queue survives the system’s purge of the cache', async () => {
   await queue.flush();
 
   expect(backend.items.get(item.id).title).toBe('Book the field');
+});
+
+test('an item that is saved after a purge and then deleted does not stay cached', async () => {
+  const { restart, storage, item, backend } = await openWithPendingEdit();
+  storage.entries.clear();
+  const { account, queue } = await restart();
+  backend.setOnline(true);
+  await queue.flush();
+  backend.changeItem({ ...item, deletedAt: '2027-03-10T12:00:00Z' });
+
+  await account.queryClient.fetchQuery(getProjectsOptions(account));
+  await account.syncProject(DEFAULT_PROJECT_ID);
+
+  expect(account.items.getItem(item.id)).toBeUndefined();
 });
 
 describe('a cache that an earlier release stored beside the queue', () => {

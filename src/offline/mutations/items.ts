@@ -31,8 +31,9 @@ function reportSkippedIds({ status }: Account, { title, skippedAssigneeIds, skip
 /** Moves the cached counts with the item, so that they do not jump back until they are refetched. */
 function commitItem(account: Account, item: Item): void {
   const before = account.items.getItem(item.id);
-  // An uncached item that the feed has passed was removed or hidden after this write.
-  if (before || !account.feed.hasReadVersion(item.projectId, item.version)) {
+  // An uncached item that the feed has passed was removed or hidden after this write. Without a
+  // cursor, the feed would miss such a removal.
+  if (before || account.feed.isBehind(item.projectId, item.version)) {
     account.items.upsertItems([item]);
   }
   const after = account.items.getItem(item.id);

@@ -50,15 +50,15 @@ export class ChangeFeed {
     return () => !this.cursorsByProject.has(projectId);
   }
 
-  hasReadVersion(projectId: string, version: number): boolean {
+  /** Reports whether the project has a cursor, from which `version` has yet to be read. */
+  isBehind(projectId: string, version: number): boolean {
     const cursor = this.cursorsByProject.get(projectId);
-    return cursor !== undefined && cursor.version >= version;
+    return cursor !== undefined && cursor.version < version;
   }
 
   /** Reads the feed in the background if it is behind `version`. The next poll repeats a failure. */
   catchUp(projectId: string, version: number): void {
-    const cursor = this.cursorsByProject.get(projectId);
-    if (cursor && cursor.version < version) this.syncProject(projectId).catch(() => undefined);
+    if (this.isBehind(projectId, version)) this.syncProject(projectId).catch(() => undefined);
   }
 
   /** A change made between a list and a later first cursor would be missed, so the cursor is first. */
