@@ -66,11 +66,12 @@ export async function fetchNextItemPage(
   account: Account,
   projectId: string,
   filter: ItemFilter,
+  limit?: number,
 ): Promise<void> {
   const { queryKey } = getItemListOptions(account, projectId, filter);
   const cursor = account.queryClient.getQueryData(queryKey)?.nextCursor;
   if (!cursor) return;
   const wasPurged = account.items.watchPurges();
-  const range = await fetchRange(account, projectId, { ...filter, cursor });
+  const range = await fetchRange(account, projectId, { ...filter, cursor, limit });
   if (!wasPurged(projectId)) account.queryClient.setQueryData(queryKey, range);
 }

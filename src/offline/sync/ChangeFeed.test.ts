@@ -191,3 +191,14 @@ test('a change of members refetches the open comment thread', async () => {
   expect(queryFn).toHaveBeenCalledTimes(1);
   unsubscribe();
 });
+
+test('a response that was requested before a change does not count as current', async () => {
+  const { account, backend } = await openTestAccount();
+  const queryKey = queryKeys.projectResource(projectId, 'tags');
+  answerChangesOnce(backend, { changedResources: ['tags'] });
+  const queryFn = () => account.syncProject(projectId).then(() => ['outdated']);
+
+  await account.queryClient.prefetchQuery({ queryKey, queryFn });
+
+  expect(account.queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
+});

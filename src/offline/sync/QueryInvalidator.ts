@@ -25,7 +25,10 @@ export class QueryInvalidator {
 
   invalidateItems(projectId: string, itemIds: string[]): void {
     if (itemIds.length === 0) return;
-    void this.queryClient.invalidateQueries(matchItemResources(projectId, itemIds));
+    const filters = matchItemResources(projectId, itemIds);
+    // A response from before the change would clear the invalidation.
+    void this.queryClient.cancelQueries(filters);
+    void this.queryClient.invalidateQueries(filters);
     this.scheduleSummaries(projectId);
   }
 
@@ -38,8 +41,10 @@ export class QueryInvalidator {
 
   invalidateResources(projectId: string, resources: ProjectResource[]): void {
     for (const resource of resources) {
-      this.invalidate(queryKeys.projectResource(projectId, resource));
-      this.invalidate([resource]);
+      for (const queryKey of [queryKeys.projectResource(projectId, resource), [resource]]) {
+        this.cancelPrefetches(queryKey);
+        this.invalidate(queryKey);
+      }
       this.scheduleSummaries(projectId);
     }
     // An open thread shows its authors' names. Any other is refetched when it is next opened.
@@ -53,6 +58,7 @@ export class QueryInvalidator {
     void this.queryClient.resetQueries({ queryKey: queryKeys.itemList(projectId) });
     void this.queryClient.resetQueries({ queryKey: queryKeys.itemSummary(projectId) });
     void this.queryClient.resetQueries(matchItemResources(projectId));
+    this.cancelPrefetches(queryKeys.project(projectId));
     void this.queryClient.invalidateQueries(
       { queryKey: queryKeys.project(projectId) },
       { cancelRefetch: false },
@@ -79,6 +85,11 @@ export class QueryInvalidator {
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.summaryTimer);
+  }
+
+  /** Their responses would clear an invalidation, and then count as current until the next one. */
+  private cancelPrefetches(queryKey: QueryKey): void {
+    void this.queryClient.cancelQueries({ queryKey, type: 'inactive' });
   }
 
   private invalidate(queryKey: QueryKey): void {

@@ -3,7 +3,8 @@ import { QueryObserver } from '@tanstack/react-query';
 import type { Project } from '../../api/schema.gen';
 import type { Account } from '../Account';
 import { getFiltersOptions } from '../filterQueries';
-import { getItemListOptions } from '../items/itemListRange';
+import { isItemOpen, type ItemFilter } from '../items/itemFilter';
+import { fetchNextItemPage, getItemListOptions } from '../items/itemListRange';
 import { getMembersOptions, getProjectsOptions, getTagsOptions } from '../projectQueries';
 import { getQuickNoteListOptions } from '../quickNoteQueries';
 import { isOnline } from '../syncStatus';
@@ -11,16 +12,33 @@ import { prefetchDetails } from './prefetchDetails';
 
 const MAX_PREFETCHED_PROJECT_COUNT = 50;
 const MAX_PREFETCHED_ITEM_COUNT = 200;
+const OPEN_FILTER: ItemFilter = { state: 'open' };
+
+function countCachedOpenItems(account: Account, projectId: string): number {
+  const viewer = account.getViewer();
+  return [...account.items.state.getState().itemsById.values()].filter(
+    (item) => item.projectId === projectId && isItemOpen(item, viewer),
+  ).length;
+}
+
+/** Also extends a range that a screen fetched first, or whose items have been completed since. */
+async function prefetchOpenItems(account: Account, projectId: string): Promise<void> {
+  const options = getItemListOptions(account, projectId, OPEN_FILTER, MAX_PREFETCHED_ITEM_COUNT);
+  await account.queryClient.prefetchQuery(options);
+  if (!account.queryClient.getQueryData(options.queryKey)?.nextCursor) return;
+  const missingCount = MAX_PREFETCHED_ITEM_COUNT - countCachedOpenItems(account, projectId);
+  if (missingCount <= 0) return;
+  // The next run repeats a failure.
+  await fetchNextItemPage(account, projectId, OPEN_FILTER, missingCount).catch(() => undefined);
+}
 
 /** Fetches only what is missing, or what the feed has invalidated. */
-async function prefetchProject(account: Account, projectId: string): Promise<void> {
+export async function prefetchProject(account: Account, projectId: string): Promise<void> {
   const { queryClient } = account;
   await Promise.all([
     queryClient.prefetchQuery({ ...getTagsOptions(account, projectId), staleTime: Infinity }),
     queryClient.prefetchQuery({ ...getMembersOptions(account, projectId), staleTime: Infinity }),
-    queryClient.prefetchQuery(
-      getItemListOptions(account, projectId, { state: 'open' }, MAX_PREFETCHED_ITEM_COUNT),
-    ),
+    prefetchOpenItems(account, projectId),
     queryClient.prefetchInfiniteQuery({
       ...getQuickNoteListOptions(account, projectId),
       staleTime: Infinity,

@@ -55,6 +55,37 @@ test('a later run fetches the comments of changed items only', async () => {
   expect(getRequestedIds(COMMENTS)).toEqual([items[0].id]);
 });
 
+test.each([
+  ['commentCount', COMMENTS],
+  ['attachmentCount', ATTACHMENTS],
+])('a cached list is fetched again when %s falls to 0', async (countField, route) => {
+  const item = buildItem({ [countField]: 1 });
+  const { account, backend, prefetch, getRequestedIds } = await openAccountWith({ items: [item] });
+  await prefetch();
+  backend.changeItem({ ...item, [countField]: 0 });
+  await account.syncProject(DEFAULT_PROJECT_ID);
+
+  await prefetch();
+
+  expect(getRequestedIds(route)).toEqual([item.id, item.id]);
+});
+
+test('a list that is fetched while its item changes is fetched again', async () => {
+  const item = buildItem({ commentCount: 1 });
+  const { account, backend, prefetch, getRequestedIds } = await openAccountWith({ items: [item] });
+  const removeHandler = backend.on(COMMENTS, async () => {
+    removeHandler();
+    backend.changeItem({ ...item, commentCount: 2 });
+    await account.syncProject(DEFAULT_PROJECT_ID);
+    return buildPage();
+  });
+  await prefetch();
+
+  await prefetch();
+
+  expect(getRequestedIds(COMMENTS)).toEqual([item.id, item.id]);
+});
+
 test('past the limit, an open item of the user’s own is still fetched', async () => {
   const others = Array.from({ length: 250 }, () => buildItem({ commentCount: 1 }));
   const own = buildItem({

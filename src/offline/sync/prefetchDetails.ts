@@ -13,11 +13,24 @@ function compareByLastUpdate(a: { updatedAt: string }, b: { updatedAt: string })
   return Date.parse(b.updatedAt) - Date.parse(a.updatedAt);
 }
 
-/** Selects among the items that have comments or files: open ones first, the user's own first. */
+/** Returns the IDs of the items whose cached comment or attachment list is invalidated. */
+function listOutdatedItemIds({ queryClient }: Account): Set<unknown> {
+  const queries = queryClient.getQueryCache().findAll({
+    predicate: ({ queryKey: [, , resource, , list], state }) =>
+      state.isInvalidated && resource === 'item' && (list === 'comments' || list === 'attachments'),
+  });
+  return new Set(queries.map(({ queryKey: [, , , itemId] }) => itemId));
+}
+
+/**
+ * Selects among the items that have comments or files: open ones first, the user's own first. An
+ * outdated list counts too, since its last row may have been deleted.
+ */
 function selectItemsToPrefetch(account: Account): Item[] {
   const viewer = account.getViewer();
+  const outdatedIds = listOutdatedItemIds(account);
   return [...account.items.state.getState().itemsById.values()]
-    .filter(({ commentCount, attachmentCount }) => commentCount + attachmentCount > 0)
+    .filter((item) => item.commentCount + item.attachmentCount > 0 || outdatedIds.has(item.id))
     .map((item) => ({
       item,
       isOpen: isItemOpen(item, viewer),
@@ -50,9 +63,10 @@ async function prefetchItemDetails(account: Account, item: Item): Promise<void> 
   const comments = getCommentsOptions(account, item.projectId, item.id);
   const attachments = getAttachmentsOptions(account, item.projectId, item.id);
   await Promise.all([
-    item.commentCount > 0 &&
+    (item.commentCount > 0 || queryClient.getQueryState(comments.queryKey)) &&
       queryClient.prefetchInfiniteQuery({ ...comments, staleTime: Infinity }),
-    item.attachmentCount > 0 && queryClient.prefetchQuery({ ...attachments, staleTime: Infinity }),
+    (item.attachmentCount > 0 || queryClient.getQueryState(attachments.queryKey)) &&
+      queryClient.prefetchQuery({ ...attachments, staleTime: Infinity }),
   ]);
 }
 
