@@ -26,7 +26,7 @@ export function getAccountKeyPrefix(userId: string): string {
   return `account/${userId}/`;
 }
 
-export function getCacheKeyPrefix(userId: string): string {
+function getCacheKeyPrefix(userId: string): string {
   return `${getAccountKeyPrefix(userId)}cache/`;
 }
 

@@ -103,10 +103,60 @@ test('losing a project deletes its downloaded attachments only', async () => {
   const { account, services } = await startSession();
   account.queryClient.setQueryData(getAttachmentsKey(DEFAULT_PROJECT_ID, 'item'), [{ id: 'lost' }]);
   account.queryClient.setQueryData(getAttachmentsKey('other', 'item'), [{ id: 'retained' }]);
+  await account.cacheWriter.flush();
 
   account.feed.purgeProject(DEFAULT_PROJECT_ID);
 
-  expect(services.attachmentCache.retainFiles).toHaveBeenLastCalledWith(new Set(['retained']));
+  await waitUntil(() =>
+    expect(services.attachmentCache.retainFiles).toHaveBeenLastCalledWith(new Set(['retained'])),
+  );
+});
+
+test('losing a project with several attachment lists scans the files once', async () => {
+  const { account, services } = await startSession();
+  for (const id of ['first', 'second']) {
+    account.queryClient.setQueryData(getAttachmentsKey(DEFAULT_PROJECT_ID, id), [{ id }]);
+  }
+  await account.cacheWriter.flush();
+  services.attachmentCache.retainFiles.mockClear();
+
+  account.feed.purgeProject(DEFAULT_PROJECT_ID);
+
+  await waitUntil(() => expect(services.attachmentCache.retainFiles).toHaveBeenCalled());
+  expect(services.attachmentCache.retainFiles).toHaveBeenCalledTimes(1);
+});
+
+describe('a start after the app was killed just after it removed the token', () => {
+  async function restartWithoutToken() {
+    const { services } = await startSession({ items: [buildItem()] });
+    await store.close();
+    services.secureStorage.entries.clear();
+    store = new SessionStore(services);
+    await store.load();
+    return services;
+  }
+
+  test('erases the cache', async () => {
+    const { cacheStorage } = await restartWithoutToken();
+
+    expect(cacheStorage.entries.size).toBe(0);
+  });
+
+  test('cancels the scheduled alerts and the push registration', async () => {
+    const { push } = await restartWithoutToken();
+
+    expect(push.unregister).toHaveBeenCalled();
+  });
+});
+
+test('a cache that cannot be erased does not fail the sign-out', async () => {
+  const { services } = await startSession();
+  jest.spyOn(services.cacheStorage, 'removeEntries').mockRejectedValue(new Error('malformed'));
+  services.attachmentCache.retainFiles.mockClear();
+
+  await store.signOut();
+
+  expect(services.attachmentCache.retainFiles).toHaveBeenCalledWith(new Set());
 });
 
 test('signing out hides the account’s snackbar', async () => {

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createApiClient, type ApiClient } from '../api/apiClient';
 import type { Session, User } from '../api/schema.gen';
-import { Account, getAccountKeyPrefix, getCacheKeyPrefix } from '../offline/Account';
+import { Account, getAccountKeyPrefix } from '../offline/Account';
 import { startAlerts } from '../offline/alerts/startAlerts';
 import { startPruningAttachments } from '../offline/cache/startPruningAttachments';
 import { startSync } from '../offline/sync/startSync';
@@ -45,6 +45,7 @@ export class SessionStore {
         const storedSession = await this.services.secureStorage.getItem(SESSION_STORAGE_KEY);
         const session = parseJson<Session>(storedSession);
         if (session) await this.openAccount(session);
+        else await this.eraseCachedData();
         this.state.setState({ loadStatus: 'loaded' });
       } catch {
         this.state.setState({ loadStatus: 'failed' });
@@ -81,10 +82,11 @@ export class SessionStore {
       createApiClient({ ...services, token: session.token })
         .post('/auth/sign-out')
         .catch(() => undefined);
-      void services.push.unregister();
-      await services.keyValueStorage.removeEntries(getAccountKeyPrefix(session.user.id));
-      await services.fileStorage.deleteUserFiles(session.user.id);
-      await this.eraseCache(session.user.id);
+      await Promise.all([
+        services.keyValueStorage.removeEntries(getAccountKeyPrefix(session.user.id)),
+        services.fileStorage.deleteUserFiles(session.user.id),
+        this.eraseCachedData(),
+      ]);
     });
 
   /** Keeps the queue and erases the cache, since the session may have been revoked on purpose. */
@@ -92,15 +94,22 @@ export class SessionStore {
     return this.runSerially(async () => {
       if (this.session?.token !== token || !this.state.getState().account) return;
       await this.closeAccount(user.email);
-      void this.services.push.unregister();
       await this.services.secureStorage.removeItem(SESSION_STORAGE_KEY);
-      await this.eraseCache(user.id);
+      await this.eraseCachedData();
     });
   }
 
-  private async eraseCache(userId: string): Promise<void> {
-    await this.services.cacheStorage.removeEntries(getCacheKeyPrefix(userId));
-    await this.services.attachmentCache.retainFiles(new Set());
+  /**
+   * Erases the cache, the downloads, the alerts and the push registration. Each start without a
+   * session repeats it, since it may have failed or been interrupted.
+   */
+  private async eraseCachedData(): Promise<void> {
+    const { push, cacheStorage, attachmentCache } = this.services;
+    void push.unregister();
+    await Promise.allSettled([
+      cacheStorage.removeEntries(''),
+      attachmentCache.retainFiles(new Set()),
+    ]);
   }
 
   private storeSession(session: Session): Promise<void> {

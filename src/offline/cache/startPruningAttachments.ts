@@ -23,12 +23,21 @@ export function startPruningAttachments(
   // A file that cannot be deleted now is deleted by a later call.
   const deleteUnlistedFiles = () => attachmentCache.retainFiles(listedIds).catch(() => undefined);
 
-  void deleteUnlistedFiles();
-  return queryClient.getQueryCache().subscribe(({ type, query }) => {
-    const mayHaveChanged = type === 'updated' || type === 'removed';
-    if (!mayHaveChanged || !isAttachmentsKey(query.queryKey)) return;
+  let isCheckQueued = false;
+
+  function checkLists(): void {
+    isCheckQueued = false;
     const previousIds = [...listedIds];
     listedIds = listAttachmentIds(queryClient);
     if (previousIds.some((id) => !listedIds.has(id))) void deleteUnlistedFiles();
+  }
+
+  void deleteUnlistedFiles();
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    const mayHaveChanged = type === 'updated' || type === 'removed';
+    if (isCheckQueued || !mayHaveChanged || !isAttachmentsKey(query.queryKey)) return;
+    // A lost project's lists are removed one by one, and each deletion scans the whole directory.
+    isCheckQueued = true;
+    void Promise.resolve().then(checkLists);
   });
 }
