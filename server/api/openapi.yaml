@@ -4324,6 +4324,7 @@ components:
         - quickNoteCount
         - commentCount
         - checklistEntryCount
+        - reminderCount
         - newTagNames
         - samples
         - skippedRows
@@ -4346,6 +4347,8 @@ components:
         commentCount:
           type: integer
         checklistEntryCount:
+          type: integer
+        reminderCount:
           type: integer
         newTagNames:
           type: array
@@ -4514,6 +4517,16 @@ components:
           type: boolean
         recurrence:
           $ref: "#/components/schemas/Recurrence"
+        seriesAnchor:
+          type: string
+          format: date-time
+          description: Gives later occurrences their day of the month and time. Absent
+            means `dueAt`.
+        postponedFrom:
+          type: string
+          format: date-time
+          description: The due date that the series gave this occurrence, if it was
+            postponed.
         assignees:
           type: array
           items:

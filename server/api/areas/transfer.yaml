@@ -171,6 +171,7 @@ components:
           quickNoteCount,
           commentCount,
           checklistEntryCount,
+          reminderCount,
           newTagNames,
           samples,
           skippedRows,
@@ -187,6 +188,7 @@ components:
         quickNoteCount: { type: integer }
         commentCount: { type: integer }
         checklistEntryCount: { type: integer }
+        reminderCount: { type: integer }
         newTagNames: { type: array, items: { type: string } }
         samples:
           type: array
@@ -264,6 +266,14 @@ components:
         endAt: { type: string, format: date-time }
         allDay: { type: boolean }
         recurrence: { $ref: '#/components/schemas/Recurrence' }
+        seriesAnchor:
+          type: string
+          format: date-time
+          description: Gives later occurrences their day of the month and time. Absent means `dueAt`.
+        postponedFrom:
+          type: string
+          format: date-time
+          description: The due date that the series gave this occurrence, if it was postponed.
         assignees: { type: array, items: { $ref: '#/components/schemas/ExportedPerson' } }
         tags: { type: array, items: { type: string } }
         checklist: { type: array, items: { $ref: '#/components/schemas/ExportedChecklistEntry' } }

@@ -70,25 +70,29 @@ func (e *Export) loadComments(itemIDs database.UUIDArray) (map[uuid.UUID][]api.E
 
 func (e *Export) convertItem(row *item.Item, comments []api.ExportedComment, reminders []api.ExportedReminder) api.ExportedItem {
 	exported := api.ExportedItem{
-		Type:       row.Type,
-		Title:      row.Title,
-		Body:       row.Body,
-		IsDone:     row.IsDoneFor(e.member.UserID),
-		DueAt:      row.DueAt,
-		StartAt:    row.StartAt,
-		EndAt:      row.EndAt,
-		AllDay:     row.AllDay,
-		Recurrence: optional.FromNullable(row.ToAPI(e.member.UserID).Recurrence),
-		Assignees:  lookUpAll(e.peopleByID, row.AssigneeIDs),
-		Tags:       lookUpAll(e.tagNamesByID, row.TagIDs),
-		Comments:   optional.ToList(comments),
-		Reminders:  reminders,
+		Type:      row.Type,
+		Title:     row.Title,
+		Body:      row.Body,
+		IsDone:    row.IsDoneFor(e.member.UserID),
+		DueAt:     row.DueAt,
+		StartAt:   row.StartAt,
+		EndAt:     row.EndAt,
+		AllDay:    row.AllDay,
+		Assignees: lookUpAll(e.peopleByID, row.AssigneeIDs),
+		Tags:      lookUpAll(e.tagNamesByID, row.TagIDs),
+		Comments:  optional.ToList(comments),
+		Reminders: reminders,
 		Checklist: optional.MapList(row.Checklist, func(entry api.ChecklistEntry) api.ExportedChecklistEntry {
 			return api.ExportedChecklistEntry{Text: entry.Text, Done: entry.Done}
 		}),
 	}
 	if exported.IsDone {
 		exported.DoneAt = row.ActionedAt
+	}
+	// A file does not link occurrences, so an earlier one with a rule would start a second series.
+	if row.Recurrence != nil && row.NextOccurrenceID == nil {
+		exported.Recurrence = optional.FromNullable(row.ToAPI(e.member.UserID).Recurrence)
+		exported.SeriesAnchor, exported.PostponedFrom = &row.Recurrence.Anchor, row.Recurrence.PostponedFrom
 	}
 	return exported
 }

@@ -56,13 +56,15 @@ func buildPlan(db *gorm.DB, projectID uuid.UUID, file *importfile.Result) (*plan
 
 func (p *plan) addItem(source *importfile.Draft) {
 	draft := item.Draft{
-		ID:         uuid.New(),
-		Type:       source.Type,
-		Title:      source.Title,
-		IsDone:     source.IsDone,
-		ActionedAt: keepValidTime(source.DoneAt),
-		Schedule:   item.Schedule{DueAt: source.DueAt, StartAt: source.StartAt, EndAt: source.EndAt, AllDay: source.AllDay},
-		Recurrence: source.Recurrence,
+		ID:            uuid.New(),
+		Type:          source.Type,
+		Title:         source.Title,
+		IsDone:        source.IsDone,
+		ActionedAt:    keepValidTime(source.DoneAt),
+		Schedule:      item.Schedule{DueAt: source.DueAt, StartAt: source.StartAt, EndAt: source.EndAt, AllDay: source.AllDay},
+		Recurrence:    source.Recurrence,
+		SeriesAnchor:  source.SeriesAnchor,
+		PostponedFrom: source.PostponedFrom,
 		Checklist: optional.MapList(source.Checklist, func(entry api.ExportedChecklistEntry) api.ChecklistEntry {
 			return api.ChecklistEntry{ID: uuid.New(), Text: entry.Text, Done: entry.Done}
 		}),
@@ -130,10 +132,12 @@ func (p *plan) addQuickNote(position int, source api.ExportedQuickNote) {
 
 func (p *plan) buildPreview() api.ImportPreview {
 	const maxSampleCount = 50
-	countsByType, checklistEntryCount := map[api.ItemType]int{}, 0
+	countsByType := map[api.ItemType]int{}
+	var checklistEntryCount, reminderCount int
 	for _, draft := range p.items {
 		countsByType[draft.Type]++
 		checklistEntryCount += len(draft.Checklist)
+		reminderCount += len(p.remindersByItemID[draft.ID])
 	}
 	preview := api.ImportPreview{
 		Format:              p.file.Format,
@@ -143,6 +147,7 @@ func (p *plan) buildPreview() api.ImportPreview {
 		QuickNoteCount:      len(p.quickNotes),
 		CommentCount:        len(p.comments),
 		ChecklistEntryCount: checklistEntryCount,
+		ReminderCount:       reminderCount,
 		NewTagNames:         optional.MapList(p.tags.created, func(created api.Tag) string { return created.Name }),
 		SkippedRows:         optional.ToList(p.file.SkippedRows),
 		AdjustedRows:        optional.ToList(p.adjustedRows),

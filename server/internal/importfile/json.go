@@ -79,7 +79,7 @@ func parseTercetExport(text []byte) (*Result, error) {
 			draft.KeepInBody(api.ImportProblemCodeUnreadableValue, "Type", string(draft.Type))
 			draft.Type = api.ItemTypeTask
 		}
-		for _, date := range []*time.Time{draft.DueAt, draft.StartAt, draft.EndAt} {
+		for _, date := range []*time.Time{draft.DueAt, draft.StartAt, draft.EndAt, draft.SeriesAnchor, draft.PostponedFrom} {
 			if date != nil && draft.AllDay {
 				*date = getCalendarDate(*date)
 			}

@@ -32,7 +32,9 @@ type Draft struct {
 	TagIDs      []uuid.UUID
 	Checklist   []api.ChecklistEntry
 	Recurrence  *api.Recurrence
-	Pinned      bool
+	// SeriesAnchor and PostponedFrom continue an exported series. See recurrence.Rule.
+	SeriesAnchor, PostponedFrom *time.Time
+	Pinned                      bool
 }
 
 // Validate returns the error that creating the draft would give, assignees and tags aside.
@@ -61,6 +63,9 @@ func (d Draft) buildItem(creatorID uuid.UUID, timeZone string, now time.Time) (I
 		return Item{}, err
 	}
 	if err := created.setRecurrence(d.Recurrence, timeZone); err != nil {
+		return Item{}, err
+	}
+	if err := created.continueSeries(d.SeriesAnchor, d.PostponedFrom); err != nil {
 		return Item{}, err
 	}
 	optional.Assign(&now, d.ActionedAt)

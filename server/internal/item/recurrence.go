@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"reflect"
 	"slices"
+	"time"
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
@@ -52,6 +53,19 @@ func (i *Item) setRecurrence(requested *api.Recurrence, defaultTimeZone string) 
 		i.Recurrence = &rule
 	}
 	return nil
+}
+
+// continueSeries gives a new rule the state of an exported one. Either time may be nil.
+func (i *Item) continueSeries(anchor, postponedFrom *time.Time) (err error) {
+	if i.Recurrence == nil {
+		return nil
+	}
+	if anchor, err = normalizeTime("seriesAnchor", anchor, i.AllDay); err != nil {
+		return err
+	}
+	optional.Assign(&i.Recurrence.Anchor, anchor)
+	i.Recurrence.PostponedFrom, err = normalizeTime("postponedFrom", postponedFrom, i.AllDay)
+	return err
 }
 
 // applyRecurrence updates the rule after the type and the schedule have changed.

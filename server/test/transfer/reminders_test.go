@@ -30,6 +30,15 @@ func TestReminderImportsBack(t *testing.T) {
 	assert.Equal(t, []api.ExportedReminder{expected}, exportJSON(t, f.owner, copyPath).Items[0].Reminders)
 }
 
+func TestPreviewCountsReminders(t *testing.T) {
+	f := newFixture(t)
+	f.createTaskWithReminder(t, f.owner)
+
+	preview := f.previewFile(t, downloadText(t, f.owner, f.path+"/export.json"))
+
+	assert.Equal(t, 1, preview.ReminderCount)
+}
+
 func TestExportOmitsPersonalReminderOfAnotherMember(t *testing.T) {
 	f := newFixture(t)
 	f.createTaskWithReminder(t, f.contributor)

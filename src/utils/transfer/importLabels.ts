@@ -83,6 +83,7 @@ export function summarizePreview(preview: ImportPreview): string {
     [preview.quickNoteCount, 'quick note'],
     [preview.checklistEntryCount, 'checklist step'],
     [preview.commentCount, 'comment'],
+    [preview.reminderCount, 'reminder'],
     [preview.newTagNames.length, 'new tag'],
   ];
   return counts

@@ -23,6 +23,7 @@ function buildPreview(overrides = {}) {
     quickNoteCount: 0,
     commentCount: 0,
     checklistEntryCount: 0,
+    reminderCount: 0,
     newTagNames: [],
     skippedRows: [],
     adjustedRows: [],
@@ -54,6 +55,12 @@ test('a row that cannot be imported is listed with its reason', async () => {
   await renderPreview(createBackend(buildPreview({ skippedRows })));
 
   expect(await screen.findByText('Row 4 · It has no title.')).toBeOnTheScreen();
+});
+
+test('the summary counts reminders', async () => {
+  await renderPreview(createBackend(buildPreview({ reminderCount: 3 })));
+
+  expect(await screen.findByText('2 tasks · 3 reminders')).toBeOnTheScreen();
 });
 
 test('quick notes are not counted as Taks', async () => {
