@@ -55,6 +55,10 @@ func (s *Store) OpenThumbnail(ctx context.Context, file File) (*os.File, error) 
 	case <-ctx.Done():
 		return nil, ctx.Err()
 	}
+	// The members of a project request a new image's thumbnail together, and the first creates it.
+	if thumbnail, err := os.Open(path); !errors.Is(err, fs.ErrNotExist) {
+		return thumbnail, err
+	}
 	original, err := imaging.Open(s.getPath(file.StorageKey), imaging.AutoOrientation(true))
 	if err != nil {
 		s.platform.Logger.WarnContext(ctx, "image is not decodable", "storageKey", file.StorageKey, "error", err)
