@@ -5,7 +5,7 @@ import (
 	"github.com/oapi-codegen/runtime"
 )
 
-// responseEncoder produces the output of encoding/json in less than half the time.
+// responseEncoder produces the same JSON as encoding/json in less than half the time.
 var responseEncoder = sonic.Config{
 	EscapeHTML:     true,
 	SortMapKeys:    true,
