@@ -77,12 +77,13 @@ func TestPurgeDeletesEveryRowOfProject(t *testing.T) {
 	task := owner.CreateItem(t, project, assignTo(contributor), testserver.JSON{"tagIds": []uuid.UUID{owner.CreateTag(t, project, "Venue").ID}})
 	owner.CreateComment(t, task, "The hall is free")
 	owner.UploadFile(t, task, "plan.txt", []byte("plan")).RequireSuccess(t)
+	owner.Send(t, "POST", testserver.GetProjectPath(project)+"/invitations", testserver.JSON{"email": server.CreateUser(t).Email}).RequireSuccess(t)
 	owner.DeleteProject(t, project)
 
 	server.Clock.Advance(30 * day)
 	server.RunJobs(t)
 
-	for _, table := range []string{"projects", "memberships", "items", "comments", "tags", "attachments", "media_files", "notifications"} {
+	for _, table := range []string{"projects", "memberships", "invitations", "items", "comments", "tags", "attachments", "media_files", "notifications"} {
 		assert.Zero(t, server.CountRows(t, table), table)
 	}
 }
