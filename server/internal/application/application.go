@@ -3,6 +3,7 @@
 package application
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"log/slog"
@@ -31,6 +32,8 @@ type Dependencies struct {
 	Clock  clock.Clock
 	Logger *slog.Logger
 
+	// Timeouts replaces httpapi.DefaultTimeouts unless it is zero.
+	Timeouts httpapi.Timeouts
 	// WrapPushSender returns the sender to use in place of the production one.
 	WrapPushSender func(production push.Sender, logger *slog.Logger) push.Sender
 	Integrations   IntegrationDependencies
@@ -103,7 +106,7 @@ func (a *Application) wire(dependencies Dependencies) (err error) {
 	hub := realtime.NewHub(a.DB, a.Logger)
 	a.Live = realtime.NewBroker(a.Redis, a.Namespace, hub, a.Logger)
 	a.Locker = access.NewLocker(a.DB, a.Clock, a.Live)
-	a.API = &httpapi.Server{Platform: a.Platform, Hub: hub}
+	a.API = &httpapi.Server{Platform: a.Platform, Hub: hub, Timeouts: cmp.Or(dependencies.Timeouts, httpapi.DefaultTimeouts)}
 	if a.Router, err = httpapi.NewRouter(a.API); err != nil {
 		return err
 	}

@@ -12,15 +12,13 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
-	"tercet/server/internal/httpapi"
 	"tercet/server/internal/jobs"
 )
 
 const (
-	readHeaderTimeout = 10 * time.Second
-	idleTimeout       = 2 * time.Minute
-	shutdownTimeout   = 20 * time.Second
-	maxHeaderBytes    = 64 << 10
+	idleTimeout     = 2 * time.Minute
+	shutdownTimeout = 20 * time.Second
+	maxHeaderBytes  = 64 << 10
 )
 
 // RunOptions selects what a process does.
@@ -61,9 +59,9 @@ func (a *Application) Run(ctx context.Context, options RunOptions) error {
 func (a *Application) serveHTTP(ctx context.Context, name string, listener net.Listener, handler http.Handler) error {
 	server := &http.Server{
 		Handler:           handler,
-		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       httpapi.TransferTimeout,
-		WriteTimeout:      httpapi.TransferTimeout,
+		ReadHeaderTimeout: a.API.Timeouts.Header,
+		ReadTimeout:       a.API.Timeouts.Transfer,
+		WriteTimeout:      a.API.Timeouts.Transfer,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
 		ErrorLog:          slog.NewLogLogger(a.Logger.Handler(), slog.LevelWarn),

@@ -15,21 +15,22 @@ import (
 // DownloadAttachment sends an attachment's file.
 func (s *Server) DownloadAttachment(ctx context.Context, request api.DownloadAttachmentRequestObject) (api.DownloadAttachmentResponseObject, error) {
 	loaded, content, err := s.Attachments.OpenContent(ctx, getActor(ctx), request.ID)
-	return fileResponse{request: getRequest(ctx), file: loaded.File, content: content}, err
+	return fileResponse{timeouts: s.Timeouts, request: getRequest(ctx), file: loaded.File, content: content}, err
 }
 
 // DownloadThumbnail sends the preview of an image attachment.
 func (s *Server) DownloadThumbnail(ctx context.Context, request api.DownloadThumbnailRequestObject) (api.DownloadThumbnailResponseObject, error) {
 	loaded, content, err := s.Attachments.OpenThumbnail(ctx, getActor(ctx), request.ID)
 	thumbnail := media.File{StorageKey: loaded.StorageKey, FileName: "thumbnail.jpg", MimeType: "image/jpeg"}
-	return fileResponse{request: getRequest(ctx), file: thumbnail, content: content}, err
+	return fileResponse{timeouts: s.Timeouts, request: getRequest(ctx), file: thumbnail, content: content}, err
 }
 
 // fileResponse replaces the generated responses, which ignore Range and conditional requests.
 type fileResponse struct {
-	request *http.Request
-	file    media.File
-	content *os.File
+	timeouts Timeouts
+	request  *http.Request
+	file     media.File
+	content  *os.File
 }
 
 func (r fileResponse) VisitDownloadAttachmentResponse(writer http.ResponseWriter) error {
@@ -40,7 +41,7 @@ func (r fileResponse) VisitDownloadAttachmentResponse(writer http.ResponseWriter
 	// A file never changes, but access to it can, so a cached copy is revalidated.
 	header.Set("Cache-Control", "private, no-cache")
 	header.Set("ETag", strconv.Quote(r.file.StorageKey.String()))
-	http.ServeContent(limitWriteStalls(writer), r.request, "", time.Time{}, r.content)
+	http.ServeContent(r.timeouts.limitWriteStalls(writer), r.request, "", time.Time{}, r.content)
 	return r.content.Close()
 }
 

@@ -8,36 +8,42 @@ import (
 	"github.com/gin-gonic/gin"
 )
 
-const (
-	// bodyTimeout limits a whole request body that is not a file.
-	bodyTimeout = 60 * time.Second
-	// stallTimeout limits each read of an upload, and each write of a download.
-	stallTimeout = 30 * time.Second
-	// TransferTimeout limits a whole upload or download. A 50 MB file passes at 30 kB/s.
-	TransferTimeout = 30 * time.Minute
-)
+// Timeouts limits how long the server waits for a client.
+type Timeouts struct {
+	Header time.Duration
+	// Body limits a whole request body that is not a file.
+	Body time.Duration
+	// Stall limits each read of an upload, and each write of a download.
+	Stall time.Duration
+	// Transfer limits a whole upload or download.
+	Transfer time.Duration
+}
+
+// DefaultTimeouts lets a 50 MB file pass at 30 kB/s.
+var DefaultTimeouts = Timeouts{Header: 10 * time.Second, Body: time.Minute, Stall: 30 * time.Second, Transfer: 30 * time.Minute}
 
 // limitBodyDuration applies to every route, because net/http also waits for the body of a request
 // that was refused. It clears the deadline when the body has been read.
-func limitBodyDuration(c *gin.Context) {
+func (t Timeouts) limitBodyDuration(c *gin.Context) {
 	if c.Request.ContentLength != 0 {
 		// A deadline fails only on a closed connection, which the read reports.
-		_ = http.NewResponseController(c.Writer).SetReadDeadline(time.Now().Add(bodyTimeout))
+		_ = http.NewResponseController(c.Writer).SetReadDeadline(time.Now().Add(t.Body))
 	}
 }
 
 // transfer holds the deadlines of one upload or download.
 type transfer struct {
-	controller *http.ResponseController
-	expiresAt  time.Time
+	controller   *http.ResponseController
+	stallTimeout time.Duration
+	expiresAt    time.Time
 }
 
-func startTransfer(writer http.ResponseWriter) transfer {
-	return transfer{controller: http.NewResponseController(writer), expiresAt: time.Now().Add(TransferTimeout)}
+func (t Timeouts) startTransfer(writer http.ResponseWriter) transfer {
+	return transfer{controller: http.NewResponseController(writer), stallTimeout: t.Stall, expiresAt: time.Now().Add(t.Transfer)}
 }
 
 func (t transfer) getNextDeadline() time.Time {
-	return time.Now().Add(min(stallTimeout, time.Until(t.expiresAt)))
+	return time.Now().Add(min(t.stallTimeout, time.Until(t.expiresAt)))
 }
 
 // stallLimitedBody is a request body that fails when the client stops sending.
@@ -47,8 +53,8 @@ type stallLimitedBody struct {
 	err      error
 }
 
-func limitReadStalls(c *gin.Context) io.ReadCloser {
-	return &stallLimitedBody{ReadCloser: c.Request.Body, transfer: startTransfer(c.Writer)}
+func (t Timeouts) limitReadStalls(c *gin.Context) io.ReadCloser {
+	return &stallLimitedBody{ReadCloser: c.Request.Body, transfer: t.startTransfer(c.Writer)}
 }
 
 func (b *stallLimitedBody) Read(buffer []byte) (count int, err error) {
@@ -66,8 +72,8 @@ type stallLimitedWriter struct {
 	transfer transfer
 }
 
-func limitWriteStalls(writer http.ResponseWriter) http.ResponseWriter {
-	return stallLimitedWriter{ResponseWriter: writer, transfer: startTransfer(writer)}
+func (t Timeouts) limitWriteStalls(writer http.ResponseWriter) http.ResponseWriter {
+	return stallLimitedWriter{ResponseWriter: writer, transfer: t.startTransfer(writer)}
 }
 
 func (w stallLimitedWriter) Write(content []byte) (int, error) {

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"context"
 	"io"
-	"log/slog"
 	"net/http"
 
 	"tercet/server/internal/api"
@@ -12,18 +11,18 @@ import (
 // ExportProjectJSON streams a project in the form that imports back.
 func (s *Server) ExportProjectJSON(ctx context.Context, request api.ExportProjectJSONRequestObject) (api.ExportProjectJSONResponseObject, error) {
 	export, err := s.Exports.Open(ctx, getActor(ctx), request.ID)
-	return exportResponse{logger: s.Platform.Logger, contentType: "application/json", write: export.WriteJSON}, err
+	return exportResponse{server: s, contentType: "application/json", write: export.WriteJSON}, err
 }
 
 // ExportProjectCsv streams a project's items for a spreadsheet.
 func (s *Server) ExportProjectCsv(ctx context.Context, request api.ExportProjectCsvRequestObject) (api.ExportProjectCsvResponseObject, error) {
 	export, err := s.Exports.Open(ctx, getActor(ctx), request.ID)
-	return exportResponse{logger: s.Platform.Logger, contentType: "text/csv; charset=utf-8", write: export.WriteCSV}, err
+	return exportResponse{server: s, contentType: "text/csv; charset=utf-8", write: export.WriteCSV}, err
 }
 
 // exportResponse replaces the generated responses, which need the whole body in advance.
 type exportResponse struct {
-	logger      *slog.Logger
+	server      *Server
 	contentType string
 	write       func(io.Writer) error
 }
@@ -39,9 +38,9 @@ func (r exportResponse) VisitExportProjectCsvResponse(writer http.ResponseWriter
 func (r exportResponse) stream(writer http.ResponseWriter) error {
 	writer.Header().Set("Content-Type", r.contentType)
 	writer.Header().Set("Content-Disposition", "attachment")
-	if err := r.write(limitWriteStalls(writer)); err != nil {
+	if err := r.write(r.server.Timeouts.limitWriteStalls(writer)); err != nil {
 		// The status is already sent. Dropping the connection keeps a partial file from looking whole.
-		r.logger.Warn("export aborted", "error", err)
+		r.server.Platform.Logger.Warn("export aborted", "error", err)
 		panic(http.ErrAbortHandler)
 	}
 	return nil

@@ -76,7 +76,7 @@ func (s *Server) admitRequest(operations map[string]operation) gin.HandlerFunc {
 				return
 			}
 		}
-		if err := validateRequest(c, requested); err != nil {
+		if err := s.validateRequest(c, requested); err != nil {
 			WriteError(c, err)
 		}
 	}

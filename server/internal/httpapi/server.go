@@ -36,6 +36,7 @@ import (
 type Server struct {
 	Platform *platform.Platform
 	Hub      *realtime.Hub
+	Timeouts Timeouts
 
 	Accounts    *account.Service
 	Projects    *project.Service

@@ -33,7 +33,7 @@ var fieldErrorCodesByKeyword = map[string]string{
 
 // validateRequest checks the parameters and a JSON body against the contract. Other bodies stream
 // to their handler, limited only in size.
-func validateRequest(c *gin.Context, requested operation) error {
+func (s *Server) validateRequest(c *gin.Context, requested operation) error {
 	request := c.Request
 	request.Body = http.MaxBytesReader(c.Writer, request.Body, requested.maxBodyBytes)
 	if requested.hasJSONBody {
@@ -41,7 +41,7 @@ func validateRequest(c *gin.Context, requested operation) error {
 			return classifyDecodingError(err)
 		}
 	} else if request.ContentLength != 0 {
-		request.Body = limitReadStalls(c)
+		request.Body = s.Timeouts.limitReadStalls(c)
 	}
 
 	pathParameters := make(map[string]string, len(c.Params))

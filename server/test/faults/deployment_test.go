@@ -104,9 +104,14 @@ func (d *deployment) waitForSubscribers(t *testing.T, processCount int64) {
 	})
 }
 
-func (d *deployment) countMediaFiles(t *testing.T) (fileCount int) {
+func (d *deployment) countMediaFiles(t *testing.T) int {
 	t.Helper()
-	require.NoError(t, filepath.WalkDir(d.mediaDirectory, func(_ string, entry fs.DirEntry, err error) error {
+	return countFiles(t, d.mediaDirectory)
+}
+
+func countFiles(t *testing.T, directory string) (fileCount int) {
+	t.Helper()
+	require.NoError(t, filepath.WalkDir(directory, func(_ string, entry fs.DirEntry, err error) error {
 		if err == nil && !entry.IsDir() {
 			fileCount++
 		}

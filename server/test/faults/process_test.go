@@ -20,9 +20,25 @@ import (
 type process struct {
 	// kill sends SIGKILL, and waits for the exit.
 	kill func()
+	outputBuffer
+}
 
+// outputBuffer collects a log that a test reads while it is being written.
+type outputBuffer struct {
 	mutex  sync.Mutex
 	output strings.Builder
+}
+
+func (b *outputBuffer) Write(content []byte) (int, error) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.output.Write(content)
+}
+
+func (b *outputBuffer) getOutput() string {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.output.String()
 }
 
 func startProcess(t *testing.T, environment []string, program string, arguments ...string) *process {
@@ -42,18 +58,6 @@ func startProcess(t *testing.T, environment []string, program string, arguments 
 		}
 	})
 	return started
-}
-
-func (p *process) Write(content []byte) (int, error) {
-	p.mutex.Lock()
-	defer p.mutex.Unlock()
-	return p.output.Write(content)
-}
-
-func (p *process) getOutput() string {
-	p.mutex.Lock()
-	defer p.mutex.Unlock()
-	return p.output.String()
 }
 
 // waitForURL returns the URL of the listener named "api" or "metrics", whose port the system chose.
