@@ -41,7 +41,9 @@ type Event struct {
 	transactionID string
 	// creationDigest is the body of the Graph request that created the event.
 	creationDigest string
-	revision       int
+	// formerCalendarID is the calendar that the event was last moved from.
+	formerCalendarID string
+	revision         int
 }
 
 // AddEvent stores event as if the calendar's user had created it, and returns it with its ID.
@@ -86,10 +88,10 @@ func (s *Server) DeleteEvent(eventID string) {
 	s.EditEvent(eventID, markDeleted)
 }
 
-// MoveEvent moves a single event to another calendar. It keeps its ID, as in Outlook, and its old
-// calendar lists a tombstone.
+// MoveEvent moves a single event to another calendar. It keeps its ID, and its old calendar lists a
+// tombstone.
 func (s *Server) MoveEvent(event Event, calendarID string) {
-	s.EditEvent(event.ID, func(moved *Event) { moved.CalendarID = calendarID })
+	s.EditEvent(event.ID, func(moved *Event) { moved.formerCalendarID, moved.CalendarID = moved.CalendarID, calendarID })
 	event.IsDeleted = true
 	s.ReplayEvent(event)
 }

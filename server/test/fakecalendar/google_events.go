@@ -29,11 +29,14 @@ type googleEventWrite struct {
 func (g googleAPI) requireEvent(handler func(http.ResponseWriter, *http.Request, *Event)) apiHandler {
 	return g.requireCalendar(func(w http.ResponseWriter, request *http.Request, calendar *Calendar) {
 		event := g.events[request.PathValue("eventId")]
-		if event == nil || event.CalendarID != calendar.ID {
+		switch {
+		case event != nil && event.CalendarID == calendar.ID:
+			handler(w, request, event)
+		case event != nil && event.formerCalendarID == calendar.ID && request.Method == http.MethodGet:
+			handler(w, request, &Event{ID: event.ID, IsDeleted: true})
+		default:
 			writeGoogleError(w, http.StatusNotFound, "notFound")
-			return
 		}
-		handler(w, request, event)
 	})
 }
 
@@ -179,6 +182,7 @@ func encodeGoogleEvent(event Event) object {
 		"etag":      formatGoogleETag(event),
 		"iCalUID":   event.UID,
 		"eventType": "default",
+		"organizer": object{"self": !event.IsInvitation},
 		"updated":   event.UpdatedAt.UTC().Format("2006-01-02T15:04:05.000Z"),
 		"start":     encodeGoogleTime(event.Start, event.AllDay),
 		"end":       encodeGoogleTime(event.End, event.AllDay),

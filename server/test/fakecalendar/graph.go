@@ -47,6 +47,7 @@ func NewOutlook(baseURL string, now func() time.Time) (*Server, outlookcalendar.
 	g.handleAPI("GET /v1.0/me/calendars", g.listCalendarPage)
 	g.handleAPI("POST /v1.0/me/calendars", g.createCalendar)
 	g.handleAPI("GET /v1.0/me/calendars/{calendarId}", g.requireCalendar(g.getCalendar))
+	g.handleAPI("GET /v1.0/me/calendars/{calendarId}/calendarView", g.requireCalendar(g.listCalendarView))
 	g.handleAPI("GET /v1.0/me/calendars/{calendarId}/calendarView/delta", g.requireCalendar(g.listDelta))
 	g.handleAPI("POST /v1.0/me/calendars/{calendarId}/events", g.requireCalendar(g.createEvent))
 	g.handleAPI("GET /v1.0/me/events/{eventId}", g.requireEvent(g.getEvent))

@@ -62,16 +62,24 @@ func (g graphAPI) encodeDeltaEntry(request *http.Request, event Event, position 
 }
 
 func (g graphAPI) listInstances(w http.ResponseWriter, request *http.Request, master *Event) {
+	g.listWindowEvents(w, request, func(event *Event) bool { return event.SeriesID == master.ID })
+}
+
+func (g graphAPI) listCalendarView(w http.ResponseWriter, request *http.Request, calendar *Calendar) {
+	g.listWindowEvents(w, request, func(event *Event) bool { return event.CalendarID == calendar.ID && !event.isMaster })
+}
+
+func (g graphAPI) listWindowEvents(w http.ResponseWriter, request *http.Request, isSelected func(*Event) bool) {
 	window, isValid := g.newCursor(request.FormValue("startDateTime"), request.FormValue("endDateTime"))
 	if !isValid {
 		writeGraphError(w, http.StatusBadRequest, "ErrorInvalidParameter")
 		return
 	}
-	instances := []object{}
-	for _, occurrence := range g.listOccurrences(master.ID) {
-		if window.containsEvent(*occurrence) {
-			instances = append(instances, g.encodeEvent(request, *occurrence))
+	resources := []object{}
+	for _, event := range g.events {
+		if isSelected(event) && !event.IsDeleted && window.containsEvent(*event) {
+			resources = append(resources, g.encodeEvent(request, *event))
 		}
 	}
-	fakeoauth.WriteJSON(w, http.StatusOK, object{"value": instances})
+	fakeoauth.WriteJSON(w, http.StatusOK, object{"value": resources})
 }

@@ -36,11 +36,7 @@ func (g graphAPI) requireEvent(handler func(http.ResponseWriter, *http.Request, 
 }
 
 func (g graphAPI) getEvent(w http.ResponseWriter, request *http.Request, event *Event) {
-	resource := g.encodeEvent(request, *event)
-	if request.FormValue("$expand") == "calendar($select=id)" {
-		resource["calendar"] = object{"id": event.CalendarID}
-	}
-	fakeoauth.WriteJSON(w, http.StatusOK, resource)
+	fakeoauth.WriteJSON(w, http.StatusOK, g.encodeEvent(request, *event))
 }
 
 func (g graphAPI) createEvent(w http.ResponseWriter, request *http.Request, calendar *Calendar) {

@@ -70,7 +70,7 @@ func TestLostResponseWhileReplacingOurCopyDoesNotCancelMeeting(t *testing.T) {
 
 func TestOurCopyWithAttendeesStaysBesideLateInvitation(t *testing.T) {
 	forEachLateInvitation(t, func(t *testing.T, m lateInvitation) {
-		m.attendee.fake.EditEvent(m.copied.ID, func(event *fakecalendar.Event) { event.Attendees = []string{"marta@example.com"} })
+		m.attendee.fake.EditEvent(m.copied.ID, setAttendee)
 
 		m.attendee.sync(t)
 

@@ -13,6 +13,10 @@ func setSharedUID(event *fakecalendar.Event) {
 	event.UID = "meeting@example.com"
 }
 
+func setAttendee(event *fakecalendar.Event) {
+	event.Attendees = []string{"marta@example.com"}
+}
+
 func connectTwoAttendees(t *testing.T) (owner, contributor *connection) {
 	owner = newConnection(t, google)
 	owner.makeTransparent(t)
@@ -50,6 +54,41 @@ func TestDecliningMeetingDoesNotCancelItForOrganizer(t *testing.T) {
 	organizer.advancePastUndoPeriod(t)
 
 	assert.Len(t, organizer.listEvents(), 1)
+}
+
+func TestDeletingOurCopyAtProviderDoesNotCancelMeeting(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, owner *connection) {
+		organizer := owner.connectContributor(t)
+		organizer.importEvent(t, setAttendee)
+		owner.fake.DeleteEvent(owner.getOnlyEvent(t).ID)
+
+		owner.sync(t)
+		owner.advancePastUndoPeriod(t)
+
+		assert.Len(t, organizer.listEvents(), 1)
+	})
+}
+
+func TestDeletionAtProviderReachesOtherEventWithoutAttendees(t *testing.T) {
+	owner := newConnection(t, google)
+	contributor := owner.connectContributor(t)
+	contributor.importEvent(t)
+	owner.fake.DeleteEvent(owner.getOnlyEvent(t).ID)
+
+	owner.sync(t)
+	owner.advancePastUndoPeriod(t)
+
+	assert.Empty(t, contributor.listEvents())
+}
+
+func TestDeletingItemCancelsMeeting(t *testing.T) {
+	c := newConnection(t, google)
+	imported, _ := c.importEvent(t, setAttendee)
+
+	c.user.DeleteItem(t, imported)
+	c.advancePastUndoPeriod(t)
+
+	assert.Empty(t, c.listEvents())
 }
 
 func TestMatchingMeetingGivesNoAccessToHiddenItem(t *testing.T) {

@@ -51,3 +51,17 @@ func TestEventEditDoesNotReachItemHiddenFromInstaller(t *testing.T) {
 
 	assert.Equal(t, eventStart, c.getOnlyItem(t).StartAt.MustGet())
 }
+
+func TestItemDeletedWhileHiddenKeepsInstallersEventOnceRevealed(t *testing.T) {
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
+	created, _ := c.exportItem(t, JSON{"assigneeIds": []uuid.UUID{contributor.user.ID}})
+	c.user.UpdateItem(t, created, JSON{"removeAssigneeIds": []uuid.UUID{contributor.user.ID}})
+	c.user.DeleteItem(t, created)
+	c.advancePastUndoPeriod(t)
+
+	c.makeTransparent(t)
+	c.server.RunSyncs(t)
+
+	assert.Len(t, contributor.listEvents(), 1)
+}

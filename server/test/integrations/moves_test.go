@@ -17,30 +17,56 @@ func (c *connection) importAndMoveEvent(t *testing.T) (api.Item, fakecalendar.Ev
 	return imported, c.fake.ListEvents(account)[0]
 }
 
-func TestOutlookEventMovedToAnotherCalendarLeavesItemUnlinked(t *testing.T) {
-	c := newConnection(t, outlook)
+func TestEventMovedToAnotherCalendarLeavesItemUnlinked(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.importAndMoveEvent(t)
 
-	c.importAndMoveEvent(t)
-
-	assert.Empty(t, c.getOnlyItem(t).ExternalRefs)
+		assert.Empty(t, c.getOnlyItem(t).ExternalRefs)
+	})
 }
 
-func TestOutlookEventMovedToAnotherCalendarSurvivesItemDeletion(t *testing.T) {
-	c := newConnection(t, outlook)
-	imported, _ := c.importAndMoveEvent(t)
+func TestEventMovedToAnotherCalendarSurvivesItemDeletion(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		imported, _ := c.importAndMoveEvent(t)
 
-	c.user.DeleteItem(t, imported)
-	c.advancePastUndoPeriod(t)
+		c.user.DeleteItem(t, imported)
+		c.advancePastUndoPeriod(t)
 
-	assert.Len(t, c.fake.ListEvents(account), 1)
+		assert.Len(t, c.fake.ListEvents(account), 1)
+	})
 }
 
-func TestOutlookEventMovedBackIsLinkedAgain(t *testing.T) {
-	c := newConnection(t, outlook)
-	_, moved := c.importAndMoveEvent(t)
+func TestEventMovedBackIsLinkedAgain(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		_, moved := c.importAndMoveEvent(t)
 
-	c.fake.MoveEvent(moved, c.calendarID)
+		c.fake.MoveEvent(moved, c.calendarID)
+		c.sync(t)
+
+		assert.Len(t, c.getOnlyItem(t).ExternalRefs, 1)
+	})
+}
+
+func TestGoogleAttendeeCopyInAnotherCalendarDoesNotCountAsMove(t *testing.T) {
+	c := newConnection(t, google)
+	_, event := c.importEvent(t, func(event *fakecalendar.Event) { event.IsInvitation = true })
+	c.fake.MoveEvent(event, account)
+
 	c.sync(t)
 
-	assert.Len(t, c.getOnlyItem(t).ExternalRefs, 1)
+	assert.Empty(t, c.listItems(t))
+}
+
+func TestEventMovedToAnotherConnectedCalendarStaysOneItem(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		other := connectCalendar(t, addInstaller(t, c.user, c.project), c.project, c.kind, account)
+		c.makeTransparent(t)
+		_, event := c.importEvent(t)
+		c.fake.MoveEvent(event, other.calendarID)
+
+		c.sync(t)
+		other.sync(t)
+
+		assert.Len(t, c.listItems(t), 1)
+	})
 }

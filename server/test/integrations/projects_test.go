@@ -4,8 +4,10 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tercet/server/internal/api"
+	"tercet/server/test/fakecalendar"
 )
 
 // connectToProject connects the same calendar to another project of the same user.
@@ -25,6 +27,55 @@ func TestProjectDoesNotImportAnotherProjectsEventsFromSharedCalendar(t *testing.
 
 		assert.Empty(t, other.listItems(t))
 	})
+}
+
+func TestProjectDoesNotImportEventsOfPurgedProject(t *testing.T) {
+	c := newConnection(t, google)
+	other := c.connectToProject(t, c.user.CreateProject(t, api.ProjectVisibilityTransparent))
+	c.exportItem(t)
+	other.sync(t)
+	c.user.DeleteProject(t, c.project)
+	c.advanceClock(t, 30*day)
+	require.Equal(t, 1, c.server.CountRows(t, "projects"))
+
+	other.advanceClock(t, day)
+
+	assert.Empty(t, other.listItems(t))
+}
+
+func TestProjectDoesNotImportAnotherProjectsEventThatBecameRecurring(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		_, event := c.exportItem(t)
+		c.fake.AddWeeklySeries(event, 3)
+
+		other := c.connectToProject(t, c.user.CreateProject(t, api.ProjectVisibilityTransparent))
+
+		assert.Empty(t, other.listItems(t))
+	})
+}
+
+func TestProjectDoesNotImportAnotherProjectsEventUnderAnotherCalendarID(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		other := connectCalendar(t, c.user, c.user.CreateProject(t, api.ProjectVisibilityTransparent), c.kind, account)
+		_, event := c.exportItem(t)
+		c.fake.MoveEvent(event, other.calendarID)
+
+		other.sync(t)
+
+		assert.Empty(t, other.listItems(t))
+	})
+}
+
+func TestProjectImportsInvitationToAnotherProjectsEvent(t *testing.T) {
+	c := newConnection(t, google)
+	other := connectCalendar(t, c.user, c.user.CreateProject(t, api.ProjectVisibilityTransparent), google, account)
+	_, event := c.exportItem(t)
+
+	// Google gives an attendee's copy the ID of the organizer's event.
+	other.fake.AddEvent(other.buildEvent(setAttendee, func(invitation *fakecalendar.Event) { invitation.ID = event.ID }))
+	other.sync(t)
+
+	assert.Len(t, other.listItems(t), 1)
 }
 
 func TestTwoProjectsOnTwoCalendarsDoNotMultiplyEvent(t *testing.T) {

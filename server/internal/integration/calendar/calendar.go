@@ -49,13 +49,14 @@ type Event struct {
 	SeriesID string `json:"seriesId"`
 	// MeetingKey is equal for the copies of one meeting in its attendees' calendars.
 	MeetingKey string `json:"meetingKey"`
-	// CreationKey is the key that was passed to CreateEvent, for an event that Tercet created.
+	// CreationKey is the key that was passed to CreateEvent, for an event that Tercet created and
+	// for the occurrences of such an event that has become a series.
 	CreationKey uuid.UUID `json:"creationKey"`
 	UpdatedAt   time.Time `json:"updatedAt"`
 	// HasAttendees means that deleting the event can send cancellations.
 	HasAttendees bool `json:"hasAttendees"`
 	// IsExcluded marks a private event, an entry that is not a meeting, such as a working location,
-	// and an event that kept its ID when it moved to another calendar.
+	// and an event that has moved to another calendar of the account.
 	IsExcluded bool `json:"isExcluded"`
 }
 

@@ -105,7 +105,8 @@ func (e *Engine) sync(ctx context.Context, session *integration.Session) error {
 	if err := run.pullChanges(ctx); err != nil {
 		return err
 	}
-	for _, step := range []func(context.Context) error{run.checkLinks, run.replaceCopiesWithInvitations, run.pushChanges} {
+	steps := []func(context.Context) error{run.checkLinks, run.replaceCopiesWithInvitations, run.detachHiddenDeletedItems, run.pushChanges}
+	for _, step := range steps {
 		if err = errors.Join(err, step(ctx)); provider.IsIntegrationWide(err) {
 			break
 		}

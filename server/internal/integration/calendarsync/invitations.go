@@ -28,8 +28,9 @@ func (r *syncRun) replaceCopiesWithInvitations(ctx context.Context) error {
 	return integration.ProcessEach(ctx, links, r.replaceCopyWithInvitation)
 }
 
-// replaceCopyWithInvitation keeps an event that Tercet did not create, or that has an unmerged edit
-// or attendees, who would get a cancellation. After a lost response, checkLink links the invitation.
+// replaceCopyWithInvitation keeps an event that Tercet did not create, that recurs, or that has an
+// unmerged edit or attendees, who would get a cancellation. After a lost response, checkLink links
+// the invitation.
 func (r *syncRun) replaceCopyWithInvitation(ctx context.Context, copyLink *link) error {
 	var source *item.Item
 	err := r.session.Transact(ctx, func(tx *database.Tx, installer access.Member) (err error) {
@@ -46,7 +47,8 @@ func (r *syncRun) replaceCopyWithInvitation(ctx context.Context, copyLink *link)
 	if err != nil {
 		return fmt.Errorf("get event of item %s: %w", copyLink.ItemID, err)
 	}
-	if copied.CreationKey != copyLink.ID || copied.HasAttendees || copyLink.UnmergedEvent != nil || !copyLink.isCurrent(normalizeEvent(copied)) {
+	isPlainCopy := copied.CreationKey == copyLink.ID && copied.SeriesID == "" && !copied.HasAttendees
+	if !isPlainCopy || copyLink.UnmergedEvent != nil || !copyLink.isCurrent(normalizeEvent(copied)) {
 		return nil
 	}
 

@@ -128,11 +128,11 @@ func (r *syncRun) newLink(itemID uuid.UUID) *link {
 }
 
 func (r *syncRun) selectLinks(db *gorm.DB) *gorm.DB {
-	return r.selectLinksIncludingPurged(db).Where("calendar_links.item_id IS NOT NULL")
+	return r.selectAllLinks(db).Where("calendar_links.item_id IS NOT NULL")
 }
 
-// selectLinksIncludingPurged adds the links that have outlived their item.
-func (r *syncRun) selectLinksIncludingPurged(db *gorm.DB) *gorm.DB {
+// selectAllLinks adds the links without an item, which only keep their event from being imported.
+func (r *syncRun) selectAllLinks(db *gorm.DB) *gorm.DB {
 	return db.Model(&link{}).Where("calendar_links.project_id = ? AND calendar_links.kind = ? AND calendar_links.calendar_key = ?",
 		r.session.ProjectID, r.session.Kind, r.calendarKey)
 }

@@ -50,7 +50,9 @@ func (r *syncRun) findKnownMeetings(db *gorm.DB, events []calendar.Event) (known
 func (k knownMeetings) mapCopiedItems() map[string]uuid.UUID {
 	itemIDs := map[string]uuid.UUID{}
 	for _, meeting := range k.links {
-		if ownKey, hasOwnLink := k.ownMeetingKeys[meeting.ItemID]; hasOwnLink && ownKey != meeting.MeetingKey && meeting.State == stateLinked {
+		// A detached link's event may have moved to this calendar.
+		mayExist := meeting.State == stateLinked || meeting.State == stateDetached
+		if ownKey, hasOwnLink := k.ownMeetingKeys[meeting.ItemID]; hasOwnLink && ownKey != meeting.MeetingKey && mayExist {
 			itemIDs[meeting.MeetingKey] = meeting.ItemID
 		}
 	}
@@ -111,7 +113,7 @@ func (r *syncRun) findLinkableMeetings(write *access.Write, events []calendar.Ev
 func (r *syncRun) hasMeetingOfItem(ctx context.Context, itemID uuid.UUID) (bool, error) {
 	var count int64
 	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
-		return r.selectLinksIncludingPurged(tx.DB).Where(`state = ? AND meeting_key = ANY(ARRAY(
+		return r.selectAllLinks(tx.DB).Where(`state = ? AND meeting_key = ANY(ARRAY(
 			SELECT meeting_key FROM calendar_links WHERE item_id = ? AND meeting_key <> ''))`, stateLinked, itemID).Count(&count).Error
 	})
 	return count > 0, err

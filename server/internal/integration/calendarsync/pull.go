@@ -107,10 +107,10 @@ func (r *syncRun) applyListedEvents(ctx context.Context, events []calendar.Event
 			changed = append(changed, event)
 		}
 	}
-	if unlinked, err = r.omitOtherProjectsEvents(ctx, unlinked); err != nil {
+	if unlinked, err = r.omitIgnoredEvents(ctx, unlinked); err != nil {
 		return err
 	}
-	if unlinked, err = r.omitPurgedItemsEvents(ctx, unlinked); err != nil {
+	if unlinked, err = r.omitOtherProjectsEvents(ctx, unlinked); err != nil {
 		return err
 	}
 	if unlinked, err = r.omitDuplicateMeetings(ctx, unlinked); err != nil || len(unlinked)+len(changed) == 0 {

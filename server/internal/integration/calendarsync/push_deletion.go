@@ -4,11 +4,13 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/database"
 	"tercet/server/internal/integration"
+	"tercet/server/internal/integration/calendar"
 	"tercet/server/internal/integration/provider"
 	"tercet/server/internal/item"
 )
@@ -30,11 +32,11 @@ func (r *syncRun) pushDeletion(ctx context.Context, source *item.Item, itemLink 
 			return integration.RequestSync(tx.DB, r.session.ID, deleteAt)
 		})
 	}
-	isDeclined, err := r.isDeclinedElsewhere(ctx, itemLink)
+	isUnconfirmed, err := r.isUnconfirmedCancellation(ctx, itemLink)
 	if err != nil {
 		return err
 	}
-	if isDeclined {
+	if isUnconfirmed {
 		return r.markPushed(ctx, itemLink, source)
 	}
 
@@ -52,15 +54,24 @@ func (r *syncRun) pushDeletion(ctx context.Context, source *item.Item, itemLink 
 	return r.markPushed(ctx, itemLink, source)
 }
 
-// isDeclinedElsewhere reports whether the item was deleted because another attendee removed their
-// copy of the same meeting. Deleting this copy could cancel the meeting for everyone.
-func (r *syncRun) isDeclinedElsewhere(ctx context.Context, itemLink *link) (bool, error) {
-	var count int64
+// isUnconfirmedCancellation reports whether deleting the link's event could cancel a meeting, although
+// the item was deleted only because a member removed its event from another calendar.
+func (r *syncRun) isUnconfirmedCancellation(ctx context.Context, itemLink *link) (bool, error) {
+	var removedKeys []string
 	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
-		return tx.Model(&link{}).Where("item_id = ? AND meeting_key = ? AND meeting_key <> '' AND state = ?",
-			itemLink.ItemID, itemLink.MeetingKey, stateCancelled).Count(&count).Error
+		return tx.Model(&link{}).Where("item_id = ? AND state = ?", itemLink.ItemID, stateCancelled).Pluck("meeting_key", &removedKeys).Error
 	})
-	return count > 0, err
+	if err != nil || len(removedKeys) == 0 {
+		return false, err
+	}
+	if itemLink.MeetingKey != "" && slices.Contains(removedKeys, itemLink.MeetingKey) {
+		return true, nil
+	}
+	event, err := r.calendar.GetEvent(ctx, itemLink.EventID)
+	if err != nil && !errors.Is(err, calendar.ErrEventNotFound) {
+		return false, fmt.Errorf("get event of item %s: %w", itemLink.ItemID, err)
+	}
+	return event.HasAttendees, nil
 }
 
 // beginDeletion keeps an edit that the provider received meanwhile, as a comment on the deleted item.
@@ -76,5 +87,26 @@ func (r *syncRun) beginDeletion(ctx context.Context, source *item.Item, itemLink
 			return err
 		}
 		return updateLink(write.Tx.DB, itemLink)
+	})
+}
+
+// detachHiddenDeletedItems keeps the events of items that were deleted while hidden from the installer,
+// also if they become visible. The confirmation of such a deletion did not name this calendar.
+func (r *syncRun) detachHiddenDeletedItems(ctx context.Context) error {
+	return r.session.Transact(ctx, func(tx *database.Tx, installer access.Member) error {
+		var links []*link
+		err := r.selectLinks(tx.DB).
+			Where("state = ? AND item_id IN (SELECT id FROM items WHERE items.project_id = ? AND deleted_at IS NOT NULL AND NOT (?))",
+				stateLinked, r.session.ProjectID, installer.VisibleItem()).Find(&links).Error
+		if err != nil {
+			return fmt.Errorf("list links of hidden deleted items: %w", err)
+		}
+		for _, hidden := range links {
+			hidden.unlink(stateDetached)
+			if err := updateLink(tx.DB, hidden); err != nil {
+				return err
+			}
+		}
+		return nil
 	})
 }

@@ -20,6 +20,8 @@ const pageSize = 1000
 type calendarClient struct {
 	service    *calendarapi.Service
 	calendarID string
+	// writableCalendars is loaded by the first findMovedEvent of a sync.
+	writableCalendars []provider.Target
 }
 
 func (c *calendarClient) ListChanges(ctx context.Context, cursor string, window calendar.Window) (calendar.Changes, error) {
@@ -54,12 +56,44 @@ func (c *calendarClient) ListChanges(ctx context.Context, cursor string, window 
 	return changes, classifyError(err, provider.ErrTargetMissing)
 }
 
+// GetEvent excludes an event that has moved, which leaves the same tombstone as a deleted one.
 func (c *calendarClient) GetEvent(ctx context.Context, eventID string) (calendar.Event, error) {
 	resource, err := c.service.Events.Get(c.calendarID, eventID).Context(ctx).Do()
 	if err != nil {
 		return calendar.Event{}, c.classifyEventError(ctx, err)
 	}
-	return decodeEvent(resource)
+	if resource.Status != "cancelled" {
+		return decodeEvent(resource)
+	}
+	moved, err := c.findMovedEvent(ctx, eventID)
+	moved.IsExcluded = true
+	return moved, err
+}
+
+// findMovedEvent returns the event from the account's calendar that now organizes it, or
+// calendar.ErrEventNotFound. An attendee's copy has the same ID, and does not count.
+func (c *calendarClient) findMovedEvent(ctx context.Context, eventID string) (calendar.Event, error) {
+	if c.writableCalendars == nil {
+		calendars, err := listWritableCalendars(ctx, c.service)
+		if err != nil {
+			return calendar.Event{}, fmt.Errorf("list calendars: %w", err)
+		}
+		c.writableCalendars = calendars
+	}
+	for _, candidate := range c.writableCalendars {
+		if candidate.ID == c.calendarID {
+			continue
+		}
+		resource, err := c.service.Events.Get(candidate.ID, eventID).Context(ctx).Do()
+		switch err = classifyError(err, calendar.ErrEventNotFound); {
+		case errors.Is(err, calendar.ErrEventNotFound), errors.Is(err, provider.ErrRejected), errors.Is(err, provider.ErrTargetForbidden):
+		case err != nil:
+			return calendar.Event{}, err
+		case resource.Status != "cancelled" && resource.Organizer != nil && resource.Organizer.Self:
+			return decodeEvent(resource)
+		}
+	}
+	return calendar.Event{}, calendar.ErrEventNotFound
 }
 
 func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID, fields calendar.Fields) (calendar.Event, bool, error) {

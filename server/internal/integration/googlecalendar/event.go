@@ -1,6 +1,7 @@
 package googlecalendar
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"html"
@@ -51,7 +52,7 @@ func decodeEvent(resource *calendarapi.Event) (calendar.Event, error) {
 		IsExcluded: resource.Visibility == "private" || resource.Visibility == "confidential" ||
 			(resource.EventType != "" && resource.EventType != "default"),
 	}
-	if creationKey, err := uuid.Parse(resource.Id); err == nil {
+	if creationKey, err := uuid.Parse(cmp.Or(resource.RecurringEventId, resource.Id)); err == nil {
 		event.CreationKey = creationKey
 	}
 	return event, nil

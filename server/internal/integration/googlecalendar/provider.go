@@ -99,8 +99,12 @@ func (p *Provider) ListTargets(ctx context.Context, client *http.Client, _ strin
 	if err != nil {
 		return nil, err
 	}
+	return listWritableCalendars(ctx, service)
+}
+
+func listWritableCalendars(ctx context.Context, service *calendarapi.Service) ([]provider.Target, error) {
 	var targets []provider.Target
-	err = service.CalendarList.List().MinAccessRole("writer").Pages(ctx, func(page *calendarapi.CalendarList) error {
+	err := service.CalendarList.List().MinAccessRole("writer").Pages(ctx, func(page *calendarapi.CalendarList) error {
 		for _, entry := range page.Items {
 			targets = append(targets, provider.Target{ID: entry.Id, Name: entry.Summary})
 		}

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,21 +23,25 @@ type calendarClient struct {
 // GetEvent excludes an event that has moved, since its ID finds it in any calendar of the mailbox.
 func (c *calendarClient) GetEvent(ctx context.Context, eventID string) (calendar.Event, error) {
 	var resource eventResource
-	request := graphRequest{method: http.MethodGet, path: buildEventPath(eventID) + "?$expand=calendar($select=id)"}
-	if err := c.graph.send(ctx, request, &resource); err != nil {
+	if err := c.graph.send(ctx, graphRequest{method: http.MethodGet, path: buildEventPath(eventID)}, &resource); err != nil {
 		return calendar.Event{}, c.classifyEventError(ctx, err)
 	}
 	event, err := decodeEvent(resource)
-	if err != nil || resource.Calendar.ID == "" || resource.Calendar.ID == c.calendarID {
+	if err != nil || event.IsExcluded {
 		return event, err
 	}
-	// Graph can report a calendar under another ID than the one that it was chosen by.
-	current, err := c.graph.getCalendar(ctx, c.calendarID)
-	if err != nil {
-		return calendar.Event{}, err
-	}
-	event.IsExcluded = event.IsExcluded || resource.Calendar.ID != current.ID
-	return event, nil
+	isInCalendar, err := c.containsEvent(ctx, event)
+	event.IsExcluded = !isInCalendar
+	return event, err
+}
+
+// containsEvent lists the calendar around event's start, because an event's "calendar" property is
+// not expandable. The margin of a day covers an all-day event, which starts at local midnight.
+func (c *calendarClient) containsEvent(ctx context.Context, event calendar.Event) (bool, error) {
+	window := calendar.Window{Start: event.Schedule.Start.AddDate(0, 0, -1), End: event.Schedule.Start.AddDate(0, 0, 1)}
+	link := c.graph.baseURL + buildCalendarPath(c.calendarID) + "/calendarView" + buildWindowQuery(window) + "&$select=id"
+	resources, _, err := listAll[eventResource](ctx, c.graph, link)
+	return slices.ContainsFunc(resources, func(resource eventResource) bool { return resource.ID == event.ID }), classifyCalendarError(err)
 }
 
 func (c *calendarClient) CreateEvent(ctx context.Context, creationKey uuid.UUID, fields calendar.Fields) (calendar.Event, bool, error) {

@@ -13,10 +13,7 @@ import (
 )
 
 func (c *calendarClient) ListChanges(ctx context.Context, cursor string, window calendar.Window) (calendar.Changes, error) {
-	windowQuery := "?" + url.Values{
-		"startDateTime": {window.Start.Format(time.RFC3339)},
-		"endDateTime":   {window.End.Format(time.RFC3339)},
-	}.Encode()
+	windowQuery := buildWindowQuery(window)
 	link := cmp.Or(cursor, c.graph.baseURL+buildCalendarPath(c.calendarID)+"/calendarView/delta"+windowQuery)
 	resources, deltaLink, err := listAll[eventResource](ctx, c.graph, link)
 	if err != nil {
@@ -79,4 +76,11 @@ func (c *calendarClient) decodeInstance(ctx context.Context, instance eventResou
 		masters[master.ID] = master
 	}
 	return decodeEvent(expandOccurrence(instance, master))
+}
+
+func buildWindowQuery(window calendar.Window) string {
+	return "?" + url.Values{
+		"startDateTime": {window.Start.Format(time.RFC3339)},
+		"endDateTime":   {window.End.Format(time.RFC3339)},
+	}.Encode()
 }

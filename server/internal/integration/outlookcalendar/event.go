@@ -45,8 +45,6 @@ type eventResource struct {
 	Sensitivity    string           `json:"sensitivity"`
 	LastModified   time.Time        `json:"lastModifiedDateTime"`
 	Attendees      []struct{}       `json:"attendees"`
-	// Calendar is set only by $expand.
-	Calendar calendarResource `json:"calendar"`
 }
 
 // eventWrite is the body of a create or an update. Omitted fields keep their values.
@@ -98,7 +96,7 @@ func decodeEvent(resource eventResource) (calendar.Event, error) {
 		HasAttendees: len(resource.Attendees) > 0,
 		IsExcluded:   resource.Sensitivity != "" && resource.Sensitivity != "normal",
 	}
-	if creationKey, err := uuid.Parse(resource.TransactionID); err == nil && resource.SeriesMasterID == "" {
+	if creationKey, err := uuid.Parse(resource.TransactionID); err == nil {
 		event.CreationKey = creationKey
 	}
 	return event, nil
