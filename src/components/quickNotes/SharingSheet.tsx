@@ -11,7 +11,7 @@ import { spacing } from '../../theme';
 import type { SharingPatch } from '../../utils/quickNotes/localNote';
 import { runReportingErrors } from '../../utils/runReportingErrors';
 import { AssigneeSheet } from '../items/pickers/AssigneeSheet';
-import { Banner, Button, ListRow, Sheet, TextButton } from '../ui';
+import { Banner, ButtonPair, ListRow, Sheet, TextButton } from '../ui';
 import { ScopeOptions } from './ScopeOptions';
 
 const VIEW_OPTIONS = [
@@ -37,7 +37,7 @@ export function SharingSheet({ note, updateSharing, onClose }: SharingSheetProps
   const isNoteOwner = note.ownerId === userId;
   const hasLink = note.viewScope === 'link';
   const canShareLink = hasLink || isNoteOwner;
-  const canControlLink = hasLink && (isNoteOwner || project?.role === 'owner');
+  const canControlLink = isNoteOwner || project?.role === 'owner';
   const ownerName =
     members.find((member) => member.userId === note.ownerId)?.displayName ?? 'the note’s owner';
   const listedNames = members
@@ -97,31 +97,35 @@ export function SharingSheet({ note, updateSharing, onClose }: SharingSheetProps
           />
         )}
         <View style={styles.actions}>
-          <Button
-            label="Share link"
-            icon="share-outline"
-            disabled={!canShareLink}
-            onPress={() => runReportingErrors(link.shareUrl())}
+          <ButtonPair
+            secondary={{
+              label: 'Copy link',
+              disabled: !canShareLink,
+              onPress: () => runReportingErrors(link.copyUrl()),
+            }}
+            primary={{
+              label: 'Share link',
+              icon: 'share-outline',
+              disabled: !canShareLink,
+              onPress: () => runReportingErrors(link.shareUrl()),
+            }}
           />
-          <View style={styles.linkActions}>
-            <TextButton
-              label="Copy link"
-              disabled={!canShareLink}
-              onPress={() => runReportingErrors(link.copyUrl())}
-            />
-            <TextButton
-              label="Reset link"
-              disabled={!canControlLink}
-              onPress={() => runReportingErrors(link.resetLink())}
-            />
-            {canControlLink && !isNoteOwner && (
+          {hasLink && (
+            <View style={styles.linkActions}>
               <TextButton
-                label="Turn off link"
-                color="danger"
-                onPress={() => changeSharing({ viewScope: 'project' })}
+                label="Reset link"
+                disabled={!canControlLink}
+                onPress={() => runReportingErrors(link.resetLink())}
               />
-            )}
-          </View>
+              {canControlLink && !isNoteOwner && (
+                <TextButton
+                  label="Turn off link"
+                  color="danger"
+                  onPress={() => changeSharing({ viewScope: 'project' })}
+                />
+              )}
+            </View>
+          )}
         </View>
       </Sheet>
       {isPickerOpen && (
