@@ -45,6 +45,7 @@ export function CommentComposer({ projectId, itemId, item, onSend }: CommentComp
           draft={draft}
           label="Write a comment"
           submitLabel="Send"
+          submitDisabled={!item}
           onSubmit={sendComment}
         />
       </View>

@@ -15,6 +15,7 @@ interface CommentInputProps {
   submitLabel: string;
   /** Set in a sheet, whose background differs from the bar's. */
   isInSheet?: boolean;
+  submitDisabled?: boolean;
   onSubmit: () => void;
 }
 
@@ -23,6 +24,7 @@ export function CommentInput({
   label,
   submitLabel,
   isInSheet,
+  submitDisabled,
   onSubmit,
 }: CommentInputProps) {
   const styles = useStyles();
@@ -67,7 +69,7 @@ export function CommentInput({
           label={submitLabel}
           color="accent"
           size={34}
-          disabled={!draft.isValid}
+          disabled={submitDisabled || !draft.isValid}
           onPress={onSubmit}
         />
       </View>

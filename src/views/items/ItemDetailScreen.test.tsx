@@ -147,6 +147,16 @@ test('a reminder time in the past cannot be added', async () => {
   expect(screen.getByRole('button', { name: 'Add reminder' })).toBeDisabled();
 });
 
+test('a typed comment cannot be sent once the item is deleted', async () => {
+  const { backend, item } = await renderItemDetail();
+  fireEvent.changeText(screen.getByLabelText('Write a comment'), 'A long thought');
+
+  await act(async () => backend.changeItem({ ...item, deletedAt: '2027-03-10T16:00:00Z' }));
+
+  await screen.findByText('This Tak isn’t available');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
 test('a typed comment stays on screen when someone else deletes the item', async () => {
   const { backend, item } = await renderItemDetail();
   fireEvent.changeText(screen.getByLabelText('Write a comment'), 'A long thought');
