@@ -31,6 +31,17 @@ test('an error appears under the title, and the typed text stays', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('a'.repeat(201));
 });
 
+test('the message about invalid fields closes with the editor', async () => {
+  await renderEditor();
+  await pressControl('Save');
+  await screen.findByText(/^Not saved yet/);
+
+  await pressControl('Cancel');
+
+  await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+  expect(screen.queryByText(/^Not saved yet/)).toBeNull();
+});
+
 test('changing the type keeps the text and the date', async () => {
   const item = buildItem({ dueAt: '2027-03-10T16:00:00Z' });
   const { backend } = await renderEditor({ item });

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import type { ItemEditorParams } from '../../../navigation/areas/items';
 import type { RootNavigation } from '../../../navigation/types';
 import type { ItemAttachment } from '../../../offline/mutations/attachments';
+import { useSnackbarStore } from '../../../stores/snackbar';
 import { createThemedStyles, spacing } from '../../../theme';
 import { includeNewStep, type ItemFormValues } from '../../../utils/items/itemForm';
 import { runReportingErrors } from '../../../utils/runReportingErrors';
@@ -30,9 +31,15 @@ interface ItemFormProps {
   savedAttachments?: ItemAttachment[];
 }
 
+const INVALID_FIELDS_MESSAGE = 'Not saved yet. Check the marked fields.';
+
 /** The invalid field may be scrolled out of view. */
-function reportInvalidFields() {
-  showSnackbar({ message: 'Not saved yet. Check the marked fields.' });
+function showInvalidFieldsMessage() {
+  showSnackbar({ message: INVALID_FIELDS_MESSAGE });
+}
+
+function hideInvalidFieldsMessage() {
+  if (useSnackbarStore.getState().snackbar?.message === INVALID_FIELDS_MESSAGE) hideSnackbar();
 }
 
 export function ItemForm({
@@ -55,6 +62,9 @@ export function ItemForm({
   const type = useWatch({ control, name: 'type' });
   const [isSaved, setIsSaved] = useState(false);
 
+  // A snackbar outlives its screen, and this one means nothing without the form.
+  useEffect(() => hideInvalidFieldsMessage, []);
+
   /** The user can leave while a save copies files, and `goBack` would then close another screen. */
   function closeEditor() {
     const { key, routes } = navigation.getState();
@@ -63,8 +73,6 @@ export function ItemForm({
   }
 
   async function saveAndClose(formValues: ItemFormValues) {
-    // An earlier attempt's "Not saved yet" would outlive this screen.
-    if (formState.submitCount > 0) hideSnackbar();
     const values = includeNewStep(formValues, createId());
     if (!(await runReportingErrors(saveItem(initialValues, values)))) return;
     setIsSaved(true);
@@ -82,7 +90,7 @@ export function ItemForm({
         onSave={() => {
           // The keyboard could hide an error under the lower fields.
           Keyboard.dismiss();
-          void form.handleSubmit(saveAndClose, reportInvalidFields)();
+          void form.handleSubmit(saveAndClose, showInvalidFieldsMessage)();
         }}
       />
       {item && <StatusBand item={item} />}
