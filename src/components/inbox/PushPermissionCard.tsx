@@ -6,8 +6,8 @@ import { Button, Card, Icon, Text } from '../ui';
 
 const SETTINGS_STEPS =
   Platform.OS === 'ios'
-    ? 'In Settings, choose Notifications and turn on Allow Notifications.'
-    : 'In Settings, choose Notifications and allow them for Tercet.';
+    ? 'In your phone’s settings, choose Notifications and turn on Allow Notifications.'
+    : 'In your phone’s settings, choose Notifications and allow them for Tercet.';
 
 /** Asks for the system's permission, or says how to give it after a refusal. */
 export function PushPermissionCard() {
@@ -32,7 +32,7 @@ export function PushPermissionCard() {
           : 'Get an alert when something is assigned to you or a reminder falls due.'}
       </Text>
       <Button
-        label={isDenied ? 'Open Settings' : 'Turn on notifications'}
+        label={isDenied ? 'Open settings' : 'Turn on notifications'}
         onPress={isDenied ? () => Linking.openSettings() : requestPermission}
         style={styles.button}
       />

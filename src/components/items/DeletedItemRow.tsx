@@ -2,7 +2,12 @@ import type { Item } from '../../api/schema.gen';
 import { RESTORE_PERIOD_DAYS } from '../../config/items';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import { useItemMutations } from '../../hooks/items/useItemMutations';
-import { countDaysBetween, formatRelativeDay, getDayKey } from '../../utils/dates';
+import {
+  countDaysBetween,
+  formatRelativeDay,
+  getDayKey,
+  lowercaseAdjacentDayNames,
+} from '../../utils/dates';
 import { runReportingErrors } from '../../utils/runReportingErrors';
 import { formatCount } from '../../utils/text';
 import { ListRow, showSnackbar, TextButton } from '../ui';
@@ -12,8 +17,9 @@ export function DeletedItemRow({ item }: { item: Item }) {
   const context = useDateContext();
   const { restoreItem } = useItemMutations();
   const deletionDay = getDayKey(item.deletedAt ?? item.updatedAt, context.timeZone);
+  const deletionLabel = lowercaseAdjacentDayNames(formatRelativeDay(deletionDay, context));
   const daysLeft = RESTORE_PERIOD_DAYS - countDaysBetween(deletionDay, context.today);
-  const timeLeft = daysLeft > 0 ? `${formatCount(daysLeft, 'day')} left` : 'Last day';
+  const timeLeft = daysLeft > 0 ? `${formatCount(daysLeft, 'day')} left` : 'last day';
   const icon = ITEM_TYPE_ICONS[item.type];
 
   async function restoreDeletedItem() {
@@ -26,7 +32,7 @@ export function DeletedItemRow({ item }: { item: Item }) {
       icon={icon.name}
       iconColor={icon.color}
       title={item.title}
-      subtitle={`${formatRelativeDay(deletionDay, context)} · ${timeLeft}`}
+      subtitle={`Deleted ${deletionLabel} · ${timeLeft}`}
       trailing={
         <TextButton
           label="Restore"

@@ -121,7 +121,7 @@ export const SearchResultList = memo(function SearchResultList({
       {isFromCache && (
         <Banner
           icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
-          message={`${isOnline ? 'Search didn’t answer' : 'You’re offline'}. Searching this phone only.`}
+          message={`${isOnline ? 'Can’t reach Tercet' : 'You’re offline'}. Searching this phone only.`}
           action={isOnline ? { label: 'Retry', onPress: () => refresh() } : undefined}
         />
       )}

@@ -1,5 +1,5 @@
 import type { Activity, ItemSchedule, ItemStatus } from '../../api/schema.gen';
-import { formatSchedule, type DateContext } from '../dates';
+import { formatSchedule, lowercaseAdjacentDayNames, type DateContext } from '../dates';
 import { EMPTY_SCHEDULE } from '../items/scheduleEdits';
 import { joinNames } from '../joinNames';
 
@@ -13,7 +13,7 @@ const STATUS_PHRASES: Record<ItemStatus, string> = {
 function describeSchedule(schedule: ItemSchedule, context: DateContext): string {
   const type = schedule.startAt ? 'event' : 'task';
   const label = formatSchedule({ ...EMPTY_SCHEDULE, ...schedule, type }, context);
-  return label ? `set the date to ${label}` : 'removed the date';
+  return label ? `set the date to ${lowercaseAdjacentDayNames(label)}` : 'removed the date';
 }
 
 /** Returns the predicate of an activity sentence, such as "completed this". */

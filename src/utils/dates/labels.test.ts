@@ -1,5 +1,11 @@
 import { createDateLocale } from './dateLocale';
-import { formatDayRange, formatRelativeDay, formatSchedule, formatTimeAgo } from './labels';
+import {
+  formatDayRange,
+  formatRelativeDay,
+  formatSchedule,
+  formatTimeAgo,
+  lowercaseAdjacentDayNames,
+} from './labels';
 
 const today = '2027-03-10';
 const britishContext = {
@@ -62,4 +68,12 @@ test.each([
   [1440, '1 day ago'],
 ])('%i minutes ago is labelled %s', (minutes, expected) => {
   expect(formatTimeAgo(0, minutes * 60_000)).toBe(expected);
+});
+
+test.each([
+  ['Yesterday, 12:00', 'yesterday, 12:00'],
+  ['Today – Tomorrow', 'today – tomorrow'],
+  ['Friday', 'Friday'],
+])('“%s” reads “%s” inside a sentence', (label, expected) => {
+  expect(lowercaseAdjacentDayNames(label)).toBe(expected);
 });

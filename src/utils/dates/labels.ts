@@ -44,6 +44,12 @@ export function formatRelativeDay(day: DayKey, context: DateContext): string {
   return ADJACENT_DAY_NAMES[distance] ?? formatDay(day, context, { weekday: 'short' });
 }
 
+/** Adapts a date label to the middle of a sentence: "Today, 16:00" becomes "today, 16:00". */
+export function lowercaseAdjacentDayNames(label: string): string {
+  const pattern = new RegExp(Object.values(ADJACENT_DAY_NAMES).join('|'), 'g');
+  return label.replace(pattern, (dayName) => dayName.toLowerCase());
+}
+
 /** "8 – 14 March", or "29 Mar – 4 Apr" across months. */
 export function formatDayRange(firstDay: DayKey, lastDay: DayKey, context: DateContext): string {
   if (firstDay.slice(0, 7) !== lastDay.slice(0, 7)) {

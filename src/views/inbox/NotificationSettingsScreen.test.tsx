@@ -19,7 +19,7 @@ async function renderSettings(permission = 'granted') {
 test('with permission denied, a button opens the phone’s settings', async () => {
   await renderSettings('denied');
 
-  await pressControl('Open Settings');
+  await pressControl('Open settings');
 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
