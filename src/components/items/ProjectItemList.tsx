@@ -49,7 +49,11 @@ export function ProjectItemList({ projectId, filter, emptyState }: ProjectItemLi
 
   if (items.length === 0 && list.isLoading) return <SkeletonRows rowCount={8} />;
   if (items.length === 0 && list.error) {
-    return <ErrorState message={getErrorMessage(list.error)} onRetry={list.refresh} />;
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>
+        <ErrorState inline message={getErrorMessage(list.error)} onRetry={list.refresh} />
+      </ScrollView>
+    );
   }
 
   const incompleteNotice = list.isIncomplete && <IncompleteListNotice />;
@@ -83,6 +87,7 @@ export function ProjectItemList({ projectId, filter, emptyState }: ProjectItemLi
 }
 
 const styles = StyleSheet.create({
+  // The padding keeps the state's button clear of the floating button.
   empty: { flexGrow: 1, paddingBottom: sizes.control },
   footer: { padding: spacing.gutter },
 });

@@ -54,7 +54,7 @@ export function ChangeCard({
           </View>
         )}
         <View style={styles.actions}>
-          {action && <TextButton {...action} />}
+          {action && <TextButton {...action} style={styles.firstAction} />}
           {!!copyableText && (
             <TextButton label="Copy text" onPress={() => copyText(copyableText)} />
           )}
@@ -82,4 +82,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+  // A label narrower than its touch target would be centered, off the edge of the text above.
+  firstAction: { justifyContent: 'flex-start' },
 }));

@@ -31,7 +31,7 @@ export function EmptyState({
         {title}
       </Text>
       {!!message && (
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={styles.message}>
           {message}
         </Text>
       )}
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   title: { marginTop: spacing.xl },
+  message: { maxWidth: 320 },
   action: { alignSelf: 'stretch', marginTop: spacing.lg },
 });

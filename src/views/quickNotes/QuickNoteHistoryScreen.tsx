@@ -42,10 +42,12 @@ export function QuickNoteHistoryScreen({ navigation, route }: ScreenProps<'Quick
 
   function renderVersion(row: QuickNoteVersion) {
     const { version, savedAt, author, title, excerpt, textLength } = row;
+    // The no-break space keeps the number with its unit when the subtitle wraps.
+    const lengthLabel = formatCount(textLength, 'character').replace(' ', '\u00a0');
     return (
       <ListRow
         title={formatDateTime(savedAt, dateContext)}
-        subtitle={`By ${describeAuthor(author, userId)} · ${formatCount(textLength, 'character')}`}
+        subtitle={`By ${describeAuthor(author, userId)} · ${lengthLabel}`}
         leading={
           author ? (
             <Avatar user={author} size={AVATAR_SIZE} />
