@@ -47,9 +47,13 @@ test('lists', async ({ openPhone }) => {
   await capture(page, 'list-swipe');
   await endDrag();
   await capture(page, 'list-undo');
+  await getButton(page, 'Undo').click();
 
   await getChip(page, 'Done').click();
   await capture(page, 'list-done');
+  await openItem(page, 'Agree the budget');
+  await capture(page, 'detail-done');
+  await getButton(page, 'Back').click();
 
   await openTab(page, 'People');
   await getButton(page, 'Luis Ortega, all assigned Taks').click();
@@ -94,6 +98,7 @@ test('detail and pickers', async ({ openPhone }) => {
   await attachFiles(page, [{ ...pdfFile, name: 'Layout v3.pdf' }]);
   await page.getByText('Layout v3.pdf').waitFor();
   await expect(page.getByText('Pending')).toHaveCount(0);
+  await getButton(page, 'Mark complete').scrollIntoViewIfNeeded();
   await capture(page, 'detail');
 
   await captureSheet(page, 'Date:', 'picker-date');
