@@ -56,6 +56,18 @@ test('a removed draft does not return after a restart', async () => {
   expect(getDrafts().find('comment')).toBeUndefined();
 });
 
+test('a draft that is queued as the session expires does not return', async () => {
+  const { backend } = await startSessionWithDraft();
+  const drafts = getDrafts();
+  await expireSession(backend);
+  await drafts.stop();
+
+  drafts.remove('comment');
+  await store.signIn({ token: 'next', user: backend.user });
+
+  expect(getDrafts().find('comment')).toBeUndefined();
+});
+
 test('signing out erases the drafts', async () => {
   const { storage } = await startSessionWithDraft();
 

@@ -29,6 +29,7 @@ export interface DraftState {
 /** Holds the unsaved input of one account's forms, in a zustand store and one storage row each. */
 export class DraftStore {
   readonly state;
+  private isStopped = false;
 
   static async load(storage: KeyValueStorage, accountKeyPrefix: string): Promise<Draft[]> {
     const entries = await storage.getEntries(`${accountKeyPrefix}draft/`);
@@ -49,7 +50,7 @@ export class DraftStore {
   save(key: string, value: unknown, description: DraftDescription): void {
     const draft = { ...description, key, value, editedAt: new Date().toISOString() };
     this.state.setState({ drafts: [...this.listOtherDrafts(key), draft] });
-    this.writer.setRow('draft', key, draft);
+    if (!this.isStopped) this.writer.setRow('draft', key, draft);
   }
 
   remove(key: string): void {
@@ -67,9 +68,13 @@ export class DraftStore {
       }));
   }
 
-  /** Stores what is pending. Later changes are not stored, so none can follow a sign-out. */
+  /**
+   * Stores what is pending. A later `save` is not stored, so no text can follow a sign-out. A later
+   * `remove` is, since a form may still be moving its draft to the queue.
+   */
   stop(): Promise<void> {
-    return this.writer.stop();
+    this.isStopped = true;
+    return this.writer.flush();
   }
 
   private listOtherDrafts(key: string): Draft[] {
