@@ -44,6 +44,19 @@ const cases = [
       '<ul><li><p>Bullet</p></li></ul>',
   },
   {
+    name: 'entries copied from a nested Word list stay siblings',
+    html: createWordEntry('l0 level2', '·', 'Tent') + createWordEntry('l0 level2', '·', 'Table'),
+    expected: '<ul><li><p>Tent</p></li><li><p>Table</p></li></ul>',
+  },
+  {
+    name: 'a list with a checkbox on one entry keeps the others',
+    html: '<ul><li>Tent</li><li><input type="checkbox" checked> Keys</li><li>Table</li></ul>',
+    expected:
+      '<ul data-type="taskList"><li data-checked="false" data-type="taskItem"><p>Tent</p></li>' +
+      '<li data-checked="true" data-type="taskItem"><p>Keys</p></li>' +
+      '<li data-checked="false" data-type="taskItem"><p>Table</p></li></ul>',
+  },
+  {
     name: 'a Google Docs checklist keeps its ticks',
     html: `<ul>${createDocsEntry(true, 'Keys')}${createDocsEntry(false, 'Gate')}</ul>`,
     expected:
@@ -83,6 +96,11 @@ const cases = [
     expected: '<p>Cost 25</p><p>Parking</p><p>Behind the hall</p>',
   },
   { name: 'an exponent stays raised', html: '<p>10<sup>2</sup></p>', expected: '<p>10²</p>' },
+  {
+    name: 'a negative exponent stays raised',
+    html: '<p>10<sup>-3</sup></p>',
+    expected: '<p>10⁻³</p>',
+  },
   {
     name: 'an emoji image becomes its character',
     html: '<p>Done <img alt="🎉"></p>',

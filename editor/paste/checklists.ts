@@ -1,10 +1,21 @@
-/** Google Docs puts a role on a checklist's entry, and web pages put a checkbox in it. */
+/**
+ * Google Docs puts a role on a checklist's entry, and web pages put a checkbox in it. Returns
+ * undefined for an entry that has neither.
+ */
+function getCheckedState(entry: Element): boolean | undefined {
+  if (entry.role === 'checkbox') return entry.ariaChecked === 'true';
+  return entry.querySelector<HTMLInputElement>(':scope > input[type="checkbox"]')?.checked;
+}
+
+/** Converts each list that has a checkbox as a whole, since a checklist cannot hold plain entries. */
 export function convertChecklists(root: Element): void {
-  for (const entry of root.querySelectorAll<HTMLElement>('ul > li')) {
-    const checkbox = entry.querySelector<HTMLInputElement>(':scope > input[type="checkbox"]');
-    if (!checkbox && entry.role !== 'checkbox') continue;
-    entry.dataset.type = 'taskItem';
-    entry.dataset.checked = String(checkbox?.checked ?? entry.ariaChecked === 'true');
-    entry.parentElement?.setAttribute('data-type', 'taskList');
+  for (const list of root.querySelectorAll('ul')) {
+    const entries = [...list.querySelectorAll<HTMLElement>(':scope > li')];
+    if (entries.every((entry) => getCheckedState(entry) === undefined)) continue;
+    list.dataset.type = 'taskList';
+    for (const entry of entries) {
+      entry.dataset.type = 'taskItem';
+      entry.dataset.checked = String(getCheckedState(entry) ?? false);
+    }
   }
 }

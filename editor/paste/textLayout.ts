@@ -1,6 +1,7 @@
 /** Elements that start a line in a browser, but that ProseMirror parses as inline. */
 const BLOCK_SELECTOR = 'caption, center, details, dt, legend, main, nav, summary, td, th';
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const PLAIN_CHARACTERS = '0123456789+-−';
+const SUPERSCRIPT_CHARACTERS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻';
 
 /** Keeps apart the text that only the source's layout separates. */
 export function separateBoxes(root: Element): void {
@@ -21,9 +22,9 @@ export function separateBoxes(root: Element): void {
 export function convertSuperscripts(root: Element): void {
   for (const element of root.querySelectorAll<HTMLElement>('sup, [style]')) {
     const isSuperscript = element.tagName === 'SUP' || element.style.verticalAlign === 'super';
-    if (!isSuperscript || !/^\d+$/.test(element.textContent)) continue;
+    if (!isSuperscript || !/^[+−-]?\d+$/.test(element.textContent)) continue;
     element.textContent = [...element.textContent]
-      .map((digit) => SUPERSCRIPT_DIGITS[Number(digit)])
+      .map((character) => SUPERSCRIPT_CHARACTERS[PLAIN_CHARACTERS.indexOf(character)])
       .join('');
   }
 }

@@ -9,6 +9,12 @@ function createList(document: Document, marker: string): HTMLElement {
   return list;
 }
 
+/** Reports whether an entry of the list `listId` at `level` belongs in `list`, or nested in it. */
+function canContain({ dataset }: HTMLElement, listId: string, level: number): boolean {
+  const listLevel = Number(dataset.level);
+  return listLevel < level || (listLevel === level && dataset.listId === listId);
+}
+
 /**
  * Word copies a list as paragraphs with an `mso-list` style, each starting with its marker. This
  * takes the unparsed `html`, since ProseMirror drops that style when it inlines Word's style sheet.
@@ -25,11 +31,10 @@ export function convertWordLists(html: string): string {
     marker.remove();
 
     const isContinuation = paragraph.previousElementSibling === openLists[0];
-    openLists = isContinuation ? openLists.slice(0, level) : [];
-    if (openLists.length === level && openLists.at(-1)?.dataset.listId !== listId) openLists.pop();
-    if (openLists.length < level) {
+    openLists = isContinuation ? openLists.filter((list) => canContain(list, listId, level)) : [];
+    if (openLists.at(-1)?.dataset.level !== levelDigit) {
       const list = createList(ownerDocument, marker.textContent.trim());
-      list.dataset.listId = listId;
+      Object.assign(list.dataset, { listId, level });
       const parentItem = openLists.at(-1)?.lastElementChild;
       if (parentItem) parentItem.append(list);
       else paragraph.before(list);
