@@ -14,14 +14,18 @@ function clearConflictMarkers(editor: Editor): void {
   editor.view.dispatch(transaction);
 }
 
-/** Creates the warning that is visible while the note has paragraphs marked as conflicts. */
+/** Creates the warning that an editor sees while the note has paragraphs marked as conflicts. */
 export function createConflictNotice(editor: Editor): HTMLElement {
   const getFirstConflict = () => editor.view.dom.querySelector(`[${CONFLICT_ATTRIBUTE}]`);
-  const element = createElement('div', { className: 'notice', role: 'alert', hidden: true }, [
-    createElement('p', {}, ['Two people changed the same text. Both versions are kept.']),
-    createButton('Show', () => getFirstConflict()?.scrollIntoView({ block: 'center' })),
-    createButton('Done', () => clearConflictMarkers(editor)),
-  ]);
+  const element = createElement(
+    'div',
+    { className: 'notice conflict-notice', role: 'alert', hidden: true },
+    [
+      createElement('p', {}, ['Two people changed the same text. Both versions are kept.']),
+      createButton('Show', () => getFirstConflict()?.scrollIntoView({ block: 'center' })),
+      createButton('Done', () => clearConflictMarkers(editor)),
+    ],
+  );
   editor.on('update', () => (element.hidden = getFirstConflict() === null));
   return element;
 }

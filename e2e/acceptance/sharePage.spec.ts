@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { withId } from '../../dev/demo/Account';
 import { expect, test } from '../support/fixtures';
 import {
+  createHandbook,
   getNote,
   getNoteText,
   getShareUrl,
@@ -90,6 +91,20 @@ test('a visitor’s draft survives failed saves and a reload', async ({ page }) 
   expect(await waitForSavedHtml()).toBe('<p>Start and finish</p>');
 });
 
+test('a draft that an earlier version left in session storage is saved', async ({ page }) => {
+  const base = { title: 'Handbook', contentHtml: '<p data-id="a">Start</p>' };
+  const content = { ...base, contentHtml: '<p data-id="a">Start and finish</p>' };
+  const { waitForSavedHtml } = await openEditableNote(page, base.contentHtml);
+  await page.evaluate(
+    (json) => sessionStorage.setItem(`draft:${location.pathname}`, json),
+    JSON.stringify([{ base, content }]),
+  );
+
+  await page.reload();
+
+  expect(await waitForSavedHtml()).toBe('<p>Start and finish</p>');
+});
+
 test('an open page loses the note when its link is turned off', async ({ page }) => {
   const { ana, note } = await openEditableNote(page, '<p>Secret</p>');
 
@@ -130,15 +145,71 @@ test('leaving the page sends the last keystrokes', async ({ page }) => {
   await expect.poll(async () => (await getNote(ana, note)).excerpt).toBe('Start and finish');
 });
 
+test('a save whose response never arrived is not repeated on the next visit', async ({
+  page,
+  context,
+}) => {
+  const { ana, note } = await openEditableNote(page, '<p>Start</p>');
+  await page.route('**/shared-notes/*', async (route) => void (await route.fetch()));
+  await moveCaretAfter(page, 'Start');
+  await page.keyboard.insertText(' and finish');
+  await expect.poll(async () => (await getNote(ana, note)).version).toBe(2);
+  await page.close();
+  const body = { version: 2, contentHtml: '<p>Rewritten</p>' };
+  await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body });
+
+  const newPage = await context.newPage();
+  await newPage.goto(getShareUrl(note));
+
+  await expect(newPage.getByRole('status')).toHaveText('All changes saved');
+  expect((await getNote(ana, note)).excerpt).toBe('Rewritten');
+});
+
+test('a draft that a second tab continued is not saved by the first as well', async ({
+  page,
+  context,
+}) => {
+  const { ana, note } = await openEditableNote(page, '<p>Start</p>');
+  await page.route('**/shared-notes/**', (route) => route.abort());
+  await moveCaretAfter(page, 'Start');
+  await page.keyboard.insertText(' one');
+  await expect(page.getByRole('alert')).toContainText('Your changes are kept');
+  await page.keyboard.insertText(' two');
+  const secondPage = await context.newPage();
+  await secondPage.goto(getShareUrl(note));
+  await moveCaretAfter(secondPage, 'Start');
+  await secondPage.keyboard.insertText(' three');
+  await expect(secondPage.getByRole('status')).toHaveText('All changes saved');
+
+  await page.unrouteAll();
+
+  await expect(page.getByRole('status')).toHaveText('All changes saved');
+  expect((await getNote(ana, note)).excerpt).toBe('Start one two three');
+});
+
+test('a reader is not asked to resolve a conflict', async ({ page }) => {
+  const contentHtml = '<p data-conflict="true">Mine</p><p data-conflict="true">Theirs</p>';
+  const { note } = await createHandbook({ viewScope: 'link', contentHtml });
+
+  await page.goto(getShareUrl(note));
+
+  await expect(getNoteText(page)).toContainText('Theirs');
+  await expect(page.getByRole('button', { name: 'Done' })).toBeHidden();
+});
+
 test.describe('a draft whose link was turned off', () => {
   test.beforeEach(async ({ page }) => {
-    const { ana, note } = await openEditableNote(page, '<p>Start</p>');
+    const { ana, note } = await openEditableNote(page, '<p>Secret</p><p>Start</p>');
     page.on('dialog', (dialog) => dialog.accept());
     await page.route('**/shared-notes/**', (route) => route.abort());
     await moveCaretAfter(page, 'Start');
     await page.keyboard.type(' and finish');
     await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { viewScope: 'project' } });
     await page.unrouteAll();
+  });
+
+  test('is all that the open page still shows', async ({ page }) => {
+    await expect(getNoteText(page)).toHaveText('Start and finish');
   });
 
   test('can be copied after a reload', async ({ page, context }) => {
@@ -149,7 +220,7 @@ test.describe('a draft whose link was turned off', () => {
 
     await expect
       .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-      .toBe('Handbook\nStart and finish');
+      .toBe('Start and finish');
   });
 
   test('is erased by Discard', async ({ page }) => {

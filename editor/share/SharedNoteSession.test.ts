@@ -1,7 +1,7 @@
 import { extractPlainText } from '../../src/utils/quickNotes/noteHtml';
 import { describeSaveState } from './describeSaveState';
 import { ResponseError } from './sharedNoteApi';
-import { SharedNoteSession } from './SharedNoteSession';
+import { EMPTY_DRAFT, SharedNoteSession } from './SharedNoteSession';
 
 const initialHtml = '<p data-id="a">First</p><p data-id="b">Second</p>';
 
@@ -20,7 +20,7 @@ function createSession() {
       return server.note;
     }),
   };
-  const session = new SharedNoteSession(api, server.note);
+  const session = new SharedNoteSession(api, server.note, EMPTY_DRAFT, () => {});
   const replaceText = (text, replacement) => {
     const base = session.getContent();
     const contentHtml = base.contentHtml.replace(text, replacement);

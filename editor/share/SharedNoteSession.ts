@@ -6,78 +6,109 @@ import {
   type NoteEdit,
 } from '../../src/utils/quickNotes/mergeNoteEdit';
 import { getLimitMessage } from '../../src/utils/quickNotes/noteLimits';
+import { createRandomId } from '../createRandomId';
+import { extractChangedText } from './extractChangedText';
 import { hasStatus, type SharedNoteApi } from './sharedNoteApi';
+
+/** An edit that the server may have stored without our knowing. It is resent alone, under its key. */
+interface SentEdit extends NoteEdit {
+  idempotencyKey: string;
+}
+
+/** A visitor's unsaved edits. It is stored as JSON, and outlives server updates. */
+export interface Draft {
+  sentEdits: SentEdit[];
+  unsentEdits: NoteEdit[];
+}
+
+export const EMPTY_DRAFT: Draft = { sentEdits: [], unsentEdits: [] };
+
+export function listEdits({ sentEdits, unsentEdits }: Draft): NoteEdit[] {
+  return [...sentEdits, ...unsentEdits];
+}
 
 /** A visitor's view of a shared note: what the server last said, and their unsaved edits. */
 export class SharedNoteSession {
-  /**
-   * The edit that the server may have stored without our knowing. It is resent alone: combined
-   * with later typing, it would conflict with its own stored copy.
-   */
-  private sentEdit: NoteEdit | undefined;
-  private unsentEdits: NoteEdit[];
-
+  /** `note` is undefined while the link does not work. */
   constructor(
     private readonly api: SharedNoteApi,
-    private note: SharedNote,
-    unsavedEdits: NoteEdit[] = [],
-  ) {
-    [this.sentEdit, ...this.unsentEdits] = unsavedEdits;
-  }
+    private note: SharedNote | undefined,
+    private draft: Draft,
+    private readonly storeDraft: (draft: Draft) => void,
+  ) {}
 
   get canEdit(): boolean {
-    return this.note.canEdit;
+    return this.note?.canEdit ?? false;
   }
 
-  get unsavedEdits(): NoteEdit[] {
-    return this.sentEdit ? [this.sentEdit, ...this.unsentEdits] : this.unsentEdits;
+  get hasUnsavedEdits(): boolean {
+    return listEdits(this.draft).length > 0;
   }
 
+  /** Without the note, returns only what the visitor wrote. */
   getContent(): QuickNoteContent {
-    return mergeNoteEdits(this.unsavedEdits, this.getStoredContent());
+    const edits = listEdits(this.draft);
+    return this.note ? mergeNoteEdits(edits, this.note) : extractChangedText(edits);
   }
 
   addEdit(edit: NoteEdit): void {
-    this.unsentEdits = appendEdit(this.unsentEdits, edit);
+    this.updateDraft({ unsentEdits: appendEdit(this.draft.unsentEdits, edit) });
   }
 
   discardEdits(): void {
-    this.sentEdit = undefined;
-    this.unsentEdits = [];
+    this.updateDraft(EMPTY_DRAFT);
   }
 
   /** Saves the unsaved edits, or fetches other people's. Calls must not overlap. */
   async synchronize(): Promise<void> {
-    if (this.canEdit && this.unsavedEdits.length > 0 && !getLimitMessage(this.getContent())) {
-      return this.save();
-    }
-    const status = await this.api.getStatus();
-    const isCurrent = status.version === this.note.version;
-    this.note = isCurrent ? { ...this.note, ...status } : await this.api.getNote();
-  }
-
-  private getStoredContent(): QuickNoteContent {
-    return { title: this.note.title, contentHtml: this.note.contentHtml };
-  }
-
-  private async save(): Promise<void> {
-    if (!this.sentEdit) {
-      this.sentEdit = { base: this.getStoredContent(), content: this.getContent() };
-      this.unsentEdits = [];
-    }
     try {
-      const content = mergeNoteEdit(this.sentEdit, this.note);
-      this.note = await this.api.updateNote({ ...content, version: this.note.version });
-      this.sentEdit = undefined;
+      if (this.note?.canEdit && this.hasUnsavedEdits && !getLimitMessage(this.getContent())) {
+        await this.saveEdits(this.note);
+      } else {
+        await this.refreshNote();
+      }
+    } catch (error) {
+      if (hasStatus(error, 404)) this.note = undefined;
+      throw error;
+    }
+  }
+
+  private updateDraft(change: Partial<Draft>): void {
+    this.draft = { ...this.draft, ...change };
+    this.storeDraft(this.draft);
+  }
+
+  private async refreshNote(): Promise<void> {
+    const status = await this.api.getStatus();
+    this.note =
+      status.version === this.note?.version
+        ? { ...this.note, ...status }
+        : await this.api.getNote();
+  }
+
+  /** Combines the unsent edits into one, and stores its key before a request carries it. */
+  private createSentEdit({ title, contentHtml }: SharedNote): SentEdit {
+    const base = { title, contentHtml };
+    const content = mergeNoteEdits(this.draft.unsentEdits, base);
+    const edit = { base, content, idempotencyKey: createRandomId() };
+    this.updateDraft({ sentEdits: [edit], unsentEdits: [] });
+    return edit;
+  }
+
+  private async saveEdits(note: SharedNote): Promise<void> {
+    const edit = this.draft.sentEdits[0] ?? this.createSentEdit(note);
+    try {
+      const body = { ...mergeNoteEdit(edit, note), version: note.version };
+      this.note = await this.api.updateNote(body, edit.idempotencyKey);
+      this.updateDraft({ sentEdits: this.draft.sentEdits.slice(1) });
     } catch (error) {
       if (hasStatus(error, 413, 422)) {
         // The next save includes whatever the visitor does to shorten the note.
-        this.unsentEdits = this.unsavedEdits;
-        this.sentEdit = undefined;
+        this.updateDraft({ sentEdits: [], unsentEdits: listEdits(this.draft) });
       }
       if (!hasStatus(error, 403, 409)) throw error;
       this.note = await this.api.getNote();
-      if (this.canEdit) await this.save();
+      await this.synchronize();
     }
   }
 }

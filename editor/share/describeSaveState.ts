@@ -11,7 +11,7 @@ export interface SaveState {
 
 /** Describes `session` to the visitor. `error` is the failure of its last synchronization. */
 export function describeSaveState(session: SharedNoteSession, error: unknown): SaveState {
-  if (session.unsavedEdits.length === 0) {
+  if (!session.hasUnsavedEdits) {
     if (error) return { label: 'Reconnecting…' };
     return { label: session.canEdit ? 'All changes saved' : 'View only' };
   }

@@ -24,7 +24,7 @@ export function hasStatus(error: unknown, ...statuses: number[]): boolean {
 export interface SharedNoteApi {
   getNote(): Promise<SharedNote>;
   getStatus(): Promise<SharedNoteStatus>;
-  updateNote(body: UpdateSharedNoteRequest): Promise<SharedNote>;
+  updateNote(body: UpdateSharedNoteRequest, idempotencyKey: string): Promise<SharedNote>;
 }
 
 async function fetchJson<Body>(url: string, options?: RequestInit): Promise<Body> {
@@ -42,11 +42,11 @@ export function createSharedNoteApi(shareToken: string): SharedNoteApi {
   return {
     getNote: () => fetchJson(noteUrl),
     getStatus: () => fetchJson(`${noteUrl}/status`),
-    updateNote(request) {
+    updateNote(request, idempotencyKey) {
       const body = new TextEncoder().encode(JSON.stringify(request));
       return fetchJson(noteUrl, {
         method: 'PATCH',
-        headers: { 'Content-Type': 'application/json' },
+        headers: { 'Content-Type': 'application/json', 'Idempotency-Key': idempotencyKey },
         body,
         keepalive: body.length <= MAX_KEEPALIVE_BYTES,
       });

@@ -1,32 +1,28 @@
 import type { SharedNote } from '../../src/api/schema.gen';
-import type { NoteEdit } from '../../src/utils/quickNotes/mergeNoteEdit';
 import { formatNoteText, getNoteTitle } from '../../src/utils/quickNotes/noteLabels';
 import { getElement, setLiveText } from '../dom';
 import { NoteEditor } from '../NoteEditor';
 import { describeSaveState } from './describeSaveState';
-import { claimDrafts, storeDraft } from './draftStorage';
+import { addClaimListener, claimDrafts, storeDraft } from './draftStorage';
 import { SaveWarning } from './SaveWarning';
 import { createSharedNoteApi, hasStatus, ResponseError } from './sharedNoteApi';
 import { SharedNoteSession } from './SharedNoteSession';
 
 const SYNCHRONIZE_INTERVAL_MS = 1500;
 
-/** The page of a link that no longer works has no note, but still shows the visitor's draft. */
-function readNote([firstEdit]: NoteEdit[]): SharedNote | undefined {
+/** The page of a link that does not work has no note. */
+function readNote(): SharedNote | undefined {
   const noteJson = document.querySelector('#note-data')?.textContent;
-  if (noteJson) return JSON.parse(noteJson);
-  return firstEdit && { ...firstEdit.base, version: 0, canEdit: false };
+  return noteJson ? JSON.parse(noteJson) : undefined;
 }
 
 /** Replaces the server-rendered note with the editor, and keeps it in step with the server. */
 export function startSharePage(): void {
-  const draft = claimDrafts();
-  const note = readNote(draft);
-  if (!note) return;
-
+  const note = readNote();
   const api = createSharedNoteApi(location.pathname.split('/').at(-1) ?? '');
-  const session = new SharedNoteSession(api, note, draft);
-  const hasUnsavedEdits = () => session.unsavedEdits.length > 0;
+  const session = new SharedNoteSession(api, note, claimDrafts(), storeDraft);
+  if (!note && !session.hasUnsavedEdits) return;
+
   let lastError: unknown;
   let isSynchronizing = false;
   let timer: number | undefined;
@@ -48,7 +44,6 @@ export function startSharePage(): void {
   });
 
   function updateSaveState(): void {
-    storeDraft(session.unsavedEdits);
     const saveState = describeSaveState(session, lastError);
     setLiveText(status, saveState.label);
     warning.show(saveState);
@@ -57,29 +52,33 @@ export function startSharePage(): void {
   function render(): void {
     const content = session.getContent();
     editor.showContent(content);
-    editor.setEditable(session.canEdit && !hasStatus(lastError, 404));
+    editor.setEditable(session.canEdit);
     document.title = `${getNoteTitle(content)} · Tercet`;
     updateSaveState();
   }
 
   async function synchronize(): Promise<void> {
-    if (isSynchronizing || (document.hidden && !hasUnsavedEdits())) return;
+    if (isSynchronizing || (document.hidden && !session.hasUnsavedEdits)) return;
     window.clearTimeout(timer);
     isSynchronizing = true;
     lastError = await session.synchronize().catch((error: unknown) => error);
     isSynchronizing = false;
     // The server answers the reload with its page for a link that no longer works.
-    if (hasStatus(lastError, 404) && !hasUnsavedEdits()) return location.reload();
+    if (hasStatus(lastError, 404) && !session.hasUnsavedEdits) return location.reload();
     render();
     const retryAfterMs = lastError instanceof ResponseError ? lastError.retryAfterMs : 0;
     timer = window.setTimeout(synchronize, retryAfterMs || SYNCHRONIZE_INTERVAL_MS);
   }
 
   window.addEventListener('beforeunload', (event) => {
-    if (hasUnsavedEdits()) event.preventDefault();
+    if (session.hasUnsavedEdits) event.preventDefault();
   });
   // Saves before a phone suspends or closes the hidden page, and resumes polling on return.
   document.addEventListener('visibilitychange', synchronize);
+  addClaimListener(() => {
+    // Two tabs of a link that does not work would reload and claim the draft in turn.
+    if (!hasStatus(lastError, 404)) session.discardEdits();
+  });
 
   render();
   getElement('main').replaceChildren(warning.element, editor.element);

@@ -4,7 +4,8 @@
   font-size: 16px;
 }
 
-.read-only .note-controls {
+.read-only .note-controls,
+.read-only .conflict-notice {
   display: none;
 }
 

@@ -10,6 +10,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	contract "tercet/server/api"
+	"tercet/server/internal/access"
 	"tercet/server/internal/apperror"
 	"tercet/server/internal/idempotency"
 )
@@ -76,13 +77,17 @@ func (s *Server) admitRequest(operations map[string]operation) gin.HandlerFunc {
 				return
 			}
 		}
+		if err := readIdempotencyKey(c); err != nil {
+			WriteError(c, err)
+			return
+		}
 		if err := s.validateRequest(c, requested); err != nil {
 			WriteError(c, err)
 		}
 	}
 }
 
-// authenticateRequest adds the actor and the idempotency key to the request's context.
+// authenticateRequest adds the actor to the request's context.
 func (s *Server) authenticateRequest(c *gin.Context) error {
 	scheme, token, _ := strings.Cut(c.GetHeader("Authorization"), " ")
 	if !strings.EqualFold(scheme, "Bearer") {
@@ -93,15 +98,21 @@ func (s *Server) authenticateRequest(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	ctx = context.WithValue(ctx, actorKey{}, actor)
+	c.Request = c.Request.WithContext(context.WithValue(ctx, actorKey{}, actor))
+	return nil
+}
 
+// readIdempotencyKey adds a write's key to its context. A link visitor's key has a zero user ID,
+// and is scoped by the share token in the path.
+func readIdempotencyKey(c *gin.Context) error {
 	key := c.GetHeader("Idempotency-Key")
 	if len(key) > maxIdempotencyKeyLength {
 		return apperror.InvalidField("Idempotency-Key", "too_long", "maximum string length is 255")
 	}
 	if key != "" && c.Request.Method != http.MethodGet {
-		ctx = idempotency.WithKey(ctx, actor.ID, c.Request.Method, c.Request.URL.Path, key)
+		ctx := c.Request.Context()
+		actor, _ := ctx.Value(actorKey{}).(access.Actor)
+		c.Request = c.Request.WithContext(idempotency.WithKey(ctx, actor.ID, c.Request.Method, c.Request.URL.Path, key))
 	}
-	c.Request = c.Request.WithContext(ctx)
 	return nil
 }

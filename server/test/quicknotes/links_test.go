@@ -144,3 +144,14 @@ func TestShareTokenIsNotLogged(t *testing.T) {
 	assert.Contains(t, log.String(), "shareToken")
 	assert.NotContains(t, log.String(), *note.ShareToken)
 }
+
+func TestReplayedLinkEditDoesNotOverwriteLaterEdit(t *testing.T) {
+	f := newFixture(t)
+	note, key := f.createNote(t, "link", "link"), testserver.WithNewIdempotencyKey()
+	f.visitor.Send(t, http.MethodPatch, getSharedPath(note), JSON{"version": 1, "title": "Visitor"}, key).RequireSuccess(t)
+	f.author.UpdateQuickNote(t, note, JSON{"version": 2, "title": "Author"})
+
+	f.visitor.Send(t, http.MethodPatch, getSharedPath(note), JSON{"version": 3, "title": "Visitor"}, key).RequireSuccess(t)
+
+	assert.Equal(t, "Author", f.author.GetQuickNote(t, note).Title)
+}
