@@ -38,8 +38,7 @@ func (r fileResponse) VisitDownloadAttachmentResponse(writer http.ResponseWriter
 	header.Set("Content-Type", r.file.MimeType)
 	header.Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": r.file.FileName}))
 	header.Set("Content-Security-Policy", "sandbox")
-	// A file never changes, but access to it can, so a cached copy is revalidated.
-	header.Set("Cache-Control", "private, no-cache")
+	// The default "no-store" stays, since a copy in a phone's HTTP cache would outlive sign-out.
 	header.Set("ETag", strconv.Quote(r.file.StorageKey.String()))
 	http.ServeContent(r.timeouts.limitWriteStalls(writer), r.request, "", time.Time{}, r.content)
 	return r.content.Close()

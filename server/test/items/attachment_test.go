@@ -77,6 +77,14 @@ func TestDownloadHasDetectedTypeWithoutSniffing(t *testing.T) {
 	assert.Equal(t, "nosniff", response.Header.Get("X-Content-Type-Options"))
 }
 
+func TestDownloadIsNotStoredByHTTPCaches(t *testing.T) {
+	f := newTransparentFixture(t)
+
+	response := f.downloadUploadedFile(t, "plan.txt", []byte(fileText))
+
+	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
+}
+
 func TestFileNameLosesItsDirectories(t *testing.T) {
 	f := newTransparentFixture(t)
 
