@@ -123,7 +123,7 @@ test('calendar without items', async ({ openPhone }) => {
   await page.unrouteAll();
   await page.context().setOffline(true);
   await pressButton(page, 'Next month');
-  await captureAfter(page, /There may be more/, 'calendar/offline');
+  await captureAfter(page, /Showing only/, 'calendar/offline');
 });
 
 test('filters', async ({ openPhone }) => {

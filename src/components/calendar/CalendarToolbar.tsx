@@ -12,8 +12,8 @@ const MODES: { mode: CalendarMode; label: string }[] = [
 ];
 
 // Estimates in points, which decide whether the month's name fits beside the controls.
-const CONTROLS_WIDTH = 256;
-const TITLE_CHARACTER_WIDTH = 10;
+const CONTROLS_WIDTH = 260;
+const TITLE_CHARACTER_WIDTH = 11;
 
 interface CalendarToolbarProps {
   month: DayKey;

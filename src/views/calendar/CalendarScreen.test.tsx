@@ -106,4 +106,21 @@ describe('on a 360×640 phone', () => {
 
     expect(listDayCells()).toHaveLength(35);
   });
+
+  test('the floating button is hidden while the grid is expanded', async () => {
+    await renderCalendar();
+    await screen.findByRole('button', { name: 'New Tak' });
+
+    await pressControl('Show the whole month');
+
+    expect(screen.queryByRole('button', { name: 'New Tak' })).not.toBeOnTheScreen();
+  });
+
+  test('a month name that would wrap the toolbar is abbreviated', async () => {
+    await renderCalendar();
+
+    expect(await screen.findByRole('heading', { name: 'March 2027' })).toHaveTextContent(
+      'Mar 2027',
+    );
+  });
 });

@@ -31,6 +31,8 @@ export function CalendarScreen() {
   const [showsEarlierDays, setShowsEarlierDays] = useState(false);
   const isGridCollapsible = useWindowDimensions().height < MIN_HEIGHT_FOR_WHOLE_MONTH;
   const [isGridExpanded, setIsGridExpanded] = useState(false);
+  // An expanded grid reaches under the floating button. A tap on a day adds an event as well.
+  const isGridFillingScreen = mode === 'month' && isGridCollapsible && isGridExpanded;
   const [sheet, setSheet] = useState<{ day: DayKey; autoFocus: boolean } | null>(null);
   const calendar = useCalendarMonth(projectId, month, showsTasks);
   const { grid, itemsByDay, filter } = calendar;
@@ -80,10 +82,7 @@ export function CalendarScreen() {
         />
       </View>
       {calendar.isIncomplete && !calendar.error && (
-        <Banner
-          icon="alert-circle-outline"
-          message="Showing what’s on this phone. There may be more."
-        />
+        <Banner icon="alert-circle-outline" message="Showing only what’s saved on this phone." />
       )}
     </>
   );
@@ -106,7 +105,9 @@ export function CalendarScreen() {
         }
         onAddEvent={addEvent}
       />
-      <QuickAddButton projectId={projectId} type="event" day={defaultDay} />
+      {!isGridFillingScreen && (
+        <QuickAddButton projectId={projectId} type="event" day={defaultDay} />
+      )}
       {sheet && (
         <DaySheet
           {...sheet}
