@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import type { Integration, Project } from '../../api/schema.gen';
 import type { QueryState } from '../../hooks/useQueryState';
-import { createThemedStyles, spacing } from '../../theme';
-import { Button, ErrorState, SkeletonRows, Text } from '../ui';
+import { spacing } from '../../theme';
+import { Button, ErrorState, FooterBar, SkeletonRows, Text } from '../ui';
 
 export interface TargetPickerProps {
   integration: Integration;
@@ -28,8 +28,6 @@ export function TargetPickerLayout({
   onSave,
   children,
 }: TargetPickerLayoutProps) {
-  const styles = useStyles();
-
   if (query.isLoading) return <SkeletonRows />;
   if (query.error)
     return <ErrorState message={getErrorMessage(query.error)} onRetry={query.refresh} />;
@@ -37,17 +35,15 @@ export function TargetPickerLayout({
   return (
     <>
       <View style={styles.list}>{children}</View>
-      <View style={styles.footer}>
+      <FooterBar>
         <Button label={actionLabel} disabled={!onSave} loading={isSaving} onPress={onSave} />
-      </View>
+      </FooterBar>
     </>
   );
 }
 
 /** Says what a choice shares, and with whom. */
 export function TargetNotice({ children }: PropsWithChildren) {
-  const styles = useStyles();
-
   return (
     <Text variant="secondary" color="textSecondary" style={styles.notice}>
       {children}
@@ -55,8 +51,7 @@ export function TargetNotice({ children }: PropsWithChildren) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   list: { flex: 1 },
-  footer: { padding: spacing.gutter, borderTopWidth: 1, borderTopColor: colors.border },
   notice: { padding: spacing.gutter },
-}));
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Subscription, SubscriptionPlan } from '../../api/schema.gen';
 import { useSubscriptionActions } from '../../hooks/subscription/useSubscription';
 import { spacing } from '../../theme';
-import { Button, Chip, Text, TextButton } from '../ui';
+import { Button, Chip, FooterBar, Text } from '../ui';
 
 const plans: { value: SubscriptionPlan; label: string }[] = [
   { value: 'yearly', label: 'Yearly' },
@@ -12,7 +12,7 @@ const plans: { value: SubscriptionPlan; label: string }[] = [
 ];
 
 export function PurchaseControls({ subscription }: { subscription: Subscription }) {
-  const { purchase, restoration } = useSubscriptionActions();
+  const { purchase } = useSubscriptionActions();
   const [plan, setPlan] = useState<SubscriptionPlan>('yearly');
   const { entitlement, expiresAt, canPurchase } = subscription;
   const startPurchase = () => purchase.mutate(plan);
@@ -20,19 +20,21 @@ export function PurchaseControls({ subscription }: { subscription: Subscription 
   if (entitlement === 'pro') {
     return (
       canPurchase && (
-        <Button
-          label="Manage subscription"
-          variant="secondary"
-          loading={purchase.isPending}
-          onPress={startPurchase}
-        />
+        <FooterBar>
+          <Button
+            label="Manage subscription"
+            variant="secondary"
+            loading={purchase.isPending}
+            onPress={startPurchase}
+          />
+        </FooterBar>
       )
     );
   }
 
   return (
-    <View style={styles.controls}>
-      {canPurchase && (
+    <FooterBar>
+      {canPurchase ? (
         <View role="radiogroup" aria-label="Billing period" style={styles.plans}>
           {plans.map(({ value, label }) => (
             <Chip
@@ -44,6 +46,10 @@ export function PurchaseControls({ subscription }: { subscription: Subscription 
             />
           ))}
         </View>
+      ) : (
+        <Text variant="metadata" color="textSecondary" align="center">
+          Purchases aren’t available on this server. Ask whoever runs it to turn on Pro for you.
+        </Text>
       )}
       <Button
         label={expiresAt ? 'Renew Pro' : 'Upgrade to Pro'}
@@ -51,22 +57,11 @@ export function PurchaseControls({ subscription }: { subscription: Subscription 
         loading={purchase.isPending}
         onPress={startPurchase}
       />
-      <Text variant="metadata" color="textSecondary" align="center">
-        {canPurchase
-          ? 'You’ll see the price before you pay. Projects, people, Taks and quick notes are always free.'
-          : 'Purchases aren’t available on this server. Ask whoever runs it to turn on Pro for you.'}
-      </Text>
-      <TextButton
-        label="Restore purchase"
-        loading={restoration.isPending}
-        onPress={() => restoration.mutate()}
-      />
-    </View>
+    </FooterBar>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm },
   plans: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -17,6 +17,7 @@ export * from './ErrorState';
 export * from './FieldError';
 export * from './FieldLabel';
 export * from './FloatingButton';
+export * from './FooterBar';
 export * from './FormScroll';
 export * from './FormTextField';
 export * from './Header';

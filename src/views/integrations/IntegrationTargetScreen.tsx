@@ -36,7 +36,7 @@ export function IntegrationTargetScreen({ route, navigation }: ScreenProps<'Inte
   const Picker = pickers[targetKind];
 
   return (
-    <Screen insetBottom>
+    <Screen>
       <Header title={`Choose a ${targetKind}`} subtitle={integration.accountName} />
       <Picker integration={integration} project={project} />
     </Screen>

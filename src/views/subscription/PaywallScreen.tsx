@@ -1,6 +1,7 @@
 import { PlanSummary } from '../../components/subscription/PlanSummary';
 import { ProBenefits } from '../../components/subscription/ProBenefits';
 import { PurchaseControls } from '../../components/subscription/PurchaseControls';
+import { PurchaseTerms } from '../../components/subscription/PurchaseTerms';
 import { Banner, ErrorState, FormScroll, Header, Screen, SkeletonRows } from '../../components/ui';
 import { useSubscription } from '../../hooks/subscription/useSubscription';
 
@@ -39,8 +40,11 @@ function PaywallContent() {
       <FormScroll>
         <PlanSummary subscription={subscription} />
         <ProBenefits />
-        <PurchaseControls subscription={subscription} />
+        {subscription.entitlement !== 'pro' && (
+          <PurchaseTerms canPurchase={subscription.canPurchase} />
+        )}
       </FormScroll>
+      <PurchaseControls subscription={subscription} />
     </>
   );
 }

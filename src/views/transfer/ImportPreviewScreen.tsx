@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import type { DateOrder } from '../../api/schema.gen';
 import { ImportPreviewList } from '../../components/transfer/ImportPreviewList';
@@ -9,13 +8,14 @@ import {
   EmptyState,
   ErrorState,
   FieldError,
+  FooterBar,
   Header,
   Screen,
   SkeletonRows,
 } from '../../components/ui';
 import { useImport } from '../../hooks/transfer/useImport';
 import type { ScreenProps } from '../../navigation/types';
-import { createThemedStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import {
   countImportedItems,
   formatImportCount,
@@ -25,8 +25,6 @@ import {
 
 export function ImportPreviewScreen({ navigation, route }: ScreenProps<'ImportPreview'>) {
   const { projectId, file } = route.params;
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const [dateOrder, setDateOrder] = useState<DateOrder>();
   const { previewQuery, importMutation } = useImport(projectId, file, dateOrder);
   const { data: preview, error } = previewQuery;
@@ -81,7 +79,7 @@ export function ImportPreviewScreen({ navigation, route }: ScreenProps<'ImportPr
     return (
       <>
         <ImportPreviewList preview={preview} />
-        <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
+        <FooterBar>
           {importMutation.error && (
             <FieldError message={getImportErrorMessage(importMutation.error)} />
           )}
@@ -94,7 +92,7 @@ export function ImportPreviewScreen({ navigation, route }: ScreenProps<'ImportPr
           ) : (
             <Button {...chooseAnotherFile} />
           )}
-        </View>
+        </FooterBar>
       </>
     );
   }
@@ -107,12 +105,6 @@ export function ImportPreviewScreen({ navigation, route }: ScreenProps<'ImportPr
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   choices: { alignSelf: 'stretch', gap: spacing.md, marginTop: spacing.lg },
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    backgroundColor: colors.chrome,
-  },
-}));
+});
