@@ -36,6 +36,7 @@ export function FilterRuleFields({
   const tagOptions = [...tagsByName.values()].sort((left, right) =>
     left.name.localeCompare(right.name),
   );
+  const hasTagField = tagOptions.length > 0 || rules.tagIds.length > 0 || !!tagError;
 
   function changeTags(tagIds: string[]) {
     const tagNames = tagOptions.filter(({ id }) => tagIds.includes(id)).map(({ name }) => name);
@@ -58,20 +59,22 @@ export function FilterRuleFields({
         disabled={disabled}
         onChange={(statuses) => onChange({ statuses })}
       />
-      <View>
-        <MultipleChoiceChips
-          label="Tags"
-          options={tagOptions.map(({ id, name, color }) => ({
-            value: id,
-            label: name,
-            dotColor: color,
-          }))}
-          selectedValues={rules.tagIds}
-          disabled={disabled}
-          onChange={changeTags}
-        />
-        <FieldError message={hasLostAllTags(rules) ? LOST_TAGS_MESSAGE : tagError} />
-      </View>
+      {hasTagField && (
+        <View>
+          <MultipleChoiceChips
+            label="Tags"
+            options={tagOptions.map(({ id, name, color }) => ({
+              value: id,
+              label: name,
+              dotColor: color,
+            }))}
+            selectedValues={rules.tagIds}
+            disabled={disabled}
+            onChange={changeTags}
+          />
+          <FieldError message={hasLostAllTags(rules) ? LOST_TAGS_MESSAGE : tagError} />
+        </View>
+      )}
     </>
   );
 }

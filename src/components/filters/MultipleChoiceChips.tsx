@@ -41,7 +41,7 @@ export function MultipleChoiceChips<Value extends string>({
             key={value}
             role="checkbox"
             label={optionLabel}
-            dotColor={selectedValues.includes(value) ? undefined : dotColor}
+            dotColor={dotColor}
             selected={selectedValues.includes(value)}
             disabled={disabled}
             onPress={() => toggleValue(value)}

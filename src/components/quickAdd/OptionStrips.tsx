@@ -46,7 +46,7 @@ export function ProjectOptions({ selectedId, onSelect }: ProjectOptionsProps) {
           key={id}
           role="radio"
           label={name}
-          dotColor={id === selectedId ? undefined : coverColors[cover.color]}
+          dotColor={coverColors[cover.color]}
           selected={id === selectedId}
           onPress={() => onSelect(id)}
         />

@@ -36,7 +36,7 @@ export function SearchScopeBar({ projectId, onChange }: SearchScopeBarProps) {
             key={id}
             role="radio"
             label={name}
-            dotColor={id === projectId ? undefined : coverColors[cover.color]}
+            dotColor={coverColors[cover.color]}
             selected={id === projectId}
             onPress={() => onChange(id)}
             style={styles.chip}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -30,12 +30,13 @@ export function Chip({
   ...props
 }: ChipProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const iconColor = selected ? 'chrome' : 'textSecondary';
   const pill = (
     <View style={[styles.pill, selected && styles.selected]}>
       {leading}
       {icon && <Icon name={icon} size={16} color={iconColor} />}
-      {!!dotColor && <ColorDot color={dotColor} />}
+      {!!dotColor && <ColorDot color={selected ? colors.chrome : dotColor} />}
       {!!label && (
         <Text
           variant="secondary"

@@ -56,7 +56,7 @@ export function CheckboxRow({ leading, ...props }: OptionRowProps) {
 export function SwitchRow(props: OptionRowProps) {
   const { colors } = useTheme();
   const indicator = (
-    <View aria-hidden style={styles.switch}>
+    <View aria-hidden style={[styles.switch, props.disabled && styles.dimmed]}>
       <Switch
         value={props.checked}
         color={colors.accent}
@@ -73,4 +73,5 @@ export function SwitchRow(props: OptionRowProps) {
 const styles = StyleSheet.create({
   checkbox: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   switch: { pointerEvents: 'none' },
+  dimmed: { opacity: 0.5 },
 });

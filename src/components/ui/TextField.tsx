@@ -39,7 +39,14 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!hideLabel && <FieldLabel aria-hidden>{label}</FieldLabel>}
-      <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+      <View
+        style={[
+          styles.frame,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+          props.readOnly && styles.readOnly,
+        ]}
+      >
         {icon && <Icon name={icon} size={20} style={styles.icon} />}
         <TextInput
           aria-label={label}
@@ -89,6 +96,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
+  readOnly: { opacity: 0.5 },
   icon: { marginLeft: spacing.md },
   input: { flex: 1, minWidth: 0, minHeight: sizes.control, padding: spacing.md },
   multiline: { minHeight: 96, maxHeight: 200 },
