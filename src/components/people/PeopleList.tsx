@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
   skeleton: { padding: spacing.gutter, gap: spacing.md },
   skeletonCard: { gap: spacing.md },
   footer: { marginTop: spacing.sm },
-  hint: { padding: spacing.xl },
+  hint: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
 });

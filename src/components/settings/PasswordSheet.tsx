@@ -55,7 +55,7 @@ export function PasswordSheet({ asksCurrentPassword, onClose }: PasswordSheetPro
           control={control}
           name="currentPassword"
           label="Current password"
-          hint="Forgot it? Sign out, then choose “Forgot your password?”."
+          hint="Forgot it? Sign out, then reset it by email."
           autoFocus
           returnKeyType="next"
           submitBehavior="submit"

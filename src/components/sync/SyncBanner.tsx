@@ -47,9 +47,7 @@ export function SyncBanner() {
     );
   }
   if (!isConnected) {
-    const message = waitingAction
-      ? 'You’re offline. Changes will sync later.'
-      : 'You’re offline. Changes will sync when you’re back.';
+    const message = 'You’re offline. Changes sync later.';
     return <Banner icon="cloud-offline-outline" message={message} action={waitingAction} />;
   }
   if (!isServerReachable || isRetrying) {

@@ -47,6 +47,7 @@ export function CalendarFeedRows({ projectId }: { projectId: string }) {
   return (
     <>
       <SwitchRow
+        icon="calendar-outline"
         label="Show in my calendar app"
         subtitle={
           isOnline

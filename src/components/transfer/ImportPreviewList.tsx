@@ -30,7 +30,7 @@ function buildRows({ skippedRows, adjustedRows, samples, ...counts }: ImportPrev
     [
       {
         kind: 'header',
-        title: 'Imported, with this kept in the notes',
+        title: 'Will be kept in the notes',
         color: 'warning',
         detail: adjustedRows.length,
       },

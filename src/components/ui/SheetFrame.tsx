@@ -135,7 +135,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.gutter,
     marginBottom: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.sm },
   // Screen readers skip a view that has no area.
   invisibleHeading: { height: 1, overflow: 'hidden', color: 'transparent' },
   padded: { paddingHorizontal: spacing.gutter, gap: spacing.md },

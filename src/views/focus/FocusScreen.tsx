@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { FocusFilterSheet } from '../../components/focus/FocusFilterSheet';
@@ -11,6 +12,7 @@ import { Banner, EmptyState, ErrorState, Screen, SkeletonRows } from '../../comp
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import { useFocus } from '../../hooks/focus/useFocus';
 import { useProjects } from '../../hooks/projects/useProjects';
+import { sizes } from '../../theme';
 import { formatCount } from '../../utils/text';
 
 export function FocusScreen() {
@@ -25,7 +27,13 @@ export function FocusScreen() {
     const { projects } = projectList;
     const { isLoading, error, refresh } = projects.length > 0 ? focus : projectList;
     if (isLoading) return <SkeletonRows rowCount={5} />;
-    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={() => refresh()} />;
+    if (error) {
+      return (
+        <View style={styles.error}>
+          <ErrorState message={getErrorMessage(error)} onRetry={() => refresh()} />
+        </View>
+      );
+    }
     if (projects.length > 0) return <FocusList focus={focus} projects={projects} />;
     return (
       <EmptyState
@@ -55,3 +63,7 @@ export function FocusScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { flex: 1, paddingBottom: sizes.floatingButtonClearance },
+});

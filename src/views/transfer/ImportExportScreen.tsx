@@ -26,7 +26,7 @@ const exportOptions: { format: ExportFormat; icon: IconName; title: string; subt
     icon: 'archive-outline',
     title: 'Tercet file (JSON)',
     subtitle:
-      'The Taks, comments, reminders and quick notes that you see, without attachments. Imports back, up to 20 MB and 20,000 Taks.',
+      'The Taks, comments, reminders and quick notes that you see, without attachments. Imports back, up to 20\u00A0MB and 20,000 Taks.',
   },
   {
     format: 'csv',
