@@ -1,4 +1,4 @@
-import { createDemo, createUniqueEmail } from '../support/accounts';
+import { createAccount, createDemo, createUniqueEmail } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { enterMailedCode, pressButton } from '../support/projects';
 import { captureScreen } from '../support/screenshots';
@@ -28,6 +28,26 @@ test('sign-in and sign-up', async ({ openPhone }) => {
   await enterMailedCode(page, email);
   await pressButton(page, 'Create account');
   await captureScreen(page, 'accounts/profile-setup');
+});
+
+test('password reset and account deletion', async ({ openPhone }) => {
+  const { email } = await createAccount();
+  const page = await openPhone();
+
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Forgot your password?');
+  await enterMailedCode(page, email);
+  const passwordInput = page.getByLabel('New password', { exact: true });
+  await passwordInput.waitFor();
+  await captureScreen(page, 'accounts/password-reset');
+  await passwordInput.fill('a brand new password');
+  await pressButton(page, 'Save password');
+
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+  await captureScreen(page, 'accounts/delete-account-dialog');
 });
 
 test('settings', async ({ openPhone }) => {

@@ -7,7 +7,7 @@ import { openProject, openTab } from '../support/navigation';
 import { closeSheet, getTitleInput, searchFor, typeInQuickAdd } from '../support/planning';
 import { chooseFromProjectMenu, pressButton, signUp } from '../support/projects';
 import { getEditorFrame, getNoteText } from '../support/quickNotes';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, waitUntilSnackbarHides } from '../support/screenshots';
 
 const PROJECT_NAME =
   'Saint Bartholomew’s neighbourhood spring fair, raffle and charity auction, 2027';
@@ -74,6 +74,7 @@ async function completeTask(page: Page) {
   await captureScreen(page, 'journey/12-editor-existing');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Mark complete');
+  await waitUntilSnackbarHides(page, 'Undo');
   await sendComment(page, 'Booked. The caretaker has the keys.');
   await captureScreen(page, 'journey/13-thread');
 }

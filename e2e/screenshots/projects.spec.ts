@@ -2,7 +2,7 @@ import { createAccount, createDemo, createUniqueEmail } from '../support/account
 import { expect, test } from '../support/fixtures';
 import { openProject, openTab, signIn } from '../support/navigation';
 import { chooseFromProjectMenu, pressButton } from '../support/projects';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, waitUntilSnackbarHides } from '../support/screenshots';
 
 test('projects, their menu and tags', async ({ openPhone }) => {
   const page = await openPhone((await createDemo()).ana);
@@ -66,14 +66,17 @@ test('people, as the owner', async ({ openPhone }) => {
   await captureScreen(page, 'people/list');
 
   await pressButton(page, 'Invite');
+  await captureScreen(page, 'people/invite');
   await page.getByRole('textbox', { name: 'Email addresses' }).fill('kim@example.com, lee');
   await pressButton(page, 'Send invitations');
   await captureScreen(page, 'people/invite-error');
   await page.getByRole('textbox', { name: 'Email addresses' }).fill('kim@example.com');
   await pressButton(page, 'Send invitations');
+  await waitUntilSnackbarHides(page, 'Invited kim@example.com.');
   await pressButton(page, 'Manage invitation to kim@example.com');
   await captureScreen(page, 'people/invitation-menu');
   await pressButton(page, 'Revoke invitation');
+  await waitUntilSnackbarHides(page, 'Revoked the invitation');
   await captureScreen(page, 'people/invitees');
 
   await pressButton(page, 'Manage Diego Ruiz');

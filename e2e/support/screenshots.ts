@@ -12,3 +12,10 @@ export async function captureScreen(page: Page, name: string) {
     await page.screenshot({ path: `${outputDirectory}/${name}.${colorScheme}.png` });
   }
 }
+
+/** Waits for the snackbar with `text` to appear and time out, so that it covers nothing. */
+export async function waitUntilSnackbarHides(page: Page, text: string) {
+  const snackbar = page.getByRole('status').filter({ hasText: text });
+  await snackbar.waitFor();
+  await snackbar.waitFor({ state: 'hidden' });
+}
