@@ -7,16 +7,14 @@ export function useFilterMutations() {
   const { queue, createId } = useAccount();
   const { filters } = useFilters();
 
-  /** Queued without a project, so that choices among several projects' filters arrive in order. */
-  function enqueueDefault({ id, name }: Filter, isDefault: boolean) {
-    const patch = { isDefault };
-    return queue.enqueue(filterMutations.update, { id, projectId: null, name, patch });
+  function enqueueUpdate({ id, projectId, name }: Filter, patch: Partial<FilterFields>) {
+    return queue.enqueue(filterMutations.update, { id, projectId, name, patch });
   }
 
   /** Also queued when another filter becomes the default, so that two never show as such. */
   async function clearDefaultFilter(): Promise<void> {
     const defaults = filters.filter(({ isDefault }) => isDefault);
-    await Promise.all(defaults.map((filter) => enqueueDefault(filter, false)));
+    await Promise.all(defaults.map((filter) => enqueueUpdate(filter, { isDefault: false })));
   }
 
   async function createFilter(projectId: string | null, fields: FilterFields): Promise<string> {
@@ -28,13 +26,8 @@ export function useFilterMutations() {
 
   /** Queues nothing for an empty `changes`. */
   async function updateFilter(filter: Filter, changes: Partial<FilterFields>): Promise<void> {
-    const { id, projectId, name } = filter;
-    const { isDefault, ...patch } = changes;
-    if (Object.keys(patch).length > 0) {
-      await queue.enqueue(filterMutations.update, { id, projectId, name, patch });
-    }
-    if (isDefault) await clearDefaultFilter();
-    if (isDefault !== undefined) await enqueueDefault(filter, isDefault);
+    if (changes.isDefault) await clearDefaultFilter();
+    if (Object.keys(changes).length > 0) await enqueueUpdate(filter, changes);
   }
 
   async function deleteFilter({ id, projectId, name }: Filter): Promise<void> {

@@ -14,6 +14,9 @@ interface FilterTarget {
   projectId: string | null;
 }
 
+/** The default is one setting across all projects, so the last choice must arrive last. */
+const DEFAULT_FILTER_ORDERING_KEY = 'defaultFilter';
+
 /** The server applies the default filter to Focus, and has only now received the change. */
 function refetchFocus({ queryClient }: Account): void {
   void queryClient.invalidateQueries({ queryKey: FOCUS_QUERY_KEY });
@@ -37,6 +40,7 @@ const create = defineMutation<FilterTarget & FilterFields, Filter>({
     current ?? { ...variables, ownerId: userId, canEdit: true, createdAt: queuedAt },
   send: (api, { tagNames: _, ...body }) => api.post('/filters', { body }),
   commit: commitFilter,
+  getOrderingKey: ({ isDefault }) => (isDefault ? DEFAULT_FILTER_ORDERING_KEY : undefined),
   getTagIds: ({ tagIds }) => tagIds,
   replaceTag: (variables, tagId, replacementId) => ({
     ...variables,
@@ -55,6 +59,7 @@ const update = defineMutation<
   send: (api, { id, patch: { tagNames: _, ...body } }) =>
     api.patch('/filters/{id}', { path: { id }, body }),
   commit: commitFilter,
+  getOrderingKey: ({ patch }) => ('isDefault' in patch ? DEFAULT_FILTER_ORDERING_KEY : undefined),
   getTagIds: ({ patch }) => patch.tagIds ?? [],
   replaceTag: ({ patch, ...target }, tagId, replacementId) => ({
     ...target,

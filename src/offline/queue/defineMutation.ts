@@ -61,6 +61,8 @@ export interface MutationDefinition<
   ): Promise<Variables>;
   /** Names a durable file copy, which is deleted when the entry leaves the queue. */
   getFileUri?(variables: Variables): string;
+  /** Entries that return the same key are sent in order, also across lanes and entities. */
+  getOrderingKey?(variables: Variables): string | undefined;
   /** Names tags whose queued creation must be sent first. */
   getTagIds?(variables: Variables): string[];
   /** Replaces or removes a tag that will never exist, so that the rest of the change survives. */

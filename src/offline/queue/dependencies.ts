@@ -9,26 +9,32 @@ function getParentIds({ variables: { projectId, itemId } }: QueueEntry): string[
 
 /**
  * Collects earlier entries, and answers whether a later one must wait for them: it changes the
- * same entity, deletes the item that they belong to, or refers to a project, item or tag that they
- * create.
+ * same entity, shares their ordering key, deletes the item that they belong to, or refers to a
+ * project, item or tag that they create.
  */
 export class Prerequisites {
   private readonly changedIds = new Set<string>();
   private readonly createdIds = new Set<string>();
+  private readonly orderingKeys = new Set<string>();
   private readonly parentItemIds = new Set<string>();
 
   constructor(private readonly getDefinition: GetDefinition) {}
 
   add(entry: QueueEntry): void {
+    const definition = this.getDefinition(entry);
     const { id, itemId } = entry.variables;
+    const orderingKey = definition.getOrderingKey?.(entry.variables);
     this.changedIds.add(id);
-    if (this.getDefinition(entry).operation === 'create') this.createdIds.add(id);
+    if (definition.operation === 'create') this.createdIds.add(id);
+    if (orderingKey) this.orderingKeys.add(orderingKey);
     if (itemId) this.parentItemIds.add(itemId);
   }
 
   areRequiredBy(entry: QueueEntry): boolean {
     const definition = this.getDefinition(entry);
     if (this.changedIds.has(entry.variables.id)) return true;
+    const orderingKey = definition.getOrderingKey?.(entry.variables);
+    if (orderingKey && this.orderingKeys.has(orderingKey)) return true;
     if (definition.operation === 'delete' && this.parentItemIds.has(entry.variables.id))
       return true;
     if (this.createdIds.size === 0) return false;

@@ -8,7 +8,7 @@ import {
   DEFAULT_PROJECT_ID,
 } from '../../../test/builders';
 import { buildFilter, createPlanningBackend } from '../../../test/fakePlanningData';
-import { pressControl } from '../../../test/interactions';
+import { fillField, pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { FilterEditorScreen } from './FilterEditorScreen';
 import { FiltersScreen } from './FiltersScreen';
@@ -145,6 +145,30 @@ test('the last default chosen offline arrives last, also when another project is
   await act(async () => respond());
 
   await waitFor(() => expect(backend.getRequests('PATCH /filters/{id}')).toHaveLength(4));
+  expect(backend.getRequests('PATCH /filters/{id}').at(-1)).toMatchObject({
+    path: { id: venue.id },
+    body: { isDefault: true },
+  });
+});
+
+test('a default chosen offline arrives after an earlier new default filter', async () => {
+  const venue = buildFilter();
+  const backend = await renderFilters({ filters: [venue] });
+  await screen.findByText('Venue');
+  act(() => backend.setOnline(false));
+  await pressControl('New filter');
+  await fillField('Name', 'Budget');
+  await pressControl('My default filter', 'switch');
+  await pressControl('Save');
+  await pressControl('Use Venue in Focus', 'switch');
+  let respond;
+  const slowResponse = new Promise((resolve) => (respond = resolve));
+  backend.on('POST /filters', (_, next) => slowResponse.then(next));
+
+  await act(async () => backend.setOnline(true));
+  await act(async () => respond());
+
+  await waitFor(() => expect(backend.getRequests('PATCH /filters/{id}')).toHaveLength(2));
   expect(backend.getRequests('PATCH /filters/{id}').at(-1)).toMatchObject({
     path: { id: venue.id },
     body: { isDefault: true },
