@@ -25,6 +25,7 @@ export function useInbox() {
     notifications: inbox?.notifications ?? [],
     unreadCount: inbox?.unreadCount ?? 0,
     isFetchingNextPage,
+    hasNextPageFailed: query.isFetchNextPageError,
     fetchNextPage() {
       if (hasNextPage && !isFetching) void query.fetchNextPage();
     },

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildPage, buildProject } from '../../../test/builders';
 import { createFakeBackend } from '../../../test/fakeBackend';
+import { FakeProblem } from '../../../test/FakeProblem';
 import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { InboxScreen } from './InboxScreen';
@@ -60,4 +61,20 @@ test('Mark all as read works offline', async () => {
   expect(
     await screen.findByRole('button', { name: /^Luis Ortega assigned you/ }),
   ).toBeOnTheScreen();
+});
+
+test('Retry loads a later page that failed', async () => {
+  const backend = createFakeBackend();
+  backend.on('GET /notifications', ({ query }) => {
+    if (query.cursor) throw new FakeProblem(403, 'forbidden');
+    return { data: [notification], nextCursor: 'next', unreadCount: 2 };
+  });
+  await renderScreen(InboxScreen, { backend });
+  await screen.findByRole('button', { name: /Retry/ });
+  const olderNotification = { ...notification, id: 'second', itemTitle: 'Hire a van' };
+  backend.on('GET /notifications', () => ({ ...buildPage([olderNotification]), unreadCount: 2 }));
+
+  await pressControl(/Retry/);
+
+  expect(await screen.findByText('Hire a van')).toBeOnTheScreen();
 });

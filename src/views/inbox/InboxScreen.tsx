@@ -12,17 +12,16 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   EmptyState,
   ErrorState,
+  NextPageFooter,
   PullToRefresh,
   Screen,
   SectionHeader,
   SkeletonRows,
-  Spinner,
 } from '../../components/ui';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import { useInbox } from '../../hooks/inbox/useInbox';
 import { useInboxActions } from '../../hooks/inbox/useInboxActions';
 import { usePushPermission } from '../../hooks/inbox/usePushPermission';
-import { spacing } from '../../theme';
 import { formatRelativeDay, getDayKey, type DayKey } from '../../utils/dates';
 
 /** Puts each day before its first notification. */
@@ -44,6 +43,7 @@ export function InboxScreen() {
     refresh,
     fetchNextPage,
     isFetchingNextPage,
+    hasNextPageFailed,
   } = useInbox();
   const { markRead, openSubject } = useInboxActions();
   const { permission } = usePushPermission();
@@ -99,7 +99,13 @@ export function InboxScreen() {
         refreshControl={<PullToRefresh onRefresh={refresh} />}
         onEndReached={fetchNextPage}
         ListHeaderComponent={permission === 'undetermined' ? <PushPermissionCard /> : null}
-        ListFooterComponent={isFetchingNextPage ? <Spinner style={styles.spinner} /> : null}
+        ListFooterComponent={
+          <NextPageFooter
+            isFetching={isFetchingNextPage}
+            hasFailed={hasNextPageFailed}
+            onRetry={fetchNextPage}
+          />
+        }
         ListEmptyComponent={
           <EmptyState
             inline
@@ -127,5 +133,4 @@ export function InboxScreen() {
 
 const styles = StyleSheet.create({
   emptyList: { flexGrow: 1 },
-  spinner: { padding: spacing.gutter },
 });
