@@ -24,6 +24,13 @@ test.each([
   expect(actual).toBe(String(expected));
 });
 
+test('every selectable time zone has offsets', () => {
+  const actual = evaluateWithPolyfills(`JSON.stringify(
+    require('./src/config/timeZones.json').filter((name) => isNaN(tzOffset(name, new Date(0)))))`);
+
+  expect(JSON.parse(actual)).toEqual([]);
+});
+
 test('a count has English digit grouping', () => {
   const actual = evaluateWithPolyfills("require('./src/utils/text').formatCount(12345, 'task')");
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
 
 import { buildUser } from '../../test/builders';
 import { createFakeBackend } from '../../test/fakeBackend';
@@ -8,6 +9,11 @@ import { PasswordResetPrompt } from '../components/settings/PasswordResetPrompt'
 import { Text } from '../components/ui';
 import { useSession } from '../hooks/session/useSession';
 import { AuthStack } from './AuthStack';
+
+jest.mock('expo-localization', () => {
+  const localization = jest.requireActual('expo-localization');
+  return { ...localization, getCalendars: jest.fn(localization.getCalendars) };
+});
 
 const session = { token: 'token', user: buildUser() };
 
@@ -94,6 +100,24 @@ test('a correct code for a new email leads to sign-up with that code', async () 
     code: '123456',
     displayName: 'Ana Moreno',
   });
+});
+
+test.each([
+  ['Asia/Calcutta', 'Asia/Calcutta'],
+  ['GMT+02:00', 'UTC'],
+])('a phone in the zone %s signs up with %s', async (deviceTimeZone, expectedTimeZone) => {
+  const backend = await openPasswordStep();
+  backend.refuse('POST /auth/verify-code', 409, 'sign_up_required');
+  backend.on('POST /auth/sign-up', () => session);
+  await pressControl('Email me a code instead');
+  await pasteCode('123456');
+  await fillField('Your name', 'Ana Moreno');
+  getCalendars.mockReturnValueOnce([{ timeZone: deviceTimeZone }]);
+
+  await pressControl('Create account');
+
+  await screen.findByText('Signed in');
+  expect(backend.getRequests('POST /auth/sign-up')[0].body.timeZone).toBe(expectedTimeZone);
 });
 
 test('a forgotten password is replaced after a code, without the old one', async () => {

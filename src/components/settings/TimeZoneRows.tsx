@@ -4,7 +4,7 @@ import { useCalendars } from 'expo-localization';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { useUpdateProfile } from '../../hooks/settings/useAccountMutations';
 import { showErrorSnackbar } from '../../hooks/ui/showErrorSnackbar';
-import { describeTimeZone } from '../../utils/accounts/timeZones';
+import { describeTimeZone, isKnownTimeZone } from '../../utils/accounts/timeZones';
 import { Banner, ListRow } from '../ui';
 
 /** The saved time zone, and an offer to follow the phone's when the two differ. */
@@ -22,7 +22,7 @@ export function TimeZoneRows() {
         value={describeTimeZone(timeZone).city}
         onPress={() => navigation.navigate('TimeZone')}
       />
-      {!!deviceTimeZone && deviceTimeZone !== timeZone && (
+      {deviceTimeZone !== timeZone && isKnownTimeZone(deviceTimeZone) && (
         <Banner
           icon="airplane-outline"
           message={`This phone is on ${describeTimeZone(deviceTimeZone).city} time.`}

@@ -43,7 +43,9 @@ export function useSignUp() {
   return useMutation({
     mutationFn: async (profile: Omit<SignUpRequest, 'timeZone'>) =>
       signIn(
-        await api.post('/auth/sign-up', { body: { ...profile, timeZone: getDeviceTimeZone() } }),
+        await api.post('/auth/sign-up', {
+          body: { ...profile, timeZone: getDeviceTimeZone() ?? 'UTC' },
+        }),
       ),
   });
 }

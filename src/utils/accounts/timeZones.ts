@@ -3,8 +3,20 @@ import { getCalendars } from 'expo-localization';
 import timeZoneNames from '../../config/timeZones.json';
 import { normalizeSearchText } from '../search/searchText';
 
-export function getDeviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
+/** False for an offset such as "GMT+02:00", and for a zone that is newer than the bundled data. */
+export function isKnownTimeZone(timeZone: string | null): timeZone is string {
+  if (!timeZone) return false;
+  try {
+    Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function getDeviceTimeZone(): string | undefined {
+  const [{ timeZone }] = getCalendars();
+  return isKnownTimeZone(timeZone) ? timeZone : undefined;
 }
 
 /** "America/Argentina/Buenos_Aires" has the city "Buenos Aires" and the region "America, Argentina". */

@@ -20,7 +20,7 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>) {
   const nowMs = useNow();
   const update = useUpdateProfile();
   const [query, setQuery] = useState('');
-  const deviceTimeZone = getDeviceTimeZone();
+  const [deviceTimeZone] = useState(getDeviceTimeZone);
   const selectedTimeZone = update.isPending ? update.variables.timeZone : dateContext.timeZone;
 
   function renderTimeZone({ item: timeZone }: { item: string }) {
@@ -55,7 +55,10 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>) {
         <RequestError error={update.error} />
       </View>
       <FlashList
-        data={searchTimeZones(query, [dateContext.timeZone, deviceTimeZone])}
+        data={searchTimeZones(query, [
+          dateContext.timeZone,
+          deviceTimeZone ?? dateContext.timeZone,
+        ])}
         keyExtractor={(timeZone) => timeZone}
         renderItem={renderTimeZone}
         ListEmptyComponent={

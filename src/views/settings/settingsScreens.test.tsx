@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { useCalendars } from 'expo-localization';
 import { Linking } from 'react-native';
 
 import { buildProject, buildUser } from '../../../test/builders';
@@ -10,15 +11,18 @@ import { useProjectMutations } from '../../hooks/projects/useProjectMutations';
 import { loadThemePreference, useThemePreference } from '../../theme/themePreference';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { TimeZoneScreen } from './TimeZoneScreen';
 
 jest.mock('expo-localization', () => {
   const localization = jest.requireActual('expo-localization');
-  return { ...localization, useCalendars: () => [{ timeZone: 'America/New_York' }] };
+  return { ...localization, useCalendars: jest.fn() };
 });
 
 jest.mock('../../config/privacyPolicyUrl', () => ({
   getPrivacyPolicyUrl: () => 'https://example.com/privacy',
 }));
+
+beforeEach(() => useCalendars.mockReturnValue([{ timeZone: 'America/New_York' }]));
 
 function CreateProjectButton() {
   const { createProject } = useProjectMutations();
@@ -53,6 +57,39 @@ describe('Settings', () => {
 
     expect(await screen.findByRole('button', { name: /Time zone/ })).toHaveTextContent(/New York/);
     await waitFor(() => expect(screen.queryByText(/This phone is on/)).toBeNull());
+  });
+
+  test('it does not offer a time zone whose rules the app lacks', async () => {
+    useCalendars.mockReturnValue([{ timeZone: 'America/Future_City' }]);
+
+    await renderScreen(SettingsScreen, { backend: createFakeBackend() });
+
+    await screen.findByRole('button', { name: /Time zone/ });
+    expect(screen.queryByText(/This phone is on/)).toBeNull();
+  });
+
+  test('a time zone that is found by its city is saved', async () => {
+    const backend = createFakeBackend();
+    backend.on('PATCH /me', ({ body }) => Object.assign(backend.user, body));
+    await renderScreen(SettingsScreen, { backend, routes: { TimeZone: TimeZoneScreen } });
+    await pressControl(/Time zone/);
+
+    await fillField('Search time zones', 'tokyo');
+    await pressControl('Tokyo', 'radio');
+
+    expect(await screen.findByRole('button', { name: /Time zone/ })).toHaveTextContent(/Tokyo/);
+  });
+
+  test('a changed name is shown', async () => {
+    const backend = createFakeBackend();
+    backend.on('PATCH /me', ({ body }) => Object.assign(backend.user, body));
+    await renderScreen(SettingsScreen, { backend });
+    await pressControl(/Name/);
+
+    await fillField('Your name', 'Ana Silva');
+    await pressControl('Save');
+
+    expect(await screen.findByRole('button', { name: /Name/ })).toHaveTextContent(/Ana Silva/);
   });
 
   test('a wrong current password is shown under its field', async () => {
