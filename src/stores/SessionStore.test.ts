@@ -159,6 +159,16 @@ test('a cache that cannot be erased does not fail the sign-out', async () => {
   expect(services.attachmentCache.retainFiles).toHaveBeenCalledWith(new Set());
 });
 
+test('a sign-out that the keychain refused can be repeated', async () => {
+  const { services } = await startSession();
+  jest.spyOn(services.secureStorage, 'removeItem').mockRejectedValueOnce(new Error('unavailable'));
+  await expect(store.signOut()).rejects.toThrow('unavailable');
+
+  await store.signOut();
+
+  expect(store.state.getState().user).toBeNull();
+});
+
 test('signing out hides the account’s snackbar', async () => {
   await startSession();
   showSnackbar({ message: 'Completed “Book the hall”' });

@@ -76,8 +76,8 @@ export class SessionStore {
     this.runSerially(async () => {
       const { session, services } = this;
       if (!session) return;
-      this.session = undefined;
       await services.secureStorage.removeItem(SESSION_STORAGE_KEY);
+      this.session = undefined;
       await this.closeAccount();
       createApiClient({ ...services, token: session.token })
         .post('/auth/sign-out')
