@@ -42,3 +42,11 @@ test('a file name loses the characters that Android rejects in a URI', async () 
     'file:///cache/opened-attachment/Plan _final_ a_b_c.pdf',
   );
 });
+
+test('a file name past 255 bytes is shortened before its extension', async () => {
+  await attachmentOpener.openFile(source, `${'会'.repeat(100)}.pdf`, 'application/pdf');
+
+  expect(shareAsync.mock.lastCall[0]).toBe(
+    `file:///cache/opened-attachment/${'会'.repeat(83)}.pdf`,
+  );
+});

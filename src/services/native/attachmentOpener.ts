@@ -3,6 +3,9 @@ import { shareAsync } from 'expo-sharing';
 
 import type { AttachmentOpener } from '../itemServices';
 
+/** The limit of Android's file systems, in UTF-8. */
+const MAX_FILE_NAME_BYTES = 255;
+
 /** Holds only the last opened file, since the receiving app may read it after the sheet closes. */
 function createEmptyDirectory(): Directory {
   const directory = new Directory(Paths.cache, 'opened-attachment');
@@ -19,9 +22,17 @@ function sanitizeFileName(fileName: string): string {
   return fileName.replace(/[/\\[\]|^]|^\.+$/g, '_');
 }
 
+function shortenFileName(fileName: string): string {
+  const extension = /\.\w{1,16}$/.exec(fileName)?.[0] ?? '';
+  const characters = Array.from(fileName.slice(0, fileName.length - extension.length));
+  const joinName = () => characters.join('') + extension;
+  while (new TextEncoder().encode(joinName()).length > MAX_FILE_NAME_BYTES) characters.pop();
+  return joinName();
+}
+
 export const attachmentOpener: AttachmentOpener = {
   async openFile({ uri, headers }, fileName, mimeType) {
-    const file = new File(createEmptyDirectory(), sanitizeFileName(fileName));
+    const file = new File(createEmptyDirectory(), shortenFileName(sanitizeFileName(fileName)));
     if (headers) await File.downloadFileAsync(uri, file, { headers });
     else await new File(uri).copy(file);
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
