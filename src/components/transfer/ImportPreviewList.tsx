@@ -30,7 +30,7 @@ function buildRows({ skippedRows, adjustedRows, samples, ...counts }: ImportPrev
     [
       {
         kind: 'header',
-        title: 'Will be kept in the notes',
+        title: 'Will be kept in Details',
         color: 'warning',
         detail: adjustedRows.length,
       },
