@@ -1,7 +1,9 @@
 package integrations_test
 
 import (
+	"log/slog"
 	"net/http"
+	"os"
 	"sync"
 	"testing"
 	"time"
@@ -137,6 +139,24 @@ func TestTokensAreNotReturned(t *testing.T) {
 	response := c.user.Send(t, http.MethodGet, testserver.GetProjectPath(c.project)+"/integrations", nil).RequireSuccess(t)
 
 	assert.NotRegexp(t, "access-|refresh-", string(response.Body))
+}
+
+func TestTokensAreNotLogged(t *testing.T) {
+	logFile, err := os.CreateTemp(t.TempDir(), "log")
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, logFile.Close()) })
+	owner, project := newProProject(t, func(server *testserver.Server) {
+		server.Dependencies.Logger = slog.New(slog.NewTextHandler(logFile, &slog.HandlerOptions{Level: slog.LevelDebug}))
+	})
+	c := connectCalendar(t, owner, project, google, account)
+	c.fake.OAuth.FailTokenRequests("invalid_client")
+
+	c.advanceClock(t, 2*time.Hour)
+
+	log, err := os.ReadFile(logFile.Name())
+	require.NoError(t, err)
+	assert.Contains(t, string(log), "invalid_client")
+	assert.NotRegexp(t, "access-|refresh-", string(log))
 }
 
 func TestGrantIsKeptWhileAnotherIntegrationUsesIt(t *testing.T) {

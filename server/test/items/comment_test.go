@@ -2,6 +2,7 @@ package items_test
 
 import (
 	"fmt"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -166,4 +167,22 @@ func TestActivityEntryCannotBeChanged(t *testing.T) {
 
 	f.owner.Send(t, "PATCH", path, JSON{"text": "Edited"}).RequireProblem(t, 403, "permission_denied")
 	f.owner.Send(t, "DELETE", path, nil).RequireProblem(t, 403, "permission_denied")
+}
+
+func TestCommentAtLengthLimitIsAccepted(t *testing.T) {
+	f := newTransparentFixture(t)
+	text := strings.Repeat("🎪", 4000)
+
+	created := f.owner.CreateComment(t, f.owner.CreateItem(t, f.project), text)
+
+	assert.Equal(t, text, created.Text)
+}
+
+func TestCommentPastLengthLimitIsRefused(t *testing.T) {
+	f := newTransparentFixture(t)
+	path := testserver.GetItemPath(f.owner.CreateItem(t, f.project)) + "/comments"
+
+	response := f.owner.Send(t, "POST", path, JSON{"text": strings.Repeat("a", 4001)})
+
+	assert.Equal(t, "too_long", response.RequireFieldError(t, "text").Code)
 }

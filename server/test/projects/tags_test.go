@@ -1,6 +1,7 @@
 package projects_test
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -76,4 +77,15 @@ func TestDeletedTagComesOffItems(t *testing.T) {
 
 	assert.Empty(t, owner.GetItem(t, task).TagIds)
 	assert.Empty(t, listTags(t, owner, project))
+}
+
+func TestTagNamePastThirtyCodePointsIsRefused(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	owner := server.CreateUser(t)
+	path := testserver.GetProjectPath(owner.CreateProject(t, api.ProjectVisibilityPrivate)) + "/tags"
+
+	response := owner.Send(t, "POST", path, testserver.JSON{"name": strings.Repeat("a", 31)})
+
+	assert.Equal(t, "too_long", response.RequireFieldError(t, "name").Code)
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { Text } from 'react-native';
+import { RefreshControl, Text } from 'react-native';
 
 import { buildItem, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { pressControl } from '../../../test/interactions';
@@ -113,4 +113,14 @@ test('a failed first load offers Retry', async () => {
   await pressControl('Retry');
 
   expect(await screen.findByText('Book the hall')).toBeOnTheScreen();
+});
+
+test('a pull refreshes the list', async () => {
+  const backend = await renderList([buildItem()]);
+  await screen.findByText('Book the hall');
+  backend.seed({ items: [buildItem({ title: 'Hire a van' })] });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Hire a van')).toBeOnTheScreen();
 });

@@ -39,6 +39,16 @@ test('tasks appear only once they are switched on', async () => {
   expect(await screen.findByText('Pay the deposit')).toBeOnTheScreen();
 });
 
+test('Agenda shows the events without the grid', async () => {
+  await renderCalendar([buildEvent('Site walk', '2027-03-12')]);
+  await screen.findByLabelText(/, 1 event$/);
+
+  await pressControl('Agenda', 'radio');
+
+  expect(await screen.findByText('Site walk')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/, 1 event$/)).toBeNull();
+});
+
 test('a swipe to the left shows the next month', async () => {
   await renderCalendar([buildEvent('Fair day', '2027-04-17')]);
   await screen.findByText('Nothing in March 2027');

@@ -130,3 +130,11 @@ test('the owner can disconnect a member’s integration', async () => {
 
   await waitFor(() => expect(screen.queryByText('Luis Ortega')).toBeNull());
 });
+
+test('a connected integration says when it last synced', async () => {
+  const lastSyncAt = new Date(Date.now() - 2.5 * 60 * 60_000).toISOString();
+
+  await renderIntegrations({ integrations: [buildIntegration({ lastSyncAt })] });
+
+  expect(screen.getByText(/synced 2 h ago/)).toBeOnTheScreen();
+});

@@ -9,7 +9,7 @@ import { PeopleScreen } from './PeopleScreen';
 const MEMBER_PATH = '/projects/{id}/members/{userId}';
 const luis = buildMember({ userId: 'luis', displayName: 'Luis Ortega', role: 'contributor' });
 
-async function renderPeople(project = buildProject()) {
+async function renderPeople(project = buildProject(), invitations = []) {
   const backend = createFakeBackend().seed({ projects: [project], members: [buildMember(), luis] });
   backend.on('GET /projects/{id}/workloads', ({ query }) =>
     buildPage([
@@ -22,6 +22,7 @@ async function renderPeople(project = buildProject()) {
       },
     ]),
   );
+  backend.on('GET /projects/{id}/invitations', () => buildPage(invitations));
   backend.on(`PATCH ${MEMBER_PATH}`, ({ body }) => ({ ...luis, ...body }));
   const { navigation } = await renderScreen(PeopleScreen, {
     backend,
@@ -118,5 +119,39 @@ describe('removing a member', () => {
 
     await screen.findByText('Removed Luis Ortega.');
     expect(backend.getRequests(`DELETE ${MEMBER_PATH}`)[0].query).toEqual({ resetNoteLinks: true });
+  });
+});
+
+describe('an invitation', () => {
+  const invitation = {
+    id: 'invitation',
+    projectId: DEFAULT_PROJECT_ID,
+    email: 'marta@example.com',
+    sentAt: '2027-01-01T09:00:00Z',
+  };
+
+  async function openInvitationMenu() {
+    const { backend } = await renderPeople(buildProject(), [invitation]);
+    await pressControl('Manage invitation to marta@example.com');
+    return backend;
+  }
+
+  test('can be resent', async () => {
+    const backend = await openInvitationMenu();
+    backend.on('POST /invitations/{id}/resend', () => invitation);
+
+    await pressControl('Resend invitation');
+
+    expect(await screen.findByText('Sent again to marta@example.com.')).toBeOnTheScreen();
+  });
+
+  test('leaves the list when it is revoked', async () => {
+    const backend = await openInvitationMenu();
+    backend.on('DELETE /invitations/{id}', () => undefined);
+
+    await pressControl('Revoke invitation');
+
+    await screen.findByText('Revoked the invitation to marta@example.com.');
+    await waitFor(() => expect(screen.queryByText('Invited')).toBeNull());
   });
 });

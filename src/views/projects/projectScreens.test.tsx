@@ -32,7 +32,7 @@ describe('Projects', () => {
     expect(await screen.findByText('Spring Fair')).toBeOnTheScreen();
   });
 
-  test('accepting a revoked invitation says so and removes it', async () => {
+  async function renderInvitation() {
     const backend = createFakeBackend();
     const invitation = {
       id: 'invitation',
@@ -41,6 +41,23 @@ describe('Projects', () => {
     };
     backend.on('GET /invitations', () => buildPage([invitation]));
     await renderScreen(ProjectsScreen, { backend });
+    return backend;
+  }
+
+  test('declining an invitation removes it after a confirmation', async () => {
+    const backend = await renderInvitation();
+    backend.on('POST /invitations/{id}/decline', () => undefined);
+
+    await pressControl('Decline');
+    await screen.findByText('Decline “Choir”?');
+    await pressControl('Decline');
+
+    await waitFor(() => expect(screen.queryByText('Choir', { hidden: true })).toBeNull());
+    expect(backend.getRequests('POST /invitations/{id}/decline')).toHaveLength(1);
+  });
+
+  test('accepting a revoked invitation says so and removes it', async () => {
+    await renderInvitation();
 
     await pressControl('Accept');
 
