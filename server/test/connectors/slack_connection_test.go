@@ -76,14 +76,23 @@ func TestSlackURLVerificationIsAnsweredWithChallenge(t *testing.T) {
 	assert.Equal(t, "abc123", string(response.Body))
 }
 
-func TestSlackEventWithWrongSignatureOrStaleTimestampIsRefused(t *testing.T) {
+func TestSlackEventWithWrongSignatureIsRefused(t *testing.T) {
 	c := newSlackConnection(t)
 	c.postMessage("Book the hall")
-	event := c.fake.TakeEvents()[0]
 
-	c.sendWebhook(t, "another-secret", time.Now(), event).RequireProblem(t, http.StatusUnauthorized, "invalid_signature")
-	c.sendWebhook(t, fakeslack.SigningSecret, time.Now().Add(-6*time.Minute), event).RequireProblem(t, http.StatusUnauthorized, "invalid_signature")
+	response := c.sendWebhook(t, "another-secret", time.Now(), c.fake.TakeEvents()[0])
 
+	response.RequireProblem(t, http.StatusUnauthorized, "invalid_signature")
+	assert.Zero(t, c.server.CountRows(t, "slack_messages"))
+}
+
+func TestSlackEventWithStaleTimestampIsRefused(t *testing.T) {
+	c := newSlackConnection(t)
+	c.postMessage("Book the hall")
+
+	response := c.sendWebhook(t, fakeslack.SigningSecret, time.Now().Add(-6*time.Minute), c.fake.TakeEvents()[0])
+
+	response.RequireProblem(t, http.StatusUnauthorized, "invalid_signature")
 	assert.Zero(t, c.server.CountRows(t, "slack_messages"))
 }
 

@@ -165,13 +165,22 @@ func TestSlackEditDoesNotRecreateDeletedItem(t *testing.T) {
 	assert.Empty(t, c.listItems(t))
 }
 
-func TestSlackTombstoneAndDeletionKeepItem(t *testing.T) {
+func TestSlackTombstoneKeepsItem(t *testing.T) {
 	c := newSlackConnection(t)
 	_, timestamp := c.importMessage(t, "Book the hall")
 
 	c.fake.EditMessage(channelID, timestamp, func(message *fakeslack.Message) {
 		message.Subtype, message.Text = "tombstone", "This message was deleted."
 	})
+	c.deliverEvents(t)
+
+	assert.Equal(t, "Book the hall", c.getOnlyItem(t).Title)
+}
+
+func TestSlackMessageDeletionKeepsItem(t *testing.T) {
+	c := newSlackConnection(t)
+	_, timestamp := c.importMessage(t, "Book the hall")
+
 	c.fake.DeleteMessage(channelID, timestamp)
 	c.deliverEvents(t)
 
