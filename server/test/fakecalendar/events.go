@@ -34,6 +34,8 @@ type Event struct {
 	// IsCancelled keeps the event in Graph's lists with isCancelled. Google reports a deletion.
 	IsCancelled bool `json:"-"`
 	IsDeleted   bool `json:"-"`
+	// IsInDeletedItems makes Graph find a deleted event by its ID, although no calendar lists it.
+	IsInDeletedItems bool `json:"-"`
 
 	isMaster      bool
 	isException   bool

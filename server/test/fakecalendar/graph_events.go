@@ -27,7 +27,7 @@ type graphEventWrite struct {
 func (g graphAPI) requireEvent(handler func(http.ResponseWriter, *http.Request, *Event)) apiHandler {
 	return func(w http.ResponseWriter, request *http.Request, account string) {
 		event := g.events[request.PathValue("eventId")]
-		if event == nil || event.IsDeleted || g.findCalendar(account, event.CalendarID) == nil {
+		if event == nil || (event.IsDeleted && !event.IsInDeletedItems) || g.findCalendar(account, event.CalendarID) == nil {
 			writeGraphError(w, http.StatusNotFound, "ErrorItemNotFound")
 			return
 		}

@@ -57,6 +57,16 @@ func TestProviderDeletionDeletesItem(t *testing.T) {
 	})
 }
 
+func TestOutlookEventInDeletedItemsDeletesItem(t *testing.T) {
+	c := newConnection(t, outlook)
+	_, event := c.exportItem(t)
+	c.fake.EditEvent(event.ID, func(event *fakecalendar.Event) { event.IsDeleted, event.IsInDeletedItems = true, true })
+
+	c.sync(t)
+
+	assert.Empty(t, c.listItems(t))
+}
+
 func TestRestoringItemRecreatesEventThatProviderDeleted(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		created, event := c.exportItem(t)

@@ -16,15 +16,17 @@ type lateInvitation struct {
 	copied, invitation  fakecalendar.Event
 }
 
-// forEachLateInvitation makes the project's owner the attendee, so that they may delete the item.
+// newLateInvitation takes the project's owner as the attendee, so that they may delete the item.
+func newLateInvitation(t *testing.T, attendee *connection) lateInvitation {
+	organizer := attendee.connectContributor(t)
+	organizer.importEvent(t, setSharedUID)
+	copied := attendee.getOnlyEvent(t)
+	invitation := attendee.fake.AddEvent(attendee.buildEvent(setSharedUID, setBody("Invitation from Luis")))
+	return lateInvitation{organizer, attendee, copied, invitation}
+}
+
 func forEachLateInvitation(t *testing.T, test func(t *testing.T, m lateInvitation)) {
-	forEachProvider(t, func(t *testing.T, attendee *connection) {
-		organizer := attendee.connectContributor(t)
-		organizer.importEvent(t, setSharedUID)
-		copied := attendee.getOnlyEvent(t)
-		invitation := attendee.fake.AddEvent(attendee.buildEvent(setSharedUID, setBody("Invitation from Luis")))
-		test(t, lateInvitation{organizer, attendee, copied, invitation})
-	})
+	forEachProvider(t, func(t *testing.T, attendee *connection) { test(t, newLateInvitation(t, attendee)) })
 }
 
 func TestLateInvitationReplacesOurCopy(t *testing.T) {
@@ -33,6 +35,18 @@ func TestLateInvitationReplacesOurCopy(t *testing.T) {
 
 		assert.Equal(t, m.invitation.ID, m.attendee.getOnlyEvent(t).ID)
 	})
+}
+
+func TestLateOutlookInvitationReplacesOurCopyAfterOutage(t *testing.T) {
+	m := newLateInvitation(t, newConnection(t, outlook))
+	m.attendee.fake.InjectFault(fakecalendar.Fault{PathSuffix: m.invitation.ID, Before: func() {
+		m.attendee.fake.InjectFault(fakecalendar.Fault{PathSuffix: "/calendarView", Effect: fakecalendar.Outage})
+	}})
+
+	m.attendee.sync(t)
+	m.attendee.advanceClock(t, maxRetryDelay)
+
+	assert.Equal(t, m.invitation.ID, m.attendee.getOnlyEvent(t).ID)
 }
 
 func TestLateInvitationIsLinkedWithoutChangingItem(t *testing.T) {

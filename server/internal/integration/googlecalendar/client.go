@@ -66,8 +66,11 @@ func (c *calendarClient) GetEvent(ctx context.Context, eventID string) (calendar
 		return decodeEvent(resource)
 	}
 	moved, err := c.findMovedEvent(ctx, eventID)
+	if err != nil {
+		return calendar.Event{}, err
+	}
 	moved.IsExcluded = true
-	return moved, err
+	return moved, nil
 }
 
 // findMovedEvent returns the event from the account's calendar that now organizes it, or

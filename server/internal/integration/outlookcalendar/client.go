@@ -20,7 +20,7 @@ type calendarClient struct {
 	calendarID string
 }
 
-// GetEvent excludes an event that has moved, since its ID finds it in any calendar of the mailbox.
+// GetEvent verifies the event's calendar, since its ID can find it in any folder of the mailbox.
 func (c *calendarClient) GetEvent(ctx context.Context, eventID string) (calendar.Event, error) {
 	var resource eventResource
 	if err := c.graph.send(ctx, graphRequest{method: http.MethodGet, path: buildEventPath(eventID)}, &resource); err != nil {
@@ -30,16 +30,44 @@ func (c *calendarClient) GetEvent(ctx context.Context, eventID string) (calendar
 	if err != nil || event.IsExcluded {
 		return event, err
 	}
-	isInCalendar, err := c.containsEvent(ctx, event)
-	event.IsExcluded = !isInCalendar
-	return event, err
+	switch isInCalendar, err := c.containsEvent(ctx, c.calendarID, event); {
+	case err != nil:
+		return calendar.Event{}, err
+	case isInCalendar:
+		return event, nil
+	default:
+		return c.findMovedEvent(ctx, event)
+	}
+}
+
+// findMovedEvent returns event as excluded if another calendar of the account lists it. Otherwise it
+// is in a folder such as Deleted Items, and the result is calendar.ErrEventNotFound.
+func (c *calendarClient) findMovedEvent(ctx context.Context, event calendar.Event) (calendar.Event, error) {
+	calendars, err := c.graph.listWritableCalendars(ctx)
+	if err != nil {
+		return calendar.Event{}, fmt.Errorf("list calendars: %w", err)
+	}
+	for _, candidate := range calendars {
+		if candidate.ID == c.calendarID {
+			continue
+		}
+		switch isInCalendar, err := c.containsEvent(ctx, candidate.ID, event); {
+		case errors.Is(err, provider.ErrTargetMissing), errors.Is(err, provider.ErrTargetForbidden):
+		case err != nil:
+			return calendar.Event{}, err
+		case isInCalendar:
+			event.IsExcluded = true
+			return event, nil
+		}
+	}
+	return calendar.Event{}, calendar.ErrEventNotFound
 }
 
 // containsEvent lists the calendar around event's start, because an event's "calendar" property is
 // not expandable. The margin of a day covers an all-day event, which starts at local midnight.
-func (c *calendarClient) containsEvent(ctx context.Context, event calendar.Event) (bool, error) {
+func (c *calendarClient) containsEvent(ctx context.Context, calendarID string, event calendar.Event) (bool, error) {
 	window := calendar.Window{Start: event.Schedule.Start.AddDate(0, 0, -1), End: event.Schedule.Start.AddDate(0, 0, 1)}
-	link := c.graph.baseURL + buildCalendarPath(c.calendarID) + "/calendarView" + buildWindowQuery(window) + "&$select=id"
+	link := c.graph.baseURL + buildCalendarPath(calendarID) + "/calendarView" + buildWindowQuery(window) + "&$select=id"
 	resources, _, err := listAll[eventResource](ctx, c.graph, link)
 	return slices.ContainsFunc(resources, func(resource eventResource) bool { return resource.ID == event.ID }), classifyCalendarError(err)
 }

@@ -83,7 +83,11 @@ func (p *Provider) RevokeGrant(context.Context, *http.Client, *oauth2.Token) err
 
 // ListTargets returns the calendars that the account can write to.
 func (p *Provider) ListTargets(ctx context.Context, client *http.Client, _ string) ([]provider.Target, error) {
-	resources, _, err := listAll[calendarResource](ctx, p.newGraphClient(client), p.endpoints.APIURL+"/me/calendars")
+	return p.newGraphClient(client).listWritableCalendars(ctx)
+}
+
+func (c graphClient) listWritableCalendars(ctx context.Context) ([]provider.Target, error) {
+	resources, _, err := listAll[calendarResource](ctx, c, c.baseURL+"/me/calendars")
 	var targets []provider.Target
 	for _, resource := range resources {
 		if resource.CanEdit {
