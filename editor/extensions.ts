@@ -1,8 +1,8 @@
-import { Extension, mergeAttributes, type Extensions } from '@tiptap/core';
+import { Extension, mergeAttributes, wrappingInputRule, type Extensions } from '@tiptap/core';
 import { CodeBlock } from '@tiptap/extension-code-block';
 import { Heading } from '@tiptap/extension-heading';
 import { Link } from '@tiptap/extension-link';
-import { TaskItem, TaskList } from '@tiptap/extension-list';
+import { OrderedList, TaskItem, TaskList } from '@tiptap/extension-list';
 import { UniqueID } from '@tiptap/extension-unique-id';
 import { Placeholder } from '@tiptap/extensions';
 import { StarterKit } from '@tiptap/starter-kit';
@@ -41,6 +41,11 @@ const NoteHeading = Heading.extend({
 
 const NoteCodeBlock = CodeBlock.extend({ addAttributes: () => ({}) });
 
+/** Autolinking passes the typed text, which may have no scheme yet. */
+function canLinkTo(address: string): boolean {
+  return isAllowedLinkUrl(address) || !/^[a-z][a-z\d+-]*:/i.test(address);
+}
+
 const NoteLink = Link.extend({
   inclusive: false,
   addAttributes: () => ({
@@ -56,8 +61,25 @@ const NoteLink = Link.extend({
 }).configure({
   openOnClick: false,
   defaultProtocol: 'https',
-  // Autolinking passes the typed text, which may have no scheme yet.
-  isAllowedUri: (url) => isAllowedLinkUrl(url) || !/^[a-z][a-z\d+-]*:/i.test(url),
+  isAllowedUri: canLinkTo,
+  // An address that is pasted over a selection is checked by this option only.
+  shouldAutoLink: (address) => canLinkTo(address) && Link.options.shouldAutoLink(address),
+});
+
+const NoteOrderedList = OrderedList.extend({
+  // The inherited paste handler takes the first word of "J. Smith" for a list marker.
+  addProseMirrorPlugins: () => [],
+  addInputRules() {
+    return [
+      wrappingInputRule({
+        // A longer number, such as a year or a phone number, is text.
+        find: /^(\d{1,3})\.\s$/,
+        type: this.type,
+        getAttributes: ([, digits]) => ({ start: Number(digits) }),
+        joinPredicate: ([, digits], list) => list.attrs.start + list.childCount === Number(digits),
+      }),
+    ];
+  },
 });
 
 // The checkbox is part of the editing view only, so stored notes hold no form controls.
@@ -75,11 +97,18 @@ const NoteTaskItem = TaskItem.extend({
 });
 
 export const noteExtensions: Extensions = [
-  // A trailing paragraph added on load would turn viewing a note into an edit.
-  StarterKit.configure({ heading: false, codeBlock: false, link: false, trailingNode: false }),
+  StarterKit.configure({
+    heading: false,
+    codeBlock: false,
+    link: false,
+    orderedList: false,
+    // A trailing paragraph added on load would turn viewing a note into an edit.
+    trailingNode: false,
+  }),
   NoteHeading,
   NoteCodeBlock,
   NoteLink,
+  NoteOrderedList,
   TaskList,
   NoteTaskItem,
   ConflictMarker,

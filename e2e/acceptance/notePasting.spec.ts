@@ -127,6 +127,32 @@ test('pasted plain text keeps its asterisks and underscores', async ({ page }) =
   expect(await waitForSavedHtml()).toBe('<p>2 * 3 * 4 in __init__</p>');
 });
 
+test('the first word of pasted plain text is not taken for a list marker', async ({ page }) => {
+  const { waitForSavedHtml } = await openEditableNote(page);
+
+  await pasteContent(getNoteText(page), 'J. Smith', 'text/plain');
+
+  expect(await waitForSavedHtml()).toBe('<p>J. Smith</p>');
+});
+
+test('a web address pasted over text links that text', async ({ page }) => {
+  const { waitForSavedHtml } = await openEditableNote(page, '<p>Map</p>');
+  await getNoteText(page).press('ControlOrMeta+a');
+
+  await pasteContent(getNoteText(page), 'https://example.com/map', 'text/plain');
+
+  expect(await waitForSavedHtml()).toBe('<p><a href="https://example.com/map">Map</a></p>');
+});
+
+test('an address that a note cannot link to is pasted as text', async ({ page }) => {
+  const { waitForSavedHtml } = await openEditableNote(page, '<p>Map</p>');
+  await getNoteText(page).press('ControlOrMeta+a');
+
+  await pasteContent(getNoteText(page), 'ftp://example.com/map', 'text/plain');
+
+  expect(await waitForSavedHtml()).toBe('<p>ftp://example.com/map</p>');
+});
+
 test('a picture in pasted text is left out with a notice', async ({ page }) => {
   const { waitForSavedHtml } = await openEditableNote(page);
 

@@ -62,6 +62,22 @@ test('Enter in the title moves to the start of a leading list', async ({ page })
   expect(await waitForSavedHtml()).toBe('<ul><li><p>Big Tent</p></li></ul>');
 });
 
+test('a typed number starts a list at that number', async ({ page }) => {
+  const { waitForSavedHtml } = await openEditableNote(page);
+
+  await getNoteText(page).pressSequentially('3. Tent');
+
+  expect(await waitForSavedHtml()).toBe('<ol start="3"><li><p>Tent</p></li></ol>');
+});
+
+test('a typed phone number does not start a list', async ({ page }) => {
+  const { waitForSavedHtml } = await openEditableNote(page);
+
+  await getNoteText(page).pressSequentially('07700900123. Ana');
+
+  expect(await waitForSavedHtml()).toBe('<p>07700900123. Ana</p>');
+});
+
 test('undo takes back one’s own typing, and not what arrived meanwhile', async ({ page }) => {
   const { ana, note, waitForSavedHtml } = await openEditableNote(page, '<p>Mine</p>');
   await moveCaretAfter(page, 'Mine');
