@@ -87,5 +87,5 @@ export function QuickNotesScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingTop: spacing.lg, paddingBottom: sizes.floatingButtonClearance },
+  list: { flexGrow: 1, paddingTop: spacing.lg, paddingBottom: sizes.floatingButtonClearance },
 });
