@@ -72,8 +72,9 @@ test('quick add', async ({ openPhone }) => {
   await getTitleInput(page).fill('Collect the keys friday 9am @Luis #venue');
   await captureScreen(page, 'quick-add/recognized');
   await pressButton(page, 'Add task');
-  await pressButton(page, 'Date: none');
   await captureAfter(page, /^Added/, 'quick-add/added');
+  await pressButton(page, 'Date: none');
+  await captureScreen(page, 'quick-add/choose-date');
 
   await getTitleInput(page).fill(`${LONG_TITLE} too every mon and thu 9am @Luis @Marta #venue`);
   await pressButton(page, 'Add task');
