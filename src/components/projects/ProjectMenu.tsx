@@ -44,11 +44,7 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
   }
 
   return (
-    <ScrollView
-      aria-hidden={!isOpen}
-      bounces={false}
-      contentContainerStyle={{ paddingBottom: insets.bottom }}
-    >
+    <View aria-hidden={!isOpen} style={styles.menu}>
       <Cover cover={project.cover} style={{ height: insets.top + COVER_HEIGHT }} />
       <IconButton
         icon="close"
@@ -56,50 +52,52 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
         onPress={onClose}
         style={[styles.close, { top: insets.top + spacing.xs }]}
       />
-      <View style={styles.summary}>
-        <Text ref={headingRef} role="heading" variant="title">
-          {project.name}
-        </Text>
-        <Text variant="metadata" color="textSecondary">
-          {describeAudience(project)}
-        </Text>
-        {!!project.description && (
-          <Touchable
-            aria-expanded={isExpanded}
-            onPress={() => setIsExpanded(!isExpanded)}
-            style={styles.description}
-          >
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={isExpanded ? undefined : 3}
+      <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: insets.bottom }}>
+        <View style={styles.summary}>
+          <Text ref={headingRef} role="heading" variant="title">
+            {project.name}
+          </Text>
+          <Text variant="metadata" color="textSecondary">
+            {describeAudience(project)}
+          </Text>
+          {!!project.description && (
+            <Touchable
+              aria-expanded={isExpanded}
+              onPress={() => setIsExpanded(!isExpanded)}
+              style={styles.description}
             >
-              {project.description}
-            </Text>
-          </Touchable>
-        )}
-      </View>
-      <ListRow
-        icon="create-outline"
-        title="Edit project"
-        subtitle={
-          isOwner ? undefined : `Only ${project.owner.displayName}, the owner, can edit it.`
-        }
-        disabled={!isOwner}
-        onPress={() => openScreen('ProjectForm')}
-      />
-      {destinations.map(({ route, title, icon }) => (
-        <ListRow key={route} icon={icon} title={title} onPress={() => openScreen(route)} />
-      ))}
-      <ListRow
-        icon={isOwner ? 'trash-outline' : 'exit-outline'}
-        title={isOwner ? 'Delete project' : 'Leave project'}
-        color="danger"
-        divider={false}
-        disabled={isDeleting}
-        trailing={isDeleting ? <Spinner /> : null}
-        onPress={isOwner ? deleteProject : () => setIsLeaving(true)}
-      />
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                numberOfLines={isExpanded ? undefined : 3}
+              >
+                {project.description}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+        <ListRow
+          icon="create-outline"
+          title="Edit project"
+          subtitle={
+            isOwner ? undefined : `Only ${project.owner.displayName}, the owner, can edit it.`
+          }
+          disabled={!isOwner}
+          onPress={() => openScreen('ProjectForm')}
+        />
+        {destinations.map(({ route, title, icon }) => (
+          <ListRow key={route} icon={icon} title={title} onPress={() => openScreen(route)} />
+        ))}
+        <ListRow
+          icon={isOwner ? 'trash-outline' : 'exit-outline'}
+          title={isOwner ? 'Delete project' : 'Leave project'}
+          color="danger"
+          divider={false}
+          disabled={isDeleting}
+          trailing={isDeleting ? <Spinner /> : null}
+          onPress={isOwner ? deleteProject : () => setIsLeaving(true)}
+        />
+      </ScrollView>
       {isLeaving && (
         <RemovalSheet
           project={project}
@@ -108,11 +106,12 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
           onClose={() => setIsLeaving(false)}
         />
       )}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  menu: { flex: 1 },
   close: { position: 'absolute', right: spacing.sm, backgroundColor: colors.chrome },
   summary: { padding: spacing.gutter, gap: 2, backgroundColor: colors.surface },
   description: { minHeight: sizes.touchTarget, justifyContent: 'center' },
