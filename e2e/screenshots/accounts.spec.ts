@@ -1,7 +1,7 @@
 import { createAccount, createDemo, createUniqueEmail } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { enterMailedCode, pressButton } from '../support/projects';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, waitUntilSnackbarHides } from '../support/screenshots';
 import { withId } from '../../dev/demo/Account';
 
 test('sign-in and sign-up', async ({ openPhone }) => {
@@ -43,6 +43,7 @@ test('password reset and account deletion', async ({ openPhone }) => {
   await captureScreen(page, 'accounts/password-reset');
   await passwordInput.fill('a brand new password');
   await pressButton(page, 'Save password');
+  await waitUntilSnackbarHides(page, 'Password saved');
 
   await pressButton(page, 'Settings');
   await pressButton(page, 'Delete account');
