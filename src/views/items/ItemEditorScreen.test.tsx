@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { fillField, pressControl } from '../../../test/interactions';
@@ -242,7 +242,8 @@ test('a reminder removed from an existing item is deleted on Save', async () => 
   expect((await waitForRequest(backend, 'DELETE /reminders/{id}')).path.id).toBe('morning');
 });
 
-test('a save that ends after Cancel closes no other screen', async () => {
+/** Presses Save on a new item with one file, whose copy runs until `finishCopy` is called. */
+async function startSaveWithFile() {
   const { backend, navigation, services } = await renderEditor({
     presetFields: { title: 'Hire a van' },
     setUp: (server) =>
@@ -257,6 +258,19 @@ test('a save that ends after Cancel closes no other screen', async () => {
   await pressControl('Choose files');
   await screen.findByText('Plan café 会議.pdf');
   await pressControl('Save');
+  return { backend, navigation, finishCopy };
+}
+
+test('the fields take no input while a save copies files', async () => {
+  await startSaveWithFile();
+
+  await userEvent.type(screen.getByLabelText('Details'), 'Large');
+
+  expect(screen.getByLabelText('Details')).toHaveDisplayValue('');
+});
+
+test('a save that ends after Cancel closes no other screen', async () => {
+  const { backend, navigation, finishCopy } = await startSaveWithFile();
   await pressControl('Cancel');
   await act(async () => navigation.navigate('ItemDetail'));
 

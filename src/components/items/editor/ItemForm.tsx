@@ -94,7 +94,8 @@ export function ItemForm({
         }}
       />
       {item && <StatusBand item={item} />}
-      <FormScroll padded={false}>
+      {/* A running save has already read the values, so later input would be dropped. */}
+      <FormScroll padded={false} pointerEvents={formState.isSubmitting ? 'none' : 'auto'}>
         <View style={styles.heading}>
           <ItemTypeField form={form} />
           <ItemTextFields control={control} autoFocus={!item} />
