@@ -1,5 +1,5 @@
 import { Paths } from 'expo-file-system';
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { createSerialExecutor } from '../../utils/createSerialExecutor';
@@ -23,18 +23,43 @@ interface EntryRow {
   value: string;
 }
 
-function createSqliteStorage(databaseName: string, directoryUri?: string): KeyValueStorage {
+interface StorageOptions {
+  directoryUri?: string;
+  /** Deletes a corrupt file, so that the next call creates an empty one. */
+  isDisposable?: boolean;
+}
+
+/** Matches the messages of SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite exposes no result code. */
+function isCorruptionError(error: unknown): boolean {
+  return /database disk image is malformed|file is not a database/.test(String(error));
+}
+
+function createSqliteStorage(
+  databaseName: string,
+  { directoryUri, isDisposable }: StorageOptions = {},
+): KeyValueStorage {
   let database: SQLiteDatabase | undefined;
+  let hasSchema = false;
   const runSerially = createSerialExecutor();
+
+  async function deleteDatabase(connection: SQLiteDatabase): Promise<void> {
+    database = undefined;
+    hasSchema = false;
+    await connection.closeAsync();
+    await deleteDatabaseAsync(databaseName, directoryUri);
+  }
 
   function withDatabase<Result>(run: (connection: SQLiteDatabase) => Promise<Result>) {
     return runSerially(async () => {
-      if (!database) {
-        const connection = await openDatabaseAsync(databaseName, undefined, directoryUri);
-        await connection.execAsync(CREATE_SCHEMA);
-        database = connection;
+      database ??= await openDatabaseAsync(databaseName, undefined, directoryUri);
+      try {
+        if (!hasSchema) await database.execAsync(CREATE_SCHEMA);
+        hasSchema = true;
+        return await run(database);
+      } catch (error) {
+        if (isDisposable && isCorruptionError(error)) await deleteDatabase(database);
+        throw error;
       }
-      return run(database);
     });
   }
 
@@ -82,7 +107,7 @@ function createSqliteStorage(databaseName: string, directoryUri?: string): KeyVa
 export const keyValueStorage = createSqliteStorage('tercet.db');
 
 // iOS backs up everything outside its cache directory. Android's backup is off for the whole app.
-export const cacheStorage = createSqliteStorage(
-  'tercet-cache.db',
-  Platform.OS === 'ios' ? Paths.cache.uri : undefined,
-);
+export const cacheStorage = createSqliteStorage('tercet-cache.db', {
+  directoryUri: Platform.OS === 'ios' ? Paths.cache.uri : undefined,
+  isDisposable: true,
+});
