@@ -14,29 +14,14 @@ export function getQuickNoteKey(projectId: string, ...parameters: unknown[]) {
   return queryKeys.projectResource(projectId, 'quickNotes', ...parameters);
 }
 
-/** Drops the content of notes that were deleted, or that the user may no longer view. */
-function removeUnlistedNotes({ queryClient }: Account, projectId: string, listedIds: unknown[]) {
-  queryClient.removeQueries({
-    queryKey: getQuickNoteKey(projectId, 'detail'),
-    predicate: (query) =>
-      query.getObserversCount() === 0 && !listedIds.includes(query.queryKey.at(-1)),
-  });
-}
-
 export function getQuickNoteListOptions(account: Account, projectId: string, tagId?: string) {
   return infiniteQueryOptions({
     queryKey: getQuickNoteKey(projectId, 'list', tagId ?? null),
-    async queryFn({ pageParam: cursor }) {
-      const page = await account.api.get('/projects/{id}/quick-notes', {
+    queryFn: ({ pageParam: cursor }) =>
+      account.api.get('/projects/{id}/quick-notes', {
         path: { id: projectId },
         query: { cursor: cursor || undefined, tagId },
-      });
-      if (!tagId && !cursor && !page.nextCursor) {
-        const listedIds = page.data.map(({ id }) => id);
-        removeUnlistedNotes(account, projectId, listedIds);
-      }
-      return page;
-    },
+      }),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
   });

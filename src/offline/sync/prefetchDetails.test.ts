@@ -1,7 +1,8 @@
 import { buildItem, buildPage, DEFAULT_PROJECT_ID, DEFAULT_USER_ID } from '../../../test/builders';
-import { buildQuickNote, serveQuickNotes } from '../../../test/fakeQuickNotes';
+import { announceNoteChange, buildQuickNote, serveQuickNotes } from '../../../test/fakeQuickNotes';
 import { openTestAccount } from '../../../test/openTestAccount';
-import { getQuickNoteListOptions } from '../quickNoteQueries';
+import { getQuickNoteKey, getQuickNoteListOptions, getQuickNoteOptions } from '../quickNoteQueries';
+import { quickNoteMutations } from '../mutations/quickNotes';
 import { prefetchDetails } from './prefetchDetails';
 
 const COMMENTS = 'GET /items/{id}/comments';
@@ -113,6 +114,76 @@ test('a note is fetched once for each version', async () => {
   await prefetch();
 
   expect(getRequestedIds(NOTE).sort()).toEqual(['edited', 'edited', 'same']);
+});
+
+describe('in a project with more than one page of notes', () => {
+  const listedNote = buildQuickNote({ id: 'listed' });
+  const unlistedNote = buildQuickNote({ id: 'unlisted' });
+  const detailKey = (note) => getQuickNoteKey(DEFAULT_PROJECT_ID, 'detail', note.id);
+
+  async function cacheNotes() {
+    const device = await openAccountWith({ notes: [listedNote, unlistedNote] });
+    const { account, backend, fetchNoteList } = device;
+    const { queryClient } = account;
+    await queryClient.fetchQuery(getQuickNoteOptions(account, listedNote));
+    await queryClient.fetchQuery(getQuickNoteOptions(account, unlistedNote));
+    await queryClient.fetchInfiniteQuery(getQuickNoteListOptions(account, DEFAULT_PROJECT_ID, 'tag'));
+    backend.on('GET /projects/{id}/quick-notes', () => ({ data: [listedNote], nextCursor: 'next' }));
+    await fetchNoteList();
+    async function reportNoteChange() {
+      announceNoteChange(backend);
+      await account.syncProject(DEFAULT_PROJECT_ID);
+      await fetchNoteList();
+    }
+    return { ...device, queryClient, reportNoteChange };
+  }
+
+  test('a change drops the content of the unlisted notes only', async () => {
+    const { queryClient, reportNoteChange, prefetch } = await cacheNotes();
+    await reportNoteChange();
+
+    await prefetch();
+
+    const contents = queryClient.getQueriesData({
+      queryKey: getQuickNoteKey(DEFAULT_PROJECT_ID, 'detail'),
+    });
+    expect(contents).toEqual([[detailKey(listedNote), listedNote]]);
+  });
+
+  test('a change drops the lists by tag, which hold excerpts', async () => {
+    const { queryClient, reportNoteChange, prefetch } = await cacheNotes();
+    await reportNoteChange();
+
+    await prefetch();
+
+    const lists = queryClient.getQueriesData({
+      queryKey: getQuickNoteKey(DEFAULT_PROJECT_ID, 'list'),
+    });
+    expect(lists.map(([key]) => key)).toEqual([getQuickNoteKey(DEFAULT_PROJECT_ID, 'list', null)]);
+  });
+
+  test('an unlisted note stays while no note has changed', async () => {
+    const { queryClient, prefetch } = await cacheNotes();
+
+    await prefetch();
+
+    expect(queryClient.getQueryData(detailKey(unlistedNote))).toEqual(unlistedNote);
+  });
+
+  test('an unlisted note stays while a change to it is queued', async () => {
+    const { account, backend, queryClient, reportNoteChange, prefetch } = await cacheNotes();
+    backend.refuse('PATCH /quick-notes/{id}', 503, 'unavailable');
+    await account.queue.enqueue(quickNoteMutations.updateSharing, {
+      id: unlistedNote.id,
+      projectId: DEFAULT_PROJECT_ID,
+      patch: { viewScope: 'contributors' },
+    });
+    await reportNoteChange();
+
+    await prefetch();
+
+    expect(queryClient.getQueryData(detailKey(unlistedNote))).toEqual(unlistedNote);
+  });
 });
 
 test('an aborted run makes no request', async () => {

@@ -3,7 +3,7 @@ import type { Account } from '../Account';
 import { getAttachmentsOptions, getCommentsOptions } from '../itemDetailQueries';
 import { isItemOpen } from '../items/itemFilter';
 import { getRows } from '../queryRows';
-import { getQuickNoteListOptions, getQuickNoteOptions } from '../quickNoteQueries';
+import { getQuickNoteKey, getQuickNoteListOptions, getQuickNoteOptions } from '../quickNoteQueries';
 import { isOnline } from '../syncStatus';
 
 const MAX_ITEM_COUNT = 200;
@@ -46,14 +46,35 @@ function selectItemsToPrefetch(account: Account): Item[] {
     .map(({ item }) => item);
 }
 
+function listCachedNotes(account: Account, projectId: string): QuickNoteSummary[] {
+  const { queryKey } = getQuickNoteListOptions(account, projectId);
+  return getRows<QuickNoteSummary>(account.queryClient.getQueryData(queryKey));
+}
+
+/**
+ * The feed does not say which note changed. Content outside the project's cached list, and a list
+ * by tag, are not prefetched again, so they could keep a note that was deleted or is now hidden.
+ */
+function removeOutdatedNotes(account: Account, projectId: string): void {
+  const { queryClient, queue } = account;
+  const retainedIds = new Set<unknown>([
+    ...listCachedNotes(account, projectId).map(({ id }) => id),
+    ...queue.entries.map(({ variables }) => variables.id),
+  ]);
+  queryClient.removeQueries({
+    queryKey: getQuickNoteKey(projectId),
+    predicate(query) {
+      if (!query.state.isInvalidated || query.getObserversCount() > 0) return false;
+      const [, , , kind, tagOrNoteId] = query.queryKey;
+      return kind === 'list' ? tagOrNoteId !== null : !retainedIds.has(tagOrNoteId);
+    },
+  });
+}
+
 function selectNotesToPrefetch(account: Account): QuickNoteSummary[] {
   return account.feed
     .getProjectIds()
-    .flatMap((projectId) =>
-      getRows<QuickNoteSummary>(
-        account.queryClient.getQueryData(getQuickNoteListOptions(account, projectId).queryKey),
-      ),
-    )
+    .flatMap((projectId) => listCachedNotes(account, projectId))
     .sort(compareByLastUpdate)
     .slice(0, MAX_NOTE_COUNT);
 }
@@ -85,6 +106,9 @@ async function prefetchNoteContent(account: Account, summary: QuickNoteSummary):
  */
 export async function prefetchDetails(account: Account, signal: AbortSignal): Promise<void> {
   const canFetch = () => !signal.aborted && isOnline(account.status.getState());
+  for (const projectId of account.feed.getProjectIds()) {
+    if (canFetch()) removeOutdatedNotes(account, projectId);
+  }
   for (const item of selectItemsToPrefetch(account)) {
     if (canFetch()) await prefetchItemDetails(account, item);
   }
