@@ -13,6 +13,7 @@ function createFakeFileStorage() {
     /** The backend's handler receives `{ [fieldName]: file }` as the body. */
     createFormData: jest.fn(async (fieldName, file) => JSON.stringify({ [fieldName]: file })),
     deleteFile: jest.fn(async () => undefined),
+    deleteOpenedFile: jest.fn(async () => undefined),
     deleteUserFiles: jest.fn(async () => undefined),
   };
 }

@@ -80,6 +80,9 @@ export const fileStorage: FileStorage = {
 
   deleteFile: (durableUri) => del(durableUri, fileStore),
 
+  // The browser downloads an opened file, and the preview keeps no copy.
+  deleteOpenedFile: async () => undefined,
+
   deleteUserFiles: () =>
     fileStore('readwrite', (store) => {
       store.clear();

@@ -29,6 +29,8 @@ export interface FileStorage {
   resolveUri(durableUri: string): Promise<string>;
   createFormData(fieldName: string, file: UploadFile): Promise<FormData>;
   deleteFile(durableUri: string): Promise<void>;
+  /** Deletes the copy that `AttachmentOpener` last handed to another app. */
+  deleteOpenedFile(): Promise<void>;
   deleteUserFiles(userId: string): Promise<void>;
 }
 

@@ -1,18 +1,11 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { AttachmentOpener } from '../itemServices';
+import { fileStorage, openedFileDirectory } from './fileStorage';
 
 /** The limit of Android's file systems, in UTF-8. */
 const MAX_FILE_NAME_BYTES = 255;
-
-/** Holds only the last opened file, since the receiving app may read it after the sheet closes. */
-function createEmptyDirectory(): Directory {
-  const directory = new Directory(Paths.cache, 'opened-attachment');
-  if (directory.exists) directory.delete();
-  directory.create();
-  return directory;
-}
 
 /**
  * `fileName` comes from another user, so it must not be able to name another directory. Android
@@ -32,7 +25,9 @@ function shortenFileName(fileName: string): string {
 
 export const attachmentOpener: AttachmentOpener = {
   async openFile({ uri, headers }, fileName, mimeType) {
-    const file = new File(createEmptyDirectory(), shortenFileName(sanitizeFileName(fileName)));
+    await fileStorage.deleteOpenedFile();
+    openedFileDirectory.create();
+    const file = new File(openedFileDirectory, shortenFileName(sanitizeFileName(fileName)));
     if (headers) await File.downloadFileAsync(uri, file, { headers });
     else await new File(uri).copy(file);
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });

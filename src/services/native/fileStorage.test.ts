@@ -49,12 +49,12 @@ test('the upload of a missing copy fails before any request', async () => {
   await expect(formData).rejects.toThrow('does not exist');
 });
 
-test('deleting a user’s files includes the last opened attachment', async () => {
+test('the copy of the last opened attachment can be deleted', async () => {
   const directory = new Directory(Paths.cache, 'opened-attachment');
   directory.create();
   new File(directory, 'Budget.pdf').write('content');
 
-  await fileStorage.deleteUserFiles('ana');
+  await fileStorage.deleteOpenedFile();
 
   expect(directory.exists).toBe(false);
 });

@@ -4,13 +4,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { MissingFileError, StorageWriteError, type FileStorage } from '../storage';
 
 const UPLOAD_DIRECTORY = 'uploads';
-/** Where attachmentOpener.ts and Expo's pickers leave copies of the user's files. */
-const CACHE_DIRECTORIES = [
-  'opened-attachment',
-  'DocumentPicker',
-  'ImagePicker',
-  'ImageManipulator',
-];
+/** Where Expo's pickers leave copies of the user's files. */
+const PICKER_DIRECTORIES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+
+/** Holds only the last opened file, since the receiving app may read it after the sheet closes. */
+export const openedFileDirectory = new Directory(Paths.cache, 'opened-attachment');
 
 function getUserDirectory(userId: string): Directory {
   return new Directory(Paths.document, UPLOAD_DIRECTORY, userId);
@@ -55,9 +53,13 @@ export const fileStorage: FileStorage = {
     if (file.exists) file.delete();
   },
 
+  async deleteOpenedFile() {
+    if (openedFileDirectory.exists) openedFileDirectory.delete();
+  },
+
   async deleteUserFiles(userId) {
-    const cacheDirectories = CACHE_DIRECTORIES.map((name) => new Directory(Paths.cache, name));
-    for (const directory of [getUserDirectory(userId), ...cacheDirectories]) {
+    const pickerDirectories = PICKER_DIRECTORIES.map((name) => new Directory(Paths.cache, name));
+    for (const directory of [getUserDirectory(userId), ...pickerDirectories]) {
       if (directory.exists) directory.delete();
     }
   },
