@@ -149,6 +149,39 @@ describe('a start after the app was killed just after it removed the token', () 
   });
 });
 
+describe('a start after the app was killed during a sign-out', () => {
+  async function restartDuringSignOut() {
+    const { backend, services, account, createTask } = await startSession();
+    backend.setOnline(false);
+    await createTask();
+    account.drafts.save('comment', 'Ask about parking', { summary: 'Add a comment' });
+    const closeAccount = account.close.bind(account);
+    await new Promise((resolve) => {
+      jest.spyOn(account, 'close').mockImplementation(async () => {
+        resolve(await closeAccount());
+        await new Promise(() => {});
+      });
+      void store.signOut();
+    });
+    store = new SessionStore(services);
+    await store.load();
+    return { services, account };
+  }
+
+  test('is signed out', async () => {
+    await restartDuringSignOut();
+
+    expect(store.state.getState()).toMatchObject({ loadStatus: 'loaded', account: null });
+  });
+
+  test('erases the queue, drafts and pending uploads', async () => {
+    const { services, account } = await restartDuringSignOut();
+
+    expect(services.keyValueStorage.entries.size).toBe(0);
+    expect(services.fileStorage.deleteUserFiles).toHaveBeenCalledWith(account.userId);
+  });
+});
+
 test('a cache that cannot be erased does not fail the sign-out', async () => {
   const { services } = await startSession();
   jest.spyOn(services.cacheStorage, 'removeEntries').mockRejectedValue(new Error('malformed'));
@@ -161,7 +194,7 @@ test('a cache that cannot be erased does not fail the sign-out', async () => {
 
 test('a sign-out that the keychain refused can be repeated', async () => {
   const { services } = await startSession();
-  jest.spyOn(services.secureStorage, 'removeItem').mockRejectedValueOnce(new Error('unavailable'));
+  jest.spyOn(services.secureStorage, 'setItem').mockRejectedValueOnce(new Error('unavailable'));
   await expect(store.signOut()).rejects.toThrow('unavailable');
 
   await store.signOut();
@@ -188,6 +221,15 @@ test('an expired session leaves only the queue in storage', async () => {
   expect([...services.keyValueStorage.entries.keys()]).toEqual([
     `account/${account.userId}/queue/1`,
   ]);
+});
+
+test('an expired session deletes the copy of the last opened file', async () => {
+  const { backend, services, createTask } = await startSession();
+  backend.refuse(CREATE_ITEM, 401, 'unauthenticated');
+
+  await createTask();
+
+  await waitUntil(() => expect(services.fileStorage.deleteOpenedFile).toHaveBeenCalled());
 });
 
 describe('after the session expires', () => {

@@ -13,6 +13,11 @@ import { hideSnackbar } from './snackbar';
 
 export const SESSION_STORAGE_KEY = 'session';
 
+/** Replaces the stored session until the account's data is erased, so that a start can resume. */
+interface PendingSignOut {
+  signedOutUserId: string;
+}
+
 export interface SessionState {
   loadStatus: 'loading' | 'loaded' | 'failed';
   account: Account | null;
@@ -42,10 +47,12 @@ export class SessionStore {
   readonly load = (): Promise<void> =>
     this.runSerially(async () => {
       try {
-        const storedSession = await this.services.secureStorage.getItem(SESSION_STORAGE_KEY);
-        const session = parseJson<Session>(storedSession);
-        if (session) await this.openAccount(session);
-        else await this.eraseCachedData();
+        const json = await this.services.secureStorage.getItem(SESSION_STORAGE_KEY);
+        const stored = parseJson<Session | PendingSignOut>(json);
+        if (!stored) await this.eraseCachedData();
+        else if ('token' in stored) await this.openAccount(stored);
+        // A failure must not keep the user from signing in.
+        else await this.finishSignOut(stored).catch(() => undefined);
         this.state.setState({ loadStatus: 'loaded' });
       } catch {
         this.state.setState({ loadStatus: 'failed' });
@@ -76,18 +83,25 @@ export class SessionStore {
     this.runSerially(async () => {
       const { session, services } = this;
       if (!session) return;
-      await services.secureStorage.removeItem(SESSION_STORAGE_KEY);
+      const pendingSignOut: PendingSignOut = { signedOutUserId: session.user.id };
+      await services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(pendingSignOut));
       this.session = undefined;
       await this.closeAccount();
       createApiClient({ ...services, token: session.token })
         .post('/auth/sign-out')
         .catch(() => undefined);
-      await Promise.all([
-        services.keyValueStorage.removeEntries(getAccountKeyPrefix(session.user.id)),
-        services.fileStorage.deleteUserFiles(session.user.id),
-        this.eraseCachedData(),
-      ]);
+      await this.finishSignOut(pendingSignOut);
     });
+
+  private async finishSignOut({ signedOutUserId }: PendingSignOut): Promise<void> {
+    const { keyValueStorage, fileStorage, secureStorage } = this.services;
+    await Promise.all([
+      keyValueStorage.removeEntries(getAccountKeyPrefix(signedOutUserId)),
+      fileStorage.deleteUserFiles(signedOutUserId),
+      this.eraseCachedData(),
+    ]);
+    await secureStorage.removeItem(SESSION_STORAGE_KEY);
+  }
 
   /** Keeps the queue and erases the cache, since the session may have been revoked on purpose. */
   private expireSession({ token, user }: Session): Promise<void> {
@@ -104,11 +118,12 @@ export class SessionStore {
    * session repeats it, since it may have failed or been interrupted.
    */
   private async eraseCachedData(): Promise<void> {
-    const { push, cacheStorage, attachmentCache } = this.services;
+    const { push, cacheStorage, attachmentCache, fileStorage } = this.services;
     void push.unregister();
     await Promise.allSettled([
       cacheStorage.removeEntries(''),
       attachmentCache.retainFiles(new Set()),
+      fileStorage.deleteOpenedFile(),
     ]);
   }
 
