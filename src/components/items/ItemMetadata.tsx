@@ -32,6 +32,7 @@ export function ItemMetadata({ item, projectName, projectColor, impliedDay }: It
     <View style={styles.line}>
       {item.status === 'unread' && <MetadataLabel emphasized text="Unread" color="note" />}
       {item.status === 'read' && <MetadataLabel emphasized text="Read" />}
+      {item.pinned && <MetadataLabel icon="pin-outline" text="Pinned" />}
       {schedule && (
         <MetadataLabel emphasized text={schedule} color={getDateTone(item, dateContext)} />
       )}

@@ -42,6 +42,12 @@ async function swipeRow(direction) {
   fireEvent(swipeable, 'swipeableWillOpen', direction);
 }
 
+test('a pinned item’s row says so', async () => {
+  await renderList([buildItem({ pinned: true })]);
+
+  expect(await screen.findByText('Pinned')).toBeOnTheScreen();
+});
+
 test('a tick completes the task with haptics', async () => {
   const backend = await renderList([buildItem()]);
 
