@@ -38,6 +38,8 @@ export function setUpBrowser(): void {
   // A page cannot override the browser's color scheme.
   Object.assign(Appearance, { setColorScheme: () => {} });
   addStyles('input:focus, textarea:focus { outline: none } textarea { field-sizing: content }');
+  // The closed project menu lies beside the screen, and would let the page scroll sideways.
+  addStyles('#root { overflow-x: clip }');
 }
 
 /**
