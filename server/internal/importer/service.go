@@ -103,8 +103,8 @@ func (s *Service) readFile(ctx context.Context, actor access.Actor, request Requ
 }
 
 func (s *Service) storePlan(write *access.Write, plan *plan) error {
-	for _, newTag := range plan.tags.created {
-		if err := tag.Insert(write, newTag); err != nil {
+	if len(plan.tags.created) > 0 {
+		if err := tag.Insert(write, plan.tags.created...); err != nil {
 			return err
 		}
 	}

@@ -77,17 +77,26 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, projectID uuid
 	return s.loadVisible(ctx, actor, created.ID)
 }
 
-// Insert stores a validated tag in the locked project. A duplicate name is a 422 error that leaves
-// the transaction usable.
-func Insert(write *access.Write, created api.Tag) error {
-	result := write.Tx.Exec(`
-		INSERT INTO tags (id, project_id, name, normalized_name, color) VALUES (?, ?, ?, ?, ?)
-		ON CONFLICT (project_id, normalized_name) DO NOTHING`,
-		created.ID, write.ProjectID, created.Name, NormalizeName(created.Name), created.Color)
-	if result.Error != nil {
-		return fmt.Errorf("create tag %s: %w", created.ID, result.Error)
+// Insert stores validated tags in the locked project, with one statement. A duplicate name is a 422
+// error.
+func Insert(write *access.Write, tags ...api.Tag) error {
+	var ids database.UUIDArray
+	var names, normalizedNames, colors database.TextArray
+	for _, created := range tags {
+		ids = append(ids, created.ID)
+		names = append(names, created.Name)
+		normalizedNames = append(normalizedNames, NormalizeName(created.Name))
+		colors = append(colors, created.Color)
 	}
-	if result.RowsAffected == 0 {
+	result := write.Tx.Exec(`
+		INSERT INTO tags (project_id, id, name, normalized_name, color)
+		SELECT ?::uuid, * FROM unnest(?::uuid[], ?::text[], ?::text[], ?::text[])
+		ON CONFLICT (project_id, normalized_name) DO NOTHING`,
+		write.ProjectID, ids, names, normalizedNames, colors)
+	if result.Error != nil {
+		return fmt.Errorf("insert %d tags: %w", len(tags), result.Error)
+	}
+	if int(result.RowsAffected) < len(tags) {
 		return errDuplicateName
 	}
 	return write.MarkChanged(api.ProjectResourceTags)

@@ -78,6 +78,17 @@ func TestSpreadsheetAddsAtMostTwoHundredTags(t *testing.T) {
 	assert.Equal(t, []api.ImportProblem{{Row: 202, Title: "Book the hall", Code: api.ImportProblemCodeTagNotKept, Value: "Tag 200"}}, preview.AdjustedRows)
 }
 
+func TestImportStatementCountIsIndependentOfTagCount(t *testing.T) {
+	f := newFixture(t)
+	statementCount := f.server.CountStatements(t)
+	f.importFile(t, "Title,Tags\nBook the hall,venue")
+	expectedCount := statementCount.Swap(0)
+
+	f.importFile(t, "Title,Tags\nPrint posters,design;budget;urgent")
+
+	assert.Equal(t, expectedCount, statementCount.Load())
+}
+
 func TestImportNeedsOrderOfAmbiguousDates(t *testing.T) {
 	f := newFixture(t)
 
