@@ -13,6 +13,7 @@ import (
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/database"
+	"tercet/server/internal/idempotency"
 	"tercet/server/internal/item"
 	"tercet/server/internal/localday"
 	"tercet/server/internal/sqlexpr"
@@ -21,8 +22,16 @@ import (
 const moveBatchSize = 100
 
 // MoveOverdue moves actor's own overdue Focus items to today, and returns their number. Each batch
-// commits by itself; a repeated request moves whatever is still overdue.
-func (s *Service) MoveOverdue(ctx context.Context, actor access.Actor) (int, error) {
+// commits by itself; a retry after a failure moves whatever is still overdue.
+func (s *Service) MoveOverdue(ctx context.Context, actor access.Actor) (movedCount int, err error) {
+	err = idempotency.RunResumable(ctx, s.platform.DB, s.platform.Clock.Now(), func(ctx context.Context) error {
+		movedCount, err = s.moveInBatches(ctx, actor)
+		return err
+	})
+	return movedCount, err
+}
+
+func (s *Service) moveInBatches(ctx context.Context, actor access.Actor) (int, error) {
 	db := s.platform.DB.WithContext(ctx)
 	selected, err := loadSelection(db, item.NewViewer(actor, s.platform.Clock.Now()))
 	if err != nil {

@@ -63,6 +63,29 @@ func Transact(ctx context.Context, db *gorm.DB, now time.Time, operation func(tx
 	})
 }
 
+// RunResumable is Transact for an operation that commits in several transactions, and whose
+// repetition does only the remaining work. It stores the key last, so that a retry after a failure
+// is not taken for a replay.
+func RunResumable(ctx context.Context, db *gorm.DB, now time.Time, operation func(ctx context.Context) error) error {
+	key, ok := ctx.Value(contextKey{}).(*requestKey)
+	if !ok {
+		return operation(ctx)
+	}
+	var isReplay bool
+	err := db.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM idempotency_keys WHERE id = ?)", key.id).Scan(&isReplay).Error
+	if err != nil {
+		return fmt.Errorf("look up idempotency key: %w", err)
+	}
+	if isReplay {
+		return nil
+	}
+	ctxWithoutKey := context.WithValue(ctx, contextKey{}, nil)
+	if err := operation(ctxWithoutKey); err != nil {
+		return err
+	}
+	return Transact(ctx, db, now, func(*database.Tx) error { return nil })
+}
+
 // DeleteExpired deletes the keys that are past their retention period.
 func DeleteExpired(db *gorm.DB, now time.Time) error {
 	return database.DeleteInBatches(db, "idempotency_keys", "created_at < ?", now.Add(-retention))

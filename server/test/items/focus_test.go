@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tercet/server/internal/api"
 	"tercet/server/internal/item"
@@ -159,4 +160,31 @@ func TestMoveToTodayMovesOnlyOwnItemsInEveryProject(t *testing.T) {
 
 	assert.Equal(t, 2, movedCount)
 	assert.Equal(t, []string{"Delegated"}, listTitles(getFocus(t, f.owner).Overdue.Data))
+}
+
+func TestRetriedMoveToTodayMovesRemainingItems(t *testing.T) {
+	f := newTransparentFixture(t)
+	f.owner.CreateItem(t, f.project, JSON{"dueAt": yesterdayNoon})
+	f.owner.CreateItem(t, f.owner.CreateProject(t, api.ProjectVisibilityPrivate), JSON{"dueAt": yesterdayNoon})
+	key := testserver.WithNewIdempotencyKey()
+	// The index refuses the second project's activity entry, after the first project has committed.
+	require.NoError(t, f.DB.Exec("CREATE UNIQUE INDEX one_entry ON comments (kind)").Error)
+	f.owner.Send(t, "POST", "/focus/move-overdue", nil, key).RequireProblem(t, 409, "id_conflict")
+	require.NoError(t, f.DB.Exec("DROP INDEX one_entry").Error)
+
+	retried := testserver.Request[api.ItemCount](t, f.owner, "POST", "/focus/move-overdue", nil, key)
+
+	assert.Equal(t, 1, retried.Count)
+}
+
+func TestReplayedMoveToTodayMovesNothing(t *testing.T) {
+	f := newTransparentFixture(t)
+	f.owner.CreateItem(t, f.project, JSON{"dueAt": yesterdayNoon})
+	key := testserver.WithNewIdempotencyKey()
+	f.owner.Send(t, "POST", "/focus/move-overdue", nil, key).RequireSuccess(t)
+	f.owner.CreateItem(t, f.project, JSON{"title": "Added later", "dueAt": yesterdayNoon})
+
+	f.owner.Send(t, "POST", "/focus/move-overdue", nil, key).RequireSuccess(t)
+
+	assert.Equal(t, []string{"Added later"}, listTitles(getFocus(t, f.owner).Overdue.Data))
 }
