@@ -127,8 +127,13 @@ describe('in a project with more than one page of notes', () => {
     const { queryClient } = account;
     await queryClient.fetchQuery(getQuickNoteOptions(account, listedNote));
     await queryClient.fetchQuery(getQuickNoteOptions(account, unlistedNote));
-    await queryClient.fetchInfiniteQuery(getQuickNoteListOptions(account, DEFAULT_PROJECT_ID, 'tag'));
-    backend.on('GET /projects/{id}/quick-notes', () => ({ data: [listedNote], nextCursor: 'next' }));
+    await queryClient.fetchInfiniteQuery(
+      getQuickNoteListOptions(account, DEFAULT_PROJECT_ID, 'tag'),
+    );
+    backend.on('GET /projects/{id}/quick-notes', () => ({
+      data: [listedNote],
+      nextCursor: 'next',
+    }));
     await fetchNoteList();
     async function reportNoteChange() {
       announceNoteChange(backend);

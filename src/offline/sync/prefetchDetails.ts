@@ -46,7 +46,7 @@ function selectItemsToPrefetch(account: Account): Item[] {
     .map(({ item }) => item);
 }
 
-function listCachedNotes(account: Account, projectId: string): QuickNoteSummary[] {
+function listNoteSummaries(account: Account, projectId: string): QuickNoteSummary[] {
   const { queryKey } = getQuickNoteListOptions(account, projectId);
   return getRows<QuickNoteSummary>(account.queryClient.getQueryData(queryKey));
 }
@@ -58,7 +58,7 @@ function listCachedNotes(account: Account, projectId: string): QuickNoteSummary[
 function removeOutdatedNotes(account: Account, projectId: string): void {
   const { queryClient, queue } = account;
   const retainedIds = new Set<unknown>([
-    ...listCachedNotes(account, projectId).map(({ id }) => id),
+    ...listNoteSummaries(account, projectId).map(({ id }) => id),
     ...queue.entries.map(({ variables }) => variables.id),
   ]);
   queryClient.removeQueries({
@@ -74,7 +74,7 @@ function removeOutdatedNotes(account: Account, projectId: string): void {
 function selectNotesToPrefetch(account: Account): QuickNoteSummary[] {
   return account.feed
     .getProjectIds()
-    .flatMap((projectId) => listCachedNotes(account, projectId))
+    .flatMap((projectId) => listNoteSummaries(account, projectId))
     .sort(compareByLastUpdate)
     .slice(0, MAX_NOTE_COUNT);
 }
