@@ -228,6 +228,11 @@ test.describe('a draft whose link was turned off', () => {
     await expect(getNoteText(page)).toHaveText('Start and finish');
   });
 
+  test('is not presented as the whole note', async ({ page }) => {
+    await expect(page.getByRole('heading', { name: 'Your unsaved changes' })).toBeVisible();
+    await expect(page.getByRole('alert')).toContainText('This link no longer works');
+  });
+
   test('can be copied after a reload', async ({ page, context }) => {
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
     await page.reload();

@@ -67,6 +67,36 @@ it('keeps the draft when the edit permission is withdrawn', async () => {
   expect(describeSaveState(session, undefined).warning).toMatch(/no longer allows editing/);
 });
 
+it('does not resend at once after a 403 from a proxy', async () => {
+  const { api, session, replaceText } = createSession();
+  api.updateNote.mockRejectedValueOnce(new ResponseError(403, 0));
+  replaceText('First', 'Draft');
+
+  await expect(session.synchronize()).rejects.toThrow('403');
+
+  expect(api.updateNote).toHaveBeenCalledTimes(1);
+});
+
+it.each([403, 413, 422])('sends only the corrected text after a %i response', async (status) => {
+  const { api, session, replaceText, getStoredText } = createSession();
+  api.updateNote.mockRejectedValueOnce(new ResponseError(status, 0));
+  replaceText('First', 'Refused');
+  await expect(session.synchronize()).rejects.toThrow();
+  replaceText('Refused', 'Corrected');
+
+  await session.synchronize();
+
+  expect(getStoredText()).toBe('Corrected\nSecond');
+});
+
+it('does not report a draft as refused before the server has answered', () => {
+  const base = { title: 'Plan', contentHtml: initialHtml };
+  const draft = { sentEdits: [], unsentEdits: [{ base, content: { ...base, title: 'Draft' } }] };
+  const session = new SharedNoteSession(createSession().api, undefined, draft, () => {});
+
+  expect(describeSaveState(session, undefined)).toEqual({ label: 'Saving…' });
+});
+
 it('holds back a draft that is over the limit', async () => {
   const { api, session, replaceText } = createSession();
   replaceText('First', 'é'.repeat(600_000));

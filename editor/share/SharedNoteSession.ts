@@ -37,6 +37,10 @@ export class SharedNoteSession {
     private readonly storeDraft: (draft: Draft) => void,
   ) {}
 
+  get hasNote(): boolean {
+    return this.note !== undefined;
+  }
+
   get canEdit(): boolean {
     return this.note?.canEdit ?? false;
   }
@@ -102,13 +106,14 @@ export class SharedNoteSession {
       this.note = await this.api.updateNote(body, edit.idempotencyKey);
       this.updateDraft({ sentEdits: this.draft.sentEdits.slice(1) });
     } catch (error) {
-      if (hasStatus(error, 413, 422)) {
-        // The next save includes whatever the visitor does to shorten the note.
+      if (hasStatus(error, 403, 409)) this.note = await this.api.getNote();
+      if (hasStatus(error, 409)) return this.synchronize();
+      if (!this.canEdit) return;
+      // The content was refused, by a proxy if with 403. The next save includes its correction.
+      if (hasStatus(error, 403, 413, 422)) {
         this.updateDraft({ sentEdits: [], unsentEdits: listEdits(this.draft) });
       }
-      if (!hasStatus(error, 403, 409)) throw error;
-      this.note = await this.api.getNote();
-      await this.synchronize();
+      throw error;
     }
   }
 }

@@ -17,7 +17,14 @@ export function describeSaveState(session: SharedNoteSession, error: unknown): S
   }
 
   const label = 'Not saved';
-  if (error ? hasStatus(error, 404) : !session.canEdit) {
+  if (hasStatus(error, 404)) {
+    return {
+      label,
+      warning: 'This link no longer works, so your changes are only in this browser.',
+      isRefused: true,
+    };
+  }
+  if (session.hasNote && !session.canEdit) {
     return {
       label,
       warning: 'This link no longer allows editing, so your changes are only in this browser.',

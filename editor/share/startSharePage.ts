@@ -51,9 +51,10 @@ export function startSharePage(): void {
 
   function render(): void {
     const content = session.getContent();
-    editor.showContent(content);
+    const title = session.hasNote ? content.title : content.title || 'Your unsaved changes';
+    editor.showContent({ ...content, title });
     editor.setEditable(session.canEdit);
-    document.title = `${getNoteTitle(content)} · Tercet`;
+    document.title = `${getNoteTitle({ title })} · Tercet`;
     updateSaveState();
   }
 
