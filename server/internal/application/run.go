@@ -13,6 +13,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"tercet/server/internal/jobs"
+	"tercet/server/internal/media"
 )
 
 const (
@@ -30,6 +31,10 @@ type RunOptions struct {
 
 // Run serves and works until ctx is canceled, and then waits for the requests and jobs in progress.
 func (a *Application) Run(ctx context.Context, options RunOptions) error {
+	if err := media.PrepareDirectory(a.Config.MediaDirectory); err != nil {
+		return fmt.Errorf("write to MEDIA_DIRECTORY: %w", err)
+	}
+
 	// Live updates outlast the requests and jobs that publish them.
 	liveCtx, stopLive := context.WithCancel(context.WithoutCancel(ctx))
 	var live sync.WaitGroup

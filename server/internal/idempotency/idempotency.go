@@ -30,6 +30,11 @@ func WithKey(ctx context.Context, userID uuid.UUID, method, path, key string) co
 	return context.WithValue(ctx, contextKey{}, &requestKey{id: id})
 }
 
+// WithoutKey returns a context whose transactions neither store nor check the request's key.
+func WithoutKey(ctx context.Context) context.Context {
+	return context.WithValue(ctx, contextKey{}, nil)
+}
+
 // ResolveID returns the ID for a new entity: the client's if it sent one, else one that a replay
 // of the request resolves to as well.
 func ResolveID(ctx context.Context, clientID *uuid.UUID) uuid.UUID {
@@ -79,8 +84,7 @@ func RunResumable(ctx context.Context, db *gorm.DB, now time.Time, operation fun
 	if isReplay {
 		return nil
 	}
-	ctxWithoutKey := context.WithValue(ctx, contextKey{}, nil)
-	if err := operation(ctxWithoutKey); err != nil {
+	if err := operation(WithoutKey(ctx)); err != nil {
 		return err
 	}
 	return Transact(ctx, db, now, func(*database.Tx) error { return nil })

@@ -13,6 +13,7 @@ import (
 	"tercet/server/internal/access"
 	"tercet/server/internal/api"
 	"tercet/server/internal/apperror"
+	"tercet/server/internal/idempotency"
 	"tercet/server/internal/integration/provider"
 )
 
@@ -110,7 +111,8 @@ func (s *Service) callProvider(ctx context.Context, actor access.Actor, integrat
 	defer cancel()
 	err = call(callCtx, connector.Provider, s.newAccountClient(integration.AccountID, connector.Provider))
 	if errors.Is(err, provider.ErrGrantRevoked) {
-		if err := s.markRevoked(ctx, integration); err != nil {
+		// The request fails, so its retry must not count as a replay.
+		if err := s.markRevoked(idempotency.WithoutKey(ctx), integration); err != nil {
 			return Integration{}, err
 		}
 	}

@@ -60,6 +60,18 @@ func NewStore(p *platform.Platform) *Store {
 	return &Store{platform: p, decodeSlots: make(chan struct{}, maxConcurrentDecodes)}
 }
 
+// PrepareDirectory creates directory if it is missing, and fails unless files can be created in it.
+func PrepareDirectory(directory string) error {
+	if err := os.MkdirAll(directory, directoryMode); err != nil {
+		return err
+	}
+	probe, err := os.CreateTemp(directory, "write-check-")
+	if err != nil {
+		return err
+	}
+	return errors.Join(probe.Close(), os.Remove(probe.Name()))
+}
+
 func (s *Store) getPath(storageKey uuid.UUID) string {
 	name := storageKey.String()
 	return filepath.Join(s.platform.Config.MediaDirectory, name[:2], name)

@@ -104,6 +104,18 @@ func TestDeletedCalendarIsReportedAsMissing(t *testing.T) {
 	})
 }
 
+func TestChoiceRefusedForRevokedGrantIsAppliedWhenRetriedAfterReconnect(t *testing.T) {
+	c := newConnection(t, google)
+	path, key := testserver.GetIntegrationPath(c.integration)+"/target", testserver.WithNewIdempotencyKey()
+	c.fake.OAuth.RevokeAccount(account)
+	c.user.Send(t, http.MethodPut, path, JSON{"targetId": account}, key).RequireProblem(t, http.StatusConflict, "grant_revoked")
+	c.user.Authorize(t, c.project, google, account)
+
+	c.user.Send(t, http.MethodPut, path, JSON{"targetId": account}, key).RequireSuccess(t)
+
+	assert.Equal(t, "Personal", c.getIntegration(t).Target.Name)
+}
+
 func TestRevokedGrantWhileListingRequiresReconnect(t *testing.T) {
 	c := newConnection(t, google)
 	c.fake.OAuth.RevokeAccount(account)
