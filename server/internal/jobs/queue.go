@@ -81,11 +81,6 @@ func (q *Queue) RegisterPeriodic(name string, interval time.Duration, run func(c
 
 // Enqueue stores one job per payload, due as soon as tx commits.
 func (q *Queue) Enqueue(tx *database.Tx, kind string, payloads ...any) error {
-	return q.EnqueueAt(tx, q.clock.Now(), kind, payloads...)
-}
-
-// EnqueueAt stores one job per payload, due at runAt.
-func (q *Queue) EnqueueAt(tx *database.Tx, runAt time.Time, kind string, payloads ...any) error {
 	if len(payloads) == 0 {
 		return nil
 	}
@@ -95,7 +90,7 @@ func (q *Queue) EnqueueAt(tx *database.Tx, runAt time.Time, kind string, payload
 	}
 	err = tx.Exec(`
 		INSERT INTO outbox (id, kind, payload, run_at)
-		SELECT gen_random_uuid(), ?, jsonb_array_elements(?::jsonb), ?`, kind, string(encoded), runAt).Error
+		SELECT gen_random_uuid(), ?, jsonb_array_elements(?::jsonb), ?`, kind, string(encoded), q.clock.Now()).Error
 	if err != nil {
 		return fmt.Errorf("enqueue %s: %w", kind, err)
 	}

@@ -17,35 +17,18 @@ type permanentError struct{ error }
 
 func (e permanentError) Unwrap() error { return e.error }
 
-type delayError struct {
-	error
-	delay time.Duration
-}
-
-func (e delayError) Unwrap() error { return e.error }
-
 // Permanent wraps a handler's error to mark the job as failed without a retry.
 func Permanent(err error) error {
 	return permanentError{err}
-}
-
-// RetryAfter wraps a handler's error to retry the job after delay, without counting the attempt.
-func RetryAfter(err error, delay time.Duration) error {
-	return delayError{err, max(delay, time.Second)}
 }
 
 // planRetry returns the outbox columns to set after attempt number attemptCount returned err.
 func planRetry(err error, attemptCount int, now time.Time) map[string]any {
 	columns := map[string]any{"last_error": err.Error()}
 	_, isPermanent := errors.AsType[permanentError](err)
-	delayed, isDelayed := errors.AsType[delayError](err)
-	switch {
-	case isDelayed:
-		columns["run_at"] = now.Add(delayed.delay)
-		columns["attempt_count"] = attemptCount - 1
-	case isPermanent || attemptCount >= maxAttemptCount:
+	if isPermanent || attemptCount >= maxAttemptCount {
 		columns["failed_at"] = now
-	default:
+	} else {
 		columns["run_at"] = now.Add(getRetryDelay(attemptCount))
 	}
 	return columns
