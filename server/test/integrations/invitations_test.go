@@ -21,7 +21,7 @@ func newLateInvitation(t *testing.T, attendee *connection) lateInvitation {
 	organizer := attendee.connectContributor(t)
 	organizer.importEvent(t, setSharedUID)
 	copied := attendee.getOnlyEvent(t)
-	invitation := attendee.fake.AddEvent(attendee.buildEvent(setSharedUID, setBody("Invitation from Luis")))
+	invitation := attendee.fake.AddEvent(attendee.buildEvent(setSharedUID, setAttendee, setBody("Invitation from Luis")))
 	return lateInvitation{organizer, attendee, copied, invitation}
 }
 

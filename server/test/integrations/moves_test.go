@@ -2,6 +2,7 @@ package integrations_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -68,5 +69,24 @@ func TestEventMovedToAnotherConnectedCalendarStaysOneItem(t *testing.T) {
 		other.sync(t)
 
 		assert.Len(t, c.listItems(t), 1)
+	})
+}
+
+func TestEditSavedWithMoveToAnotherConnectedCalendarReachesItem(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		other := connectCalendar(t, addInstaller(t, c.user, c.project), c.project, c.kind, account)
+		c.makeTransparent(t)
+		_, event := c.importEvent(t)
+		c.server.Clock.Advance(time.Second)
+		c.fake.EditEvent(event.ID, setTitle("Council visit"))
+		c.fake.EditEvent(event.ID, setBody("Bring the plans"))
+		c.fake.MoveEvent(c.getOnlyEvent(t), other.calendarID)
+
+		c.sync(t)
+		other.sync(t)
+
+		actual := c.getOnlyItem(t)
+		assert.Equal(t, "Council visit", actual.Title)
+		assert.Equal(t, "Bring the plans", actual.Body)
 	})
 }

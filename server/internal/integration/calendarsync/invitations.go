@@ -68,10 +68,20 @@ func (r *syncRun) replaceCopyWithInvitation(ctx context.Context, copyLink *link)
 	case err != nil:
 		return fmt.Errorf("delete duplicate event of item %s: %w", copyLink.ItemID, err)
 	}
-	// The item syncs with the organizer's event, whose provider updates the invitation, so no
-	// difference between the item and the invitation is an edit.
-	invitation = normalizeEvent(invitation)
-	copyLink.recordEvent(invitation)
-	copyLink.ItemDigest, copyLink.EventDigest, copyLink.SentDigest = computeDigest(getItemFields(source)), computeDigest(invitation.Fields), digest{}
-	return r.saveLink(ctx, copyLink)
+	return r.linkInvitation(ctx, copyLink, source, normalizeEvent(invitation))
+}
+
+// linkInvitation points the link of a deleted copy at the invitation. The invitation may also be an
+// event that was moved here and edited in one save, so a newer one's differences from the copy are
+// merged.
+func (r *syncRun) linkInvitation(ctx context.Context, copyLink *link, source *item.Item, invitation calendar.Event) error {
+	invitationDigest := computeDigest(invitation.Fields)
+	copyLink.ItemDigest, copyLink.SentDigest = computeDigest(getItemFields(source)), digest{}
+	if !invitation.UpdatedAt.After(source.ContentUpdatedAt) {
+		copyLink.EventDigest = invitationDigest
+	} else if invitation.HasAttendees {
+		// Providers add their own text to the body of an invitation.
+		copyLink.EventDigest[bodyField] = invitationDigest[bodyField]
+	}
+	return r.session.Write(ctx, func(write *access.Write) error { return r.applyEvent(write, copyLink, invitation) })
 }
