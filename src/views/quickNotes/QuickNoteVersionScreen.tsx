@@ -1,31 +1,26 @@
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { getErrorMessage } from '../../api/errorMessages';
 import { NoteEditorView } from '../../components/quickNotes/NoteEditorView';
 import { NoteSkeleton } from '../../components/quickNotes/NoteSkeleton';
 import { SyncBanner } from '../../components/sync/SyncBanner';
-import { Button, ErrorState, Header, Screen, Text } from '../../components/ui';
+import { Button, ErrorState, FooterBar, Header, Screen, Text } from '../../components/ui';
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import { useNoteVersion } from '../../hooks/quickNotes/useNoteVersions';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { showSnackbar } from '../../stores/snackbar';
-import { createThemedStyles, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { runReportingErrors } from '../../utils/runReportingErrors';
 
 export function QuickNoteVersionScreen({ navigation, route }: ScreenProps<'QuickNoteVersion'>) {
   const { projectId, noteId, version, savedAt } = route.params;
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const dateContext = useDateContext();
   const isOnline = useIsOnline();
   const { content, restoreVersion, isRestoring, error, refresh } = useNoteVersion(noteId, version);
 
   async function restoreAndReturn() {
     await restoreVersion();
-    navigation.popTo('QuickNoteEditor', { projectId, noteId });
+    // After Back, `popTo` would replace whichever screen is on top.
+    if (navigation.isFocused()) navigation.popTo('QuickNoteEditor', { projectId, noteId });
     showSnackbar({ message: 'Version restored' });
   }
 
@@ -38,7 +33,7 @@ export function QuickNoteVersionScreen({ navigation, route }: ScreenProps<'Quick
       {content && (
         <>
           <NoteEditorView content={content} />
-          <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+          <FooterBar>
             <Button
               label="Restore this version"
               disabled={!isOnline}
@@ -50,13 +45,9 @@ export function QuickNoteVersionScreen({ navigation, route }: ScreenProps<'Quick
                 ? 'The current text stays in the history.'
                 : 'Restoring needs a connection.'}
             </Text>
-          </View>
+          </FooterBar>
         </>
       )}
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  footer: { gap: spacing.sm, padding: spacing.gutter, backgroundColor: colors.chrome },
-}));
