@@ -58,14 +58,23 @@ export function upsertRow<Row extends Identified>(
   );
 }
 
+/** Replaces each row of a cached list with the result of `update`, or removes it if there is none. */
+export function mapRows<Row>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (row: Row) => Row | undefined,
+): void {
+  updateRows<Row>(queryClient, queryKey, (data) =>
+    mapPages(data, (rows) => rows.flatMap((row) => update(row) ?? [])),
+  );
+}
+
 export function removeRows<Row>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   isRemoved: (row: Row) => boolean,
 ): void {
-  updateRows<Row>(queryClient, queryKey, (data) =>
-    mapPages(data, (rows) => rows.filter((row) => !isRemoved(row))),
-  );
+  mapRows<Row>(queryClient, queryKey, (row) => (isRemoved(row) ? undefined : row));
 }
 
 export function removeRow(queryClient: QueryClient, queryKey: QueryKey, rowId: string): void {

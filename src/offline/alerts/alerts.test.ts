@@ -1,5 +1,6 @@
 import { buildItem, buildPage, DEFAULT_USER_ID } from '../../../test/builders';
 import { openTestAccount } from '../../../test/openTestAccount';
+import { itemMutations } from '../mutations/items';
 import { reminderMutations } from '../mutations/reminders';
 import { startAlerts } from './startAlerts';
 
@@ -74,6 +75,32 @@ test.each([
   await runPendingWork();
 
   expect(getScheduledTimes()).toEqual(expectedTimes);
+});
+
+test.each([
+  ['completed', { status: 'completed' }, []],
+  ['rescheduled', { dueAt: getTime(6) }, [getTime(5)]],
+])(
+  'the schedule follows a saved item that is %s, before any timer',
+  async (_, patch, expectedTimes) => {
+    const { queue, updateItem, getScheduledTimes } = await startDevice();
+
+    await updateItem(item, patch);
+    await queue.flush();
+    await runPendingWork();
+
+    expect(getScheduledTimes()).toEqual(expectedTimes);
+  },
+);
+
+test('a saved deletion cancels the item’s reminder, before any timer', async () => {
+  const { queue, getScheduledTimes } = await startDevice();
+
+  await queue.enqueue(itemMutations.remove, item);
+  await queue.flush();
+  await runPendingWork();
+
+  expect(getScheduledTimes()).toEqual([]);
 });
 
 test('muted reminders are not scheduled', async () => {

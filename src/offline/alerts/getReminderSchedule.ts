@@ -1,5 +1,5 @@
 import type { Reminder } from '../../api/schema.gen';
-import { followItemDate } from '../../utils/reminders/reminderTimes';
+import { followItem } from '../../utils/reminders/reminderTimes';
 import type { Account } from '../Account';
 import { reminderMutations } from '../mutations/reminders';
 import { applyPendingMutations } from '../queue/applyPendingMutations';
@@ -11,10 +11,7 @@ const MAX_SCHEDULED_COUNT = 60;
 /** Applies the item's queued changes. Returns undefined when the reminder no longer fires. */
 function followPendingItem(account: Account, reminder: Reminder): Reminder | undefined {
   const pending = account.localItems.getSnapshot().pendingById.get(reminder.itemId);
-  if (!pending) return reminder;
-  const item = pending.local;
-  if (!item || item.status === 'completed') return undefined;
-  return { ...followItemDate(reminder, item, account.user.timeZone), itemTitle: item.title };
+  return pending ? followItem(reminder, pending.local, account.user.timeZone) : reminder;
 }
 
 function toScheduledAlert({ id, projectId, itemId, itemTitle, fireAt }: Reminder): ScheduledAlert {

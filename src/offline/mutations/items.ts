@@ -5,6 +5,7 @@ import { adjustProjectCounts } from '../items/projectCounts';
 import { queryKeys } from '../queryKeys';
 import { defineMutation } from '../queue/defineMutation';
 import { joinTypedText } from './joinTypedText';
+import { updateUpcomingReminders } from './reminders';
 import { replaceId } from './replaceId';
 
 interface ItemTarget {
@@ -40,6 +41,7 @@ function commitItem(account: Account, item: Item): void {
   account.queryClient.setQueryData<Project[]>(queryKeys.projects, (projects) =>
     projects?.map((project) => adjustProjectCounts(project, before, after, account.getViewer())),
   );
+  updateUpcomingReminders(account, item.id, after ?? item);
   account.feed.handleOwnChange(item);
   reportSkippedIds(account, item);
 }
@@ -94,8 +96,11 @@ const remove = defineMutation<ItemTarget & { title: string }, Item, void>({
   describe: ({ title }) => ({ summary: `Delete “${title}”` }),
   apply: () => undefined,
   send: (api, { id }) => api.delete('/items/{id}', { path: { id } }),
-  // The response has no version, and someone may have restored the item before a replay.
-  commit: (account, _, { projectId }) => account.syncProject(projectId),
+  commit: (account, _, { id, projectId }) => {
+    updateUpcomingReminders(account, id);
+    // The response has no version, and someone may have restored the item before a replay.
+    return account.syncProject(projectId);
+  },
 });
 
 /**

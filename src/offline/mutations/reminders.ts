@@ -1,7 +1,8 @@
-import type { Reminder } from '../../api/schema.gen';
-import type { ReminderDraft } from '../../utils/reminders/reminderTimes';
+import type { Item, Reminder } from '../../api/schema.gen';
+import { followItem, type ReminderDraft } from '../../utils/reminders/reminderTimes';
+import type { Account } from '../Account';
 import { queryKeys } from '../queryKeys';
-import { removeRow, upsertRow } from '../queryRows';
+import { mapRows, removeRow, upsertRow } from '../queryRows';
 import { defineMutation } from '../queue/defineMutation';
 import type { ItemChildTarget } from './ItemChildTarget';
 
@@ -11,6 +12,19 @@ type CreateVariables = ItemChildTarget &
 
 export function getRemindersKey(projectId: string, itemId: string) {
   return queryKeys.itemResource(projectId, itemId, 'reminders');
+}
+
+/**
+ * Applies a saved `item`, or its deletion, to the upcoming reminders at once. Their refetch waits
+ * for a timer, which does not run in the background, where a stale alert would stay scheduled.
+ */
+export function updateUpcomingReminders(account: Account, itemId: string, item?: Item): void {
+  const { queryClient, user } = account;
+  const upcoming = queryClient.getQueryData<Reminder[]>(queryKeys.upcomingReminders);
+  if (!upcoming?.some((reminder) => reminder.itemId === itemId)) return;
+  mapRows<Reminder>(queryClient, queryKeys.upcomingReminders, (reminder) =>
+    reminder.itemId === itemId ? followItem(reminder, item, user.timeZone) : reminder,
+  );
 }
 
 const create = defineMutation<CreateVariables, Reminder>({

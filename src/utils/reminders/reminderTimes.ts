@@ -1,6 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
-import type { ReminderAudience } from '../../api/schema.gen';
+import type { Item, Reminder, ReminderAudience } from '../../api/schema.gen';
 import { DEFAULT_TIME_OF_DAY } from '../../config/items';
 import {
   addDaysToKey,
@@ -56,6 +56,16 @@ export function followItemDate<T extends ReminderTime>(
   if (reminder.offsetMinutes === null) return reminder;
   const time = getRelativeTime(item, reminder.offsetMinutes, timeZone);
   return { ...reminder, offsetMinutes: null, ...time };
+}
+
+/** Returns `reminder` as `item` leaves it, or undefined when `item` is deleted or completed. */
+export function followItem(
+  reminder: Reminder,
+  item: Item | undefined,
+  timeZone: string,
+): Reminder | undefined {
+  if (!item || item.status === 'completed') return undefined;
+  return { ...followItemDate(reminder, item, timeZone), itemTitle: item.title };
 }
 
 export function formatOffset(offsetMinutes: number, allDay: boolean): string {
