@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
@@ -9,10 +8,9 @@ import { Avatar, HeaderBar, IconButton, Logo, Text, Touchable, Wordmark } from '
 interface HomeHeaderProps {
   /** Replaces the logo and wordmark. */
   title?: string;
-  actions?: ReactNode;
 }
 
-export function HomeHeader({ title, actions }: HomeHeaderProps) {
+export function HomeHeader({ title }: HomeHeaderProps) {
   const navigation = useNavigation();
   const user = useCurrentUser();
 
@@ -35,7 +33,6 @@ export function HomeHeader({ title, actions }: HomeHeaderProps) {
           </>
         )}
       </View>
-      {actions}
       <IconButton
         icon="search-outline"
         label="Search"

@@ -6,7 +6,6 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const labelColors = {
   primary: 'onButton',
-  accent: 'chrome',
   danger: 'chrome',
   secondary: 'text',
 } satisfies Record<string, ColorName>;
@@ -64,7 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.button },
-  accent: { backgroundColor: colors.accent },
   danger: { backgroundColor: colors.danger },
   secondary: { borderWidth: 1, borderColor: colors.outline },
 }));

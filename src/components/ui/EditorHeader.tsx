@@ -9,19 +9,12 @@ import { TextButton } from './TextButton';
 interface EditorHeaderProps {
   title: string;
   onSave: () => void;
-  saveLabel?: string;
   isSaving?: boolean;
   saveDisabled?: boolean;
 }
 
 /** Cancel goes back, so `useUnsavedChangesGuard` covers it. */
-export function EditorHeader({
-  title,
-  onSave,
-  saveLabel = 'Save',
-  isSaving,
-  saveDisabled,
-}: EditorHeaderProps) {
+export function EditorHeader({ title, onSave, isSaving, saveDisabled }: EditorHeaderProps) {
   const navigation = useNavigation();
 
   return (
@@ -45,7 +38,7 @@ export function EditorHeader({
         {title}
       </Text>
       <TextButton
-        label={saveLabel}
+        label="Save"
         size="body"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         loading={isSaving}

@@ -12,24 +12,16 @@ interface HeaderProps extends PropsWithChildren {
   title?: string;
   subtitle?: string;
   subtitleIcon?: IconName;
-  /** Defaults to going back; null hides the button. */
-  onBack?: (() => void) | null;
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, subtitleIcon, onBack, actions, children }: HeaderProps) {
+export function Header({ title, subtitle, subtitleIcon, actions, children }: HeaderProps) {
   const navigation = useNavigation();
 
   return (
     <HeaderBar>
-      {onBack !== null && (
-        <IconButton
-          icon="chevron-back"
-          label="Back"
-          onPress={onBack ?? (() => navigation.goBack())}
-        />
-      )}
-      <View style={[styles.titles, onBack === null && styles.inset]}>
+      <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+      <View style={styles.titles}>
         {!!title && (
           <Text
             role="heading"
@@ -63,7 +55,6 @@ export function Header({ title, subtitle, subtitleIcon, onBack, actions, childre
 
 const styles = StyleSheet.create({
   titles: { flex: 1, paddingHorizontal: spacing.xs },
-  inset: { paddingLeft: spacing.md },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   subtitle: { flexShrink: 1 },
 });
