@@ -99,6 +99,26 @@ test('a contributor leaves a project', async ({ openPhone }) => {
   await expect(page.getByText('No projects yet — create one')).toBeVisible();
 });
 
+test('a deletion that ends after Back leaves the current screen open', async ({ openPhone }) => {
+  const { ana, project } = await createSharedProject();
+  const page = await openPhone(ana);
+  await openProject(page, 'Spring Fair');
+  const heldRoutes = [];
+  await page.route(`**/projects/${project.id}`, (route) =>
+    route.request().method() === 'DELETE' ? heldRoutes.push(route) : route.continue(),
+  );
+  await chooseFromProjectMenu(page, 'Delete project');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Close menu');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Settings');
+
+  await heldRoutes[0].continue();
+
+  await expect(page.getByText('Deleted “Spring Fair”.')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
 test('a deleted project is restored from Settings', async ({ openPhone }) => {
   const { ana } = await createSharedProject();
   const page = await openPhone(ana);

@@ -34,9 +34,13 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
   const headingRef = useScreenReaderFocus(isOpen);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
-  const returnHome = () => navigation.popTo('Home', { screen: 'Projects' });
   const { deleteProject, isDeleting } = useDeleteProject(project, returnHome);
   const isOwner = project.role === 'owner';
+
+  function returnHome() {
+    // A response can arrive after Back, when another screen is on top.
+    if (navigation.isFocused()) navigation.popTo('Home', { screen: 'Projects' });
+  }
 
   function openScreen(route: 'ProjectForm' | (typeof destinations)[number]['route']) {
     onClose();
