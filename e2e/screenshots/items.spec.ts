@@ -89,6 +89,19 @@ test('list states', async ({ openPhone }) => {
   await capture(page, 'deleted');
 });
 
+test('a reminder without a date', async ({ openPhone }) => {
+  const { ana, item } = await createSharedItem({ dueAt: getRelativeDate(3, '17:00') });
+  await ana.api.POST('/items/{id}/reminders', {
+    params: { path: { id: item.id } },
+    body: { audience: 'me', offsetMinutes: 60 },
+  });
+  await ana.updateItem(item, { dueAt: null });
+  const page = await openPhone(ana);
+  await openItemInProject(page);
+  await page.getByText('Off until there is a date').waitFor();
+  await capture(page, 'detail-reminder-off');
+});
+
 test('detail and pickers', async ({ openPhone }) => {
   const { ana } = await createDemo();
   const page = await openPhone(ana);

@@ -6,7 +6,7 @@ import { useMemberLookup } from '../../hooks/items/useMemberLookup';
 import type { Local } from '../../offline/types';
 import { formatDateTime, type ScheduledItem } from '../../utils/dates';
 import { joinNames } from '../../utils/joinNames';
-import { formatOffset, type ReminderDraft } from '../../utils/reminders/reminderTimes';
+import { formatOffset, needsDate, type ReminderDraft } from '../../utils/reminders/reminderTimes';
 import { SyncStateLabel } from '../items/MetadataLabel';
 import { Text } from '../ui';
 
@@ -26,16 +26,17 @@ export function ReminderSummary({
   const { getName } = useMemberLookup(item.projectId);
   const { audience, offsetMinutes, sent } = reminder;
   const assigneeNames = joinNames(item.assigneeIds.map(getName)) || 'the assignees (none yet)';
+  const isOff = needsDate(reminder, item);
   const details = [
-    sent && 'Sent',
+    sent && !isOff && 'Sent',
     offsetMinutes !== null && formatOffset(offsetMinutes, item.allDay),
     `For ${audience === 'me' ? 'you' : assigneeNames}`,
   ];
 
   return (
     <View>
-      <Text color={sent ? 'textSecondary' : 'text'}>
-        {formatDateTime(reminder.fireAt, context)}
+      <Text color={sent || isOff ? 'textSecondary' : 'text'}>
+        {isOff ? 'Off until there is a date' : formatDateTime(reminder.fireAt, context)}
       </Text>
       <Text variant="metadata" color="textSecondary">
         {details.filter(Boolean).join(' · ')}

@@ -1,6 +1,6 @@
 import type { Item } from '../../api/schema.gen';
 import { reminderMutations } from '../../offline/mutations/reminders';
-import type { ReminderDraft } from '../../utils/reminders/reminderTimes';
+import { getRecipientIds, type ReminderDraft } from '../../utils/reminders/reminderTimes';
 import { useAccount } from '../useAccount';
 
 type ReminderItem = Pick<Item, 'id' | 'projectId' | 'title' | 'type' | 'assigneeIds'>;
@@ -16,7 +16,7 @@ export function useReminderMutations() {
         itemId: item.id,
         itemTitle: item.title,
         itemType: item.type,
-        recipientIds: draft.audience === 'me' ? [userId] : item.assigneeIds,
+        recipientIds: getRecipientIds({ ...draft, userId }, item.assigneeIds),
       }),
 
     deleteReminder: (item: ReminderItem, id: string) =>

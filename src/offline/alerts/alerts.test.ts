@@ -14,6 +14,8 @@ const reminder = {
   itemId: item.id,
   projectId: item.projectId,
   itemTitle: item.title,
+  userId: DEFAULT_USER_ID,
+  audience: 'assignees',
   recipientIds: [DEFAULT_USER_ID],
   fireAt: getTime(1),
   offsetMinutes: 60,
@@ -67,6 +69,8 @@ test('a reminder that is added offline is scheduled', async () => {
 test.each([
   ['completed', { status: 'completed' }, []],
   ['rescheduled', { dueAt: getTime(6) }, [getTime(5)]],
+  ['left without a date', { dueAt: null }, []],
+  ['given to someone else', { addAssigneeIds: ['luis'] }, []],
 ])('the schedule follows an item that is %s offline', async (_, patch, expectedTimes) => {
   const { backend, updateItem, getScheduledTimes } = await startDevice();
   backend.setOnline(false);
@@ -80,6 +84,8 @@ test.each([
 test.each([
   ['completed', { status: 'completed' }, []],
   ['rescheduled', { dueAt: getTime(6) }, [getTime(5)]],
+  ['left without a date', { dueAt: null }, []],
+  ['given to someone else', { addAssigneeIds: ['luis'] }, []],
 ])(
   'the schedule follows a saved item that is %s, before any timer',
   async (_, patch, expectedTimes) => {

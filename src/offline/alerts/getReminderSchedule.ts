@@ -1,5 +1,5 @@
 import type { Reminder } from '../../api/schema.gen';
-import { followItem } from '../../utils/reminders/reminderTimes';
+import { followItemChange } from '../../utils/reminders/reminderTimes';
 import type { Account } from '../Account';
 import { reminderMutations } from '../mutations/reminders';
 import { applyPendingMutations } from '../queue/applyPendingMutations';
@@ -11,7 +11,9 @@ const MAX_SCHEDULED_COUNT = 60;
 /** Applies the item's queued changes. Returns undefined when the reminder no longer fires. */
 function followPendingItem(account: Account, reminder: Reminder): Reminder | undefined {
   const pending = account.localItems.getSnapshot().pendingById.get(reminder.itemId);
-  return pending ? followItem(reminder, pending.local, account.user.timeZone) : reminder;
+  if (!pending) return reminder;
+  const change = { before: pending.cached, after: pending.local };
+  return followItemChange(reminder, change, account.user.timeZone);
 }
 
 function toScheduledAlert({ id, projectId, itemId, itemTitle, fireAt }: Reminder): ScheduledAlert {
@@ -28,8 +30,8 @@ function toScheduledAlert({ id, projectId, itemId, itemTitle, fireAt }: Reminder
 export function getReminderSchedule(account: Account, upcoming: Reminder[]): ScheduledAlert[] {
   const { queue, userId } = account;
   return applyPendingMutations<Reminder>(upcoming, queue.entries, reminderMutations, userId)
-    .filter(({ recipientIds }) => recipientIds.includes(userId))
     .flatMap((reminder) => followPendingItem(account, reminder) ?? [])
+    .filter(({ recipientIds }) => recipientIds.includes(userId))
     .map(toScheduledAlert)
     .filter(({ timeMs }) => timeMs > Date.now())
     .sort((a, b) => a.timeMs - b.timeMs)

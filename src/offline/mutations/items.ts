@@ -41,7 +41,7 @@ function commitItem(account: Account, item: Item): void {
   account.queryClient.setQueryData<Project[]>(queryKeys.projects, (projects) =>
     projects?.map((project) => adjustProjectCounts(project, before, after, account.getViewer())),
   );
-  updateUpcomingReminders(account, item.id, after ?? item);
+  updateUpcomingReminders(account, item.id, { before, after: after ?? item });
   account.feed.handleOwnChange(item);
   reportSkippedIds(account, item);
 }
@@ -97,7 +97,7 @@ const remove = defineMutation<ItemTarget & { title: string }, Item, void>({
   apply: () => undefined,
   send: (api, { id }) => api.delete('/items/{id}', { path: { id } }),
   commit: (account, _, { id, projectId }) => {
-    updateUpcomingReminders(account, id);
+    updateUpcomingReminders(account, id, { after: undefined });
     // The response has no version, and someone may have restored the item before a replay.
     return account.syncProject(projectId);
   },

@@ -1,5 +1,9 @@
-import type { Item, Reminder } from '../../api/schema.gen';
-import { followItem, type ReminderDraft } from '../../utils/reminders/reminderTimes';
+import type { Reminder } from '../../api/schema.gen';
+import {
+  followItemChange,
+  type ItemChange,
+  type ReminderDraft,
+} from '../../utils/reminders/reminderTimes';
 import type { Account } from '../Account';
 import { queryKeys } from '../queryKeys';
 import { mapRows, removeRow, upsertRow } from '../queryRows';
@@ -15,15 +19,19 @@ export function getRemindersKey(projectId: string, itemId: string) {
 }
 
 /**
- * Applies a saved `item`, or its deletion, to the upcoming reminders at once. Their refetch waits
+ * Applies a saved change of an item to the upcoming reminders at once. Their refetch waits
  * for a timer, which does not run in the background, where a stale alert would stay scheduled.
  */
-export function updateUpcomingReminders(account: Account, itemId: string, item?: Item): void {
+export function updateUpcomingReminders(
+  account: Account,
+  itemId: string,
+  change: ItemChange,
+): void {
   const { queryClient, user } = account;
   const upcoming = queryClient.getQueryData<Reminder[]>(queryKeys.upcomingReminders);
   if (!upcoming?.some((reminder) => reminder.itemId === itemId)) return;
   mapRows<Reminder>(queryClient, queryKeys.upcomingReminders, (reminder) =>
-    reminder.itemId === itemId ? followItem(reminder, item, user.timeZone) : reminder,
+    reminder.itemId === itemId ? followItemChange(reminder, change, user.timeZone) : reminder,
   );
 }
 

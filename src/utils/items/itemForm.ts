@@ -13,7 +13,12 @@ import { applyChecklistOperation } from '../../offline/items/applyChecklistOpera
 import { joinTypedText } from '../../offline/mutations/joinTypedText';
 import type { PickedFile } from '../../services/itemServices';
 import type { Schedule } from '../dates';
-import { followItemDate, isInFuture, type ReminderDraft } from '../reminders/reminderTimes';
+import {
+  followItemDate,
+  isInFuture,
+  needsDate,
+  type ReminderDraft,
+} from '../reminders/reminderTimes';
 import { createRequiredTextSchema, createTextSchema } from '../validation';
 import { entryTextSchema } from './checklist';
 import {
@@ -47,12 +52,17 @@ const itemFieldsSchema = z.object({
 
 export type ItemFormValues = z.infer<typeof itemFieldsSchema>;
 
-/** Returns the form's reminders at the times that its current date gives them. */
+/** Returns the form's reminders at the times that its date gives them, or fixed when it has none. */
 export function resolveReminders(
   { type, schedule, reminders }: Pick<ItemFormValues, 'type' | 'schedule' | 'reminders'>,
   timeZone: string,
 ): ReminderDraft[] {
-  return reminders.map((reminder) => followItemDate(reminder, { type, ...schedule }, timeZone));
+  const item = { type, ...schedule };
+  return reminders.map((reminder) =>
+    needsDate(reminder, item)
+      ? { ...reminder, offsetMinutes: null }
+      : followItemDate(reminder, item, timeZone),
+  );
 }
 
 export function createItemFormSchema(timeZone: string) {

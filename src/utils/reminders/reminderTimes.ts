@@ -6,6 +6,7 @@ import {
   addDaysToKey,
   createInstant,
   getItemDate,
+  getTimeOfDay,
   getValueDay,
   type DateContext,
   type ScheduledItem,
@@ -32,7 +33,10 @@ export function isInFuture({ fireAt }: ReminderTime, nowMs: number): boolean {
   return Date.parse(fireAt) > nowMs;
 }
 
-/** Returns the time `offsetMinutes` before the item's date, or null when it is undated. */
+/**
+ * Returns the time `offsetMinutes` before the item's date, or null when it is undated. As on the
+ * server, whole days are calendar days, so "1 day before" keeps its local time across DST.
+ */
 export function getRelativeTime(
   item: ScheduledItem,
   offsetMinutes: number,
@@ -40,32 +44,57 @@ export function getRelativeTime(
 ): ReminderTime | null {
   const date = getItemDate(item);
   if (!date) return null;
-  const anchor = item.allDay
-    ? createInstant(getValueDay(date, true, timeZone), DEFAULT_TIME_OF_DAY, timeZone)
-    : date;
-  const fireAt = new Date(Date.parse(anchor) - offsetMinutes * millisecondsInMinute).toISOString();
-  return { fireAt, offsetMinutes };
+  const dayCount = Math.floor(offsetMinutes / minutesInDay);
+  const day = addDaysToKey(getValueDay(date, item.allDay, timeZone), -dayCount);
+  const time = item.allDay ? DEFAULT_TIME_OF_DAY : getTimeOfDay(date, timeZone);
+  const anchor = item.allDay || dayCount > 0 ? createInstant(day, time, timeZone) : date;
+  const remainderMs = (offsetMinutes % minutesInDay) * millisecondsInMinute;
+  return { fireAt: new Date(Date.parse(anchor) - remainderMs).toISOString(), offsetMinutes };
 }
 
-/** Moves a relative reminder to the item's current date; without a date it becomes absolute. */
+/** A relative reminder is silent while its item has no date. */
+export function needsDate({ offsetMinutes }: ReminderTime, item: ScheduledItem): boolean {
+  return offsetMinutes !== null && !getItemDate(item);
+}
+
+/** Moves a relative reminder to the item's date, if it has one. */
 export function followItemDate<T extends ReminderTime>(
   reminder: T,
   item: ScheduledItem,
   timeZone: string,
 ): T {
   if (reminder.offsetMinutes === null) return reminder;
-  const time = getRelativeTime(item, reminder.offsetMinutes, timeZone);
-  return { ...reminder, offsetMinutes: null, ...time };
+  return { ...reminder, ...getRelativeTime(item, reminder.offsetMinutes, timeZone) };
 }
 
-/** Returns `reminder` as `item` leaves it, or undefined when `item` is deleted or completed. */
-export function followItem(
+/** A reminder for the assignees goes to its author, `userId`, while there are none. */
+export function getRecipientIds(
+  { audience, userId }: Pick<Reminder, 'audience' | 'userId'>,
+  assigneeIds: string[],
+): string[] {
+  return audience === 'assignees' && assigneeIds.length > 0 ? assigneeIds : [userId];
+}
+
+/** An item's state before and after a change. Undefined is an unknown or a deleted item. */
+export interface ItemChange {
+  before?: Item;
+  after?: Item;
+}
+
+/** Returns `reminder` as a change of its item leaves it, or undefined when it no longer fires. */
+export function followItemChange(
   reminder: Reminder,
-  item: Item | undefined,
+  { before, after }: ItemChange,
   timeZone: string,
 ): Reminder | undefined {
-  if (!item || item.status === 'completed') return undefined;
-  return { ...followItemDate(reminder, item, timeZone), itemTitle: item.title };
+  if (!after || after.status === 'completed' || needsDate(reminder, after)) return undefined;
+  // The stored time is kept where possible, since it is in its author's zone and not `timeZone`.
+  const isSameDate = before?.allDay === after.allDay && getItemDate(before) === getItemDate(after);
+  return {
+    ...(isSameDate ? reminder : followItemDate(reminder, after, timeZone)),
+    itemTitle: after.title,
+    recipientIds: getRecipientIds(reminder, after.assigneeIds),
+  };
 }
 
 export function formatOffset(offsetMinutes: number, allDay: boolean): string {
