@@ -152,6 +152,7 @@ func (g graphAPI) encodeEvent(request *http.Request, event Event) object {
 		"originalStartTimeZone": "Pacific Standard Time",
 		"isAllDay":              event.AllDay,
 		"isCancelled":           event.IsCancelled,
+		"isOrganizer":           !event.IsInvitation,
 		"sensitivity":           "normal",
 		"lastModifiedDateTime":  event.UpdatedAt.Add(700*time.Nanosecond).UTC().Format(graphTimeLayout) + "Z",
 	}

@@ -103,7 +103,7 @@ func TestReplayedOldVersionDoesNotRevertItem(t *testing.T) {
 
 func TestRejectedEditStaysWithExplanation(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		imported, _ := c.importEvent(t, func(event *fakecalendar.Event) { event.IsInvitation = true })
+		imported, _ := c.importEvent(t, setInvitation)
 
 		c.user.UpdateItem(t, imported, JSON{"title": "Council visit"})
 		c.advanceClock(t, maxRetryDelay)
@@ -115,7 +115,7 @@ func TestRejectedEditStaysWithExplanation(t *testing.T) {
 
 func TestRejectedEditIsNotRetried(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		imported, _ := c.importEvent(t, func(event *fakecalendar.Event) { event.IsInvitation = true })
+		imported, _ := c.importEvent(t, setInvitation)
 		c.user.UpdateItem(t, imported, JSON{"title": "Council visit"})
 		c.server.RunSyncs(t)
 		writeCount := c.countProviderWrites()

@@ -3,6 +3,7 @@ package integrations_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -21,7 +22,7 @@ func newLateInvitation(t *testing.T, attendee *connection) lateInvitation {
 	organizer := attendee.connectContributor(t)
 	organizer.importEvent(t, setSharedUID)
 	copied := attendee.getOnlyEvent(t)
-	invitation := attendee.fake.AddEvent(attendee.buildEvent(setSharedUID, setAttendee, setBody("Invitation from Luis")))
+	invitation := attendee.fake.AddEvent(attendee.buildEvent(setSharedUID, setInvitation, setAttendee, setBody("Invitation from Luis")))
 	return lateInvitation{organizer, attendee, copied, invitation}
 }
 
@@ -57,6 +58,39 @@ func TestLateInvitationIsLinkedWithoutChangingItem(t *testing.T) {
 		m.attendee.advanceClock(t, maxRetryDelay)
 
 		assert.Equal(t, expected, m.attendee.getOnlyItem(t))
+	})
+}
+
+// inviteAfterRefusedEdit imports another attendee's invitation, retitles its item, which only
+// Tercet's copy accepts, and then invites the calendar of c. It returns that copy.
+func (c *connection) inviteAfterRefusedEdit(t *testing.T, title string) fakecalendar.Event {
+	imported, _ := c.connectContributor(t).importEvent(t, setSharedUID, setInvitation, setAttendee)
+	c.user.UpdateItem(t, imported, JSON{"title": title})
+	c.server.RunSyncs(t)
+	copied := c.getOnlyEvent(t)
+	c.server.Clock.Advance(time.Second)
+	c.fake.AddEvent(c.buildEvent(setSharedUID, setInvitation, setAttendee))
+	return copied
+}
+
+func TestRefusedEditSurvivesLateInvitation(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		c.inviteAfterRefusedEdit(t, "Council visit")
+
+		c.sync(t)
+
+		assert.Equal(t, "Council visit", c.getOnlyItem(t).Title)
+	})
+}
+
+func TestRefusedEditSurvivesRemovingOurCopyBesideInvitation(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		copied := c.inviteAfterRefusedEdit(t, "Council visit")
+		c.fake.DeleteEvent(copied.ID)
+
+		c.sync(t)
+
+		assert.Equal(t, "Council visit", c.getOnlyItem(t).Title)
 	})
 }
 

@@ -17,6 +17,10 @@ func setAttendee(event *fakecalendar.Event) {
 	event.Attendees = []string{"marta@example.com"}
 }
 
+func setInvitation(event *fakecalendar.Event) {
+	event.IsInvitation = true
+}
+
 func connectTwoAttendees(t *testing.T) (owner, contributor *connection) {
 	owner = newConnection(t, google)
 	owner.makeTransparent(t)

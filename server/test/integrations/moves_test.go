@@ -50,7 +50,7 @@ func TestEventMovedBackIsLinkedAgain(t *testing.T) {
 
 func TestGoogleAttendeeCopyInAnotherCalendarDoesNotCountAsMove(t *testing.T) {
 	c := newConnection(t, google)
-	_, event := c.importEvent(t, func(event *fakecalendar.Event) { event.IsInvitation = true })
+	_, event := c.importEvent(t, setInvitation)
 	c.fake.MoveEvent(event, account)
 
 	c.sync(t)
@@ -58,35 +58,94 @@ func TestGoogleAttendeeCopyInAnotherCalendarDoesNotCountAsMove(t *testing.T) {
 	assert.Empty(t, c.listItems(t))
 }
 
+// forEachCalendarPair connects two calendars of one account to a project whose items sync with both.
+func forEachCalendarPair(t *testing.T, test func(t *testing.T, source, destination *connection)) {
+	forEachProvider(t, func(t *testing.T, source *connection) {
+		destination := connectCalendar(t, addInstaller(t, source.user, source.project), source.project, source.kind, account)
+		source.makeTransparent(t)
+		test(t, source, destination)
+	})
+}
+
+// moveOnlyEvent applies edit to the calendar's only event and moves it, without syncing.
+func (c *connection) moveOnlyEvent(t *testing.T, destination *connection, edit func(*fakecalendar.Event)) {
+	c.server.Clock.Advance(time.Second)
+	c.fake.EditEvent(c.getOnlyEvent(t).ID, edit)
+	c.fake.MoveEvent(c.getOnlyEvent(t), destination.calendarID)
+}
+
 func TestEventMovedToAnotherConnectedCalendarStaysOneItem(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		other := connectCalendar(t, addInstaller(t, c.user, c.project), c.project, c.kind, account)
-		c.makeTransparent(t)
-		_, event := c.importEvent(t)
-		c.fake.MoveEvent(event, other.calendarID)
+	forEachCalendarPair(t, func(t *testing.T, source, destination *connection) {
+		_, event := source.importEvent(t)
+		source.fake.MoveEvent(event, destination.calendarID)
 
-		c.sync(t)
-		other.sync(t)
+		source.sync(t)
+		destination.sync(t)
 
-		assert.Len(t, c.listItems(t), 1)
+		assert.Len(t, source.listItems(t), 1)
 	})
 }
 
 func TestEditSavedWithMoveToAnotherConnectedCalendarReachesItem(t *testing.T) {
-	forEachProvider(t, func(t *testing.T, c *connection) {
-		other := connectCalendar(t, addInstaller(t, c.user, c.project), c.project, c.kind, account)
-		c.makeTransparent(t)
-		_, event := c.importEvent(t)
-		c.server.Clock.Advance(time.Second)
-		c.fake.EditEvent(event.ID, setTitle("Council visit"))
-		c.fake.EditEvent(event.ID, setBody("Bring the plans"))
-		c.fake.MoveEvent(c.getOnlyEvent(t), other.calendarID)
+	forEachCalendarPair(t, func(t *testing.T, source, destination *connection) {
+		source.importEvent(t)
+		source.moveOnlyEvent(t, destination, setTitle("Council visit"))
 
-		c.sync(t)
-		other.sync(t)
+		source.sync(t)
+		destination.sync(t)
 
-		actual := c.getOnlyItem(t)
+		assert.Equal(t, "Council visit", source.getOnlyItem(t).Title)
+	})
+}
+
+func TestDescriptionSavedWithMoveOfMeetingReachesItem(t *testing.T) {
+	forEachCalendarPair(t, func(t *testing.T, source, destination *connection) {
+		source.importEvent(t, setAttendee)
+		source.moveOnlyEvent(t, destination, setBody("Bring the plans"))
+
+		source.sync(t)
+		destination.sync(t)
+
+		assert.Equal(t, "Bring the plans", source.getOnlyItem(t).Body)
+	})
+}
+
+func TestUnsentItemEditReachesMovedEvent(t *testing.T) {
+	forEachCalendarPair(t, func(t *testing.T, source, destination *connection) {
+		imported, event := source.importEvent(t)
+		source.fake.MoveEvent(event, destination.calendarID)
+		source.user.UpdateItem(t, imported, JSON{"title": "Council visit"})
+
+		source.server.RunSyncs(t)
+
+		assert.Equal(t, "Council visit", destination.getOnlyEvent(t).Title)
+	})
+}
+
+func TestEditSavedWithMoveCombinesWithLaterItemEdit(t *testing.T) {
+	forEachCalendarPair(t, func(t *testing.T, source, destination *connection) {
+		imported, _ := source.importEvent(t)
+		source.moveOnlyEvent(t, destination, setBody("Bring the plans"))
+		source.server.Clock.Advance(time.Second)
+		source.user.UpdateItem(t, imported, JSON{"title": "Council visit"})
+
+		source.server.RunSyncs(t)
+
+		actual := source.getOnlyItem(t)
 		assert.Equal(t, "Council visit", actual.Title)
 		assert.Equal(t, "Bring the plans", actual.Body)
+	})
+}
+
+func TestItemEditMadeWhileEventWasUnlinkedReachesMovedEvent(t *testing.T) {
+	forEachCalendarPair(t, func(t *testing.T, source, destination *connection) {
+		imported, moved := source.importAndMoveEvent(t)
+		source.user.UpdateItem(t, imported, JSON{"title": "Council visit"})
+		source.server.RunSyncs(t)
+		source.fake.MoveEvent(moved, destination.calendarID)
+
+		destination.sync(t)
+
+		assert.Equal(t, "Council visit", destination.getOnlyEvent(t).Title)
 	})
 }

@@ -55,6 +55,8 @@ type Event struct {
 	UpdatedAt   time.Time `json:"updatedAt"`
 	// HasAttendees means that deleting the event can send cancellations.
 	HasAttendees bool `json:"hasAttendees"`
+	// IsOrganizer is false for an invitation, whose organizer is another calendar.
+	IsOrganizer bool `json:"isOrganizer"`
 	// IsExcluded marks a private event, an entry that is not a meeting, such as a working location,
 	// and an event that has moved to another calendar of the account.
 	IsExcluded bool `json:"isExcluded"`

@@ -45,9 +45,12 @@ func (r *syncRun) checkLink(ctx context.Context, checked *link) error {
 	event, err := r.calendar.GetEvent(ctx, checked.EventID)
 	if errors.Is(err, calendar.ErrEventNotFound) && checked.hasUnlinkedInvitation() && !checked.IsDeleting {
 		// Only a duplicate is gone. Deleting the item would cancel the organizer's meeting.
-		checked.EventID = checked.InvitationID
 		checked.unlink(stateDetached)
-		return r.checkLink(ctx, checked)
+		event, err = r.calendar.GetEvent(ctx, checked.InvitationID)
+		if errors.Is(err, calendar.ErrEventNotFound) {
+			// A pull links the invitation if it is restored.
+			checked.EventID = checked.InvitationID
+		}
 	}
 	if errors.Is(err, calendar.ErrEventNotFound) {
 		return r.session.Write(ctx, func(write *access.Write) error { return r.applyDeletion(write, checked) })
@@ -86,6 +89,11 @@ func (r *syncRun) applyEvent(write *access.Write, eventLink *link, event calenda
 		return updateLink(write.Tx.DB, eventLink)
 	}
 
+	if isLive && eventLink.hasUnlinkedInvitation() && event.ID == eventLink.InvitationID {
+		if err := resetDigests(write.Tx.DB, eventLink, target, event); err != nil {
+			return err
+		}
+	}
 	eventLink.recordEvent(event)
 	eventLink.ItemVersion, eventLink.UnmergedEvent = 0, &event
 	if !isLive {

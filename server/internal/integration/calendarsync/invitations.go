@@ -5,6 +5,8 @@ import (
 	"errors"
 	"fmt"
 
+	"gorm.io/gorm"
+
 	"tercet/server/internal/access"
 	"tercet/server/internal/database"
 	"tercet/server/internal/integration"
@@ -14,7 +16,8 @@ import (
 )
 
 // replaceCopiesWithInvitations removes the duplicate that an invitation makes when it reaches the
-// calendar after Tercet has copied the same meeting there.
+// calendar after Tercet has copied the same meeting there. An event that is moved here from another
+// connected calendar makes the same duplicate.
 func (r *syncRun) replaceCopiesWithInvitations(ctx context.Context) error {
 	var links []*link
 	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
@@ -68,20 +71,27 @@ func (r *syncRun) replaceCopyWithInvitation(ctx context.Context, copyLink *link)
 	case err != nil:
 		return fmt.Errorf("delete duplicate event of item %s: %w", copyLink.ItemID, err)
 	}
-	return r.linkInvitation(ctx, copyLink, source, normalizeEvent(invitation))
+	return r.session.Write(ctx, func(write *access.Write) error { return r.applyEvent(write, copyLink, normalizeEvent(invitation)) })
 }
 
-// linkInvitation points the link of a deleted copy at the invitation. The invitation may also be an
-// event that was moved here and edited in one save, so a newer one's differences from the copy are
-// merged.
-func (r *syncRun) linkInvitation(ctx context.Context, copyLink *link, source *item.Item, invitation calendar.Event) error {
-	invitationDigest := computeDigest(invitation.Fields)
-	copyLink.ItemDigest, copyLink.SentDigest = computeDigest(getItemFields(source)), digest{}
-	if !invitation.UpdatedAt.After(source.ContentUpdatedAt) {
-		copyLink.EventDigest = invitationDigest
-	} else if invitation.HasAttendees {
-		// Providers add their own text to the body of an invitation.
-		copyLink.EventDigest[bodyField] = invitationDigest[bodyField]
+// resetDigests sets the last synced version of a link whose copy is being replaced by event.
+func resetDigests(db *gorm.DB, copyLink *link, target *item.Item, event calendar.Event) error {
+	if !event.IsOrganizer {
+		// The organizer's provider updates an invitation, so no difference from the item is an edit.
+		copyLink.ItemDigest, copyLink.EventDigest, copyLink.SentDigest = computeDigest(getItemFields(target)), computeDigest(event.Fields), digest{}
+		return nil
 	}
-	return r.session.Write(ctx, func(write *access.Write) error { return r.applyEvent(write, copyLink, invitation) })
+
+	// The event has moved here, and may lack edits that the copy received. The link of the calendar
+	// that it left, which is detached once that calendar has synced, has its last synced version.
+	var previous link
+	err := db.Where("item_id = ? AND meeting_key = ?", copyLink.ItemID, event.MeetingKey).Order("state = 'detached' DESC").Take(&previous).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("find previous link of item %s: %w", copyLink.ItemID, err)
+	}
+	copyLink.ItemDigest, copyLink.EventDigest, copyLink.SentDigest = previous.ItemDigest, previous.EventDigest, previous.SentDigest
+	return nil
 }

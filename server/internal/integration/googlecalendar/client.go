@@ -92,7 +92,7 @@ func (c *calendarClient) findMovedEvent(ctx context.Context, eventID string) (ca
 		case errors.Is(err, calendar.ErrEventNotFound), errors.Is(err, provider.ErrRejected), errors.Is(err, provider.ErrTargetForbidden):
 		case err != nil:
 			return calendar.Event{}, err
-		case resource.Status != "cancelled" && resource.Organizer != nil && resource.Organizer.Self:
+		case resource.Status != "cancelled" && isOrganizer(resource):
 			return decodeEvent(resource)
 		}
 	}

@@ -49,6 +49,7 @@ func decodeEvent(resource *calendarapi.Event) (calendar.Event, error) {
 		MeetingKey:   calendar.NewMeetingKey(resource.ICalUID, originalStart),
 		UpdatedAt:    updatedAt,
 		HasAttendees: len(resource.Attendees) > 0,
+		IsOrganizer:  isOrganizer(resource),
 		IsExcluded: resource.Visibility == "private" || resource.Visibility == "confidential" ||
 			(resource.EventType != "" && resource.EventType != "default"),
 	}
@@ -56,6 +57,11 @@ func decodeEvent(resource *calendarapi.Event) (calendar.Event, error) {
 		event.CreationKey = creationKey
 	}
 	return event, nil
+}
+
+// isOrganizer reports whether the calendar that resource was read from organizes it.
+func isOrganizer(resource *calendarapi.Event) bool {
+	return resource.Organizer != nil && resource.Organizer.Self
 }
 
 func decodeTime(value *calendarapi.EventDateTime) (time.Time, error) {

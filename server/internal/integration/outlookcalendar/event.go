@@ -42,6 +42,7 @@ type eventResource struct {
 	OriginalStart  time.Time        `json:"originalStart"`
 	IsAllDay       bool             `json:"isAllDay"`
 	IsCancelled    bool             `json:"isCancelled"`
+	IsOrganizer    bool             `json:"isOrganizer"`
 	Sensitivity    string           `json:"sensitivity"`
 	LastModified   time.Time        `json:"lastModifiedDateTime"`
 	Attendees      []struct{}       `json:"attendees"`
@@ -94,6 +95,7 @@ func decodeEvent(resource eventResource) (calendar.Event, error) {
 		MeetingKey:   calendar.NewMeetingKey(cmp.Or(resource.UID, resource.ICalUID), originalStart),
 		UpdatedAt:    resource.LastModified.Truncate(time.Microsecond),
 		HasAttendees: len(resource.Attendees) > 0,
+		IsOrganizer:  resource.IsOrganizer,
 		IsExcluded:   resource.Sensitivity != "" && resource.Sensitivity != "normal",
 	}
 	if creationKey, err := uuid.Parse(resource.TransactionID); err == nil {
