@@ -1,8 +1,28 @@
-import { casual, GB, type Chrono, type ParsedResult, type ParsingResult } from 'chrono-node/en';
-import { tzOffset } from '@date-fns/tz';
+import type { ParsedResult } from 'chrono-node/en';
+import { millisecondsInHour } from 'date-fns/constants';
 
-import { getDayKey, getTimeOfDay, type DateContext, type DayKey, type TimeOfDay } from '../dates';
+import {
+  addDaysToKey,
+  addMonthsToKey,
+  getDayKey,
+  getTimeOfDay,
+  type DateContext,
+  type DayKey,
+  type TimeOfDay,
+} from '../dates';
 import type { TextRange } from '../search/searchText';
+import { AMBIGUOUS_HOUR_TAG, parseDates, TIME_RANGE_END_TAG } from './chronoParser';
+import { LEADING_PREPOSITION } from './dateFilters';
+import {
+  DEFAULT_TIMES,
+  findAttachedDayParts,
+  findTitleDayPart,
+  LAST_NIGHT_HOUR,
+  replaceDayParts,
+  resolveHour,
+  type DayPart,
+  type DayPartRange,
+} from './dayParts';
 
 type Components = ParsedResult['start'];
 
@@ -17,101 +37,120 @@ export interface DatePhrase extends TextRange {
   to: PartialDateTime | null;
 }
 
-const TIMES_BY_TAG: Record<string, TimeOfDay> = {
-  'casualReference/morning': '09:00',
-  'casualReference/afternoon': '15:00',
-  'casualReference/evening': '19:00',
-  'casualReference/tonight': '20:00',
-};
-const LEADING_PREPOSITION = /\b(?:due (?:by |on |at )?|by |on |at |from |until )$/i;
-const LAST_ASSUMED_PM_HOUR = 6;
+/** Returns the stated hours of the start and the end as 0–23. */
+function resolveHours({ start, end }: ParsedResult, dayPart: DayPart | undefined) {
+  const getHour = (components?: Components | null) =>
+    components?.isCertain('hour') ? components.get('hour') : null;
+  const parsedHour = getHour(start);
+  const endHour = getHour(end);
+  if (parsedHour === null || !start.tags().has(AMBIGUOUS_HOUR_TAG)) {
+    return { startHour: parsedHour, endHour };
+  }
 
-/** Rejects matches that are ordinary words in a title, such as "Buy sun cream" or "Movie night". */
-function isIntendedAsDate(result: ParsingResult, text: string): boolean {
-  const phrase = result.text.trim().toLowerCase();
-  const before = text.slice(0, result.index);
-  const after = text.slice(result.index + result.text.length);
-  const hasDateContext = LEADING_PREPOSITION.test(before) || /^\s+(at\s+)?\d/i.test(after);
-
-  if (/^['’]s\b/i.test(after) || /^(now|weekend|weekday)$/.test(phrase)) return false;
-  if (/^(sun|sat|wed)$/.test(phrase)) return hasDateContext;
-  if (/^\d+\/\d+$/.test(phrase)) return hasDateContext || after.trim() === '';
-  if (/^(morning|afternoon|evening|night)$/.test(phrase)) return /(day|tomorrow)\s*$/i.test(before);
-  if (result.tags().has('parser/ENMonthNameParser')) return false;
-  if (result.tags().has('result/relativeDate')) return /\b(in|next|after|from)\b/.test(phrase);
-  return true;
+  const startHour = resolveHour(parsedHour, dayPart);
+  if (endHour === null || endHour > 12 || !end?.tags().has(TIME_RANGE_END_TAG)) {
+    return { startHour, endHour };
+  }
+  // "9 to 5" ends when a 12-hour clock next shows 5.
+  const hourCount = (endHour - startHour + 24) % 12;
+  const isFullCycle = hourCount === 0 && end.get('minute') === start.get('minute');
+  return { startHour, endHour: (startHour + (isFullCycle ? 12 : hourCount)) % 24 };
 }
 
-/** "At 3" means 15:00; "03:00" and "3am" do not. */
-function assumeAfternoon(result: ParsingResult): ParsingResult {
-  const { start, end } = result;
-  const hour = start.get('hour') ?? 0;
-  const isAmbiguous =
-    start.isCertain('hour') && !start.isCertain('meridiem') && !/\b0\d|am\b/i.test(result.text);
-  if (!isAmbiguous || hour < 1 || hour > LAST_ASSUMED_PM_HOUR) return result;
-
-  start.assign('hour', hour + 12);
-  const endHour = end?.get('hour') ?? 12;
-  if (endHour < 12) end?.assign('hour', endHour + 12);
-  return result;
-}
-
-function createParser(base: Chrono): Chrono {
-  const parser = base.clone();
-  // It runs first, before chrono merges neighbouring matches and moves past ones forward.
-  parser.refiners.unshift({
-    refine: ({ text }, results) =>
-      results.filter((result) => isIntendedAsDate(result, text)).map(assumeAfternoon),
-  });
-  return parser;
-}
-
-const monthFirstParser = createParser(casual);
-const dayFirstParser = createParser(GB);
-
-function readComponents(components: Components): PartialDateTime {
-  const formatField = (name: Parameters<Components['get']>[0]) =>
-    String(components.get(name)).padStart(2, '0');
-  const hasDay = (['day', 'weekday', 'month', 'year'] as const).some((name) =>
-    components.isCertain(name),
-  );
-  const namedTime = [...components.tags()].map((tag) => TIMES_BY_TAG[tag]).find(Boolean);
+function readWallClock(components: Components, hour: number | null): PartialDateTime {
+  const padNumber = (value: number | null) => String(value).padStart(2, '0');
+  const fields = (['year', 'month', 'day'] as const).map((name) => padNumber(components.get(name)));
+  const hasDay =
+    !components.tags().has(TIME_RANGE_END_TAG) &&
+    (['day', 'weekday', 'month', 'year'] as const).some((name) => components.isCertain(name));
   return {
-    day: hasDay ? `${formatField('year')}-${formatField('month')}-${formatField('day')}` : null,
-    time: components.isCertain('hour')
-      ? `${formatField('hour')}:${formatField('minute')}`
-      : (namedTime ?? null),
+    day: hasDay ? fields.join('-') : null,
+    time: hour === null ? null : `${padNumber(hour)}:${padNumber(components.get('minute'))}`,
   };
 }
 
-function readInstant(components: Components, timeZone: string): PartialDateTime {
-  const instant = components.date().getTime();
-  return { day: getDayKey(instant, timeZone), time: getTimeOfDay(instant, timeZone) };
+function readInstant(components: Components, hour: number | null, timeZone: string) {
+  const shiftHours = hour === null ? 0 : hour - (components.get('hour') ?? 0);
+  const instant = components.date().getTime() + shiftHours * millisecondsInHour;
+  const isRangeEnd = components.tags().has(TIME_RANGE_END_TAG);
+  return {
+    day: isRangeEnd ? null : getDayKey(instant, timeZone),
+    time: getTimeOfDay(instant, timeZone),
+  };
 }
 
-function createPhrase(result: ParsedResult, text: string, timeZone: string): DatePhrase {
-  const hasOffset = result.start.isCertain('timezoneOffset');
-  const isRelative = result.tags().has('result/relativeDate');
-  // chrono reads words such as "get" and "cat" as zone abbreviations; only capitals count.
-  const falseZone = hasOffset && !isRelative ? /\s+[A-Z]?[a-z]+$/.exec(result.text) : null;
-  const readDateTime = (components: Components) =>
-    hasOffset && !falseZone ? readInstant(components, timeZone) : readComponents(components);
+/** chrono reads "get" in "9am get milk" and "PT" in "friday PT session" as zone abbreviations. */
+function findFalseZoneIndex(result: ParsedResult): number | undefined {
+  if (!result.start.isCertain('timezoneOffset') || result.tags().has('result/relativeDate')) {
+    return undefined;
+  }
+  return (result.start.isCertain('hour') ? /\s+[A-Z]?[a-z]+$/ : /\s+\w+$/).exec(result.text)?.index;
+}
 
-  const preposition = LEADING_PREPOSITION.exec(text.slice(0, result.index));
+/** Whether chrono moved a day that means today a year or a week ahead, as it does after noon. */
+function isPostponedToday(
+  { start, text }: ParsedResult,
+  { day, time }: PartialDateTime,
+  today: DayKey,
+  currentTime: TimeOfDay,
+): boolean {
+  if (start.isCertain('day')) return !start.isCertain('year') && day === addMonthsToKey(today, 12);
+  const isStillAhead = time !== null && time > currentTime;
+  return day === addDaysToKey(today, 7) && isStillAhead && !/next/i.test(text);
+}
+
+/** Returns each end's part of the day, as in "friday evening to sunday afternoon". */
+function assignDayParts(result: ParsedResult, parts: DayPartRange[]) {
+  const hasEndDay = result.end && !result.end.tags().has(TIME_RANGE_END_TAG);
+  const separator = hasEndDay ? / (to|until|till|through|-|–) /i.exec(result.text) : null;
+  const separatorIndex = separator ? result.index + separator.index : Infinity;
   return {
-    start: preposition?.index ?? result.index,
-    end: result.index + (falseZone?.index ?? result.text.length),
-    from: readDateTime(result.start),
-    to: result.end ? readDateTime(result.end) : null,
+    startPart: parts.find(({ start }) => start < separatorIndex)?.dayPart,
+    endPart: parts.find(({ start }) => start > separatorIndex)?.dayPart,
   };
+}
+
+function readDateTimes(result: ParsedResult, dayPart: DayPart | undefined, timeZone: string) {
+  const hasZone = result.start.isCertain('timezoneOffset') && !findFalseZoneIndex(result);
+  const readDateTime = (components: Components, hour: number | null): PartialDateTime =>
+    hasZone ? readInstant(components, hour, timeZone) : readWallClock(components, hour);
+  const { startHour, endHour } = resolveHours(result, dayPart);
+  return {
+    from: readDateTime(result.start, startHour),
+    to: result.end ? readDateTime(result.end, endHour) : null,
+    isAfterMidnight: !hasZone && startHour !== null && startHour <= LAST_NIGHT_HOUR,
+  };
+}
+
+function createPhrase(
+  result: ParsedResult,
+  text: string,
+  nowMs: number,
+  { timeZone, today }: DateContext,
+): DatePhrase {
+  const textBefore = text.slice(0, result.index);
+  const resultEnd = result.index + (findFalseZoneIndex(result) ?? result.text.length);
+  const parts = findAttachedDayParts(text, { start: result.index, end: resultEnd });
+  const start = LEADING_PREPOSITION.exec(textBefore)?.index ?? result.index;
+  const end = Math.max(resultEnd, ...parts.map((part) => part.end));
+
+  const { startPart, endPart } = assignDayParts(result, parts);
+  const titlePart = findTitleDayPart(textBefore, result.start.get('hour') ?? 0);
+  const { from, to, isAfterMidnight } = readDateTimes(result, startPart ?? titlePart, timeZone);
+
+  // The number in "tonight 7-9" may be a time that chrono did not read.
+  if (startPart && !/^ \d/.test(text.slice(end))) from.time ??= DEFAULT_TIMES[startPart];
+  if (to && endPart) to.time ??= DEFAULT_TIMES[endPart];
+  if (!to?.day && isPostponedToday(result, from, today, getTimeOfDay(nowMs, timeZone))) {
+    from.day = today;
+  }
+  if (from.day && startPart === 'night' && isAfterMidnight) from.day = addDaysToKey(from.day, 1);
+  return { start, end, from, to };
 }
 
 /** Returns the English date and time phrases of `text`, in order, read in the user's saved zone. */
 export function findDatePhrases(text: string, nowMs: number, context: DateContext): DatePhrase[] {
-  const instant = new Date(nowMs);
-  const reference = { instant, timezone: tzOffset(context.timeZone, instant) };
-  const parser = context.isMonthFirst ? monthFirstParser : dayFirstParser;
-  return parser
-    .parse(text, reference, { forwardDate: true })
-    .map((result) => createPhrase(result, text, context.timeZone));
+  return parseDates(replaceDayParts(text), nowMs, context).map((result) =>
+    createPhrase(result, text, nowMs, context),
+  );
 }

@@ -62,6 +62,23 @@ test.each([
   'Mail luis@example.com',
   'Read https://example.com/2027/05/14/today',
   'Fix bug #12 for @nobody',
+  'Birthday night out',
+  'Look at 3 flats',
+  'Work on the monday report',
+  'Meet on the 3rd floor',
+  'Sit on sun lounger',
+  'Study for SAT 2',
+  'Black Friday deals',
+  'Fix monday.com sync',
+  'Read part 1/2',
+  'Offer support 24/7',
+  'Put in a second shelf',
+  'Prepare next quarter plan',
+  'Review notes from yesterday',
+  'Review notes from last friday',
+  'Call 2 days before friday',
+  'Club every 2nd tuesday at 7pm',
+  'Club first monday of every month',
 ])('"%s" keeps its words', (text) => {
   expect(parseLine(text)).toMatchObject({ title: text, phrases: [], dueAt: null });
 });
@@ -83,8 +100,56 @@ test.each([
   ['Call in 2 hours', 'Call', '2027-03-10T12:00:00.000Z', false],
   ['Call 3pm EST', 'Call', '2027-03-10T20:00:00.000Z', false],
   ['9am get milk', 'get milk', '2027-03-11T08:00:00.000Z', false],
+  ['Lunch 12 noon', 'Lunch', '2027-03-10T11:00:00.000Z', false],
+  ['Call at 3:05', 'Call', '2027-03-10T14:05:00.000Z', false],
+  ['Report March 15 at 3pm', 'Report', '2027-03-15T14:00:00.000Z', false],
+  ['Pay rent on the 1st', 'Pay rent', '2027-04-01T00:00:00.000Z', true],
+  ['Call friday 19th at 3pm', 'Call', '2027-03-19T14:00:00.000Z', false],
+  ['Book room 12 tomorrow', 'Book room 12', '2027-03-11T00:00:00.000Z', true],
+  ['Pay $5.30 tomorrow', 'Pay $5.30', '2027-03-11T00:00:00.000Z', true],
+  ['Friday CT scan', 'CT scan', '2027-03-12T00:00:00.000Z', true],
 ])('"%s" becomes "%s" due %s', (text, title, dueAt, allDay) => {
   expect(parseLine(text)).toMatchObject({ title, dueAt, allDay });
+});
+
+describe('parts of the day', () => {
+  test.each([
+    ['Gym tomorrow morning at 6', 'Gym', '2027-03-11T06:00:00.000Z'],
+    ['Gym at 6 tomorrow morning', 'Gym', '2027-03-11T06:00:00.000Z'],
+    ['Gym 6 in the morning', 'Gym', '2027-03-11T06:00:00.000Z'],
+    ['Dinner at 8 in the evening', 'Dinner', '2027-03-10T20:00:00.000Z'],
+    ['Call 14 May in the evening at 7', 'Call', '2027-05-14T19:00:00.000Z'],
+    ['Call this afternoon at 4', 'Call', '2027-03-10T16:00:00.000Z'],
+    ['Call at 9 friday night', 'Call', '2027-03-12T21:00:00.000Z'],
+    ['Call tonight at 8', 'Call', '2027-03-10T20:00:00.000Z'],
+    ['Gym tomorrow morning at 6pm', 'Gym', '2027-03-11T18:00:00.000Z'],
+  ])('"%s" becomes "%s" due %s', (text, title, dueAt) => {
+    expect(parseLine(text, { timeZone: 'UTC' })).toMatchObject({ title, dueAt });
+  });
+
+  test.each([
+    ['Deploy tonight at 1', '2027-03-11T01:00:00.000Z'],
+    ['Deploy tonight at midnight', '2027-03-11T00:00:00.000Z'],
+    ['Deploy friday at 12 midnight', '2027-03-13T00:00:00.000Z'],
+  ])('"%s" falls on the following day', (text, expected) => {
+    expect(parseLine(text, { timeZone: 'UTC' }).dueAt).toBe(expected);
+  });
+
+  test.each([
+    ['Movie night at 8', 'Movie night', '2027-03-10T20:00:00.000Z'],
+    ['Morning run at 6', 'Morning run', '2027-03-11T06:00:00.000Z'],
+    ['Dinner with Sam at 7', 'Dinner with Sam', '2027-03-10T19:00:00.000Z'],
+    ['Morning report review at 3', 'Morning report review', '2027-03-10T15:00:00.000Z'],
+  ])('"%s" keeps the title "%s" and is due %s', (text, title, dueAt) => {
+    expect(parseLine(text, { timeZone: 'UTC' })).toMatchObject({ title, dueAt });
+  });
+});
+
+test.each([
+  ['Report 10 March', '2027-03-10T00:00:00.000Z'],
+  ['Call wednesday evening', '2027-03-10T18:00:00.000Z'],
+])('"%s" still means today in the afternoon', (text, expected) => {
+  expect(parseLine(text, { now: '2027-03-10T15:00:00Z' }).dueAt).toBe(expected);
 });
 
 test('a numeric date follows the order of the locale', () => {
@@ -156,6 +221,9 @@ describe('repeat phrases', () => {
       { frequency: 'weekly', interval: 1, weekdays: [1, 2, 3, 4, 5] },
       '2027-03-10',
     ],
+    ['every mon/fri', { frequency: 'weekly', interval: 1, weekdays: [1, 5] }, '2027-03-12'],
+    ['every fri-mon', { frequency: 'weekly', interval: 1, weekdays: [1, 5, 6, 7] }, '2027-03-12'],
+    ['every month on the 1st', { frequency: 'monthly', interval: 1 }, '2027-04-01'],
     ['every month', { frequency: 'monthly', interval: 1 }, '2027-03-10'],
     ['every last day', { frequency: 'monthly', interval: 1, lastDayOfMonth: true }, '2027-03-31'],
     ['every year on 14 May', { frequency: 'yearly', interval: 1 }, '2027-05-14'],
@@ -168,6 +236,10 @@ describe('repeat phrases', () => {
 
   test('a time that has passed today starts at the next occurrence', () => {
     expect(parseLine('Stand-up every wednesday 9am').dueAt).toBe('2027-03-17T08:00:00.000Z');
+  });
+
+  test('an end date is not the first occurrence', () => {
+    expect(parseLine('Pills every day until friday').dueAt).toBe('2027-03-10T00:00:00.000Z');
   });
 
   test('an event keeps the phrase as words, since only tasks repeat', () => {
@@ -184,6 +256,16 @@ describe('events', () => {
     ['Walk friday 10am to 12:30', '2027-03-12T09:00:00.000Z', '2027-03-12T11:30:00.000Z'],
     ['Party 10pm to 1am', '2027-03-10T21:00:00.000Z', '2027-03-11T00:00:00.000Z'],
     ['Fair 17 April to 19 April', '2027-04-17T00:00:00.000Z', '2027-04-19T00:00:00.000Z'],
+    ['Fair friday from 9 to 5', '2027-03-12T08:00:00.000Z', '2027-03-12T16:00:00.000Z'],
+    ['Party friday night from 9 to 1', '2027-03-12T20:00:00.000Z', '2027-03-13T00:00:00.000Z'],
+    ['Party friday 8pm to midnight', '2027-03-12T19:00:00.000Z', '2027-03-12T23:00:00.000Z'],
+    ['Trip fri-sun', '2027-03-12T00:00:00.000Z', '2027-03-14T00:00:00.000Z'],
+    [
+      'Trip friday evening to sunday morning',
+      '2027-03-12T18:00:00.000Z',
+      '2027-03-14T08:00:00.000Z',
+    ],
+    ['Trip 17 April 5pm to 19 April 3pm', '2027-04-17T15:00:00.000Z', '2027-04-19T13:00:00.000Z'],
     ['Fair', '2027-03-10T00:00:00.000Z', '2027-03-10T00:00:00.000Z'],
   ])('"%s" runs from %s to %s', (text, startAt, endAt) => {
     expect(parseLine(text, { type: 'event' })).toMatchObject({ dueAt: null, startAt, endAt });

@@ -22,13 +22,29 @@ const FREQUENCIES_BY_UNIT: Record<string, RecurrenceFrequency> = {
   year: 'yearly',
 };
 
-const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?\\b';
-const WEEKDAY_LIST = `${WEEKDAY}(?:(?:,? and |, ?| & | )${WEEKDAY})*`;
-// Bare adverbs are left alone: "Write the weekly report" does not repeat.
+export const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?\\b';
+const WEEKDAY_LIST = `${WEEKDAY}(?:(?:,? and |, ?| & |/| )${WEEKDAY})*`;
+const WEEKDAY_RANGE = `${WEEKDAY}(?: ?[-–] ?| to | through )${WEEKDAY}`;
+// "Write the weekly report" does not repeat, and no rule expresses "first monday of every month".
 const REPEAT_PATTERN = new RegExp(
-  `\\bevery (other |\\d+ )?(last day(?: of the month)?|weekday|weekend|${WEEKDAY_LIST}|(?:day|week|month|year)s?)\\b`,
+  `(?<!\\bof )\\bevery (other |\\d+ )?(last day(?: of the month)?|weekday|weekend|${WEEKDAY_RANGE}|${WEEKDAY_LIST}|(?:day|week|month|year)s?)\\b`,
   'gi',
 );
+
+/** Returns the sorted ISO weekdays of a list such as "mon, thu" or a range such as "fri-mon". */
+function parseWeekdays(text: string): number[] {
+  const namedWeekdays = (text.match(new RegExp(WEEKDAY, 'g')) ?? []).map(
+    (name) => ISO_WEEKDAY_PREFIXES.indexOf(name.slice(0, 3)) + 1,
+  );
+  const [first = 1, last = first] = namedWeekdays;
+  const isRange = new RegExp(WEEKDAY_RANGE).test(text);
+  const countDaysFromFirst = (weekday: number) => (weekday - first + 7) % 7;
+  return [1, 2, 3, 4, 5, 6, 7].filter((weekday) =>
+    isRange
+      ? countDaysFromFirst(weekday) <= countDaysFromFirst(last)
+      : namedWeekdays.includes(weekday),
+  );
+}
 
 function parseRule(unit: string, interval: number): Recurrence {
   const frequency = FREQUENCIES_BY_UNIT[unit.replace(/s$/, '')];
@@ -36,11 +52,7 @@ function parseRule(unit: string, interval: number): Recurrence {
   if (unit.startsWith('last day')) return { frequency: 'monthly', interval, lastDayOfMonth: true };
   if (unit === 'weekday') return { frequency: 'weekly', interval, weekdays: [1, 2, 3, 4, 5] };
   if (unit === 'weekend') return { frequency: 'weekly', interval, weekdays: [6, 7] };
-
-  const weekdays = ISO_WEEKDAY_PREFIXES.flatMap((prefix, index) =>
-    unit.includes(prefix) ? [index + 1] : [],
-  );
-  return { frequency: 'weekly', interval, weekdays };
+  return { frequency: 'weekly', interval, weekdays: parseWeekdays(unit) };
 }
 
 /** Finds phrases such as "every monday", "every other week" and "every 3 days". */
