@@ -259,6 +259,7 @@ describe('events', () => {
     ['Fair friday from 9 to 5', '2027-03-12T08:00:00.000Z', '2027-03-12T16:00:00.000Z'],
     ['Party friday night from 9 to 1', '2027-03-12T20:00:00.000Z', '2027-03-13T00:00:00.000Z'],
     ['Party friday 8pm to midnight', '2027-03-12T19:00:00.000Z', '2027-03-12T23:00:00.000Z'],
+    ['Choir every monday at 7pm', '2027-03-15T18:00:00.000Z', '2027-03-15T19:00:00.000Z'],
     ['Trip fri-sun', '2027-03-12T00:00:00.000Z', '2027-03-14T00:00:00.000Z'],
     [
       'Trip friday evening to sunday morning',

@@ -30,6 +30,8 @@ export interface ParsedQuickAdd {
   phrases: RecognizedPhrase[];
   date: DatePhrase | null;
   recurrence: Recurrence | null;
+  /** The rule of a repeat phrase that stays in the title, since only tasks repeat. */
+  unusedRecurrence: Recurrence | null;
   assigneeIds: string[];
   tagIds: string[];
 }
@@ -81,8 +83,9 @@ export function parseQuickAdd(text: string, options: ParseOptions): ParsedQuickA
 
   const assignees = memberReferences.filter(isActive);
   const tags = tagReferences.filter(isActive);
-  // The last phrase wins, as in "Move the Monday meeting, due friday". Only tasks repeat.
-  const repeats = options.type === 'task' ? repeatPhrases.filter(isActive).slice(-1) : [];
+  // The last phrase wins, as in "Move the Monday meeting, due friday".
+  const lastRepeats = repeatPhrases.filter(isActive).slice(-1);
+  const [repeats, unusedRepeats] = options.type === 'task' ? [lastRepeats, []] : [[], lastRepeats];
   const dates = datePhrases.filter(isActive).slice(-1);
 
   const phrases = [
@@ -97,6 +100,7 @@ export function parseQuickAdd(text: string, options: ParseOptions): ParsedQuickA
     phrases,
     date: dates[0] ?? null,
     recurrence: repeats[0]?.recurrence ?? null,
+    unusedRecurrence: unusedRepeats[0]?.recurrence ?? null,
     assigneeIds: [...new Set(assignees.map(({ targetId }) => targetId))],
     tagIds: [...new Set(tags.map(({ targetId }) => targetId))],
   };

@@ -24,17 +24,19 @@ export interface ScheduleOptions {
   dateContext: DateContext;
 }
 
-type ParsedSchedule = Pick<ParsedQuickAdd, 'date' | 'recurrence'>;
+type ParsedSchedule = Pick<ParsedQuickAdd, 'date' | 'recurrence' | 'unusedRecurrence'>;
 
 function resolveFirstDay(
-  { date, recurrence }: ParsedSchedule,
+  { date, recurrence, unusedRecurrence }: ParsedSchedule,
   { defaultDay, nowMs, dateContext: { today, timeZone } }: ScheduleOptions,
 ): DayKey {
   const time = date?.from.time;
   const hasTimePassed = time && time <= getTimeOfDay(nowMs, timeZone);
   const nextPossibleDay = hasTimePassed ? addDaysToKey(today, 1) : today;
   const day = date?.from.day ?? defaultDay ?? nextPossibleDay;
-  return recurrence ? getFirstOccurrenceDay(recurrence, day) : day;
+  // An event "every monday at 7pm" does not repeat, but it is on a Monday.
+  const rule = recurrence ?? (date?.from.day ? null : unusedRecurrence);
+  return rule ? getFirstOccurrenceDay(rule, day) : day;
 }
 
 function resolveEventEnd(
