@@ -35,14 +35,22 @@ export interface PartialDateTime {
 export interface DatePhrase extends TextRange {
   from: PartialDateTime;
   to: PartialDateTime | null;
+  /** `from.time` is on the calendar day after `from.day`, as in "friday night at 1". */
+  isAfterMidnight: boolean;
 }
 
+const RANGE_START_WITHOUT_MERIDIEM =
+  /(?<![\d:])([1-9]|1[01])(:\d\d)?\s*(to|until|till|[-–])\s*12am/i;
+
 /** Returns the stated hours of the start and the end as 0–23. */
-function resolveHours({ start, end }: ParsedResult, dayPart: DayPart | undefined) {
+function resolveHours({ start, end, text }: ParsedResult, dayPart: DayPart | undefined) {
   const getHour = (components?: Components | null) =>
     components?.isCertain('hour') ? components.get('hour') : null;
   const parsedHour = getHour(start);
   const endHour = getHour(end);
+  if (parsedHour !== null && RANGE_START_WITHOUT_MERIDIEM.test(text)) {
+    return { startHour: resolveHour(parsedHour, 'evening'), endHour };
+  }
   if (parsedHour === null || !start.tags().has(AMBIGUOUS_HOUR_TAG)) {
     return { startHour: parsedHour, endHour };
   }
@@ -90,12 +98,12 @@ function findFalseZoneIndex(result: ParsedResult): number | undefined {
 /** Whether chrono moved a day that means today a year or a week ahead, as it does after noon. */
 function isPostponedToday(
   { start, text }: ParsedResult,
-  { day, time }: PartialDateTime,
+  { from: { day, time }, isAfterMidnight }: DatePhrase,
   today: DayKey,
   currentTime: TimeOfDay,
 ): boolean {
   if (start.isCertain('day')) return !start.isCertain('year') && day === addMonthsToKey(today, 12);
-  const isStillAhead = time !== null && time > currentTime;
+  const isStillAhead = isAfterMidnight || (time !== null && time > currentTime);
   return day === addDaysToKey(today, 7) && isStillAhead && !/next/i.test(text);
 }
 
@@ -118,7 +126,7 @@ function readDateTimes(result: ParsedResult, dayPart: DayPart | undefined, timeZ
   return {
     from: readDateTime(result.start, startHour),
     to: result.end ? readDateTime(result.end, endHour) : null,
-    isAfterMidnight: !hasZone && startHour !== null && startHour <= LAST_NIGHT_HOUR,
+    isEarlyHour: !hasZone && startHour !== null && startHour <= LAST_NIGHT_HOUR,
   };
 }
 
@@ -136,16 +144,34 @@ function createPhrase(
 
   const { startPart, endPart } = assignDayParts(result, parts);
   const titlePart = findTitleDayPart(textBefore, result.start.get('hour') ?? 0);
-  const { from, to, isAfterMidnight } = readDateTimes(result, startPart ?? titlePart, timeZone);
+  const { from, to, isEarlyHour } = readDateTimes(result, startPart ?? titlePart, timeZone);
 
   // The number in "tonight 7-9" may be a time that chrono did not read.
   if (startPart && !/^ \d/.test(text.slice(end))) from.time ??= DEFAULT_TIMES[startPart];
   if (to && endPart) to.time ??= DEFAULT_TIMES[endPart];
-  if (!to?.day && isPostponedToday(result, from, today, getTimeOfDay(nowMs, timeZone))) {
+  const phrase = { start, end, from, to, isAfterMidnight: startPart === 'night' && isEarlyHour };
+  if (!to?.day && isPostponedToday(result, phrase, today, getTimeOfDay(nowMs, timeZone))) {
     from.day = today;
   }
-  if (from.day && startPart === 'night' && isAfterMidnight) from.day = addDaysToKey(from.day, 1);
-  return { start, end, from, to };
+  return phrase;
+}
+
+/** Returns `phrases` with the part of the day that follows `repeat`, as in "every monday morning". */
+export function addDayPartAfter(
+  repeat: TextRange,
+  text: string,
+  phrases: DatePhrase[],
+): DatePhrase[] {
+  const [part] = findAttachedDayParts(text, { start: repeat.end, end: repeat.end });
+  if (!part) return phrases;
+  const adjacent = phrases.find(({ start, end }) => start <= part.end + 1 && end > part.start);
+  if (adjacent) {
+    return phrases.map((phrase) =>
+      phrase === adjacent ? { ...phrase, start: part.start } : phrase,
+    );
+  }
+  const from = { day: null, time: DEFAULT_TIMES[part.dayPart] };
+  return [{ start: part.start, end: part.end, from, to: null, isAfterMidnight: false }, ...phrases];
 }
 
 /** Returns the English date and time phrases of `text`, in order, read in the user's saved zone. */

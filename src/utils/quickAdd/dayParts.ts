@@ -14,7 +14,7 @@ export const DEFAULT_TIMES: Record<DayPart, TimeOfDay> = {
   night: '20:00',
 };
 /** "Friday night" includes Saturday's hours up to this one. */
-export const LAST_NIGHT_HOUR = 5;
+export const LAST_NIGHT_HOUR = 4;
 
 const LAST_ASSUMED_PM_HOUR = 6;
 const DAY_PARTS_BY_WORD = new Map<string, DayPart>([
@@ -25,7 +25,7 @@ const DAY_PARTS_BY_WORD = new Map<string, DayPart>([
   ['tonight', 'night'],
   ['midnight', 'night'],
 ]);
-const DAY_PARTS_BY_FIRST_WORD = new Map<string, DayPart>([
+const DAY_PARTS_BY_HINT = new Map<string, DayPart>([
   ['morning', 'morning'],
   ['breakfast', 'morning'],
   ['evening', 'evening'],
@@ -34,6 +34,13 @@ const DAY_PARTS_BY_FIRST_WORD = new Map<string, DayPart>([
 ]);
 const DAY_PART_PATTERN =
   /\b(?:(?:this |in the |at )?(?:morning|afternoon|evening|night)|tonight|(?:12 )?midnight)\b/gi;
+const MONTH =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)';
+/** Matches "May 14 ", "14/5 " and a year, but not "14 May 6 ". */
+const TRAILING_DATE = new RegExp(
+  `(?:(?<!\\d(?:st|nd|rd|th)? )\\b${MONTH} \\d\\d?|/\\d+|\\d{4}) $`,
+  'i',
+);
 
 function listWords(text: string): string[] {
   return text.toLowerCase().match(/\w+/g) ?? [];
@@ -46,8 +53,9 @@ function findDayPart(words: string[]): DayPart | undefined {
 function getReplacement(phrase: string, textBefore: string): string {
   if (/^(this|tonight)/i.test(phrase)) return 'today';
   if (/midnight/i.test(phrase)) return '12am';
-  // A number alone is not a time, but the one in "6 in the morning" is.
-  if (/^(in|at) /i.test(phrase) && /\d $/.test(textBefore)) return "o'clock";
+  // A number alone is not a time, but the one in "6 in the morning" is, unless it ends a date.
+  const followsHour = /\d $/.test(textBefore) && !TRAILING_DATE.test(textBefore);
+  if (/^(in|at) /i.test(phrase) && followsHour) return "o'clock";
   return '';
 }
 
@@ -74,14 +82,15 @@ export function findAttachedDayParts(text: string, range: TextRange): DayPartRan
 }
 
 /**
- * Returns the part of the day that `title` implies for the `hour` (0–23) typed after it. Its last
- * word always counts ("Movie night"). Its first word ("Morning run", "Dinner with Sam") counts only
- * from 5 to 11, since "Morning report review at 3" is in the afternoon.
+ * Returns the part of the day that `title` implies for the `hour` (0–23) typed after it. A part
+ * at its end always counts ("Movie night"). A hint at either end ("Morning run", "Team dinner") counts
+ * only from 5 to 11, since "Morning report review at 3" is in the afternoon.
  */
 export function findTitleDayPart(title: string, hour: number): DayPart | undefined {
   const words = listWords(title);
-  const firstWordPart = DAY_PARTS_BY_FIRST_WORD.get(words[0] ?? '');
-  return findDayPart(words.slice(-1)) ?? (hour % 12 >= 5 ? firstWordPart : undefined);
+  const hintedPart =
+    DAY_PARTS_BY_HINT.get(words.at(-1) ?? '') ?? DAY_PARTS_BY_HINT.get(words[0] ?? '');
+  return findDayPart(words.slice(-1)) ?? (hour % 12 >= 5 ? hintedPart : undefined);
 }
 
 /** Converts an hour typed without AM or PM to 0–23. With no `dayPart`, 1 to 6 are PM. */

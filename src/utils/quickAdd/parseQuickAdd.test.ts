@@ -121,6 +121,12 @@ describe('parts of the day', () => {
     ['Call 14 May in the evening at 7', 'Call', '2027-05-14T19:00:00.000Z'],
     ['Call this afternoon at 4', 'Call', '2027-03-10T16:00:00.000Z'],
     ['Call at 9 friday night', 'Call', '2027-03-12T21:00:00.000Z'],
+    ['Call tonight at 5:30', 'Call', '2027-03-10T17:30:00.000Z'],
+    ['Gym every monday morning', 'Gym', '2027-03-15T09:00:00.000Z'],
+    ['Gym every monday evening at 7', 'Gym', '2027-03-15T19:00:00.000Z'],
+    ['Dentist May 14 in the morning', 'Dentist', '2027-05-14T09:00:00.000Z'],
+    ['Dentist 14/5 in the evening', 'Dentist', '2027-05-14T19:00:00.000Z'],
+    ['Flight 14 May 6 in the morning', 'Flight', '2027-05-14T06:00:00.000Z'],
     ['Call tonight at 8', 'Call', '2027-03-10T20:00:00.000Z'],
     ['Gym tomorrow morning at 6pm', 'Gym', '2027-03-11T18:00:00.000Z'],
   ])('"%s" becomes "%s" due %s', (text, title, dueAt) => {
@@ -128,6 +134,8 @@ describe('parts of the day', () => {
   });
 
   test.each([
+    ['Deploy wednesday midnight', '2027-03-11T00:00:00.000Z'],
+    ['Deploy wednesday night at 1', '2027-03-11T01:00:00.000Z'],
     ['Deploy tonight at 1', '2027-03-11T01:00:00.000Z'],
     ['Deploy tonight at midnight', '2027-03-11T00:00:00.000Z'],
     ['Deploy friday at 12 midnight', '2027-03-13T00:00:00.000Z'],
@@ -137,6 +145,7 @@ describe('parts of the day', () => {
 
   test.each([
     ['Movie night at 8', 'Movie night', '2027-03-10T20:00:00.000Z'],
+    ['Team dinner friday at 7', 'Team dinner', '2027-03-12T19:00:00.000Z'],
     ['Morning run at 6', 'Morning run', '2027-03-11T06:00:00.000Z'],
     ['Dinner with Sam at 7', 'Dinner with Sam', '2027-03-10T19:00:00.000Z'],
     ['Morning report review at 3', 'Morning report review', '2027-03-10T15:00:00.000Z'],
@@ -260,6 +269,8 @@ describe('events', () => {
     ['Party friday night from 9 to 1', '2027-03-12T20:00:00.000Z', '2027-03-13T00:00:00.000Z'],
     ['Party friday 8pm to midnight', '2027-03-12T19:00:00.000Z', '2027-03-12T23:00:00.000Z'],
     ['Choir every monday at 7pm', '2027-03-15T18:00:00.000Z', '2027-03-15T19:00:00.000Z'],
+    ['Party friday 8 to midnight', '2027-03-12T19:00:00.000Z', '2027-03-12T23:00:00.000Z'],
+    ['Fair friday 9am to midnight', '2027-03-12T08:00:00.000Z', '2027-03-12T23:00:00.000Z'],
     ['Trip fri-sun', '2027-03-12T00:00:00.000Z', '2027-03-14T00:00:00.000Z'],
     [
       'Trip friday evening to sunday morning',
@@ -270,6 +281,12 @@ describe('events', () => {
     ['Fair', '2027-03-10T00:00:00.000Z', '2027-03-10T00:00:00.000Z'],
   ])('"%s" runs from %s to %s', (text, startAt, endAt) => {
     expect(parseLine(text, { type: 'event' })).toMatchObject({ dueAt: null, startAt, endAt });
+  });
+
+  test('midnight is the end of the day tapped in the calendar', () => {
+    const parsed = parseLine('Fireworks at midnight', { type: 'event', defaultDay: '2027-03-23' });
+
+    expect(parsed.startAt).toBe('2027-03-23T23:00:00.000Z');
   });
 
   test('a bare time falls on the day tapped in the calendar', () => {

@@ -1,7 +1,7 @@
 import type { ItemType, Recurrence } from '../../api/schema.gen';
 import type { DateContext } from '../dates';
 import type { TextRange } from '../search/searchText';
-import { findDatePhrases, type DatePhrase } from './datePhrase';
+import { addDayPartAfter, findDatePhrases, type DatePhrase } from './datePhrase';
 import { findReferences, type ReferenceTarget } from './references';
 import { findRepeatPhrases } from './repeatPhrase';
 
@@ -75,10 +75,10 @@ export function parseQuickAdd(text: string, options: ParseOptions): ParsedQuickA
     (word) => MASK.repeat(word.length),
   );
   const repeatPhrases = findRepeatPhrases(plainText);
-  const datePhrases = findDatePhrases(
-    maskRanges(plainText, repeatPhrases),
-    options.nowMs,
-    options.dateContext,
+  const dateText = maskRanges(plainText, repeatPhrases);
+  const datePhrases = repeatPhrases.reduce(
+    (phrases, repeat) => addDayPartAfter(repeat, dateText, phrases),
+    findDatePhrases(dateText, options.nowMs, options.dateContext),
   );
 
   const assignees = memberReferences.filter(isActive);
