@@ -90,9 +90,11 @@ func (r *syncRun) applyEvent(write *access.Write, eventLink *link, event calenda
 	}
 
 	if isLive && eventLink.hasUnlinkedInvitation() && event.ID == eventLink.InvitationID {
-		if err := resetDigests(write.Tx.DB, eventLink, target, event); err != nil {
+		meetingLinks, err := listMeetingLinks(write.Tx.DB, eventLink, event.MeetingKey)
+		if err != nil {
 			return err
 		}
+		eventLink.inheritDigests(meetingLinks, event)
 	}
 	eventLink.recordEvent(event)
 	eventLink.ItemVersion, eventLink.UnmergedEvent = 0, &event

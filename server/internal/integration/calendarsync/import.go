@@ -30,6 +30,16 @@ func buildDraft(event calendar.Event) item.Draft {
 	}
 }
 
+// newMeetingLink returns a link to the item of meetingLinks. If event has edits, pushChanges merges them.
+func (r *syncRun) newMeetingLink(meetingLinks []link, event calendar.Event) *link {
+	created := r.newLink(meetingLinks[0].ItemID)
+	created.inheritDigests(meetingLinks, event)
+	if created.EventDigest != computeDigest(event.Fields) {
+		created.UnmergedEvent = &event
+	}
+	return created
+}
+
 // importEvents creates an item for each event, unless another calendar has brought the same meeting.
 func (r *syncRun) importEvents(write *access.Write, events []calendar.Event) error {
 	if len(events) == 0 {
@@ -46,16 +56,15 @@ func (r *syncRun) importEvents(write *access.Write, events []calendar.Event) err
 	for index, event := range events {
 		if existing, isKnown := meetingLinks[event.MeetingKey]; isKnown {
 			delete(meetingLinks, event.MeetingKey)
-			links[index] = r.newLink(existing.ItemID)
-			links[index].ItemDigest = existing.ItemDigest
+			links[index] = r.newMeetingLink(existing, event)
 		} else {
 			draft := buildDraft(event)
 			drafts, createdIDs = append(drafts, draft), append(createdIDs, draft.ID)
 			links[index] = r.newLink(draft.ID)
 			links[index].ItemDigest, links[index].ItemVersion = computeDigest(fitToItem(event.Fields)), write.Version
+			links[index].EventDigest = computeDigest(event.Fields)
 		}
 		links[index].recordEvent(event)
-		links[index].EventDigest = computeDigest(event.Fields)
 	}
 
 	if len(drafts) > 0 {

@@ -5,8 +5,6 @@ import (
 	"errors"
 	"fmt"
 
-	"gorm.io/gorm"
-
 	"tercet/server/internal/access"
 	"tercet/server/internal/database"
 	"tercet/server/internal/integration"
@@ -72,26 +70,4 @@ func (r *syncRun) replaceCopyWithInvitation(ctx context.Context, copyLink *link)
 		return fmt.Errorf("delete duplicate event of item %s: %w", copyLink.ItemID, err)
 	}
 	return r.session.Write(ctx, func(write *access.Write) error { return r.applyEvent(write, copyLink, normalizeEvent(invitation)) })
-}
-
-// resetDigests sets the last synced version of a link whose copy is being replaced by event.
-func resetDigests(db *gorm.DB, copyLink *link, target *item.Item, event calendar.Event) error {
-	if !event.IsOrganizer {
-		// The organizer's provider updates an invitation, so no difference from the item is an edit.
-		copyLink.ItemDigest, copyLink.EventDigest, copyLink.SentDigest = computeDigest(getItemFields(target)), computeDigest(event.Fields), digest{}
-		return nil
-	}
-
-	// The event has moved here, and may lack edits that the copy received. The link of the calendar
-	// that it left, which is detached once that calendar has synced, has its last synced version.
-	var previous link
-	err := db.Where("item_id = ? AND meeting_key = ?", copyLink.ItemID, event.MeetingKey).Order("state = 'detached' DESC").Take(&previous).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil
-	}
-	if err != nil {
-		return fmt.Errorf("find previous link of item %s: %w", copyLink.ItemID, err)
-	}
-	copyLink.ItemDigest, copyLink.EventDigest, copyLink.SentDigest = previous.ItemDigest, previous.EventDigest, previous.SentDigest
-	return nil
 }

@@ -55,7 +55,8 @@ type link struct {
 	EventDigest digest `gorm:"serializer:json"`
 	// SentDigest holds the fields of a write whose response is outstanding or was lost.
 	SentDigest digest `gorm:"serializer:json"`
-	// UnmergedEvent waits while the item is deleted, not an event, or hidden from the installer.
+	// UnmergedEvent waits for the next push, which skips an item that is deleted, not an event, or
+	// hidden from the installer.
 	UnmergedEvent *calendar.Event `gorm:"serializer:json"`
 	// NeedsCheck means that only reading the event tells whether it exists.
 	NeedsCheck bool

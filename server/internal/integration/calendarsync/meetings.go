@@ -88,8 +88,8 @@ func (r *syncRun) omitDuplicateMeetings(ctx context.Context, events []calendar.E
 }
 
 // findLinkableMeetings maps meeting keys to other calendars' links, for the items that the installer
-// sees and that this calendar has not linked.
-func (r *syncRun) findLinkableMeetings(write *access.Write, events []calendar.Event) (map[string]link, error) {
+// sees and that this calendar has not linked. The links of one key belong to one item.
+func (r *syncRun) findLinkableMeetings(write *access.Write, events []calendar.Event) (map[string][]link, error) {
 	known, err := r.findKnownMeetings(write.Tx.DB, events)
 	var visibleIDs []uuid.UUID
 	if err == nil && len(known.itemIDs) > 0 {
@@ -99,10 +99,13 @@ func (r *syncRun) findLinkableMeetings(write *access.Write, events []calendar.Ev
 		return nil, fmt.Errorf("find linkable meetings: %w", err)
 	}
 
-	linkable := map[string]link{}
+	linkable := map[string][]link{}
 	for _, meeting := range known.links {
-		if _, hasOwnLink := known.ownMeetingKeys[meeting.ItemID]; !hasOwnLink && slices.Contains(visibleIDs, meeting.ItemID) {
-			linkable[meeting.MeetingKey] = meeting
+		_, hasOwnLink := known.ownMeetingKeys[meeting.ItemID]
+		selected := linkable[meeting.MeetingKey]
+		isSecondItem := len(selected) > 0 && selected[0].ItemID != meeting.ItemID
+		if !hasOwnLink && !isSecondItem && slices.Contains(visibleIDs, meeting.ItemID) {
+			linkable[meeting.MeetingKey] = append(selected, meeting)
 		}
 	}
 	return linkable, nil
@@ -119,18 +122,27 @@ func (r *syncRun) hasMeetingOfItem(ctx context.Context, itemID uuid.UUID) (bool,
 	return count > 0, err
 }
 
+// listMeetingLinks returns the other links of source's item that have meetingKey.
+func listMeetingLinks(db *gorm.DB, source *link, meetingKey string) ([]link, error) {
+	var links []link
+	err := db.Where("item_id = ? AND meeting_key = ? AND meeting_key <> '' AND id <> ?", source.ItemID, meetingKey, source.ID).Find(&links).Error
+	if err != nil {
+		return nil, fmt.Errorf("list meeting links of item %s: %w", source.ItemID, err)
+	}
+	return links, nil
+}
+
 // markMeetingCopiesSynced records that the imported fields need no push to the other copies of the
 // same meeting. The provider distributes the organizer's changes itself, and reformats them on the
 // way: pushing an attendee's text back would mail every attendee, and cause the next change.
 func markMeetingCopiesSynced(db *gorm.DB, source *link, imported fieldSet) error {
-	var copies []*link
-	err := db.Where("item_id = ? AND meeting_key = ? AND meeting_key <> '' AND id <> ?", source.ItemID, source.MeetingKey, source.ID).Find(&copies).Error
+	copies, err := listMeetingLinks(db, source, source.MeetingKey)
 	if err != nil {
-		return fmt.Errorf("list meeting copies of item %s: %w", source.ItemID, err)
+		return err
 	}
 	for _, meetingCopy := range copies {
 		meetingCopy.ItemDigest.copyFields(source.ItemDigest, imported)
-		if err := db.Model(meetingCopy).Select("item_digest").Updates(meetingCopy).Error; err != nil {
+		if err := db.Model(&meetingCopy).Select("item_digest").Updates(&meetingCopy).Error; err != nil {
 			return fmt.Errorf("update calendar link %s: %w", meetingCopy.ID, err)
 		}
 	}
