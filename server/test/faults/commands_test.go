@@ -4,6 +4,7 @@ package faults_test
 
 import (
 	"net/http"
+	"os"
 	"os/exec"
 	"testing"
 
@@ -36,4 +37,16 @@ func TestMigrateCommandNeedsOnlyDatabaseURL(t *testing.T) {
 	require.NoError(t, runCommand(command))
 
 	assert.Equal(t, []string{"0"}, cluster.query(t, databaseName, "SELECT count(*)::text FROM items"))
+}
+
+func TestUnusableMediaDirectoryStopsTheStart(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	d.mediaDirectory = os.DevNull
+	command := exec.Command(binaryPath, "worker")
+	command.Env = d.getEnvironment()
+
+	err := runCommand(command)
+
+	assert.ErrorContains(t, err, "MEDIA_DIRECTORY")
 }
