@@ -107,6 +107,14 @@ function isPostponedToday(
   return day === addDaysToKey(today, 7) && isStillAhead && !/next/i.test(text);
 }
 
+/** Moves a range's `endDay` back with its start, unless it would then be past. */
+function undoPostponement({ start }: ParsedResult, endDay: DayKey, today: DayKey): DayKey {
+  const earlierDay = start.isCertain('day')
+    ? addMonthsToKey(endDay, -12)
+    : addDaysToKey(endDay, -7);
+  return earlierDay >= today ? earlierDay : endDay;
+}
+
 /** Returns each end's part of the day, as in "friday evening to sunday afternoon". */
 function assignDayParts(result: ParsedResult, parts: DayPartRange[]) {
   const hasEndDay = result.end && !result.end.tags().has(TIME_RANGE_END_TAG);
@@ -133,6 +141,7 @@ function readDateTimes(result: ParsedResult, dayPart: DayPart | undefined, timeZ
 function createPhrase(
   result: ParsedResult,
   text: string,
+  impliedPart: DayPart | undefined,
   nowMs: number,
   { timeZone, today }: DateContext,
 ): DatePhrase {
@@ -142,7 +151,7 @@ function createPhrase(
   const start = LEADING_PREPOSITION.exec(textBefore)?.index ?? result.index;
   const end = Math.max(resultEnd, ...parts.map((part) => part.end));
 
-  const { startPart, endPart } = assignDayParts(result, parts);
+  const { startPart = impliedPart, endPart } = assignDayParts(result, parts);
   const titlePart = findTitleDayPart(textBefore, result.start.get('hour') ?? 0);
   const { from, to, isEarlyHour } = readDateTimes(result, startPart ?? titlePart, timeZone);
 
@@ -150,33 +159,24 @@ function createPhrase(
   if (startPart && !/^ \d/.test(text.slice(end))) from.time ??= DEFAULT_TIMES[startPart];
   if (to && endPart) to.time ??= DEFAULT_TIMES[endPart];
   const phrase = { start, end, from, to, isAfterMidnight: startPart === 'night' && isEarlyHour };
-  if (!to?.day && isPostponedToday(result, phrase, today, getTimeOfDay(nowMs, timeZone))) {
+  if (isPostponedToday(result, phrase, today, getTimeOfDay(nowMs, timeZone))) {
     from.day = today;
+    if (to?.day) to.day = undoPostponement(result, to.day, today);
   }
   return phrase;
 }
 
-/** Returns `phrases` with the part of the day that follows `repeat`, as in "every monday morning". */
-export function addDayPartAfter(
-  repeat: TextRange,
+/**
+ * Returns the English date and time phrases of `text`, in order, read in the user's saved zone.
+ * `impliedPart` applies to a phrase that names no part of the day.
+ */
+export function findDatePhrases(
   text: string,
-  phrases: DatePhrase[],
+  impliedPart: DayPart | undefined,
+  nowMs: number,
+  context: DateContext,
 ): DatePhrase[] {
-  const [part] = findAttachedDayParts(text, { start: repeat.end, end: repeat.end });
-  if (!part) return phrases;
-  const adjacent = phrases.find(({ start, end }) => start <= part.end + 1 && end > part.start);
-  if (adjacent) {
-    return phrases.map((phrase) =>
-      phrase === adjacent ? { ...phrase, start: part.start } : phrase,
-    );
-  }
-  const from = { day: null, time: DEFAULT_TIMES[part.dayPart] };
-  return [{ start: part.start, end: part.end, from, to: null, isAfterMidnight: false }, ...phrases];
-}
-
-/** Returns the English date and time phrases of `text`, in order, read in the user's saved zone. */
-export function findDatePhrases(text: string, nowMs: number, context: DateContext): DatePhrase[] {
   return parseDates(replaceDayParts(text), nowMs, context).map((result) =>
-    createPhrase(result, text, nowMs, context),
+    createPhrase(result, text, impliedPart, nowMs, context),
   );
 }

@@ -127,6 +127,9 @@ describe('parts of the day', () => {
     ['Dentist May 14 in the morning', 'Dentist', '2027-05-14T09:00:00.000Z'],
     ['Dentist 14/5 in the evening', 'Dentist', '2027-05-14T19:00:00.000Z'],
     ['Flight 14 May 6 in the morning', 'Flight', '2027-05-14T06:00:00.000Z'],
+    ['Gym at 6 every monday morning', 'Gym', '2027-03-15T06:00:00.000Z'],
+    ['Gym at 7 every monday evening', 'Gym', '2027-03-15T19:00:00.000Z'],
+    ['Stretch every morning', 'Stretch', '2027-03-11T09:00:00.000Z'],
     ['Call tonight at 8', 'Call', '2027-03-10T20:00:00.000Z'],
     ['Gym tomorrow morning at 6pm', 'Gym', '2027-03-11T18:00:00.000Z'],
   ])('"%s" becomes "%s" due %s', (text, title, dueAt) => {
@@ -251,6 +254,14 @@ describe('repeat phrases', () => {
     expect(parseLine('Pills every day until friday').dueAt).toBe('2027-03-10T00:00:00.000Z');
   });
 
+  test.each([
+    ['Report every friday by midnight', [6]],
+    ['Backup every sunday night at 1', [1]],
+    ['Gym every week on monday and thursday', [1, 4]],
+  ])('"%s" repeats on the ISO weekdays %j', (text, weekdays) => {
+    expect(parseLine(text).recurrence).toEqual({ frequency: 'weekly', interval: 1, weekdays });
+  });
+
   test('an event keeps the phrase as words, since only tasks repeat', () => {
     expect(parseLine('Choir every monday', { type: 'event' })).toMatchObject({
       title: 'Choir every monday',
@@ -288,6 +299,16 @@ describe('events', () => {
 
     expect(parsed.startAt).toBe('2027-03-23T23:00:00.000Z');
   });
+
+  test.each(['Trip 10 March to 12 March', 'Trip 10-12 March'])(
+    '"%s" typed that afternoon starts today',
+    (text) => {
+      expect(parseLine(text, { type: 'event', now: '2027-03-10T14:00:00Z' })).toMatchObject({
+        startAt: '2027-03-10T00:00:00.000Z',
+        endAt: '2027-03-12T00:00:00.000Z',
+      });
+    },
+  );
 
   test('a bare time falls on the day tapped in the calendar', () => {
     const parsed = parseLine('Briefing 9am', { type: 'event', defaultDay: '2027-03-23' });

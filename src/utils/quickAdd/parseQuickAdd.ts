@@ -1,9 +1,10 @@
 import type { ItemType, Recurrence } from '../../api/schema.gen';
 import type { DateContext } from '../dates';
 import type { TextRange } from '../search/searchText';
-import { addDayPartAfter, findDatePhrases, type DatePhrase } from './datePhrase';
+import { findDatePhrases, type DatePhrase } from './datePhrase';
+import { DEFAULT_TIMES } from './dayParts';
 import { findReferences, type ReferenceTarget } from './references';
-import { findRepeatPhrases } from './repeatPhrase';
+import { findRepeatPhrases, shiftWeekdays, type RepeatPhrase } from './repeatPhrase';
 
 export type PhraseKind = 'date' | 'repeat' | 'assignee' | 'tag';
 
@@ -54,6 +55,13 @@ function extractTitle(text: string, phrases: TextRange[]): string {
     .replace(/^[\s,;]+|[\s,;]+$/g, '');
 }
 
+/** Returns the time of day that a phrase such as "every monday morning" states. */
+function getImpliedDate(repeat: RepeatPhrase | undefined): DatePhrase | null {
+  if (!repeat?.dayPart) return null;
+  const from = { day: null, time: DEFAULT_TIMES[repeat.dayPart] };
+  return { start: repeat.start, end: repeat.end, from, to: null, isAfterMidnight: false };
+}
+
 /** Splits a line such as "Collect the keys friday 9am @Luis #venue" into a title and fields. */
 export function parseQuickAdd(text: string, options: ParseOptions): ParsedQuickAdd {
   const getText = ({ start, end }: TextRange) => text.slice(start, end);
@@ -75,32 +83,37 @@ export function parseQuickAdd(text: string, options: ParseOptions): ParsedQuickA
     (word) => MASK.repeat(word.length),
   );
   const repeatPhrases = findRepeatPhrases(plainText);
-  const dateText = maskRanges(plainText, repeatPhrases);
-  const datePhrases = repeatPhrases.reduce(
-    (phrases, repeat) => addDayPartAfter(repeat, dateText, phrases),
-    findDatePhrases(dateText, options.nowMs, options.dateContext),
-  );
+  // The last phrase wins, as in "Move the Monday meeting, due friday".
+  const repeat = repeatPhrases.filter(isActive).at(-1);
+  const dates = findDatePhrases(
+    maskRanges(plainText, repeatPhrases),
+    repeat?.dayPart,
+    options.nowMs,
+    options.dateContext,
+  )
+    .filter(isActive)
+    .slice(-1);
+  const date = dates[0] ?? getImpliedDate(repeat);
+  const typedRule = repeat?.recurrence ?? null;
+  const rule = typedRule && date?.isAfterMidnight ? shiftWeekdays(typedRule) : typedRule;
+  const isTask = options.type === 'task';
 
   const assignees = memberReferences.filter(isActive);
   const tags = tagReferences.filter(isActive);
-  // The last phrase wins, as in "Move the Monday meeting, due friday".
-  const lastRepeats = repeatPhrases.filter(isActive).slice(-1);
-  const [repeats, unusedRepeats] = options.type === 'task' ? [lastRepeats, []] : [[], lastRepeats];
-  const dates = datePhrases.filter(isActive).slice(-1);
 
   const phrases = [
     ...createPhrases('assignee', assignees),
     ...createPhrases('tag', tags),
-    ...createPhrases('repeat', repeats),
+    ...createPhrases('repeat', repeat && isTask ? [repeat] : []),
     ...createPhrases('date', dates),
   ].sort((left, right) => left.start - right.start);
 
   return {
     title: extractTitle(text, phrases),
     phrases,
-    date: dates[0] ?? null,
-    recurrence: repeats[0]?.recurrence ?? null,
-    unusedRecurrence: unusedRepeats[0]?.recurrence ?? null,
+    date,
+    recurrence: isTask ? rule : null,
+    unusedRecurrence: isTask ? null : rule,
     assigneeIds: [...new Set(assignees.map(({ targetId }) => targetId))],
     tagIds: [...new Set(tags.map(({ targetId }) => targetId))],
   };

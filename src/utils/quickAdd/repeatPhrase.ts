@@ -9,9 +9,12 @@ import {
   type DayKey,
 } from '../dates';
 import type { TextRange } from '../search/searchText';
+import type { DayPart } from './dayParts';
 
 export interface RepeatPhrase extends TextRange {
   recurrence: Recurrence;
+  /** As in "every monday morning". */
+  dayPart?: DayPart;
 }
 
 const ISO_WEEKDAY_PREFIXES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
@@ -25,9 +28,12 @@ const FREQUENCIES_BY_UNIT: Record<string, RecurrenceFrequency> = {
 export const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?\\b';
 const WEEKDAY_LIST = `${WEEKDAY}(?:(?:,? and |, ?| & |/| )${WEEKDAY})*`;
 const WEEKDAY_RANGE = `${WEEKDAY}(?: ?[-–] ?| to | through )${WEEKDAY}`;
+const DAY_PARTS: DayPart[] = ['morning', 'afternoon', 'evening', 'night'];
+const DAY_PART = `(?:${DAY_PARTS.join('|')})`;
+const WEEKDAYS = `(?:weeks? on )?(?:${WEEKDAY_RANGE}|${WEEKDAY_LIST})`;
 // "Write the weekly report" does not repeat, and no rule expresses "first monday of every month".
 const REPEAT_PATTERN = new RegExp(
-  `(?<!\\bof )\\bevery (other |\\d+ )?(last day(?: of the month)?|weekday|weekend|${WEEKDAY_RANGE}|${WEEKDAY_LIST}|(?:day|week|month|year)s?)\\b`,
+  `(?<!\\bof )\\bevery (other |\\d+ )?(last day(?: of the month)?|weekday|weekend|${WEEKDAYS}|(?:day|week|month|year)s?|${DAY_PART})(?: (?:in the |at )?${DAY_PART})?\\b`,
   'gi',
 );
 
@@ -49,6 +55,7 @@ function parseWeekdays(text: string): number[] {
 function parseRule(unit: string, interval: number): Recurrence {
   const frequency = FREQUENCIES_BY_UNIT[unit.replace(/s$/, '')];
   if (frequency) return { frequency, interval };
+  if (DAY_PARTS.some((part) => part === unit)) return { frequency: 'daily', interval };
   if (unit.startsWith('last day')) return { frequency: 'monthly', interval, lastDayOfMonth: true };
   if (unit === 'weekday') return { frequency: 'weekly', interval, weekdays: [1, 2, 3, 4, 5] };
   if (unit === 'weekend') return { frequency: 'weekly', interval, weekdays: [6, 7] };
@@ -62,8 +69,15 @@ export function findRepeatPhrases(text: string): RepeatPhrase[] {
     const interval = /other/i.test(count) ? 2 : Number(count);
     if (interval < 1 || interval > MAX_RECURRENCE_INTERVAL) return [];
     const recurrence = parseRule(unit.toLowerCase(), interval);
-    return [{ start: match.index, end: match.index + phrase.length, recurrence }];
+    const dayPart = DAY_PARTS.find((part) => phrase.toLowerCase().endsWith(part));
+    return [{ start: match.index, end: match.index + phrase.length, recurrence, dayPart }];
   });
+}
+
+/** Returns `recurrence` with each weekday moved to the next one, for a time after midnight. */
+export function shiftWeekdays(recurrence: Recurrence): Recurrence {
+  const weekdays = recurrence.weekdays?.map((weekday) => (weekday % 7) + 1).sort();
+  return weekdays ? { ...recurrence, weekdays } : recurrence;
 }
 
 /** Returns the first day on or after `earliestDay` that `recurrence` selects. */
