@@ -93,3 +93,17 @@ func TestRefusedBodyEditSurvivesConnectingOrganizersCalendar(t *testing.T) {
 		assert.Equal(t, "Bring the plans", c.getOnlyItem(t).Body)
 	})
 }
+
+func TestRefusedBodyEditOfDetachedInvitationSurvivesConnectingOrganizersCalendar(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		imported, invitation := c.importEvent(t, setSharedUID, setInvitation, setBody("Agenda\n\nInvitation from Marta"))
+		c.user.UpdateItem(t, imported, JSON{"body": "Bring the plans"})
+		c.server.RunSyncs(t)
+		c.fake.EditEvent(invitation.ID, func(event *fakecalendar.Event) { event.IsPrivate = true })
+		c.sync(t)
+
+		c.connectWithEvent(t, setBody("Agenda"))
+
+		assert.Equal(t, "Bring the plans", c.getOnlyItem(t).Body)
+	})
+}

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tercet/server/internal/api"
 	"tercet/server/test/fakecalendar"
@@ -147,5 +148,34 @@ func TestItemEditMadeWhileEventWasUnlinkedReachesMovedEvent(t *testing.T) {
 		destination.sync(t)
 
 		assert.Equal(t, "Council visit", destination.getOnlyEvent(t).Title)
+	})
+}
+
+func TestDescriptionSavedWithMoveFromPreviouslyConnectedCalendarReachesItem(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, source *connection) {
+		// longBody is truncated for the item, so the link's body digests differ, as after reformatting.
+		source.importEvent(t, setBody(longBody))
+		destination := *source
+		destination.calendarID = account
+		source.user.ConfigureIntegration(t, source.integration, JSON{"targetId": destination.calendarID})
+		source.server.RunSyncs(t)
+		source.moveOnlyEvent(t, &destination, setBody("Bring the plans"))
+
+		destination.sync(t)
+
+		assert.Equal(t, "Bring the plans", destination.getOnlyItem(t).Body)
+	})
+}
+
+func TestDescriptionSavedWithMoveReachesItemWhenLinkHasDefaultIsOrganizer(t *testing.T) {
+	forEachCalendarPair(t, func(t *testing.T, source, destination *connection) {
+		source.importEvent(t)
+		require.NoError(t, source.server.DB.Exec("UPDATE calendar_links SET is_organizer = DEFAULT WHERE project_id = ?", source.project.ID).Error)
+		source.moveOnlyEvent(t, destination, setBody("Bring the plans"))
+
+		source.sync(t)
+		destination.sync(t)
+
+		assert.Equal(t, "Bring the plans", source.getOnlyItem(t).Body)
 	})
 }

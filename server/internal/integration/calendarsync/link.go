@@ -42,6 +42,8 @@ type link struct {
 	ETag           string `gorm:"column:etag"`
 	EventUpdatedAt time.Time
 	EventEndsAt    time.Time
+	// IsOrganizer is false for an invitation, and for a link that has not recorded the value yet.
+	IsOrganizer bool
 
 	// InvitationID names the calendar's own event for the item's meeting, if that arrived after Tercet
 	// had created the event in EventID. updateLink does not write it.
@@ -88,7 +90,7 @@ func (l *link) hasUnlinkedInvitation() bool {
 func (l *link) recordEvent(event calendar.Event) {
 	l.State, l.NeedsCheck = stateLinked, false
 	l.EventID, l.SeriesID, l.MeetingKey, l.ETag = event.ID, event.SeriesID, event.MeetingKey, event.ETag
-	l.EventUpdatedAt, l.EventEndsAt = event.UpdatedAt, event.Schedule.End
+	l.EventUpdatedAt, l.EventEndsAt, l.IsOrganizer = event.UpdatedAt, event.Schedule.End, event.IsOrganizer
 }
 
 // unlink ends the sync of the link's event.

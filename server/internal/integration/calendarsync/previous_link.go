@@ -24,19 +24,27 @@ func (l *link) inheritDigests(meetingLinks []link, event calendar.Event) {
 	l.EventDigest.copyFields(previous.EventDigest, fieldSet{titleField: true, scheduleField: true, bodyField: isBodyComparable(previous, event)})
 }
 
-// selectPreviousLink returns the link of the calendar that an organizer's event has left, which is
-// detached once that calendar has synced, or else the link with the newest event.
+// selectPreviousLink returns the link with the newest event. For an organizer's event it prefers the
+// calendar that the event has left: an organizer's link, which is detached once that calendar has synced.
 func selectPreviousLink(meetingLinks []link, event calendar.Event) link {
-	detached := slices.DeleteFunc(slices.Clone(meetingLinks), func(l link) bool { return l.State != stateDetached })
-	if event.IsOrganizer && len(detached) > 0 {
-		meetingLinks = detached
+	if event.IsOrganizer {
+		meetingLinks = preferLinks(meetingLinks, func(l link) bool { return l.IsOrganizer })
+		meetingLinks = preferLinks(meetingLinks, func(l link) bool { return l.State == stateDetached })
 	}
 	return slices.MaxFunc(meetingLinks, func(a, b link) int { return a.EventUpdatedAt.Compare(b.EventUpdatedAt) })
 }
 
+// preferLinks returns the links that satisfy isPreferred, or all links if none does.
+func preferLinks(links []link, isPreferred func(link) bool) []link {
+	if !slices.ContainsFunc(links, isPreferred) {
+		return links
+	}
+	return slices.DeleteFunc(slices.Clone(links), func(l link) bool { return !isPreferred(l) })
+}
+
 // isBodyComparable reports whether a body that differs from previous counts as an edit. Providers
-// reformat the body of an invitation. A previous link that is not detached may be an invitation's, so
-// the organizer's body must not replace an edit that was refused there.
+// reformat the body of an invitation. If previous is an invitation's link whose body digests differ,
+// the item may hold an edit that was refused there, which the organizer's body must not replace.
 func isBodyComparable(previous link, event calendar.Event) bool {
-	return event.IsOrganizer && (previous.State == stateDetached || previous.ItemDigest[bodyField] == previous.EventDigest[bodyField])
+	return event.IsOrganizer && (previous.IsOrganizer || previous.ItemDigest[bodyField] == previous.EventDigest[bodyField])
 }
