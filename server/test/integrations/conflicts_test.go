@@ -113,6 +113,21 @@ func TestRejectedEditStaysWithExplanation(t *testing.T) {
 	})
 }
 
+func TestRejectedEditIsKeptAsCommentAfterOrganizersEdit(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, c *connection) {
+		imported, invitation := c.importEvent(t, setInvitation)
+		c.user.UpdateItem(t, imported, JSON{"body": "Bring the plans"})
+		c.server.RunSyncs(t)
+		c.fake.EditEvent(invitation.ID, setBody("New agenda"))
+
+		c.sync(t)
+
+		comments := c.listCommentTexts(t, imported, api.CommentKindConflict)
+		require.Len(t, comments, 1)
+		assert.Contains(t, comments[0], "Bring the plans")
+	})
+}
+
 func TestRejectedEditIsNotRetried(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		imported, _ := c.importEvent(t, setInvitation)

@@ -158,6 +158,12 @@ func (r *syncRun) recordRejection(ctx context.Context, source *item.Item, itemLi
 		if err := r.addSystemComment(write, *source, messageFormat); err != nil {
 			return err
 		}
+		// The edit now counts as synced, so the provider's next edit replaces it without a conflict.
+		if itemLink.State == stateLinked {
+			if err := r.addVersionComment(write, *source, "This version is only in Tercet, not in %s:", getItemFields(source)); err != nil {
+				return err
+			}
+		}
 		return updateLink(write.Tx.DB, itemLink)
 	})
 }
