@@ -108,7 +108,8 @@ function isPostponedToday(
 }
 
 /** Moves a range's `endDay` back with its start, unless it would then be past. */
-function undoPostponement({ start }: ParsedResult, endDay: DayKey, today: DayKey): DayKey {
+function undoPostponement({ start, end }: ParsedResult, endDay: DayKey, today: DayKey): DayKey {
+  if (start.isCertain('day') !== end?.isCertain('day')) return endDay;
   const earlierDay = start.isCertain('day')
     ? addMonthsToKey(endDay, -12)
     : addDaysToKey(endDay, -7);

@@ -28,9 +28,11 @@ const DAY_PARTS_BY_WORD = new Map<string, DayPart>([
 const DAY_PARTS_BY_HINT = new Map<string, DayPart>([
   ['morning', 'morning'],
   ['breakfast', 'morning'],
+  ['afternoon', 'afternoon'],
   ['evening', 'evening'],
   ['dinner', 'evening'],
   ['night', 'evening'],
+  ['tonight', 'evening'],
 ]);
 const DAY_PART_PATTERN =
   /\b(?:(?:this |in the |at )?(?:morning|afternoon|evening|night)|tonight|(?:12 )?midnight)\b/gi;
@@ -82,15 +84,14 @@ export function findAttachedDayParts(text: string, range: TextRange): DayPartRan
 }
 
 /**
- * Returns the part of the day that `title` implies for the `hour` (0–23) typed after it. A part
- * at its end always counts ("Movie night"). A hint at either end ("Morning run", "Team dinner") counts
- * only from 5 to 11, since "Morning report review at 3" is in the afternoon.
+ * Returns the part of the day that the last or first word of `title` implies ("Movie night",
+ * "Morning run") for the `hour` (0–23) typed after it. Only 5 to 11 are in doubt, since "Morning
+ * report review at 3" is in the afternoon.
  */
 export function findTitleDayPart(title: string, hour: number): DayPart | undefined {
+  if (hour % 12 < 5) return undefined;
   const words = listWords(title);
-  const hintedPart =
-    DAY_PARTS_BY_HINT.get(words.at(-1) ?? '') ?? DAY_PARTS_BY_HINT.get(words[0] ?? '');
-  return findDayPart(words.slice(-1)) ?? (hour % 12 >= 5 ? hintedPart : undefined);
+  return DAY_PARTS_BY_HINT.get(words.at(-1) ?? '') ?? DAY_PARTS_BY_HINT.get(words[0] ?? '');
 }
 
 /** Converts an hour typed without AM or PM to 0–23. With no `dayPart`, 1 to 6 are PM. */

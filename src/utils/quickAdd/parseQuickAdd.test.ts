@@ -149,6 +149,7 @@ describe('parts of the day', () => {
   test.each([
     ['Movie night at 8', 'Movie night', '2027-03-10T20:00:00.000Z'],
     ['Team dinner friday at 7', 'Team dinner', '2027-03-12T19:00:00.000Z'],
+    ['Game night saturday at 4', 'Game night', '2027-03-13T16:00:00.000Z'],
     ['Morning run at 6', 'Morning run', '2027-03-11T06:00:00.000Z'],
     ['Dinner with Sam at 7', 'Dinner with Sam', '2027-03-10T19:00:00.000Z'],
     ['Morning report review at 3', 'Morning report review', '2027-03-10T15:00:00.000Z'],
@@ -262,6 +263,10 @@ describe('repeat phrases', () => {
     expect(parseLine(text).recurrence).toEqual({ frequency: 'weekly', interval: 1, weekdays });
   });
 
+  test('a note gets no date from a repeat phrase', () => {
+    expect(parseLine('Ideas for stretching every morning', { type: 'note' }).dueAt).toBeNull();
+  });
+
   test('an event keeps the phrase as words, since only tasks repeat', () => {
     expect(parseLine('Choir every monday', { type: 'event' })).toMatchObject({
       title: 'Choir every monday',
@@ -309,6 +314,15 @@ describe('events', () => {
       });
     },
   );
+
+  test('a range from this evening keeps its stated last day', () => {
+    const parsed = parseLine('Trip wednesday evening to 19 March', {
+      type: 'event',
+      now: '2027-03-10T14:00:00Z',
+    });
+
+    expect(parsed.endAt).toMatch(/^2027-03-19/);
+  });
 
   test('a bare time falls on the day tapped in the calendar', () => {
     const parsed = parseLine('Briefing 9am', { type: 'event', defaultDay: '2027-03-23' });

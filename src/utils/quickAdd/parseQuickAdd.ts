@@ -93,10 +93,11 @@ export function parseQuickAdd(text: string, options: ParseOptions): ParsedQuickA
   )
     .filter(isActive)
     .slice(-1);
-  const date = dates[0] ?? getImpliedDate(repeat);
+  const isTask = options.type === 'task';
+  // Only a task's repeat has a chip, with which the user can dismiss the implied time.
+  const date = dates[0] ?? (isTask ? getImpliedDate(repeat) : null);
   const typedRule = repeat?.recurrence ?? null;
   const rule = typedRule && date?.isAfterMidnight ? shiftWeekdays(typedRule) : typedRule;
-  const isTask = options.type === 'task';
 
   const assignees = memberReferences.filter(isActive);
   const tags = tagReferences.filter(isActive);
