@@ -3,6 +3,7 @@ import { getPreviewUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { createSharedItem, getButton, getItemRow, openNewItemEditor } from '../support/items';
 import { openProject } from '../support/navigation';
+import { readStorage } from '../support/offline';
 import { typeInQuickAdd } from '../support/planning';
 
 test('quick add’s text is offered after its project is deleted', async ({ openPhone }) => {
@@ -24,6 +25,7 @@ test('a new item is continued and saved after a restart', async ({ openPhone }) 
   await openProject(page, 'Spring Fair');
   await openNewItemEditor(page, 'Task');
   await page.getByRole('textbox', { name: 'Title' }).fill('Hire a van');
+  await expect.poll(() => readStorage(page)).toContain('Hire a van');
 
   await page.goto(getPreviewUrl());
   await getButton(page, 'Review').click();
