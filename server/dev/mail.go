@@ -1,10 +1,10 @@
 package main
 
 import (
-	"encoding/json"
 	"html/template"
 	"net/http"
 
+	"tercet/server/test/fakeoauth"
 	"tercet/server/test/mailsink"
 )
 
@@ -36,11 +36,6 @@ func (e *environment) addMailRoutes(sink *mailsink.Sink) {
 		_ = inboxPage.Execute(writer, sink.ListMessages(request.FormValue("to")))
 	})
 	e.routes.HandleFunc("GET /dev/api/mail", func(writer http.ResponseWriter, request *http.Request) {
-		writeJSON(writer, sink.ListMessages(request.FormValue("to")))
+		fakeoauth.WriteJSON(writer, http.StatusOK, sink.ListMessages(request.FormValue("to")))
 	})
-}
-
-func writeJSON(writer http.ResponseWriter, value any) {
-	writer.Header().Set("Content-Type", "application/json")
-	_ = json.NewEncoder(writer).Encode(value)
 }

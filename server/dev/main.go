@@ -18,6 +18,7 @@ import (
 	"github.com/gin-gonic/gin"
 	"golang.org/x/crypto/bcrypt"
 
+	"tercet/server/dev/fakepush"
 	"tercet/server/internal/application"
 	"tercet/server/internal/clock"
 	"tercet/server/internal/config"
@@ -104,11 +105,10 @@ func newEnvironment(sink *mailsink.Sink) (*environment, error) {
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: configuration.LogLevel}))
 	e := &environment{
 		config:       configuration,
-		dependencies: application.Dependencies{Clock: clock.System{}, Logger: logger},
+		dependencies: application.Dependencies{Clock: clock.System{}, Logger: logger, WrapPushSender: new(fakepush.Sender).Wrap},
 		routes:       http.NewServeMux(),
 	}
 	e.addMailRoutes(sink)
-	e.setUpPush()
 	e.setUpIntegrations()
 	e.setUpConnectors()
 	return e, nil

@@ -4,6 +4,7 @@ package fakepush
 import (
 	"context"
 	"log/slog"
+	"slices"
 	"sync"
 
 	"github.com/google/uuid"
@@ -38,9 +39,9 @@ func (s *Sender) Send(ctx context.Context, deliveries []push.Delivery) error {
 	return s.local.Send(ctx, deliveries)
 }
 
-// ListAlerts returns the alerts sent to userID, oldest first. The result is never nil.
+// ListAlerts returns the alerts sent to userID, oldest first.
 func (s *Sender) ListAlerts(userID uuid.UUID) []api.PushAlert {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	return append([]api.PushAlert{}, s.alerts[userID]...)
+	return slices.Clone(s.alerts[userID])
 }
