@@ -10,7 +10,6 @@ configure({ asyncUtilTimeout: 30_000 });
 
 export function createFakeServices({ backend, user }) {
   return {
-    apiUrl: 'https://tercet.test',
     ...createFakeDataServices({ backend, user }),
     ...createFakeItemServices(),
     ...createFakeQuickNoteServices(),

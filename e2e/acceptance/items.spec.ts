@@ -1,3 +1,4 @@
+import { withId } from '../../dev/demo/Account';
 import { createAccount, getRelativeDate } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import {
@@ -12,6 +13,7 @@ import {
 } from '../support/items';
 import { openProject, openTab } from '../support/navigation';
 import { getChip } from '../support/planning';
+import { chooseFromProjectMenu } from '../support/projects';
 
 test('acceptance 6: marking an assigned note as read alerts the owner', async ({ openPhone }) => {
   const { ana, luis, item } = await createSharedItem({ type: 'note', title: 'Parking rules' });
@@ -94,11 +96,10 @@ test('Undo brings a deleted item back', async ({ openPhone }) => {
 
 test('a deleted item is restored from Recently deleted', async ({ openPhone }) => {
   const { ana, project, item } = await createSharedItem();
-  await ana.api.DELETE('/items/{id}', { params: { path: { id: item.id } } });
+  await ana.api.DELETE('/items/{id}', withId(item));
   const page = await openPhone(ana);
   await openProject(page, 'Spring Fair');
-  await page.getByRole('button', { name: 'Project menu' }).click();
-  await page.getByRole('button', { name: 'Recently deleted' }).click();
+  await chooseFromProjectMenu(page, 'Recently deleted');
 
   await getButton(page, 'Restore Book the hall').click();
 

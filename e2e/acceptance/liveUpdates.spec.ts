@@ -1,5 +1,6 @@
 import { withId } from '../../dev/demo/Account';
 import { createAccount } from '../support/accounts';
+import { getPreviewUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { openProject, openTab } from '../support/navigation';
 import { enablePush, getDeviceAlert, getRow, readStorage, renameItem } from '../support/offline';
@@ -17,9 +18,7 @@ test('acceptance 4: an assignment alerts the contributor and counts on People', 
   const { ana, luis, project, item } = await createTeam('private');
   const [ownerPage, contributorPage] = [await openPhone(ana), await openPhone(luis)];
   await enablePush(contributorPage);
-  await ownerPage.goto(
-    `${new URL(ownerPage.url()).origin}/projects/${project.id}/items/${item.id}`,
-  );
+  await ownerPage.goto(`${getPreviewUrl()}/projects/${project.id}/items/${item.id}`);
 
   await ownerPage.getByRole('button', { name: 'Assign people' }).click();
   await ownerPage.getByRole('checkbox', { name: 'Luis Ortega' }).click();

@@ -1,7 +1,13 @@
 import { getData, withId } from '../../dev/demo/Account';
 import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { attachFiles, createSharedItem, openItemInProject, pdfFile } from '../support/items';
+import {
+  attachFiles,
+  createSharedItem,
+  openItemInProject,
+  pdfFile,
+  sendComment,
+} from '../support/items';
 import { openProject } from '../support/navigation';
 import {
   getRow,
@@ -57,22 +63,16 @@ test('a project, tag, item, comment and file made offline all arrive', async ({ 
   await goOffline(page);
   await page.getByRole('button', { name: 'Create project' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Trip');
-  await page.getByRole('button', { name: /^(Save|Create)$/ }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await typeInQuickAdd(page, 'Pack #gear');
   await page.getByRole('button', { name: 'New tag “gear”' }).click();
   await page.getByRole('button', { name: 'Add task' }).click();
   await expect(getTitleInput(page)).toBeEmpty();
   await closeSheet(page);
   await getRow(page, 'Pack').click();
-  await page.getByRole('textbox', { name: 'Write a comment' }).fill('Bring the tent');
-  await page.getByRole('button', { name: /^Send/ }).click();
-  await page.getByRole('button', { name: 'Attach a file' }).first().click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose files' }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'list.txt', mimeType: 'text/plain', buffer: Buffer.from('tent') });
-  await expect.poll(() => readStorage(page)).toContain('list.txt');
+  await sendComment(page, 'Bring the tent');
+  await attachFiles(page, [pdfFile]);
+  await expect.poll(() => readStorage(page)).toContain(pdfFile.name);
 
   await restartOffline(page);
   await goOnline(page);
@@ -105,7 +105,7 @@ test('an item that was never opened shows its comments after an offline restart'
   openPhone,
 }) => {
   const { ana, luis, item } = await createSharedItem();
-  await ana.api.POST('/items/{id}/comments', { ...withId(item), body: { text: 'Keys are in' } });
+  await ana.createComment(item, 'Keys are in');
   const page = await openPhone(luis);
   await expect.poll(() => readStorage(page)).toContain('"kind":"comment"');
   await restartOffline(page);

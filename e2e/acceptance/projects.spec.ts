@@ -109,6 +109,7 @@ test('a deletion that ends after Back leaves the current screen open', async ({ 
   );
   await chooseFromProjectMenu(page, 'Delete project');
   await pressButton(page, 'Delete');
+  await expect.poll(() => heldRoutes.length).toBe(1);
   await pressButton(page, 'Close menu');
   await pressButton(page, 'Back');
   await pressButton(page, 'Settings');

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { withId } from '../../dev/demo/Account';
 import { createAccount } from '../support/accounts';
+import { getPreviewUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { signIn } from '../support/navigation';
 import {
@@ -20,6 +21,14 @@ const editableByLink = {
   editScope: 'link',
   contentHtml: '<p>Arrive by eight.</p><p>Bring water.</p>',
 } as const;
+
+/** Opens a note that anyone with the link can edit, on its owner's phone. */
+async function openSharedNote(openPhone) {
+  const { ana, note } = await createHandbook(editableByLink);
+  const phone = await openPhone(ana);
+  await openNoteList(phone);
+  return { ana, note, phone, editor: await openNote(phone) };
+}
 
 test('acceptance 11: a note shared for viewing is readable and read-only when signed out', async ({
   openPhone,
@@ -52,10 +61,7 @@ test('the app and a signed-out browser type at once, and both keep all text', as
   openPhone,
   page: visitor,
 }) => {
-  const { ana, note } = await createHandbook(editableByLink);
-  const phone = await openPhone(ana);
-  await openNoteList(phone);
-  const editor = await openNote(phone);
+  const { ana, note, phone, editor } = await openSharedNote(openPhone);
   await visitor.goto(getShareUrl(note));
   await moveCaretAfter(editor, 'Arrive by eight.');
   await moveCaretAfter(visitor, 'Bring water.');
@@ -78,10 +84,7 @@ test('a stale editor keeps the bold list that someone added meanwhile', async ({
   openPhone,
   page: visitor,
 }) => {
-  const { ana, note } = await createHandbook(editableByLink);
-  const phone = await openPhone(ana);
-  await openNoteList(phone);
-  const editor = await openNote(phone);
+  const { note, phone, editor } = await openSharedNote(openPhone);
   await phone.context().setOffline(true);
   await visitor.goto(getShareUrl(note));
   await moveCaretAfter(visitor, 'Bring water.');
@@ -110,10 +113,7 @@ test('a conflict keeps both versions, warns, and leaves the caret in one’s own
   openPhone,
   page: visitor,
 }) => {
-  const { ana, note } = await createHandbook(editableByLink);
-  const phone = await openPhone(ana);
-  await openNoteList(phone);
-  const editor = await openNote(phone);
+  const { note, phone, editor } = await openSharedNote(openPhone);
   await phone.context().setOffline(true);
   await visitor.goto(getShareUrl(note));
   await moveCaretAfter(visitor, 'Bring water.');
@@ -215,7 +215,7 @@ test.describe('a title that is too long to save', () => {
     await expect(phone.getByRole('textbox', { name: 'Email' })).toBeVisible();
     await phone.unrouteAll();
     // Unlike a phone, the preview has a URL, which would reopen the note by itself.
-    await phone.goto(new URL(phone.url()).origin);
+    await phone.goto(getPreviewUrl());
 
     await signIn(phone, ana);
     await openNoteList(phone);

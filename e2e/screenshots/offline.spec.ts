@@ -1,4 +1,3 @@
-import { withId } from '../../dev/demo/Account';
 import { expect, test } from '../support/fixtures';
 import {
   attachFiles,
@@ -18,7 +17,7 @@ test('details that are not cached', async ({ openPhone }) => {
   await expect.poll(async () => (await ana.getItem(item)).attachmentCount).toBe(1);
   const page = await openPhone(luis);
   await page.route('**/comments', (route) => route.fulfill({ status: 500 }));
-  await ana.api.POST('/items/{id}/comments', { ...withId(item), body: { text: 'Keys are in' } });
+  await ana.createComment(item, 'Keys are in');
   await expect.poll(() => readStorage(page)).toContain('"commentCount":1');
   await expect.poll(() => readStorage(page)).toContain('Hall.png');
   await goOffline(page);

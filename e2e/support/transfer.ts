@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { openProject } from './navigation';
+import { chooseFromProjectMenu } from './projects';
 
 export async function openImportExport(page: Page, projectName: string) {
   await openProject(page, projectName);
-  await page.getByRole('button', { name: 'Project menu' }).click();
-  await page.getByRole('button', { name: 'Import and export' }).click();
+  await chooseFromProjectMenu(page, 'Import and export');
 }
 
 export async function chooseImportFile(page: Page, name: string, content: string) {
