@@ -27,7 +27,7 @@ func shouldArchive(note quickNote, content api.QuickNoteContent, authorID *uuid.
 	deletedBytes := countReplacedBytes(note.ContentHTML, content.ContentHTML)
 	return optional.GetOrDefault(note.UpdatedBy, uuid.Nil) != optional.GetOrDefault(authorID, uuid.Nil) ||
 		now.Sub(note.ArchivedAt) >= archiveInterval ||
-		deletedBytes >= min(largeDeletionBytes, len(note.ContentHTML)/2)
+		deletedBytes > min(largeDeletionBytes, len(note.ContentHTML)/2)
 }
 
 // countReplacedBytes returns the length of previous without the prefix and the suffix that next
@@ -44,7 +44,7 @@ func countReplacedBytes(previous, next string) int {
 
 // archiveVersion copies the note's current state into its history, which keeps the most recent
 // versions and the last one of each day. Members' and visitors' versions are counted apart, so
-// that no number of saves through a link can push a member's text out.
+// that no number of saves through a link can evict a member's version.
 func archiveVersion(write *access.Write, noteID uuid.UUID) error {
 	err := write.Tx.Exec(`
 		WITH archived AS (UPDATE quick_notes SET archived_at = ? WHERE id = ? RETURNING *)

@@ -73,6 +73,15 @@ func TestContinuousTypingIsArchivedAtIntervals(t *testing.T) {
 	assert.Equal(t, []string{"Arrive by eight, 12"}, f.listVersionExcerpts(t, note))
 }
 
+func TestTypingTitleOfNoteWithoutContentIsNotArchived(t *testing.T) {
+	f := newFixture(t)
+	note := f.author.CreateQuickNote(t, f.project, JSON{"title": "Hand"})
+
+	f.author.UpdateQuickNote(t, note, JSON{"version": note.Version, "title": "Handbook"})
+
+	assert.Empty(t, f.listVersionExcerpts(t, note))
+}
+
 func TestOwnLargeDeletionIsArchived(t *testing.T) {
 	f := newFixture(t)
 	note := f.createNote(t, "project", "owner")
@@ -92,7 +101,7 @@ func TestVisitorsTextIsArchivedWhenAnotherVisitorOverwritesIt(t *testing.T) {
 	assert.Contains(t, f.listVersionExcerpts(t, note), "Bring a tent")
 }
 
-func TestVisitorCannotPushMembersVersionOutOfHistory(t *testing.T) {
+func TestVisitorCannotEvictMembersVersionFromHistory(t *testing.T) {
 	f := newFixture(t)
 	note := f.createNote(t, "link", "link")
 
