@@ -16,7 +16,7 @@ import (
 // stay with that user, hidden unless they rejoin.
 const hasSuccessor = `(view_scope <> 'contributors' OR EXISTS (SELECT FROM quick_note_editors WHERE note_id = quick_notes.id))`
 
-// RegisterHooks keeps quick notes in step with memberships and accounts.
+// RegisterHooks updates quick notes when a membership or an account ends.
 func RegisterHooks(hooks *lifecycle.Hooks) {
 	hooks.MemberRemoved = append(hooks.MemberRemoved, removeMember)
 	hooks.RemovalPreview = append(hooks.RemovalPreview, previewRemoval)

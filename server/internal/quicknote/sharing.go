@@ -47,7 +47,7 @@ func updateSharing(write *access.Write, note quickNote, request api.UpdateQuickN
 	viewScope := optional.GetOrDefault(request.ViewScope, note.ViewScope)
 	editScope, shareToken := note.EditScope, note.ShareToken
 	if note.getSharing().HasLink() && viewScope != api.QuickNoteViewScopeLink {
-		// A link that was turned off must stay dead when the note is shared again.
+		// A link that was turned off must stay invalid when the note is shared again.
 		shareToken = generateShareToken()
 		if note.getSharing().CanVisitorEdit() {
 			editScope = api.QuickNoteEditScopeListed

@@ -29,7 +29,7 @@ func TestVisitorLearnsOnlyTitleAndContent(t *testing.T) {
 	assert.JSONEq(t, `{"title": "Handbook", "contentHtml": "<p>Arrive by eight</p>", "version": 1, "canEdit": false}`, string(response.Body))
 }
 
-func TestLinkThatWasTurnedOffStaysDeadWhenSharedAgain(t *testing.T) {
+func TestLinkThatWasTurnedOffStaysInvalidWhenSharedAgain(t *testing.T) {
 	f := newFixture(t)
 	note := f.createNote(t, "link", "link")
 

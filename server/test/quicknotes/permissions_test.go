@@ -12,12 +12,12 @@ import (
 	"tercet/server/test/testserver"
 )
 
-type right string
+type permission string
 
 const (
-	none right = "none"
-	view right = "view"
-	edit right = "edit"
+	none permission = "none"
+	view permission = "view"
+	edit permission = "edit"
 )
 
 func TestEveryViewScopeEditScopeAndRole(t *testing.T) {
@@ -25,7 +25,7 @@ func TestEveryViewScopeEditScopeAndRole(t *testing.T) {
 	outsider := f.server.CreateUser(t)
 	roleNames := []string{"author", "listed", "member", "project owner", "outsider", "visitor"}
 	clients := []*testserver.Client{f.author, f.listed, f.member, f.projectOwner, outsider, f.visitor}
-	expectedRights := map[[2]string][]right{
+	expectedPermissions := map[[2]string][]permission{
 		{"contributors", "owner"}:  {edit, view, none, none, none, none},
 		{"contributors", "listed"}: {edit, edit, none, none, none, none},
 		{"project", "owner"}:       {edit, view, view, view, none, none},
@@ -34,14 +34,14 @@ func TestEveryViewScopeEditScopeAndRole(t *testing.T) {
 		{"link", "listed"}:         {edit, edit, view, view, none, view},
 		{"link", "link"}:           {edit, edit, edit, edit, none, edit},
 	}
-	readStatuses := map[right]int{none: http.StatusNotFound, view: http.StatusOK, edit: http.StatusOK}
-	writeStatuses := map[right]int{none: http.StatusNotFound, view: http.StatusForbidden, edit: http.StatusOK}
+	readStatuses := map[permission]int{none: http.StatusNotFound, view: http.StatusOK, edit: http.StatusOK}
+	writeStatuses := map[permission]int{none: http.StatusNotFound, view: http.StatusForbidden, edit: http.StatusOK}
 
-	for scopes, rights := range expectedRights {
+	for scopes, permissions := range expectedPermissions {
 		note := f.createNote(t, scopes[0], scopes[1])
 		for index, client := range clients {
 			t.Run("view "+scopes[0]+", edit "+scopes[1]+", "+roleNames[index], func(t *testing.T) {
-				expected, path := rights[index], testserver.GetQuickNotePath(note)
+				expected, path := permissions[index], testserver.GetQuickNotePath(note)
 				if client == f.visitor {
 					path = getSharedPath(note)
 				}
