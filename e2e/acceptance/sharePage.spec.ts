@@ -203,6 +203,45 @@ test('a draft that a second tab continued is not saved by the first as well', as
   expect((await getNote(ana, note)).excerpt).toBe('Start one two three');
 });
 
+test('a draft that a second tab continued is not saved again by a frozen tab', async ({
+  page,
+  context,
+}) => {
+  // A frozen tab receives no storage event.
+  await page.addInitScript(() =>
+    window.addEventListener('storage', (event) => event.stopImmediatePropagation()),
+  );
+  const { ana, note } = await openEditableNote(page, '<p>Start</p>');
+  await page.route('**/shared-notes/**', (route) => route.abort());
+  await moveCaretAfter(page, 'Start');
+  await page.keyboard.insertText(' one');
+  await expect(page.getByRole('alert')).toContainText('Your changes are kept');
+  await page.waitForRequest((request) => request.method() === 'PATCH');
+  await page.keyboard.insertText(' two');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  const secondPage = await context.newPage();
+  await secondPage.goto(getShareUrl(note));
+  await expect(secondPage.getByRole('status')).toHaveText('All changes saved');
+  await moveCaretAfter(secondPage, 'Start');
+  await secondPage.keyboard.insertText(' three');
+  await expect(secondPage.getByRole('status')).toHaveText('All changes saved');
+
+  await page.unrouteAll();
+
+  await expect(page.getByRole('status')).toHaveText('All changes saved');
+  expect((await getNote(ana, note)).excerpt).toBe('Start one two three');
+});
+
+test('a proxy’s 404 is not taken for a link that was turned off', async ({ page }) => {
+  await openEditableNote(page, '<p>Start</p>');
+  await page.route('**/shared-notes/*', (route) => route.fulfill({ status: 404 }));
+  await moveCaretAfter(page, 'Start');
+
+  await page.keyboard.insertText(' and finish');
+
+  await expect(page.getByRole('alert')).toContainText('will be retried');
+});
+
 test('a reader is not asked to resolve a conflict', async ({ page }) => {
   const contentHtml = '<p data-conflict="true">Mine</p><p data-conflict="true">Theirs</p>';
   const { note } = await createHandbook({ viewScope: 'link', contentHtml });
@@ -231,6 +270,15 @@ test.describe('a draft whose link was turned off', () => {
   test('is not presented as the whole note', async ({ page }) => {
     await expect(page.getByRole('heading', { name: 'Your unsaved changes' })).toBeVisible();
     await expect(page.getByRole('alert')).toContainText('This link no longer works');
+  });
+
+  test('is all that the browser still stores', async ({ page }) => {
+    await expect(page.getByRole('alert')).toContainText('This link no longer works');
+
+    const storedJson = await page.evaluate(() => Object.values(localStorage).join());
+
+    expect(storedJson).toContain('Start and finish');
+    expect(storedJson).not.toMatch(/Secret|Handbook/);
   });
 
   test('can be copied after a reload', async ({ page, context }) => {

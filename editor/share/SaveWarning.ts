@@ -1,7 +1,7 @@
 import { createButton, createElement, setLiveText } from '../dom';
 import type { SaveState } from './describeSaveState';
 
-/** Says why the visitor's changes are unsaved, and offers a way out if retrying cannot help. */
+/** Says why the visitor's changes are unsaved, and offers to copy or discard refused ones. */
 export class SaveWarning {
   private readonly message = createElement('p');
   private readonly actions: HTMLElement;
@@ -12,6 +12,8 @@ export class SaveWarning {
       await navigator.clipboard.writeText(getText());
       copyButton.textContent = 'Copied';
     });
+    // A page served over plain HTTP has no clipboard access. Its text can still be selected.
+    copyButton.hidden = !window.isSecureContext;
     const discardButton = createButton('Discard', () => {
       if (window.confirm('Discard your unsaved changes?')) onDiscard();
     });

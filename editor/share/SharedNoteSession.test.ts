@@ -89,6 +89,39 @@ it.each([403, 413, 422])('sends only the corrected text after a %i response', as
   expect(getStoredText()).toBe('Corrected\nSecond');
 });
 
+it('keeps the visitor’s text beside the note’s when the link works again', async () => {
+  const { api, session, replaceText, getStoredText } = createSession();
+  api.updateNote.mockRejectedValueOnce(new ResponseError(404, 0));
+  replaceText('Second', 'Draft');
+  await expect(session.synchronize()).rejects.toThrow('404');
+
+  await session.synchronize();
+  await session.synchronize();
+
+  expect(getStoredText()).toBe('First\nSecond\nDraft');
+});
+
+it('drops a draft without typed text when the link stops working', async () => {
+  const { api, session, replaceText } = createSession();
+  api.updateNote.mockRejectedValueOnce(new ResponseError(404, 0));
+  replaceText('<p data-id="b">Second</p>', '');
+
+  await expect(session.synchronize()).rejects.toThrow('404');
+
+  expect(session.hasUnsavedEdits).toBe(false);
+});
+
+it('does not send text that was over the limit when the page was hidden', async () => {
+  const { api, session, replaceText } = createSession();
+  replaceText('First', 'é'.repeat(600_000));
+  session.assignIdempotencyKey();
+  replaceText(/é+/, 'Shortened');
+
+  await session.synchronize();
+
+  expect(api.updateNote.mock.calls[0][0].contentHtml).toContain('Shortened');
+});
+
 it('does not report a draft as refused before the server has answered', () => {
   const base = { title: 'Plan', contentHtml: initialHtml };
   const draft = { sentEdits: [], unsentEdits: [{ base, content: { ...base, title: 'Draft' } }] };

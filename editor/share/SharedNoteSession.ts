@@ -1,16 +1,17 @@
 import type { QuickNoteContent, SharedNote } from '../../src/api/schema.gen';
 import {
   appendEdit,
+  isSameContent,
   mergeNoteEdit,
   mergeNoteEdits,
   type NoteEdit,
 } from '../../src/utils/quickNotes/mergeNoteEdit';
 import { getLimitMessage } from '../../src/utils/quickNotes/noteLimits';
 import { createRandomId } from '../createRandomId';
-import { extractChangedText } from './extractChangedText';
+import { EMPTY_CONTENT, extractChangedText } from './extractChangedText';
 import { hasStatus, type SharedNoteApi } from './sharedNoteApi';
 
-/** An edit that the server may have stored without our knowing. It is resent alone, under its key. */
+/** An edit that this or another tab may have saved already. It is sent alone, under its key. */
 interface SentEdit extends NoteEdit {
   idempotencyKey: string;
 }
@@ -63,6 +64,21 @@ export class SharedNoteSession {
     this.updateDraft(EMPTY_DRAFT);
   }
 
+  /**
+   * Combines the unsent edits into one with an idempotency key. Any tab that has a copy of the draft
+   * from then on sends that key, so the server applies the edit once.
+   */
+  assignIdempotencyKey(): void {
+    const { sentEdits, unsentEdits } = this.draft;
+    if (!this.note || unsentEdits.length === 0) return;
+    const { title, contentHtml } = mergeNoteEdits(sentEdits, this.note);
+    const base = { title, contentHtml };
+    const content = mergeNoteEdits(unsentEdits, base);
+    if (getLimitMessage(content)) return;
+    const edit = { base, content, idempotencyKey: createRandomId() };
+    this.updateDraft({ sentEdits: [...sentEdits, edit], unsentEdits: [] });
+  }
+
   /** Saves the unsaved edits, or fetches other people's. Calls must not overlap. */
   async synchronize(): Promise<void> {
     try {
@@ -72,7 +88,7 @@ export class SharedNoteSession {
         await this.refreshNote();
       }
     } catch (error) {
-      if (hasStatus(error, 404)) this.note = undefined;
+      if (hasStatus(error, 404)) this.removeNote();
       throw error;
     }
   }
@@ -90,17 +106,22 @@ export class SharedNoteSession {
         : await this.api.getNote();
   }
 
-  /** Combines the unsent edits into one, and stores its key before a request carries it. */
-  private createSentEdit({ title, contentHtml }: SharedNote): SentEdit {
-    const base = { title, contentHtml };
-    const content = mergeNoteEdits(this.draft.unsentEdits, base);
-    const edit = { base, content, idempotencyKey: createRandomId() };
-    this.updateDraft({ sentEdits: [edit], unsentEdits: [] });
-    return edit;
+  /** Each edit holds the whole note, so the draft is reduced to what the visitor wrote. */
+  private removeNote(): void {
+    this.note = undefined;
+    if (listEdits(this.draft).every(({ base }) => isSameContent(base, EMPTY_CONTENT))) return;
+    const content = this.getContent();
+    const hasText = !isSameContent(content, EMPTY_CONTENT);
+    this.updateDraft({
+      sentEdits: [],
+      unsentEdits: hasText ? [{ base: EMPTY_CONTENT, content }] : [],
+    });
   }
 
   private async saveEdits(note: SharedNote): Promise<void> {
-    const edit = this.draft.sentEdits[0] ?? this.createSentEdit(note);
+    if (this.draft.sentEdits.length === 0) this.assignIdempotencyKey();
+    const [edit] = this.draft.sentEdits;
+    if (!edit) return;
     try {
       const body = { ...mergeNoteEdit(edit, note), version: note.version };
       this.note = await this.api.updateNote(body, edit.idempotencyKey);

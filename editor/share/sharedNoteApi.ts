@@ -30,6 +30,10 @@ export interface SharedNoteApi {
 async function fetchJson<Body>(url: string, options?: RequestInit): Promise<Body> {
   const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
   const response = await fetch(url, { ...options, signal, cache: 'no-store' });
+  const isProblem = response.headers.get('Content-Type')?.startsWith('application/problem+json');
+  if (response.status === 404 && !isProblem) {
+    throw new Error('The 404 response has no problem JSON, so it came from a proxy');
+  }
   if (!response.ok) {
     throw new ResponseError(response.status, Number(response.headers.get('Retry-After')) * 1000);
   }

@@ -16,7 +16,7 @@ function readNote(): SharedNote | undefined {
   return noteJson ? JSON.parse(noteJson) : undefined;
 }
 
-/** Replaces the server-rendered note with the editor, and keeps it in step with the server. */
+/** Replaces the server-rendered note with the editor, and keeps it synchronized with the server. */
 export function startSharePage(): void {
   const note = readNote();
   const api = createSharedNoteApi(location.pathname.split('/').at(-1) ?? '');
@@ -74,8 +74,12 @@ export function startSharePage(): void {
   window.addEventListener('beforeunload', (event) => {
     if (session.hasUnsavedEdits) event.preventDefault();
   });
-  // Saves before a phone suspends or closes the hidden page, and resumes polling on return.
-  document.addEventListener('visibilitychange', synchronize);
+  document.addEventListener('visibilitychange', () => {
+    // The browser may freeze the hidden page, which then misses another tab's claim of its draft.
+    session.assignIdempotencyKey();
+    // Saves before a phone suspends or closes the hidden page, and resumes polling on return.
+    void synchronize();
+  });
   addClaimListener(() => {
     // Two tabs of a link that does not work would reload and claim the draft in turn.
     if (!hasStatus(lastError, 404)) session.discardEdits();
