@@ -22,13 +22,8 @@ type plan struct {
 	items             []item.Draft
 	remindersByItemID map[uuid.UUID][]api.ExportedReminder
 	comments          []comment.Comment
-	quickNotes        []plannedQuickNote
+	quickNotes        []quicknote.Draft
 	adjustedRows      []api.ImportProblem
-}
-
-type plannedQuickNote struct {
-	draft  quicknote.Draft
-	tagIDs []uuid.UUID
 }
 
 func buildPlan(db *gorm.DB, projectID uuid.UUID, file *importfile.Result) (*plan, error) {
@@ -121,13 +116,12 @@ func (p *plan) addQuickNote(position int, source api.ExportedQuickNote) {
 		p.file.SkipRow(position, source.Title, api.ImportProblemCodeInvalidItem)
 		return
 	}
-	note := plannedQuickNote{draft: draft}
 	for _, name := range source.Tags {
 		if tagID, isKept := p.tags.resolveID(name); isKept {
-			note.tagIDs = append(note.tagIDs, tagID)
+			draft.TagIDs = append(draft.TagIDs, tagID)
 		}
 	}
-	p.quickNotes = append(p.quickNotes, note)
+	p.quickNotes = append(p.quickNotes, draft)
 }
 
 func (p *plan) buildPreview() api.ImportPreview {

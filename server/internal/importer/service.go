@@ -121,10 +121,8 @@ func (s *Service) storePlan(write *access.Write, plan *plan) error {
 	if err := reminder.Import(write, plan.remindersByItemID); err != nil {
 		return err
 	}
-	for _, note := range plan.quickNotes {
-		if err := quicknote.Import(write, note.draft, note.tagIDs); err != nil {
-			return err
-		}
+	if len(plan.quickNotes) > 0 {
+		return quicknote.Import(write, plan.quickNotes)
 	}
 	return nil
 }

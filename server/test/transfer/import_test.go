@@ -89,6 +89,31 @@ func TestImportStatementCountIsIndependentOfTagCount(t *testing.T) {
 	assert.Equal(t, expectedCount, statementCount.Load())
 }
 
+func TestImportStatementCountIsIndependentOfQuickNoteCount(t *testing.T) {
+	f := newFixture(t)
+	f.owner.CreateTag(t, f.project, "venue")
+	note := `{"title": "Handbook", "tags": ["venue"]}`
+	statementCount := f.server.CountStatements(t)
+	f.importFile(t, `{"tercetExportVersion": 1, "quickNotes": [`+note+`]}`)
+	expectedCount := statementCount.Swap(0)
+
+	f.importFile(t, `{"tercetExportVersion": 1, "quickNotes": [`+note+","+note+`]}`)
+
+	assert.Equal(t, expectedCount, statementCount.Load())
+}
+
+func TestImportedQuickNotesKeepTheirOwnTags(t *testing.T) {
+	f := newFixture(t)
+
+	f.importFile(t, `{"tercetExportVersion": 1, "quickNotes": [
+		{"title": "Handbook", "tags": ["venue", "Venue"]}, {"title": "Prices", "tags": ["budget"]}]}`)
+
+	assert.ElementsMatch(t, []api.ExportedQuickNote{
+		{Title: "Handbook", Tags: []string{"venue"}},
+		{Title: "Prices", Tags: []string{"budget"}},
+	}, exportJSON(t, f.owner, f.path).QuickNotes)
+}
+
 func TestImportNeedsOrderOfAmbiguousDates(t *testing.T) {
 	f := newFixture(t)
 
