@@ -10,7 +10,9 @@ import (
 )
 
 var (
-	clockPattern          = regexp.MustCompile(`(?i)(?:^|,? (?:at )?|t)(\d{1,2}(?::\d\d){1,2}(?:\.\d+)?(?: ?[ap]m)?|\d{1,2} ?[ap]m) ?(z|utc|gmt|[+-]\d\d:?\d\d)?$`)
+	clockPattern = regexp.MustCompile(`(?i)(?:^|,? (?:at )?|t)(\d{1,2}(?::\d\d){1,2}(?:\.\d+)?(?: ?[ap]m)?|\d{1,2} ?[ap]m) ?(z|utc|gmt|[+-]\d\d:?\d\d)?$`)
+	// timeRange matches "9:00-10:00", whose end clockPattern would take for a UTC offset.
+	timeRange             = regexp.MustCompile(`(?:^| )\d{1,2}:\d\d ?-\d\d:\d\d$`)
 	weekdayPrefix         = regexp.MustCompile(`(?i)^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? `)
 	ordinalSuffix         = regexp.MustCompile(`(?i)(\d)(st|nd|rd|th)( of)?\b`)
 	septemberAbbreviation = regexp.MustCompile(`(?i)\bsept\b`)
@@ -83,10 +85,16 @@ func (p *dateParser) parseDate(text string, location *time.Location) (dateValue,
 // splitClock separates a trailing time of day and its UTC offset from text.
 func splitClock(text string) (rest, clock, offset string) {
 	match := clockPattern.FindStringSubmatch(text)
-	if match == nil {
+	if match == nil || timeRange.MatchString(text) {
 		return text, "", ""
 	}
 	return strings.TrimSuffix(text, match[0]), match[1], match[2]
+}
+
+// isClock reports whether text is only a time of day.
+func isClock(text string) bool {
+	rest, clock, _ := splitClock(" " + collapseSpaces(text))
+	return rest == "" && clock != ""
 }
 
 func combineDayAndClock(day time.Time, clock, offset string, location *time.Location) (dateValue, bool) {

@@ -66,7 +66,10 @@ func (d *Draft) appendToBody(label, value string) {
 	if d.Body != "" {
 		d.Body += "\n"
 	}
-	d.Body += label + ": " + value
+	if label != "" {
+		d.Body += label + ": "
+	}
+	d.Body += value
 }
 
 // addSubtask adds subtask to the checklist, and keeps what a checklist entry cannot hold.

@@ -1,9 +1,9 @@
 package importfile
 
 import (
+	"regexp"
 	"slices"
 	"strings"
-	"time"
 
 	"tercet/server/internal/api"
 )
@@ -55,8 +55,9 @@ var columnFields = func() map[string]field {
 }()
 
 var (
-	doneStatuses = []string{"done", "completed", "complete", "closed", "finished", "read", "yes", "y", "true", "x", "1", "✓", "✔"}
-	openStatuses = []string{"", "open", "to do", "todo", "not started", "unread", "no", "n", "false", "0"}
+	doneStatuses  = []string{"done", "completed", "complete", "closed", "finished", "read", "yes", "y", "true", "x", "1", "✓", "✔"}
+	openStatuses  = []string{"", "open", "to do", "todo", "not started", "unread", "no", "n", "false", "0"}
+	checklistMark = regexp.MustCompile(`^\[[xX ]\]`)
 )
 
 // spreadsheetRow holds a record's cells by field.
@@ -113,42 +114,6 @@ func (d *Draft) setSpreadsheetType(text string) {
 	}
 }
 
-func (d *Draft) setSpreadsheetDates(row spreadsheetRow, dates *dateParser) {
-	// "Date, Start time, End time" describes an event on one day.
-	if row[fieldStart] == "" && row[fieldStartTime] != "" {
-		row[fieldStart], row[fieldDue] = row[fieldDue], ""
-	}
-	if row[fieldEnd] == "" && row[fieldEndTime] != "" {
-		row[fieldEnd] = row[fieldStart]
-	}
-	location := dates.now.Location()
-	readDate := func(label string, day, clock field) *dateValue {
-		return dates.readDate(d, label, strings.TrimSpace(row[day]+" "+row[clock]), location)
-	}
-	due := readDate("Due", fieldDue, fieldDueTime)
-	start := readDate("Start", fieldStart, fieldStartTime)
-	end := readDate("End", fieldEnd, fieldEndTime)
-
-	d.AllDay = !slices.ContainsFunc([]*dateValue{due, start, end}, func(date *dateValue) bool {
-		return date != nil && !date.isAllDay
-	})
-	const lastMinute = 24*60 - 1
-	d.DueAt = d.alignDate(due, lastMinute, location)
-	d.StartAt = d.alignDate(start, 0, location)
-	d.EndAt = d.alignDate(end, lastMinute, location)
-}
-
-// alignDate returns the time of date. In a timed draft, a date without a time gets minuteOfDay.
-func (d *Draft) alignDate(date *dateValue, minuteOfDay int, location *time.Location) *time.Time {
-	if date == nil {
-		return nil
-	}
-	if d.AllDay {
-		return &date.time
-	}
-	return date.getInstant(minuteOfDay, location)
-}
-
 func splitList(text string) []string {
 	return strings.FieldsFunc(text, func(character rune) bool { return strings.ContainsRune(",;\n", character) })
 }
@@ -167,8 +132,8 @@ func parsePeople(text string) []api.ExportedPerson {
 func parseChecklist(text string) []api.ExportedChecklistEntry {
 	var checklist []api.ExportedChecklistEntry
 	for line := range strings.Lines(text) {
-		entryText, isDone := strings.CutPrefix(line, "[x]")
-		checklist = append(checklist, api.ExportedChecklistEntry{Text: strings.TrimPrefix(entryText, "[ ]"), Done: isDone})
+		mark := checklistMark.FindString(line)
+		checklist = append(checklist, api.ExportedChecklistEntry{Text: strings.TrimPrefix(line, mark), Done: strings.EqualFold(mark, "[x]")})
 	}
 	return checklist
 }

@@ -66,6 +66,8 @@ func TestDateSpellings(t *testing.T) {
 		"2027-03-15 09:00":          "2027-03-15T08:00:00Z",
 		"Mar 15, 2027 at 9:30 pm":   "2027-03-15T20:30:00Z",
 		"2027-03-15T09:00:00.000Z":  "2027-03-15T09:00:00Z",
+		"2027-03-15T09:00-05:00":    "2027-03-15T14:00:00Z",
+		"2027-03-15 09:00:00-05:00": "2027-03-15T14:00:00Z",
 		"2027-03-15T09:00:00+05:30": "2027-03-15T03:30:00Z",
 	}
 	for spelling, expected := range expectedBySpelling {
@@ -125,4 +127,53 @@ func TestUnknownColumnIsKeptInBody(t *testing.T) {
 	draft := parseText(t, "Title,Cost\nNails 5\" long,12").Drafts[0]
 
 	assert.Equal(t, "Cost: 12", draft.Body)
+}
+
+func TestColumnWithoutHeadingIsKeptInBody(t *testing.T) {
+	result := parseText(t, "Title,,Due,\nBook the hall,large,,ask Sam")
+
+	require.Len(t, result.Drafts, 1)
+	assert.Equal(t, "large\nask Sam", result.Drafts[0].Body)
+}
+
+func TestSemicolonIsFoundBesideOneKnownHeading(t *testing.T) {
+	draft := parseText(t, "#;Task\n1;Book the hall").Drafts[0]
+
+	assert.Equal(t, "Book the hall", draft.Title)
+}
+
+func TestStartAndEndColumnsCanHoldOnlyTimes(t *testing.T) {
+	expected := listItems(parseText(t, "Title,Date,Start time,End time\nBriefing,2027-03-15,9:00,10:30"))
+
+	actual := listItems(parseText(t, "Title,Date,Start,End\nBriefing,2027-03-15,9:00,10:30"))
+
+	assert.Equal(t, expected, actual)
+}
+
+func TestTimeColumnsCanHoldDates(t *testing.T) {
+	expected := listItems(parseText(t, "Title,Start,End\nBriefing,2027-03-15 9:00,2027-03-15 10:30"))
+
+	actual := listItems(parseText(t, "Title,Start time,End time\nBriefing,2027-03-15 9:00,2027-03-15 10:30"))
+
+	assert.Equal(t, expected, actual)
+}
+
+func TestUnreadableTimeKeepsItsDate(t *testing.T) {
+	draft := parseText(t, "Title,Date,Time\nBriefing,2027-03-15,TBD").Drafts[0]
+
+	require.NotNil(t, draft.DueAt)
+	assert.Equal(t, "2027-03-15T00:00:00Z", formatUTC(draft.DueAt))
+	assert.Equal(t, "Time: TBD", draft.Body)
+}
+
+func TestTimeRangeIsNotReadAsUTCOffset(t *testing.T) {
+	draft := parseText(t, "Title,Date,Time\nBriefing,2027-03-15,9:00-10:00").Drafts[0]
+
+	assert.Equal(t, "Time: 9:00-10:00", draft.Body)
+}
+
+func TestChecklistMarkIgnoresLetterCase(t *testing.T) {
+	draft := parseText(t, "Title,Checklist\nBook the hall,[X] Call").Drafts[0]
+
+	assert.Equal(t, []api.ExportedChecklistEntry{{Text: "Call", Done: true}}, draft.Checklist)
 }

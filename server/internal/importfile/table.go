@@ -1,6 +1,7 @@
 package importfile
 
 import (
+	"cmp"
 	"encoding/csv"
 	"errors"
 	"io"
@@ -27,8 +28,10 @@ var (
 )
 
 type record struct {
-	row   int
+	row int
+	// cells omits the trailing empty cells, which width includes.
 	cells []string
+	width int
 }
 
 // table is a CSV file below its header.
@@ -60,18 +63,21 @@ func (r record) getCell(index int) string {
 	return r.cells[index]
 }
 
-// readTable reads text with the delimiter under which its header has the most known columns.
+// readTable reads text with the delimiter under which its header has the most known columns, and
+// among those the most cells.
 func readTable(text string) (*table, error) {
 	text = newlineReplacer.Replace(text)
 	var delimiter rune
+	var header record
 	var headerIndex, bestColumnCount int
 	for _, candidate := range delimiters {
 		if strings.Count(text, string(candidate)) > maxCellCount {
 			return nil, newFileError("import_too_many_rows", "file has more than %d cells", maxCellCount)
 		}
 		records, _ := readRecords(text, candidate, true, maxHeaderIndex)
-		if index, columnCount := findHeader(records); columnCount > bestColumnCount {
-			delimiter, headerIndex, bestColumnCount = candidate, index, columnCount
+		index, columnCount := findHeader(records)
+		if columnCount > 0 && cmp.Or(columnCount-bestColumnCount, records[index].width-header.width) > 0 {
+			delimiter, header, headerIndex, bestColumnCount = candidate, records[index], index, columnCount
 		}
 	}
 	if bestColumnCount == 0 {
@@ -92,16 +98,18 @@ func readTable(text string) (*table, error) {
 		return nil, errTooManyRows
 	}
 
-	if len(records[headerIndex].cells) > maxColumnCount {
+	if len(header.cells) > maxColumnCount {
 		return nil, newFileError("import_malformed", "header has more than %d columns", maxColumnCount)
 	}
 
-	result := &table{headings: records[headerIndex].cells}
+	// The last columns can have values but no heading.
+	result := &table{headings: make([]string, min(header.width, maxColumnCount))}
+	copy(result.headings, header.cells)
 	for _, heading := range result.headings {
 		result.columns = append(result.columns, normalizeColumn(heading))
 	}
 	result.records = slices.DeleteFunc(records[headerIndex+1:], func(record record) bool {
-		return slices.Equal(record.cells, result.headings)
+		return slices.Equal(record.cells, header.cells)
 	})
 	return result, nil
 }
@@ -159,7 +167,7 @@ func readRecords(text string, delimiter rune, hasLazyQuotes bool, maxCount int) 
 			cells[index] = cell
 		}
 		if cellCount > 0 {
-			records = append(records, record{row: row, cells: cells[:cellCount]})
+			records = append(records, record{row: row, cells: cells[:cellCount], width: len(cells)})
 		}
 	}
 	return records, nil
