@@ -22,6 +22,17 @@ func TestSlackReplyIsEscapedAndOmitsUneditedField(t *testing.T) {
 	assert.Regexp(t, `^.+ edited this in Tercet\.\nTitle: &lt;!channel&gt; "tea" &amp; cake$`, replies[0])
 }
 
+func TestSlackReplyLabelsBodyAsTheAppDoes(t *testing.T) {
+	c := newSlackConnection(t)
+	imported, timestamp := c.importMessage(t, "Book the hall")
+
+	c.updateItem(t, imported, JSON{"body": "Ask for 80 chairs"})
+
+	replies := c.listReplyTexts(timestamp)
+	require.Len(t, replies, 1)
+	assert.Contains(t, replies[0], "\nDetails: Ask for 80 chairs")
+}
+
 func TestSlackReplyDoesNotComeBackAsItem(t *testing.T) {
 	c := newSlackConnection(t)
 	imported, _ := c.importMessage(t, "Book the hall")

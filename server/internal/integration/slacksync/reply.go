@@ -66,7 +66,7 @@ func describeEdit(editorName string, change item.Change) string {
 		lines = append(lines, "Title: "+change.After.Title)
 	}
 	if change.Before.Body != change.After.Body {
-		lines = append(lines, "Description: "+cmp.Or(change.After.Body, "(removed)"))
+		lines = append(lines, "Details: "+cmp.Or(change.After.Body, "(removed)"))
 	}
 	return validation.TruncateText(strings.Join(lines, "\n"), maxReplyLength)
 }
