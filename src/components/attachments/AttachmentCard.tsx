@@ -13,7 +13,7 @@ interface AttachmentCardProps {
   onViewPhoto: () => void;
 }
 
-/** Any file without a thumbnail, HEIC photos included. */
+/** Any file that is not shown as a thumbnail, HEIC photos included. */
 export function AttachmentCard({ item, attachment, onViewPhoto }: AttachmentCardProps) {
   const { openAttachment, isOpening } = useOpenAttachment(attachment);
 

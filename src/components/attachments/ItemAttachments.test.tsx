@@ -73,6 +73,24 @@ test('a file is opened from its cached copy', async () => {
   );
 });
 
+test('a file that was deleted on the server says so when opened', async () => {
+  const { services } = await renderAttachment(pdf);
+  services.attachmentCache.getFile.mockRejectedValue(new Error('response has status 404'));
+
+  await pressControl(/^plan.pdf/);
+
+  expect(await screen.findByText(/^Couldn’t open “plan.pdf”. It was deleted/)).toBeOnTheScreen();
+});
+
+test('an image that the viewer does not show opens in another app, despite its thumbnail', async () => {
+  const scan = { fileName: 'scan.tiff', mimeType: 'image/tiff', hasThumbnail: true };
+  const { services } = await renderAttachment(scan);
+
+  await pressControl(/^(View )?scan.tiff/);
+
+  await waitFor(() => expect(services.attachmentOpener.openFile).toHaveBeenCalled());
+});
+
 test('a HEIC photo without a thumbnail is a file row that opens the viewer', async () => {
   const { navigation } = await renderAttachment({ fileName: 'photo.heic', mimeType: 'image/heic' });
 

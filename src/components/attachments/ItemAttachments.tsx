@@ -32,7 +32,8 @@ export function ItemAttachments({ item }: { item: Item }) {
   const missingCount = attachmentCount - cachedCount;
   const hasUnloadedFiles = missingCount > 0 && (isLoading || hasFetchFailed);
   const hasPreview = (attachment: ItemAttachment) =>
-    (attachment.localUri ? isPhoto(attachment) : attachment.hasThumbnail) &&
+    isPhoto(attachment) &&
+    (attachment.hasThumbnail || !!attachment.localUri) &&
     !failedImageKeys.includes(getImageKey(attachment));
   const photos = attachments.filter(hasPreview);
   const otherFiles = attachments.filter((attachment) => !hasPreview(attachment));

@@ -6,6 +6,7 @@ import type { Item } from '../../api/schema.gen';
 import { usePhotoUri } from '../../hooks/attachments/useAttachmentFile';
 import { useOpenAttachment } from '../../hooks/attachments/useOpenAttachment';
 import type { ItemAttachment } from '../../offline/mutations/attachments';
+import { getDownloadErrorMessage } from '../../utils/attachments/downloadErrors';
 import { formatFileSize } from '../../utils/attachments/files';
 import { EmptyState, ErrorState, Header, IconButton, Spinner } from '../ui';
 import { AttachmentMenuButton } from './AttachmentMenuButton';
@@ -24,16 +25,16 @@ interface PhotoPageProps {
 }
 
 export function PhotoPage({ item, photo, onSwipe }: PhotoPageProps) {
-  const { uri, hasFailed, retry } = usePhotoUri(photo, 'content');
+  const { uri, error, retry } = usePhotoUri(photo, 'content');
   const { openAttachment, isOpening } = useOpenAttachment(photo);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
 
   function renderPhoto() {
-    if (hasFailed) {
+    if (error) {
       return (
         <ErrorState
           title="Couldn’t download this photo"
-          message="Check your connection and try again."
+          message={getDownloadErrorMessage(error)}
           onRetry={retry}
         />
       );

@@ -18,12 +18,12 @@ interface PhotoThumbnailProps {
 
 export function PhotoThumbnail({ attachment, onPress, onError }: PhotoThumbnailProps) {
   const styles = useStyles();
-  const { uri, hasFailed } = usePhotoUri(attachment, 'thumbnail');
+  const { uri, error } = usePhotoUri(attachment, 'thumbnail');
 
   return (
     <View style={styles.tile}>
       <Touchable aria-label={`View ${attachment.fileName}`} onPress={onPress} style={styles.frame}>
-        {hasFailed && <Icon name="image-outline" />}
+        {error && <Icon name="image-outline" />}
         {/* The disk cache would keep private photos after sign-out or a loss of access. */}
         {uri && (
           <Image

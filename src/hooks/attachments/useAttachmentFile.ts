@@ -22,5 +22,9 @@ export function usePhotoUri(photo: ItemAttachment, variant: AttachmentVariant) {
     gcTime: 0,
     meta: { persist: false },
   });
-  return { uri: query.data, hasFailed: query.isLoadingError, retry: () => query.refetch() };
+  return {
+    uri: query.data,
+    error: query.isLoadingError ? query.error : null,
+    retry: () => query.refetch(),
+  };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ItemAttachment } from '../../offline/mutations/attachments';
 import { useServices } from '../../services/ServicesContext';
 import { showSnackbar } from '../../stores/snackbar';
+import { getDownloadErrorMessage } from '../../utils/attachments/downloadErrors';
 import { useAttachmentFile } from './useAttachmentFile';
 
 /** Hands the file to the system, which offers to open, save or share it. */
@@ -17,9 +18,9 @@ export function useOpenAttachment(attachment: ItemAttachment) {
     try {
       const uri = await getFileUri();
       await attachmentOpener.openFile({ uri }, attachment.fileName, attachment.mimeType);
-    } catch {
+    } catch (error) {
       showSnackbar({
-        message: `Couldn’t open “${attachment.fileName}”. Check your connection and try again.`,
+        message: `Couldn’t open “${attachment.fileName}”. ${getDownloadErrorMessage(error)}`,
       });
     }
     setIsOpening(false);

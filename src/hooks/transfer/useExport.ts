@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '../../services/ServicesContext';
 import { showSnackbar } from '../../stores/snackbar';
+import { getDownloadErrorMessage } from '../../utils/attachments/downloadErrors';
 import { useApi } from '../useApi';
 
 export type ExportFormat = 'json' | 'csv';
@@ -20,7 +21,7 @@ export function useExport(projectId: string, projectName: string) {
         `${projectName}.${format}`,
         mimeTypes[format],
       ),
-    onError: () =>
-      showSnackbar({ message: 'The export didn’t download. Check your connection and try again.' }),
+    onError: (error) =>
+      showSnackbar({ message: `The export didn’t download. ${getDownloadErrorMessage(error)}` }),
   });
 }

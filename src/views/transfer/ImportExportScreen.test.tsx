@@ -74,6 +74,27 @@ test('a failed export is reported', async () => {
   expect(await screen.findByText(/The export didn’t download/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['iOS', 'Unable to download a file: response has status 429'],
+  ['Android', 'Unable to download a file: response has status: 429'],
+])('a rate-limited export asks to wait, given the error of %s', async (_, message) => {
+  const { attachmentOpener } = await renderImportExport();
+  attachmentOpener.openFile.mockRejectedValue(new Error(message));
+
+  await pressControl(/^Spreadsheet \(CSV\)/);
+
+  expect(await screen.findByText(/Too many attempts. Wait a little/)).toBeOnTheScreen();
+});
+
+test('an export that gets no response asks to check the connection', async () => {
+  const { attachmentOpener } = await renderImportExport();
+  attachmentOpener.openFile.mockRejectedValue(new Error('The request timed out.'));
+
+  await pressControl(/^Spreadsheet \(CSV\)/);
+
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+});
+
 test('turning the feed on shows its link', async () => {
   await renderImportExport();
 
