@@ -26,13 +26,14 @@ const exportOptions: { format: ExportFormat; icon: IconName; title: string; subt
     icon: 'archive-outline',
     title: 'Tercet file (JSON)',
     subtitle:
-      'The Taks, comments, reminders and quick notes that you see, without attachments. Imports back, up to 20\u00A0MB and 20,000 Taks.',
+      'The Taks, comments, reminders and quick notes that you see. Attachments aren’t included. A file over 20\u00A0MB or 20,000 Taks can’t be imported back.',
   },
   {
     format: 'csv',
     icon: 'grid-outline',
     title: 'Spreadsheet (CSV)',
-    subtitle: 'One row for each Tak, without comments, reminders or attachments.',
+    subtitle:
+      'One row for each Tak. Attachments, comments, reminders and quick notes aren’t included.',
   },
 ];
 
