@@ -1,6 +1,6 @@
 import { useDateContext } from '../../hooks/dates/useDateContext';
 import type { QuickAdd } from '../../hooks/quickAdd/useQuickAdd';
-import { formatSchedule } from '../../utils/dates';
+import { formatRelativeDay, formatSchedule, getItemDays } from '../../utils/dates';
 import { formatRecurrence } from '../../utils/items/recurrence';
 import type { RecognizedPhrase } from '../../utils/quickAdd/parseQuickAdd';
 import { Avatar, Chip } from '../ui';
@@ -26,7 +26,12 @@ export function PhraseChip({ phrase, quickAdd }: PhraseChipProps) {
     if (phrase.kind === 'repeat' && itemFields.recurrence) {
       return { label: formatRecurrence(itemFields.recurrence), icon: 'repeat' as const };
     }
-    return { label: formatSchedule(itemFields, dateContext) ?? '' };
+    const firstDay = getItemDays(itemFields, dateContext.timeZone)?.firstDay;
+    if (phrase.kind === 'day' && firstDay) {
+      return { label: formatRelativeDay(firstDay, dateContext) };
+    }
+    const impliedDay = phrase.kind === 'time' ? firstDay : undefined;
+    return { label: formatSchedule(itemFields, dateContext, impliedDay) ?? '' };
   }
 
   const appearance = getAppearance();

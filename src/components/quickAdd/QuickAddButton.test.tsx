@@ -84,6 +84,18 @@ test('a dismissed date keeps its words', async () => {
   expect((await addTask(backend)).body).toMatchObject({ title: 'Buy USA Today', dueAt: null });
 });
 
+test('a day that is apart from the time is dismissed alone', async () => {
+  const { backend } = await openQuickAdd();
+  typeTitle('Buy USA Today for Luis at 11pm');
+
+  await pressControl('Remove Today');
+
+  expect((await addTask(backend)).body).toMatchObject({
+    title: 'Buy USA Today for Luis',
+    allDay: false,
+  });
+});
+
 test.each([
   ['tomorrow', 'Give it a title.'],
   ['x'.repeat(201), /200/],

@@ -39,7 +39,7 @@ export function QuickAddFields({
           onPress={() => onToggleOptions('project')}
         />
       )}
-      {!phrases.some(({ kind }) => kind === 'date') && (
+      {!phrases.some(({ kind }) => kind === 'date' || kind === 'day') && (
         <Chip
           icon="time-outline"
           label={dateLabel ?? 'Date'}

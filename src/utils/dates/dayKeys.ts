@@ -16,7 +16,7 @@ export function parseDayKey(day: DayKey): Date {
   return parseISO(day);
 }
 
-function formatDayKey(date: Date): DayKey {
+export function formatDayKey(date: Date): DayKey {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 

@@ -1,12 +1,15 @@
-import type { ItemType, Recurrence } from '../../api/schema.gen';
-import type { DateContext } from '../dates';
+import type { Recurrence } from '../../api/schema.gen';
 import type { TextRange } from '../search/searchText';
-import { findDatePhrases, type DatePhrase } from './datePhrase';
-import { DEFAULT_TIMES } from './dayParts';
+import { findDatePhrases, selectDatePhrases, type DatePhrase } from './datePhrase';
+import type { DateOptions } from './dateTokens';
+import { findTitleDayPart } from './dayParts';
+import { MASK, maskRanges } from './maskRanges';
+import { parseDate, type ParsedDate } from './parseDate';
 import { findReferences, type ReferenceTarget } from './references';
-import { findRepeatPhrases, shiftWeekdays, type RepeatPhrase } from './repeatPhrase';
+import { findRepeatPhrases, shiftWeekdays } from './repeatPhrase';
 
-export type PhraseKind = 'date' | 'repeat' | 'assignee' | 'tag';
+/** A `day` and a `time` are the two halves of a date that other words separate. */
+export type PhraseKind = 'date' | 'day' | 'time' | 'repeat' | 'assignee' | 'tag';
 
 export interface RecognizedPhrase extends TextRange {
   kind: PhraseKind;
@@ -15,21 +18,18 @@ export interface RecognizedPhrase extends TextRange {
   targetId?: string;
 }
 
-export interface ParseOptions {
-  type: ItemType;
+export interface ParseOptions extends DateOptions {
   members: ReferenceTarget[];
   tags: ReferenceTarget[];
   /** The text of the phrases that the user chose to keep as words of the title. */
   dismissedPhrases: string[];
-  nowMs: number;
-  dateContext: DateContext;
 }
 
 export interface ParsedQuickAdd {
   title: string;
   /** Sorted by start. */
   phrases: RecognizedPhrase[];
-  date: DatePhrase | null;
+  date: ParsedDate | null;
   recurrence: Recurrence | null;
   /** The rule of a repeat phrase that stays in the title, since only tasks repeat. */
   unusedRecurrence: Recurrence | null;
@@ -37,29 +37,26 @@ export interface ParsedQuickAdd {
   tagIds: string[];
 }
 
-const MASK = '\u0000';
-
-/** Blanks `ranges` without moving any index, so that later passes cannot match inside them. */
-function maskRanges(text: string, ranges: TextRange[]): string {
-  return ranges.reduce(
-    (result, { start, end }) =>
-      result.slice(0, start) + MASK.repeat(end - start) + result.slice(end),
-    text,
-  );
-}
-
+/** Removes `phrases`, with the brackets and separators that they leave behind. */
 function extractTitle(text: string, phrases: TextRange[]): string {
   if (phrases.length === 0) return text.trim();
   return maskRanges(text, phrases)
-    .replace(new RegExp(`\\s*${MASK}+`, 'g'), '')
-    .replace(/^[\s,;]+|[\s,;]+$/g, '');
+    .replace(new RegExp(`\\s*(?:\\(${MASK}+\\)|${MASK}+)`, 'g'), '')
+    .replace(/^(?:[\s,;]|[:–-]\s)+|(?:[\s,;:]|\s[–-])+$/g, '');
 }
 
-/** Returns the time of day that a phrase such as "every monday morning" states. */
-function getImpliedDate(repeat: RepeatPhrase | undefined): DatePhrase | null {
-  if (!repeat?.dayPart) return null;
-  const from = { day: null, time: DEFAULT_TIMES[repeat.dayPart] };
-  return { start: repeat.start, end: repeat.end, from, to: null, isAfterMidnight: false };
+/** `repeatDayPart` is the "morning" of "every monday morning". */
+function readDate(
+  phrases: DatePhrase[],
+  repeatDayPart: string | undefined,
+  title: string,
+  options: DateOptions,
+): ParsedDate | null {
+  // Only a task's repeat has a chip, with which the user can dismiss the implied time.
+  if (phrases.length === 0 && !(repeatDayPart && options.type === 'task')) return null;
+  const [first, second] = phrases;
+  const from = { dayPart: repeatDayPart, ...first?.from, ...second?.from };
+  return parseDate(from, first?.to ?? second?.to ?? {}, findTitleDayPart(title), options);
 }
 
 /** Splits a line such as "Collect the keys friday 9am @Luis #venue" into a title and fields. */
@@ -79,23 +76,20 @@ export function parseQuickAdd(text: string, options: ParseOptions): ParsedQuickA
   const tagReferences = findReferences(text, '#', options.tags);
   // Unknown references and links stay in the title, but no date is read from them.
   const plainText = maskRanges(text, [...memberReferences, ...tagReferences]).replace(
-    /\S*(?:[@#]|:\/\/)\S*/g,
+    /\S*(?:[@#]\S|:\/\/)\S*/g,
     (word) => MASK.repeat(word.length),
   );
   const repeatPhrases = findRepeatPhrases(plainText);
   // The last phrase wins, as in "Move the Monday meeting, due friday".
   const repeat = repeatPhrases.filter(isActive).at(-1);
-  const dates = findDatePhrases(
-    maskRanges(plainText, repeatPhrases),
-    repeat?.dayPart,
-    options.nowMs,
-    options.dateContext,
-  )
-    .filter(isActive)
-    .slice(-1);
+  const dateText = maskRanges(plainText, repeatPhrases);
+  const dates = selectDatePhrases(findDatePhrases(dateText, options).filter(isActive));
+  const date = readDate(dates, repeat?.dayPart, maskRanges(dateText, dates), options);
+  const getDateKind = ({ from }: DatePhrase) => {
+    if (dates.length === 1) return 'date';
+    return from.day ? 'day' : 'time';
+  };
   const isTask = options.type === 'task';
-  // Only a task's repeat has a chip, with which the user can dismiss the implied time.
-  const date = dates[0] ?? (isTask ? getImpliedDate(repeat) : null);
   const typedRule = repeat?.recurrence ?? null;
   const rule = typedRule && date?.isAfterMidnight ? shiftWeekdays(typedRule) : typedRule;
 
@@ -106,7 +100,7 @@ export function parseQuickAdd(text: string, options: ParseOptions): ParsedQuickA
     ...createPhrases('assignee', assignees),
     ...createPhrases('tag', tags),
     ...createPhrases('repeat', repeat && isTask ? [repeat] : []),
-    ...createPhrases('date', dates),
+    ...dates.flatMap((phrase) => createPhrases(getDateKind(phrase), [phrase])),
   ].sort((left, right) => left.start - right.start);
 
   return {

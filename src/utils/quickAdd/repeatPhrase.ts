@@ -9,7 +9,8 @@ import {
   type DayKey,
 } from '../dates';
 import type { TextRange } from '../search/searchText';
-import type { DayPart } from './dayParts';
+import { DAY_PART, WEEKDAY as SINGULAR_WEEKDAY } from './datePatterns';
+import { parseDayPart, type DayPart } from './dayParts';
 
 export interface RepeatPhrase extends TextRange {
   recurrence: Recurrence;
@@ -25,11 +26,9 @@ const FREQUENCIES_BY_UNIT: Record<string, RecurrenceFrequency> = {
   year: 'yearly',
 };
 
-export const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?\\b';
+const WEEKDAY = `${SINGULAR_WEEKDAY}s?\\b`;
 const WEEKDAY_LIST = `${WEEKDAY}(?:(?:,? and |, ?| & |/| )${WEEKDAY})*`;
 const WEEKDAY_RANGE = `${WEEKDAY}(?: ?[-–] ?| to | through )${WEEKDAY}`;
-const DAY_PARTS: DayPart[] = ['morning', 'afternoon', 'evening', 'night'];
-const DAY_PART = `(?:${DAY_PARTS.join('|')})`;
 const WEEKDAYS = `(?:weeks? on )?(?:${WEEKDAY_RANGE}|${WEEKDAY_LIST})`;
 // "Write the weekly report" does not repeat, and no rule expresses "first monday of every month".
 const REPEAT_PATTERN = new RegExp(
@@ -55,7 +54,7 @@ function parseWeekdays(text: string): number[] {
 function parseRule(unit: string, interval: number): Recurrence {
   const frequency = FREQUENCIES_BY_UNIT[unit.replace(/s$/, '')];
   if (frequency) return { frequency, interval };
-  if (DAY_PARTS.some((part) => part === unit)) return { frequency: 'daily', interval };
+  if (parseDayPart(unit)) return { frequency: 'daily', interval };
   if (unit.startsWith('last day')) return { frequency: 'monthly', interval, lastDayOfMonth: true };
   if (unit === 'weekday') return { frequency: 'weekly', interval, weekdays: [1, 2, 3, 4, 5] };
   if (unit === 'weekend') return { frequency: 'weekly', interval, weekdays: [6, 7] };
@@ -69,7 +68,7 @@ export function findRepeatPhrases(text: string): RepeatPhrase[] {
     const interval = /other/i.test(count) ? 2 : Number(count);
     if (interval < 1 || interval > MAX_RECURRENCE_INTERVAL) return [];
     const recurrence = parseRule(unit.toLowerCase(), interval);
-    const dayPart = DAY_PARTS.find((part) => phrase.toLowerCase().endsWith(part));
+    const dayPart = parseDayPart(phrase);
     return [{ start: match.index, end: match.index + phrase.length, recurrence, dayPart }];
   });
 }

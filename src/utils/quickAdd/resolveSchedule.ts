@@ -1,27 +1,23 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { ItemType } from '../../api/schema.gen';
 import {
   addDaysToKey,
   createAllDayValue,
   createInstant,
   getTimeOfDay,
-  type DateContext,
   type DayKey,
   type Schedule,
   type TimeOfDay,
 } from '../dates';
 import { EMPTY_SCHEDULE } from '../items/scheduleEdits';
-import type { PartialDateTime } from './datePhrase';
+import type { DateOptions } from './dateTokens';
+import type { PartialDateTime } from './parseDate';
 import type { ParsedQuickAdd } from './parseQuickAdd';
 import { getFirstOccurrenceDay } from './repeatPhrase';
 
-export interface ScheduleOptions {
-  type: ItemType;
+export interface ScheduleOptions extends DateOptions {
   /** The day to use when the text names none, such as the day tapped in the calendar. */
   defaultDay: DayKey | null;
-  nowMs: number;
-  dateContext: DateContext;
 }
 
 type ParsedSchedule = Pick<ParsedQuickAdd, 'date' | 'recurrence' | 'unusedRecurrence'>;
@@ -43,7 +39,7 @@ function resolveFirstDay(
 function resolveEventEnd(
   day: DayKey,
   time: TimeOfDay,
-  end: PartialDateTime | null | undefined,
+  end: PartialDateTime | undefined,
   timeZone: string,
 ): string {
   if (!end?.time) {
@@ -67,6 +63,6 @@ export function resolveSchedule(parsed: ParsedSchedule, options: ScheduleOptions
 
   const end = time
     ? resolveEventEnd(day, time, parsed.date?.to, timeZone)
-    : createAllDayValue(parsed.date?.to?.day ?? day);
+    : createAllDayValue(parsed.date?.to.day ?? day);
   return { dueAt: null, startAt: start, endAt: end < start ? start : end, allDay: !time };
 }
