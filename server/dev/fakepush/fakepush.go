@@ -28,7 +28,7 @@ func (s *Sender) Wrap(local push.Sender, logger *slog.Logger) push.Sender {
 }
 
 // Send implements push.Sender.
-func (s *Sender) Send(ctx context.Context, deliveries []push.Delivery) error {
+func (s *Sender) Send(ctx context.Context, deliveries []push.Delivery) (int, error) {
 	s.mutex.Lock()
 	for _, delivery := range deliveries {
 		userID, alert := delivery.UserID, delivery.Alert

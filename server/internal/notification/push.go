@@ -44,7 +44,22 @@ func (s *Service) sendPushes(ctx context.Context, jobs []pushJob) error {
 	if len(entries) == 0 {
 		return nil
 	}
-	return s.sender.Send(ctx, optional.MapList(entries, entry.toDelivery))
+	sentCount, err := s.sender.Send(ctx, optional.MapList(entries, entry.toDelivery))
+	if err == nil || sentCount == 0 {
+		return err
+	}
+	// Returning err would retry every job, and so repeat the pushes that were sent.
+	s.platform.Logger.Warn("push batch failed partway", "sentCount", sentCount, "error", err)
+	return s.enqueuePushes(ctx, entries[sentCount:])
+}
+
+func (s *Service) enqueuePushes(ctx context.Context, entries []entry) error {
+	payloads := optional.MapList(entries, func(unsent entry) any {
+		return pushJob{NotificationID: unsent.ID, UserID: unsent.UserID}
+	})
+	return database.Transact(ctx, s.platform.DB, func(tx *database.Tx) error {
+		return s.platform.Jobs.Enqueue(tx, pushJobKind, payloads...)
+	})
 }
 
 func (e entry) toDelivery() push.Delivery {

@@ -45,6 +45,9 @@ type gorushNotification struct {
 	CollapseID string         `json:"collapse_id,omitempty"`
 	Android    map[string]any `json:"android,omitempty"`
 	Data       map[string]any `json:"data"`
+
+	// deliveryIndex is the position of its Delivery in the argument of Send.
+	deliveryIndex int
 }
 
 // Gateway sends alerts to APNs and FCM through a server with the request format of
@@ -63,27 +66,29 @@ func NewGateway(endpoint, topic string, devices *DeviceService) *Gateway {
 }
 
 // Send implements Sender. It skips a device that has scheduled the alert itself.
-func (g *Gateway) Send(ctx context.Context, deliveries []Delivery) error {
+func (g *Gateway) Send(ctx context.Context, deliveries []Delivery) (int, error) {
 	userIDs := optional.MapList(deliveries, func(delivery Delivery) uuid.UUID { return delivery.UserID })
 	devicesByUser, err := g.devices.listByUser(ctx, userIDs)
 	if err != nil {
-		return err
+		return 0, err
 	}
 
 	var notifications []gorushNotification
-	for _, delivery := range deliveries {
+	for index, delivery := range deliveries {
 		for _, recipient := range devicesByUser[delivery.UserID] {
 			if !slices.Contains(recipient.ScheduledAlertIDs, delivery.Alert.AlertID) {
-				notifications = append(notifications, g.buildNotification(recipient, delivery.Alert))
+				notification := g.buildNotification(recipient, delivery.Alert)
+				notification.deliveryIndex = index
+				notifications = append(notifications, notification)
 			}
 		}
 	}
 	for chunk := range slices.Chunk(notifications, maxNotificationsPerRequest) {
 		if err := g.postNotifications(ctx, chunk); err != nil {
-			return err
+			return chunk[0].deliveryIndex, err
 		}
 	}
-	return nil
+	return len(deliveries), nil
 }
 
 func (g *Gateway) buildNotification(recipient device, alert api.PushAlert) gorushNotification {

@@ -16,10 +16,11 @@ type Delivery struct {
 	Alert  api.PushAlert
 }
 
-// Sender delivers alerts. After an error all of them are sent again, so a device must show each
-// AlertID once.
+// Sender delivers alerts.
 type Sender interface {
-	Send(ctx context.Context, deliveries []Delivery) error
+	// Send returns the number of leading deliveries that it completed, which is all of them unless
+	// it returns an error. The others are sent again, so a device must show each AlertID once.
+	Send(ctx context.Context, deliveries []Delivery) (sentCount int, err error)
 }
 
 // DeviceSender reaches open apps over their WebSockets, and closed ones through Gateway.
@@ -30,12 +31,12 @@ type DeviceSender struct {
 }
 
 // Send implements Sender.
-func (s DeviceSender) Send(ctx context.Context, deliveries []Delivery) error {
+func (s DeviceSender) Send(ctx context.Context, deliveries []Delivery) (int, error) {
 	for _, delivery := range deliveries {
 		s.Live.PublishAlert(delivery.UserID, delivery.Alert)
 	}
 	if s.Gateway == nil {
-		return nil
+		return len(deliveries), nil
 	}
 	return s.Gateway.Send(ctx, deliveries)
 }

@@ -19,10 +19,13 @@ import (
 // maxGatewayNotifications is the size above which gorush refuses a request.
 const maxGatewayNotifications = 100
 
-// fakeGateway records the notifications of gorush requests, after failing failureCount of them.
+// fakeGateway records the notifications of gorush requests.
 type fakeGateway struct {
+	// failingRequestNumber selects a request to answer with 503, counted from 1.
+	failingRequestNumber int
+
 	mutex         sync.Mutex
-	failureCount  int
+	requestCount  int
 	notifications []JSON
 }
 
@@ -30,7 +33,8 @@ func (g *fakeGateway) ServeHTTP(writer http.ResponseWriter, request *http.Reques
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
 	var body struct{ Notifications []JSON }
-	if g.failureCount--; g.failureCount >= 0 || json.NewDecoder(request.Body).Decode(&body) != nil {
+	g.requestCount++
+	if g.requestCount == g.failingRequestNumber || json.NewDecoder(request.Body).Decode(&body) != nil {
 		writer.WriteHeader(http.StatusServiceUnavailable)
 		return
 	}
@@ -69,6 +73,15 @@ func updateSettings(t *testing.T, client *testserver.Client, changes JSON) api.N
 func (f fixture) assignTask(t *testing.T) api.Item {
 	t.Helper()
 	return f.owner.CreateItem(t, f.project, JSON{"assigneeIds": listIDs(f.contributor)})
+}
+
+// createAlerts gives the contributor alertCount inbox entries, whose pushes are due together.
+func (f fixture) createAlerts(t *testing.T, alertCount int) {
+	t.Helper()
+	task := f.assignTask(t)
+	for range alertCount - 1 {
+		f.owner.CreateComment(t, task, "Any news?")
+	}
 }
 
 func TestAssignmentIsPushedOverWebSocket(t *testing.T) {
@@ -161,14 +174,26 @@ func TestPushesAboveGatewayLimitAreSplitIntoRequests(t *testing.T) {
 	gateway := &fakeGateway{}
 	f := newGatewayFixture(t, gateway)
 	registerDevice(t, f.contributor, JSON{"token": "phone", "platform": "ios"})
-	task := f.assignTask(t)
-	for range maxGatewayNotifications {
-		f.owner.CreateComment(t, task, "Any news?")
-	}
+	f.createAlerts(t, maxGatewayNotifications+1)
 
 	f.RunJobs(t)
 
 	assert.Len(t, gateway.listNotifications(), maxGatewayNotifications+1)
+}
+
+func TestRetryAfterPartialFailureSendsEachPushOnce(t *testing.T) {
+	const alertCount, deviceCount = 60, 2
+	gateway := &fakeGateway{failingRequestNumber: 2}
+	f := newGatewayFixture(t, gateway)
+	registerDevice(t, f.contributor, JSON{"token": "phone", "platform": "ios"})
+	registerDevice(t, f.contributor.CreateSession(t), JSON{"token": "tablet", "platform": "ios"})
+	f.createAlerts(t, alertCount)
+	_ = f.App.Jobs.RunDueJobs(t.Context())
+	f.Clock.Advance(time.Hour)
+
+	f.RunJobs(t)
+
+	assert.Len(t, gateway.listNotifications(), alertCount*deviceCount)
 }
 
 func TestGatewaySkipsReminderThatDeviceScheduled(t *testing.T) {
@@ -205,7 +230,7 @@ func TestSignOutEndsDeviceRegistration(t *testing.T) {
 }
 
 func TestGatewayOutageIsRetried(t *testing.T) {
-	gateway := &fakeGateway{failureCount: 1}
+	gateway := &fakeGateway{failingRequestNumber: 1}
 	f := newGatewayFixture(t, gateway)
 	registerDevice(t, f.contributor, JSON{"token": "phone", "platform": "ios"})
 	f.assignTask(t)
