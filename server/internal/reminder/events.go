@@ -104,9 +104,13 @@ func shiftByDays(instant time.Time, distance time.Duration, location *time.Locat
 const memberCondition = `user_id = ? AND
 	EXISTS (SELECT FROM items WHERE items.id = reminders.item_id AND items.project_id = ?)`
 
-// DeleteForMember deletes the reminders that a former member set in the project.
+// DeleteForMember deletes the reminders that a former member set in the project, and puts their items
+// into the change feed.
 func DeleteForMember(write *access.Write, removal lifecycle.MemberRemoval) error {
-	return write.Tx.Exec("DELETE FROM reminders WHERE "+memberCondition, removal.UserID, write.ProjectID).Error
+	return write.Tx.Exec(`
+		WITH deleted AS (DELETE FROM reminders WHERE `+memberCondition+` RETURNING item_id)
+		UPDATE items SET version = ? WHERE id IN (SELECT item_id FROM deleted)`,
+		removal.UserID, write.ProjectID, write.Version).Error
 }
 
 // PreviewRemoval counts the unsent reminders that removing member would delete.

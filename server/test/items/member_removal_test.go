@@ -45,6 +45,17 @@ func TestRemovedMemberGetsNoReminder(t *testing.T) {
 	assert.Empty(t, listAlertKinds(t, f.contributor))
 }
 
+func TestItemEntersChangeFeedWhenRemovalDeletesItsReminder(t *testing.T) {
+	f := newTransparentFixture(t)
+	task := f.owner.CreateItem(t, f.project, JSON{"assigneeIds": listIDs(f.other)})
+	createReminder(t, f.contributor, task, JSON{"fireAt": "2027-03-01T13:00:00Z", "audience": "assignees"})
+	cursor := f.other.GetProject(t, f.project).ChangeCursor
+
+	f.owner.RemoveMember(t, f.project, f.contributor)
+
+	assert.Equal(t, []string{task.Title}, listTitles(f.other.ListChanges(t, f.project, cursor).Items))
+}
+
 func TestRejoiningMemberFindsNoOldAlertsRemindersOrFilters(t *testing.T) {
 	f := newTransparentFixture(t)
 	task := f.owner.CreateItem(t, f.project, JSON{"assigneeIds": listIDs(f.contributor)})
