@@ -70,3 +70,14 @@ func TestItemPageTakesAtMostFiveQueries(t *testing.T) {
 	assert.Len(t, items, 2)
 	assert.LessOrEqual(t, statementCount.Load(), int64(5))
 }
+
+func TestCommentWithAlertTakesAtMostSevenStatements(t *testing.T) {
+	f := newTransparentFixture(t)
+	statementCount := f.CountStatements(t)
+	path := testserver.GetItemPath(f.assignTask(t)) + "/comments"
+	statementCount.Store(0)
+
+	f.owner.Send(t, http.MethodPost, path, JSON{"text": "Any news?"}, testserver.WithHeader("Idempotency-Key", uuid.NewString())).RequireSuccess(t)
+
+	assert.LessOrEqual(t, statementCount.Load(), int64(7))
+}
