@@ -29,7 +29,7 @@ const (
 type relay struct {
 	address            string
 	certificate        *x509.Certificate
-	rejectsRecipient   atomic.Bool
+	recipientError     atomic.Pointer[smtp.SMTPError]
 	closesAfterMessage atomic.Bool
 	hasReceivedLogin   atomic.Bool
 	messageCount       atomic.Int32
@@ -102,8 +102,8 @@ func (s *relaySession) Mail(string, *smtp.MailOptions) error {
 }
 
 func (s *relaySession) Rcpt(string, *smtp.RcptOptions) error {
-	if s.relay.rejectsRecipient.Load() {
-		return &smtp.SMTPError{Code: 550, Message: "no such user"}
+	if err := s.relay.recipientError.Load(); err != nil {
+		return err
 	}
 	return nil
 }

@@ -8,12 +8,17 @@ import (
 	"net"
 	"net/url"
 	"strconv"
+	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
 )
 
-const sendTimeout = 10 * time.Second
+const (
+	sendTimeout = 10 * time.Second
+	// policyStatusPrefix starts the enhanced status codes of RFC 3463's "security or policy" subject.
+	policyStatusPrefix = "5.7."
+)
 
 // Message is a mail with a plain-text and an HTML body.
 type Message struct {
@@ -93,7 +98,9 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 }
 
 // IsRecipientRejected reports whether the SMTP server permanently refused the message's recipient.
+// A refusal by policy, such as "relay access denied", usually concerns SMTP_URL and not the address.
 func IsRecipientRejected(err error) bool {
 	sendErr, ok := errors.AsType[*gomail.SendError](err)
-	return ok && sendErr.Reason == gomail.ErrSMTPRcptTo && !sendErr.IsTemp()
+	return ok && sendErr.Reason == gomail.ErrSMTPRcptTo && !sendErr.IsTemp() &&
+		!strings.HasPrefix(sendErr.EnhancedStatusCode(), policyStatusPrefix)
 }

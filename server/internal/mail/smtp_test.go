@@ -4,6 +4,7 @@ import (
 	"crypto/tls"
 	"testing"
 
+	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	gomail "github.com/wneessen/go-mail"
@@ -77,11 +78,21 @@ func TestWrongPasswordIsNotRejectionOfRecipient(t *testing.T) {
 
 func TestUnknownMailboxIsRejectionOfRecipient(t *testing.T) {
 	server := startRelay(t, noTLS)
-	server.rejectsRecipient.Store(true)
+	server.recipientError.Store(&smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "no such user"})
 
 	err := sendMessage(t, "smtp://"+userInfo+server.address)
 
 	assert.True(t, IsRecipientRejected(err))
+}
+
+func TestDeniedRelayingIsNotRejectionOfRecipient(t *testing.T) {
+	server := startRelay(t, noTLS)
+	server.recipientError.Store(&smtp.SMTPError{Code: 554, EnhancedCode: smtp.EnhancedCode{5, 7, 1}, Message: "relay access denied"})
+
+	err := sendMessage(t, "smtp://"+userInfo+server.address)
+
+	require.Error(t, err)
+	assert.False(t, IsRecipientRejected(err))
 }
 
 func TestConnectionThatClosesAfterAcceptingMessageIsSuccess(t *testing.T) {
