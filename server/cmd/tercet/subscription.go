@@ -23,6 +23,9 @@ func runSubscriptionCommand(ctx context.Context, app *application.Application, a
 	if err := app.API.Subscriptions.ApplyByEmail(ctx, arguments[1], entitlement, expiresAt); err != nil {
 		return err
 	}
+	if err := app.Live.Flush(ctx); err != nil {
+		app.Logger.Warn("publish the subscription change to open apps", "error", err)
+	}
 	fmt.Printf("%s now has the %s entitlement\n", arguments[1], entitlement)
 	return nil
 }

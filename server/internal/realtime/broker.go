@@ -99,6 +99,16 @@ func (b *Broker) Run(ctx context.Context) {
 	receiver.Wait()
 }
 
+// Flush sends the pending events of a process that does not call Run.
+func (b *Broker) Flush(ctx context.Context) error {
+	for len(b.pending) > 0 {
+		if err := b.sendBatch(ctx, b.takeBatch(<-b.pending)); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 func (b *Broker) publish(published event) {
 	b.hub.deliver(published)
 	select {
@@ -113,10 +123,7 @@ func (b *Broker) sendBatches(ctx context.Context) {
 		select {
 		case <-ctx.Done():
 		case first := <-b.pending:
-			events := []event{first}
-			for len(events) < publishBatchSize && len(b.pending) > 0 {
-				events = append(events, <-b.pending)
-			}
+			events := b.takeBatch(first)
 			err := b.sendBatch(ctx, events)
 			if err != nil && !wasFailing {
 				b.logger.Warn("live updates cannot reach other processes", "error", err)
@@ -127,6 +134,15 @@ func (b *Broker) sendBatches(ctx context.Context) {
 			}
 		}
 	}
+}
+
+// takeBatch returns first, followed by as many pending events as one message holds.
+func (b *Broker) takeBatch(first event) []event {
+	events := []event{first}
+	for len(events) < publishBatchSize && len(b.pending) > 0 {
+		events = append(events, <-b.pending)
+	}
+	return events
 }
 
 func (b *Broker) sendBatch(ctx context.Context, events []event) error {

@@ -28,6 +28,21 @@ func TestSubscriptionCommandGrantsPro(t *testing.T) {
 	assert.Equal(t, api.EntitlementPro, subscription.Entitlement)
 }
 
+func TestSubscriptionCommandNotifiesOpenApps(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	user := d.startServer(t).CreateUser(t)
+	socket := user.ConnectLive(t)
+	d.waitForSubscribers(t, 1)
+	command := exec.Command(binaryPath, "subscription", "grant", user.Email)
+	command.Env = d.getEnvironment()
+
+	require.NoError(t, runCommand(command))
+
+	message := socket.WaitForMessage(t, api.LiveMessageTypeResourceChanged)
+	assert.Equal(t, new(api.UserResourceSubscription), message.Resource)
+}
+
 func TestMigrateCommandNeedsOnlyDatabaseURL(t *testing.T) {
 	t.Parallel()
 	databaseName := cluster.createDatabase(t)
