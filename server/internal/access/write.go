@@ -33,7 +33,7 @@ func (w *Write) MarkChanged(resources ...api.ProjectResource) error {
 		w.ProjectID, names, w.Version).Error
 }
 
-// RecordItemRemovals notes that userIDs may have lost sight of an item. The change feed reports it
+// RecordItemRemovals notes that userIDs may have lost access to an item. The change feed reports it
 // to those who can indeed no longer see it.
 func (w *Write) RecordItemRemovals(itemID uuid.UUID, userIDs []uuid.UUID) error {
 	if len(userIDs) == 0 {

@@ -33,7 +33,7 @@ func (s *Service) checkPassword(db *gorm.DB, email string, passwordHash *string,
 	if err := passwordAttemptLimit.Consume(db, s.platform.Clock.Now(), email); err != nil {
 		return false, err
 	}
-	hash, err := s.getDecoyHash()
+	hash, err := s.getDummyHash()
 	if passwordHash != nil {
 		hash = *passwordHash
 	}

@@ -45,9 +45,9 @@ type Service struct {
 	members  *member.Service
 	tokenKey []byte
 	ipLimit  ratelimit.Limit
-	// getDecoyHash returns a hash that no password matches. Comparing against it makes a sign-in
+	// getDummyHash returns a hash that no password matches. Comparing against it makes a sign-in
 	// to an unknown email take as long as any other.
-	getDecoyHash func() (string, error)
+	getDummyHash func() (string, error)
 }
 
 // NewService returns a Service.
@@ -58,7 +58,7 @@ func NewService(p *platform.Platform, members *member.Service) *Service {
 		tokenKey: p.Config.DeriveKey("session token"),
 		ipLimit:  ratelimit.Limit{Name: "auth_requests_per_ip", MaxCount: p.Config.AuthRequestsPerIP, Window: 15 * time.Minute},
 	}
-	service.getDecoyHash = sync.OnceValues(func() (string, error) { return service.hashSecret(rand.Text()) })
+	service.getDummyHash = sync.OnceValues(func() (string, error) { return service.hashSecret(rand.Text()) })
 	return service
 }
 

@@ -24,12 +24,12 @@ const (
 
 // RunOptions selects what a process does.
 type RunOptions struct {
-	// Listener accepts HTTP connections. It is nil in a process that only works.
+	// Listener accepts HTTP connections. It is nil in a worker-only process.
 	Listener  net.Listener
 	HasWorker bool
 }
 
-// Run serves and works until ctx is canceled, and then waits for the requests and jobs in progress.
+// Run serves HTTP and runs jobs until ctx is canceled, and then waits for the requests and jobs in progress.
 func (a *Application) Run(ctx context.Context, options RunOptions) error {
 	if err := media.PrepareDirectory(a.Config.MediaDirectory); err != nil {
 		return fmt.Errorf("write to MEDIA_DIRECTORY: %w", err)

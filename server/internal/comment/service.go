@@ -95,7 +95,7 @@ func (s *Service) Create(
 		return api.Comment{}, err
 	}
 	if response == nil {
-		return s.get(ctx, actor, commentID)
+		return s.getComment(ctx, actor, commentID)
 	}
 	return *response, nil
 }
@@ -110,7 +110,7 @@ func (s *Service) Update(
 	}
 
 	var response *api.Comment
-	err = s.write(ctx, actor, commentID, func(write *access.Write, target *item.Item, edited Comment) error {
+	err = s.writeComment(ctx, actor, commentID, func(write *access.Write, target *item.Item, edited Comment) error {
 		if edited.Kind != api.CommentKindComment {
 			return apperror.PermissionDenied(fmt.Sprintf("an entry of kind %s cannot be edited", edited.Kind))
 		}
@@ -140,14 +140,14 @@ func (s *Service) Update(
 		return api.Comment{}, err
 	}
 	if response == nil {
-		return s.get(ctx, actor, commentID)
+		return s.getComment(ctx, actor, commentID)
 	}
 	return *response, nil
 }
 
 // Delete deletes a comment, together with the inbox entries that quote it.
 func (s *Service) Delete(ctx context.Context, actor access.Actor, commentID uuid.UUID) error {
-	return s.write(ctx, actor, commentID, func(write *access.Write, target *item.Item, deleted Comment) error {
+	return s.writeComment(ctx, actor, commentID, func(write *access.Write, target *item.Item, deleted Comment) error {
 		if deleted.Kind == api.CommentKindActivity {
 			return apperror.PermissionDenied("an entry of kind activity cannot be deleted")
 		}
@@ -161,8 +161,8 @@ func (s *Service) Delete(ctx context.Context, actor access.Actor, commentID uuid
 	})
 }
 
-// write calls apply with the comment and its item, as they are under the project lock.
-func (s *Service) write(
+// writeComment calls apply with the comment and its item, as they are under the project lock.
+func (s *Service) writeComment(
 	ctx context.Context, actor access.Actor, commentID uuid.UUID, apply func(*access.Write, *item.Item, Comment) error,
 ) error {
 	return s.items.WriteChild(ctx, actor.ID, "comments", commentID, func(write *access.Write, target *item.Item) error {
@@ -190,8 +190,8 @@ func buildWriteResponse(written Comment, skippedMentionIDs []uuid.UUID) *api.Com
 	return &response
 }
 
-// get returns a comment that actor sees, which is the response to an idempotent replay.
-func (s *Service) get(ctx context.Context, actor access.Actor, commentID uuid.UUID) (api.Comment, error) {
+// getComment returns a comment that actor sees, which is the response to an idempotent replay.
+func (s *Service) getComment(ctx context.Context, actor access.Actor, commentID uuid.UUID) (api.Comment, error) {
 	db := s.platform.DB.WithContext(ctx)
 	loaded, err := load(db, commentID)
 	if err != nil {

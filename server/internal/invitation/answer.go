@@ -14,7 +14,7 @@ import (
 
 // Accept makes the invitee a contributor without permissions. Accepting again returns the project.
 func (s *Service) Accept(ctx context.Context, actor access.Actor, invitationID uuid.UUID) (api.Project, error) {
-	err := s.answer(ctx, actor, invitationID, func(write *access.Write) error {
+	err := s.answerInvitation(ctx, actor, invitationID, func(write *access.Write) error {
 		return s.addMember(write, actor, invitationID)
 	})
 	if err != nil && !apperror.HasStatus(err, http.StatusNotFound) {
@@ -30,11 +30,11 @@ func (s *Service) Accept(ctx context.Context, actor access.Actor, invitationID u
 
 // Decline deletes an invitation to the actor.
 func (s *Service) Decline(ctx context.Context, actor access.Actor, invitationID uuid.UUID) error {
-	return s.answer(ctx, actor, invitationID, func(*access.Write) error { return nil })
+	return s.answerInvitation(ctx, actor, invitationID, func(*access.Write) error { return nil })
 }
 
-// answer deletes an invitation to the actor, and runs operation in the same write.
-func (s *Service) answer(ctx context.Context, actor access.Actor, invitationID uuid.UUID, operation func(*access.Write) error) error {
+// answerInvitation deletes an invitation to the actor, and runs operation in the same write.
+func (s *Service) answerInvitation(ctx context.Context, actor access.Actor, invitationID uuid.UUID, operation func(*access.Write) error) error {
 	pending, err := loadPending(s.platform.DB.WithContext(ctx), invitationID)
 	if err != nil {
 		return err

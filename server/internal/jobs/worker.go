@@ -54,7 +54,7 @@ func NewWorker(queue *Queue, redisClient redis.UniversalClient, namespace string
 	}
 }
 
-// Run works until ctx is canceled, and then waits for the running jobs.
+// Run executes jobs until ctx is canceled, and then waits for the running jobs.
 func (w *Worker) Run(ctx context.Context) error {
 	server := asynq.NewServerFromRedisClient(w.redis, asynq.Config{
 		Concurrency:       w.concurrency,
@@ -70,15 +70,15 @@ func (w *Worker) Run(ctx context.Context) error {
 
 	var loops sync.WaitGroup
 	for _, task := range w.queue.periodicTasks {
-		loops.Go(func() { w.repeat(ctx, task.interval, nil, task.execute) })
+		loops.Go(func() { w.runPeriodically(ctx, task.interval, nil, task.execute) })
 	}
-	w.repeat(ctx, pollInterval, w.queue.enqueued, w.dispatchDueJobs)
+	w.runPeriodically(ctx, pollInterval, w.queue.enqueued, w.dispatchDueJobs)
 	loops.Wait()
 	return nil
 }
 
-// repeat calls run at once, and again on each tick and each signal, until ctx is canceled.
-func (w *Worker) repeat(ctx context.Context, interval time.Duration, signal <-chan struct{}, run func(context.Context) error) {
+// runPeriodically calls run at once, and again on each tick and each signal, until ctx is canceled.
+func (w *Worker) runPeriodically(ctx context.Context, interval time.Duration, signal <-chan struct{}, run func(context.Context) error) {
 	ticker := time.NewTicker(interval)
 	defer ticker.Stop()
 	for ctx.Err() == nil {

@@ -1,4 +1,4 @@
-// Package reminder stores reminders, keeps them in step with their items, and fires them.
+// Package reminder stores reminders, moves them with their items, and fires them.
 package reminder
 
 import (

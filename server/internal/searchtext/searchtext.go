@@ -13,8 +13,8 @@ import (
 
 // Lengths of an excerpt, in code points.
 const (
-	excerptLength = 160
-	excerptLead   = 40
+	excerptLength       = 160
+	excerptPrefixLength = 40
 )
 
 // undecomposedLetters maps accented letters that have no Unicode decomposition to their base.
@@ -67,7 +67,7 @@ func (q Query) Matches(fields ...string) bool {
 // BuildExcerpt returns one line of text around the first word found in it, or the start of text.
 func (q Query) BuildExcerpt(text string) string {
 	runes := []rune(strings.Join(strings.Fields(text), " "))
-	start := max(0, min(q.findMatch(runes)-excerptLead, len(runes)-excerptLength))
+	start := max(0, min(q.findMatch(runes)-excerptPrefixLength, len(runes)-excerptLength))
 	end := min(len(runes), start+excerptLength)
 
 	excerpt := string(runes[start:end])
