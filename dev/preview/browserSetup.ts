@@ -33,8 +33,11 @@ export function setUpBrowser(): void {
     focusElement.call(this, this.closest('[role=dialog]') ? { preventScroll: true } : options);
   };
   cancelClicksAfterDrags();
-  // A page cannot move a screen reader's focus.
-  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => {} });
+  // A page cannot move a screen reader's focus or make it speak.
+  Object.assign(AccessibilityInfo, {
+    sendAccessibilityEvent: () => {},
+    announceForAccessibilityWithOptions: () => {},
+  });
   // A page cannot override the browser's color scheme.
   Object.assign(Appearance, { setColorScheme: () => {} });
   addStyles('input:focus, textarea:focus { outline: none } textarea { field-sizing: content }');

@@ -1,6 +1,8 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
 import { useNavigation } from '@react-navigation/native';
 
 import type { Project } from '../../api/schema.gen';
+import { PressedControlContext, useScreenReaderFocus } from '../../hooks/ui/useScreenReaderFocus';
 import { describeAudience, visibilityOptions } from '../../utils/projects/visibility';
 import { ReconnectBanner } from '../integrations/ReconnectBanner';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -14,6 +16,7 @@ export function ProjectHeader({
   onOpenMenu: () => void;
 }) {
   const navigation = useNavigation();
+  const { pressedControlRef } = useScreenReaderFocus(useDrawerStatus() === 'closed');
 
   return (
     <>
@@ -29,7 +32,9 @@ export function ProjectHeader({
               size={22}
               onPress={() => navigation.navigate('Search', { projectId: project.id })}
             />
-            <IconButton icon="menu-outline" label="Project menu" size={28} onPress={onOpenMenu} />
+            <PressedControlContext value={pressedControlRef}>
+              <IconButton icon="menu-outline" label="Project menu" size={28} onPress={onOpenMenu} />
+            </PressedControlContext>
           </>
         }
       />

@@ -31,7 +31,7 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
   const navigation = useNavigation<RootNavigation>();
   const user = useCurrentUser();
   const isOpen = useDrawerStatus() === 'open';
-  const headingRef = useScreenReaderFocus(isOpen);
+  const { headingRef } = useScreenReaderFocus(isOpen);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
   const { deleteProject, isDeleting } = useDeleteProject(project, returnHome);
@@ -48,7 +48,7 @@ export function ProjectMenu({ project, onClose }: { project: Project; onClose: (
   }
 
   return (
-    <View aria-hidden={!isOpen} style={styles.menu}>
+    <View aria-hidden={!isOpen} onAccessibilityEscape={onClose} style={styles.menu}>
       <Cover cover={project.cover} style={{ height: insets.top + COVER_HEIGHT }} />
       <IconButton
         icon="close"

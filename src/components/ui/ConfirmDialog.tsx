@@ -21,7 +21,7 @@ export function ConfirmDialog({
   const { colors } = useTheme();
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
-  const headingRef = useScreenReaderFocus();
+  const { headingRef } = useScreenReaderFocus();
 
   return (
     <Modal

@@ -64,7 +64,7 @@ test('a dialog hides the sheet under it from screen readers', async () => {
   expect(screen.queryByText('Content')).toBeNull();
 });
 
-test('the screen reader returns to the sheet when a dialog closes', async () => {
+test('the screen reader returns to the sheet’s heading after a dialog that no control opened', async () => {
   const { pressBackButton } = await openSheet({ title: 'Assignees', hasUnsavedChanges: true });
   await pressBackButton();
   await waitFor(() => expect(getFocusedText()).toBe('Discard your changes?'));

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { useScreenReaderFocus } from '../../hooks/ui/useScreenReaderFocus';
+import { PressedControlContext, useScreenReaderFocus } from '../../hooks/ui/useScreenReaderFocus';
 import { confirmDiscard, useConfirmationStore } from '../../stores/confirmation';
 import { getTopOverlay, useOverlayStore } from '../../stores/overlays';
 import { createThemedStyles, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme';
@@ -50,7 +50,7 @@ export function SheetFrame({
   );
   const isTopSheet = useStore(state, (overlays) => getTopOverlay(overlays)?.id === overlayId);
   const isDialogOpen = useConfirmationStore(({ confirmation }) => !!confirmation);
-  const headingRef = useScreenReaderFocus(isTopSheet && !isDialogOpen);
+  const { headingRef, pressedControlRef } = useScreenReaderFocus(isTopSheet && !isDialogOpen);
 
   async function requestClose() {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
@@ -75,7 +75,7 @@ export function SheetFrame({
   }, [isClosing, overlayId, removeOverlay]);
 
   return (
-    <>
+    <PressedControlContext value={pressedControlRef}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           role="button"
@@ -121,7 +121,7 @@ export function SheetFrame({
           </View>
         </BottomSheetScrollView>
       </SheetPanel>
-    </>
+    </PressedControlContext>
   );
 }
 

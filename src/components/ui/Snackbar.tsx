@@ -19,7 +19,8 @@ export function Snackbar({ position }: { position: 'top' | 'bottom' }) {
 
   useEffect(() => {
     if (!snackbar) return;
-    AccessibilityInfo.announceForAccessibility(snackbar.message);
+    // The priority keeps VoiceOver from cutting the message off when a closing sheet moves the focus.
+    AccessibilityInfo.announceForAccessibilityWithOptions(snackbar.message, { priority: 'high' });
     const defaultDurationMs = snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
     const timer = setTimeout(hideSnackbar, snackbar.durationMs ?? defaultDurationMs);
     return () => clearTimeout(timer);

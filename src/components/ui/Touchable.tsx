@@ -1,5 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { usePressedControl } from '../../hooks/ui/useScreenReaderFocus';
 import { createThemedStyles } from '../../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -9,13 +10,30 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a button role, a pressed state and a disabled state. */
-export function Touchable({ feedback = 'fade', disabled, style, ...props }: TouchableProps) {
+export function Touchable({
+  feedback = 'fade',
+  disabled,
+  style,
+  onPress,
+  onAccessibilityAction,
+  ...props
+}: TouchableProps) {
   const styles = useStyles();
+  const { controlRef, recordPress } = usePressedControl();
 
   return (
     <Pressable
+      ref={controlRef}
       role="button"
       disabled={disabled}
+      onPress={(event) => {
+        recordPress();
+        onPress?.(event);
+      }}
+      onAccessibilityAction={(event) => {
+        recordPress();
+        onAccessibilityAction?.(event);
+      }}
       {...props}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles[feedback]]}
     />
