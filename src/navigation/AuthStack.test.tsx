@@ -40,6 +40,12 @@ async function pasteCode(code) {
   fireEvent.changeText((await screen.findAllByLabelText('Code digit'))[0], code);
 }
 
+test('the email field is the user name for Password AutoFill', async () => {
+  await renderScreen(AuthFlow, { user: null });
+
+  expect(screen.getByLabelText('Email')).toHaveProp('textContentType', 'username');
+});
+
 test('a wrong password shows an inline error', async () => {
   const backend = await openPasswordStep();
   backend.refuse('POST /auth/sign-in', 401, 'invalid_credentials');

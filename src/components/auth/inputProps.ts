@@ -8,6 +8,12 @@ export const emailInputProps: TextInputProps = {
   inputMode: 'email',
 };
 
+/** iOS fills a saved login whose password is on another screen only into a `username` field. */
+export const accountEmailInputProps: TextInputProps = {
+  ...emailInputProps,
+  textContentType: 'username',
+};
+
 export const nameInputProps: TextInputProps = { autoCapitalize: 'words', autoComplete: 'name' };
 
 export const currentPasswordInputProps: TextInputProps = {

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { emailInputProps } from '../../components/auth/inputProps';
+import { accountEmailInputProps } from '../../components/auth/inputProps';
 import {
   Button,
   FormScroll,
@@ -26,7 +26,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: expiredEmail ?? '' },
   });
-  const submit = handleSubmit(({ email }) => navigation.navigate('Password', { email }));
+  const submitForm = handleSubmit(({ email }) => navigation.navigate('Password', { email }));
 
   return (
     <Screen>
@@ -49,10 +49,10 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
           label="Email"
           placeholder="name@example.com"
           returnKeyType="next"
-          onSubmitEditing={() => submit()}
-          {...emailInputProps}
+          onSubmitEditing={() => submitForm()}
+          {...accountEmailInputProps}
         />
-        <Button label="Continue" onPress={submit} />
+        <Button label="Continue" onPress={submitForm} />
         <View style={styles.signUp}>
           <Text variant="secondary" color="textSecondary">
             New here?

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { emailInputProps } from '../../components/auth/inputProps';
+import { accountEmailInputProps } from '../../components/auth/inputProps';
 import { Button, FormTextField, RequestError } from '../../components/ui';
 import { useRequestCode } from '../../hooks/auth/useAuthMutations';
 import type { AuthScreenProps } from '../../navigation/types';
@@ -15,7 +15,7 @@ export function SignUpScreen({ navigation, route }: AuthScreenProps<'SignUp'>) {
     defaultValues: { email: route.params.email },
   });
 
-  const submit = handleSubmit(({ email }) =>
+  const submitForm = handleSubmit(({ email }) =>
     requestCode.mutate(email, { onSuccess: () => navigation.navigate('Code', { email }) }),
   );
 
@@ -31,11 +31,11 @@ export function SignUpScreen({ navigation, route }: AuthScreenProps<'SignUp'>) {
         placeholder="name@example.com"
         autoFocus
         returnKeyType="send"
-        onSubmitEditing={() => submit()}
-        {...emailInputProps}
+        onSubmitEditing={() => submitForm()}
+        {...accountEmailInputProps}
       />
       <RequestError error={requestCode.error} />
-      <Button label="Send code" loading={requestCode.isPending} onPress={submit} />
+      <Button label="Send code" loading={requestCode.isPending} onPress={submitForm} />
     </AuthLayout>
   );
 }
