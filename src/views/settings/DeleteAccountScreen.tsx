@@ -49,8 +49,9 @@ export function DeleteAccountScreen() {
         {error && <ErrorState inline message={getErrorMessage(error)} onRetry={refresh} />}
         {ownedProjects.length > 0 && (
           <Text role="heading" variant="title">
-            First, transfer or delete the {formatCount(ownedProjects.length, 'project')} that you
-            own
+            First, transfer or delete the{' '}
+            {ownedProjects.length === 1 ? 'project' : formatCount(ownedProjects.length, 'project')}{' '}
+            that you own
           </Text>
         )}
         {ownedProjects.map((project) => (

@@ -172,6 +172,14 @@ describe('account deletion', () => {
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
   });
 
+  test('a single owned project is named without a count', async () => {
+    await renderScreen(DeleteAccountScreen, {
+      backend: createFakeBackend().seed({ projects: [buildProject()] }),
+    });
+
+    expect(await screen.findByText(/delete the project that you own/)).toBeOnTheScreen();
+  });
+
   test('its confirmation counts the changes that have not synced', async () => {
     const backend = createFakeBackend().seed({ projects: [] });
     backend.refuse('POST /projects', 403, 'permission_denied');
