@@ -16,7 +16,9 @@ export function InviteSheet({ project, onClose }: { project: Project; onClose: (
     resolver: zodResolver(inviteFormSchema),
     defaultValues: { emails: '' },
   });
-  const submit = handleSubmit(({ emails }) => invitePeople.mutate(emails, { onSuccess: onClose }));
+  const submitForm = handleSubmit(({ emails }) =>
+    invitePeople.mutate(emails, { onSuccess: onClose }),
+  );
 
   return (
     <Sheet padded title="Invite people" hasUnsavedChanges={formState.isDirty} onClose={onClose}>
@@ -41,7 +43,7 @@ export function InviteSheet({ project, onClose }: { project: Project; onClose: (
         label="Send invitations"
         loading={invitePeople.isPending}
         disabled={isUnsynced}
-        onPress={submit}
+        onPress={submitForm}
       />
     </Sheet>
   );

@@ -30,13 +30,13 @@ export function ProjectForm({ title, defaultValues, onSubmit }: ProjectFormProps
     defaultValues: initialValues,
   });
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     onSubmit({ values, initialValues, allowLeaving }).catch(showErrorSnackbar),
   );
 
   return (
     <Screen>
-      <EditorHeader title={title} isSaving={formState.isSubmitting} onSave={submit} />
+      <EditorHeader title={title} isSaving={formState.isSubmitting} onSave={submitForm} />
       <FormScroll>
         <FormTextField
           control={control}

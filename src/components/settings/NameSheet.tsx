@@ -14,7 +14,7 @@ export function NameSheet({ onClose }: { onClose: () => void }) {
     resolver: zodResolver(nameFormSchema),
     defaultValues: { displayName },
   });
-  const submit = handleSubmit((values) => update.mutate(values, { onSuccess: onClose }));
+  const submitForm = handleSubmit((values) => update.mutate(values, { onSuccess: onClose }));
 
   return (
     <Sheet padded title="Change your name" hasUnsavedChanges={formState.isDirty} onClose={onClose}>
@@ -25,11 +25,11 @@ export function NameSheet({ onClose }: { onClose: () => void }) {
         hint="Shown to the people in your projects."
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
         {...nameInputProps}
       />
       <RequestError error={update.error} />
-      <Button label="Save" loading={update.isPending} onPress={submit} />
+      <Button label="Save" loading={update.isPending} onPress={submitForm} />
     </Sheet>
   );
 }

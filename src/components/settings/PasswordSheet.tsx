@@ -30,7 +30,7 @@ export function PasswordSheet({ asksCurrentPassword, onClose }: PasswordSheetPro
     update.reset();
   }
 
-  const submit = handleSubmit(({ currentPassword, password }) =>
+  const submitForm = handleSubmit(({ currentPassword, password }) =>
     update.mutate(
       { password, currentPassword: currentPassword || undefined },
       {
@@ -70,11 +70,11 @@ export function PasswordSheet({ asksCurrentPassword, onClose }: PasswordSheetPro
         hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
         autoFocus={!asksCurrentPassword}
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
         {...newPasswordInputProps}
       />
       <RequestError error={update.error} />
-      <Button label="Save password" loading={update.isPending} onPress={submit} />
+      <Button label="Save password" loading={update.isPending} onPress={submitForm} />
     </Sheet>
   );
 }

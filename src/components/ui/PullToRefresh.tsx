@@ -12,7 +12,7 @@ export function PullToRefresh({ onRefresh, ...props }: PullToRefreshProps) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function handleRefresh() {
     setIsRefreshing(true);
     await Promise.allSettled([onRefresh()]);
     setIsRefreshing(false);
@@ -23,7 +23,7 @@ export function PullToRefresh({ onRefresh, ...props }: PullToRefreshProps) {
     <RefreshControl
       {...props}
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={handleRefresh}
       tintColor={colors.accent}
       colors={[colors.accent]}
       progressBackgroundColor={colors.chrome}

@@ -27,7 +27,7 @@ export function useSubscription() {
   return {
     subscription: query.data,
     hasCheckFailed: query.isError,
-    check: () => void query.refetch(),
+    checkSubscription: () => void query.refetch(),
   };
 }
 

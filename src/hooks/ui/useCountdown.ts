@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** Counts down from `durationSeconds` to 0, starting on mount and on each `restart`. */
+/** Counts down from `durationSeconds` to 0, starting on mount and on each `restartCountdown`. */
 export function useCountdown(durationSeconds: number) {
   const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
   const [startedAtMs, setStartedAtMs] = useState(Date.now);
@@ -14,10 +14,10 @@ export function useCountdown(durationSeconds: number) {
     return () => clearInterval(timer);
   }, [durationSeconds, startedAtMs]);
 
-  function restart() {
+  function restartCountdown() {
     setStartedAtMs(Date.now());
     setRemainingSeconds(durationSeconds);
   }
 
-  return { remainingSeconds, restart };
+  return { remainingSeconds, restartCountdown };
 }

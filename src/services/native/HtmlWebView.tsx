@@ -5,20 +5,20 @@ import { WebView } from 'react-native-webview';
 import type { HtmlViewProps } from '../quickNoteServices';
 
 export function HtmlWebView({ html, label, onMessage, ref }: HtmlViewProps) {
-  const webView = useRef<WebView>(null);
+  const webViewRef = useRef<WebView>(null);
   // The system may end the page's process to free memory, after which the view is unusable.
   const [restartCount, setRestartCount] = useState(0);
-  const restart = () => setRestartCount((count) => count + 1);
+  const restartWebView = () => setRestartCount((count) => count + 1);
 
   useImperativeHandle(ref, () => ({
-    postMessage: (data) => webView.current?.postMessage(data),
-    requestFocus: () => webView.current?.requestFocus(),
+    postMessage: (data) => webViewRef.current?.postMessage(data),
+    requestFocus: () => webViewRef.current?.requestFocus(),
   }));
 
   return (
     <WebView
       key={restartCount}
-      ref={webView}
+      ref={webViewRef}
       aria-label={label}
       source={{ html }}
       style={styles.webView}
@@ -26,8 +26,8 @@ export function HtmlWebView({ html, label, onMessage, ref }: HtmlViewProps) {
       // A URL outside the whitelist would be opened by the system instead of being refused below.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
-      onContentProcessDidTerminate={restart}
-      onRenderProcessGone={restart}
+      onContentProcessDidTerminate={restartWebView}
+      onRenderProcessGone={restartWebView}
       allowsLinkPreview={false}
       hideKeyboardAccessoryView
       keyboardDisplayRequiresUserAction={false}

@@ -20,7 +20,7 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
   const { email, resetsPassword = false } = route.params;
   const verifyCode = useVerifyCode({ resetsPassword });
   const requestCode = useRequestCode();
-  const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const [code, setCode] = useState('');
   const [inputKey, setInputKey] = useState(0);
   const submittedCode = useRef('');
@@ -57,7 +57,7 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
     requestCode.mutate(email, {
       onSuccess: () => {
         clearCode();
-        restart();
+        restartCountdown();
         showSnackbar({ message: 'We sent a new code.' });
       },
     });

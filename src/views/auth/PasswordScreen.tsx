@@ -17,7 +17,7 @@ export function PasswordScreen({ navigation, route }: AuthScreenProps<'Password'
     defaultValues: { password: '' },
   });
 
-  const submit = handleSubmit(({ password }) => {
+  const submitForm = handleSubmit(({ password }) => {
     requestCode.reset();
     signIn.mutate({ email, password });
   });
@@ -37,11 +37,11 @@ export function PasswordScreen({ navigation, route }: AuthScreenProps<'Password'
         label="Password"
         autoFocus
         returnKeyType="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
         {...currentPasswordInputProps}
       />
       <RequestError error={signIn.error ?? requestCode.error} />
-      <Button label="Sign in" loading={signIn.isPending} onPress={submit} />
+      <Button label="Sign in" loading={signIn.isPending} onPress={submitForm} />
       <Button
         label="Email me a code instead"
         variant="secondary"

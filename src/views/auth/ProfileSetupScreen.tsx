@@ -15,7 +15,7 @@ export function ProfileSetupScreen({ navigation, route }: AuthScreenProps<'Profi
     resolver: zodResolver(signUpFormSchema),
     defaultValues: { displayName: '', password: '' },
   });
-  const submit = handleSubmit((profile) => signUp.mutate({ ...route.params, ...profile }));
+  const submitForm = handleSubmit((profile) => signUp.mutate({ ...route.params, ...profile }));
   const isCodeExpired = signUp.error instanceof ApiError && signUp.error.code === 'invalid_code';
 
   return (
@@ -36,11 +36,11 @@ export function ProfileSetupScreen({ navigation, route }: AuthScreenProps<'Profi
         label="Password (optional)"
         hint={`At least ${MIN_PASSWORD_LENGTH} characters. Without one, you sign in with an emailed code.`}
         returnKeyType="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
         {...newPasswordInputProps}
       />
       <RequestError error={signUp.error} />
-      <Button label="Create account" loading={signUp.isPending} onPress={submit} />
+      <Button label="Create account" loading={signUp.isPending} onPress={submitForm} />
       {isCodeExpired && <TextButton label="Get a new code" onPress={() => navigation.goBack()} />}
     </AuthLayout>
   );

@@ -15,7 +15,7 @@ export function PaywallScreen() {
 }
 
 function PaywallContent() {
-  const { subscription, hasCheckFailed, check } = useSubscription();
+  const { subscription, hasCheckFailed, checkSubscription } = useSubscription();
 
   if (!subscription && !hasCheckFailed) return <SkeletonRows rowCount={4} />;
   if (!subscription) {
@@ -23,7 +23,7 @@ function PaywallContent() {
       <ErrorState
         title="Couldn’t check your subscription"
         message="Check your connection and try again."
-        onRetry={check}
+        onRetry={checkSubscription}
       />
     );
   }
@@ -34,7 +34,7 @@ function PaywallContent() {
         <Banner
           icon="alert-circle-outline"
           message="Couldn’t check your subscription. This is your last known plan."
-          action={{ label: 'Retry', onPress: check }}
+          action={{ label: 'Retry', onPress: checkSubscription }}
         />
       )}
       <FormScroll>
