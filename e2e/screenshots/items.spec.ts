@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { withId } from '../../dev/demo/Account';
 import { createAccount, createDemo, getRelativeDate } from '../support/accounts';
+import { connectDropbox, openProviderPage } from '../support/connectors';
 import { expect, test } from '../support/fixtures';
 import {
   attachFiles,
@@ -87,6 +88,19 @@ test('list states', async ({ openPhone }) => {
   await ana.api.DELETE('/items/{id}', withId(item));
   await getButton(page, 'Restore Book the hall').waitFor();
   await capture(page, 'deleted');
+});
+
+test('a pinned note', async ({ openPhone }) => {
+  const { ana, project, page } = await connectDropbox(openPhone);
+  await ana.createItem(project, { title: 'Book the hall', dueAt: getRelativeDate(3, '17:00') });
+  await ana.createItem(project, { title: 'Hire a van' });
+  await openProject(page, 'Spring Fair');
+  const folder = await openProviderPage(page, 'dropbox', `/Work/Spring Fair of ${ana.email}`);
+  await folder.getByLabel('File', { exact: true }).setInputFiles(pdfFile);
+  await folder.getByRole('button', { name: 'Add file' }).click();
+  await page.bringToFront();
+  await getItemRow(page, 'Dropbox inbox').getByLabel('1 attachment').waitFor();
+  await capture(page, 'list-pinned');
 });
 
 test('a reminder without a date', async ({ openPhone }) => {
