@@ -269,6 +269,26 @@ test('the fields take no input while a save copies files', async () => {
   expect(screen.getByLabelText('Details')).toHaveDisplayValue('');
 });
 
+test.each(['Title', 'Details', 'New step'])(
+  '“%s” takes no text from a hardware keyboard while a save copies files',
+  async (label) => {
+    await startSaveWithFile();
+
+    // `fireEvent` would drop the event under `pointerEvents="none"`, which a keyboard ignores.
+    await act(async () => screen.getByLabelText(label).props.onChangeText('Large'));
+
+    expect(screen.getByLabelText(label)).not.toHaveDisplayValue('Large');
+  },
+);
+
+test('a screen reader cannot change the type while a save copies files', async () => {
+  await startSaveWithFile();
+
+  await act(async () => screen.UNSAFE_getByProps({ role: 'radio', label: 'Note' }).props.onPress());
+
+  expect(screen.getByRole('radio', { name: 'Task' })).toBeChecked();
+});
+
 test('a save that ends after Cancel closes no other screen', async () => {
   const { backend, navigation, finishCopy } = await startSaveWithFile();
   await pressControl('Cancel');

@@ -1,14 +1,15 @@
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 
 import type { ChecklistOperation } from '../../../api/schema.gen';
+import { useItemField } from '../../../hooks/items/useItemField';
 import { getChecklist, type ItemFormValues } from '../../../utils/items/itemForm';
 import { Checklist } from '../checklist/Checklist';
 
 /** Collects operations rather than a new list, so that a save combines with others' ticks. */
 export function ChecklistField({ control }: { control: Control<ItemFormValues> }) {
   const initialChecklist = useWatch({ control, name: 'initialChecklist' });
-  const { field: operations } = useController({ control, name: 'checklistOperations' });
-  const { field: newStepText } = useController({ control, name: 'newStepText' });
+  const operations = useItemField(control, 'checklistOperations');
+  const newStepText = useItemField(control, 'newStepText');
 
   function addOperation(operation: ChecklistOperation) {
     operations.onChange([...operations.value, operation]);

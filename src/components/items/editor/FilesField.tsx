@@ -1,5 +1,6 @@
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
+import { useItemField } from '../../../hooks/items/useItemField';
 import type { CameraTarget } from '../../../offline/cameraTarget';
 import type { ItemAttachment } from '../../../offline/mutations/attachments';
 import type { ItemFormValues } from '../../../utils/items/itemForm';
@@ -15,7 +16,7 @@ interface FilesFieldProps {
 }
 
 export function FilesField({ control, savedAttachments, cameraTarget }: FilesFieldProps) {
-  const { field: files } = useController({ control, name: 'files' });
+  const files = useItemField(control, 'files');
 
   return (
     <AttachmentsRow

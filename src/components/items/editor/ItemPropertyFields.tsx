@@ -1,5 +1,6 @@
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 
+import { useItemField } from '../../../hooks/items/useItemField';
 import type { ItemFormValues } from '../../../utils/items/itemForm';
 import { AssigneesRow } from '../fields/AssigneesRow';
 import { RepeatRow } from '../fields/RepeatRow';
@@ -14,10 +15,10 @@ interface ItemPropertyFieldsProps {
 
 export function ItemPropertyFields({ control, projectId }: ItemPropertyFieldsProps) {
   const type = useWatch({ control, name: 'type' });
-  const { field: schedule } = useController({ control, name: 'schedule' });
-  const { field: recurrence } = useController({ control, name: 'recurrence' });
-  const { field: assignees } = useController({ control, name: 'assigneeIds' });
-  const { field: tags } = useController({ control, name: 'tagIds' });
+  const schedule = useItemField(control, 'schedule');
+  const recurrence = useItemField(control, 'recurrence');
+  const assignees = useItemField(control, 'assigneeIds');
+  const tags = useItemField(control, 'tagIds');
   const item = { type, ...schedule.value };
 
   return (

@@ -1,7 +1,8 @@
 import { useRef } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { useItemField } from '../../../hooks/items/useItemField';
 import { fonts, spacing, typography } from '../../../theme';
 import type { ItemFormValues } from '../../../utils/items/itemForm';
 import { getTitleVariant } from '../../../utils/items/titleVariant';
@@ -14,11 +15,8 @@ interface ItemTextFieldsProps {
 
 export function ItemTextFields({ control, autoFocus }: ItemTextFieldsProps) {
   const bodyRef = useRef<TextInputHandle>(null);
-  const {
-    field: { ref: titleRef, ...title },
-    fieldState: titleState,
-  } = useController({ control, name: 'title' });
-  const { field: body, fieldState: bodyState } = useController({ control, name: 'body' });
+  const { ref: titleRef, ...title } = useItemField(control, 'title');
+  const body = useItemField(control, 'body');
 
   return (
     <>
@@ -36,7 +34,7 @@ export function ItemTextFields({ control, autoFocus }: ItemTextFieldsProps) {
         onSubmitEditing={() => bodyRef.current?.focus()}
         style={[styles.title, { fontSize: typography[getTitleVariant(title.value)].fontSize }]}
       />
-      <FieldError message={titleState.error?.message} />
+      <FieldError message={title.error} />
       <TextInput
         ref={bodyRef}
         multiline
@@ -47,7 +45,7 @@ export function ItemTextFields({ control, autoFocus }: ItemTextFieldsProps) {
         onChangeText={body.onChange}
         style={styles.body}
       />
-      <FieldError message={bodyState.error?.message} />
+      <FieldError message={body.error} />
     </>
   );
 }

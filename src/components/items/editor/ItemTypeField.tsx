@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { ItemType } from '../../../api/schema.gen';
 import { ITEM_TYPES } from '../../../config/items';
@@ -16,6 +16,7 @@ export function ItemTypeField({ form }: { form: UseFormReturn<ItemFormValues> })
   const { timeZone } = useCurrentUser();
   const nowMs = useNow();
   const selectedType = useWatch({ control: form.control, name: 'type' });
+  const { isSubmitting } = useFormState({ control: form.control });
   const lastConversion = useRef<{ source: Schedule; result: Schedule }>(undefined);
 
   /** A conversion can drop an end or add a date, so the next one starts from the user's own dates. */
@@ -26,6 +27,7 @@ export function ItemTypeField({ form }: { form: UseFormReturn<ItemFormValues> })
   }
 
   function changeType(type: ItemType) {
+    if (isSubmitting) return;
     const source = getSourceSchedule();
     const schedule = convertSchedule(source, type, nowMs, timeZone);
     lastConversion.current = { source, result: schedule };

@@ -1,6 +1,7 @@
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 
 import type { Reminder } from '../../../api/schema.gen';
+import { useItemField } from '../../../hooks/items/useItemField';
 import { useCurrentUser } from '../../../hooks/session/useCurrentUser';
 import { resolveReminders, type ItemFormValues } from '../../../utils/items/itemForm';
 import { followItemDate } from '../../../utils/reminders/reminderTimes';
@@ -18,8 +19,8 @@ export function RemindersField({ control, projectId, savedReminders }: Reminders
     control,
     name: ['type', 'schedule', 'assigneeIds'],
   });
-  const { field: drafts, fieldState } = useController({ control, name: 'reminders' });
-  const { field: removedIds } = useController({ control, name: 'removedReminderIds' });
+  const drafts = useItemField(control, 'reminders');
+  const removedIds = useItemField(control, 'removedReminderIds');
   const item = { type, ...schedule, assigneeIds, projectId };
 
   const keptReminders = savedReminders
@@ -39,7 +40,7 @@ export function RemindersField({ control, projectId, savedReminders }: Reminders
     <RemindersRow
       item={item}
       reminders={[...keptReminders, ...addedReminders]}
-      error={fieldState.error?.message}
+      error={drafts.error}
       onAdd={(reminder) => drafts.onChange([...drafts.value, reminder])}
       onRemove={removeReminder}
     />
