@@ -108,6 +108,15 @@ test('a count with unloaded pages is shown as a minimum', async () => {
   expect(await screen.findByText(/^\d+\+$/)).toBeOnTheScreen();
 });
 
+test('a pinned item does not make the count of a partly loaded section exact', async () => {
+  const upcomingItems = buildItems(600).map((item) => ({ ...item, dueAt: '2099-03-09T17:00:00Z' }));
+
+  await renderList([buildItem({ pinned: true }), ...upcomingItems]);
+
+  await screen.findByText('Upcoming');
+  expect(screen.queryByText(/^\d+$/)).toBeNull();
+});
+
 test('a failed first load offers Retry', async () => {
   let endRefusal;
   await renderList([buildItem()], (backend) => {

@@ -7,7 +7,7 @@ import { useItemList } from '../../hooks/items/useItemList';
 import type { ItemFilter } from '../../offline/items/itemFilter';
 import { sizes, spacing, type ColorName } from '../../theme';
 import { formatDay } from '../../utils/dates';
-import { groupItems, type SectionKey } from '../../utils/items/sections';
+import { canSectionGrow, groupItems, type SectionKey } from '../../utils/items/sections';
 import { ErrorState, PullToRefresh, SkeletonRows, Spinner, TextButton } from '../ui';
 import { IncompleteListNotice } from './IncompleteListNotice';
 import { ItemSectionList, type ItemSection } from './ItemSectionList';
@@ -35,13 +35,13 @@ export function ProjectItemList({ projectId, filter, emptyState }: ProjectItemLi
 
   const sections = useMemo(
     () =>
-      groupItems(items, context).map((group, index, groups): ItemSection => {
+      groupItems(items, context).map((group): ItemSection => {
         const section = { ...group, ...SECTION_HEADERS[group.key] };
         if (group.key === 'today') {
           const detail = formatDay(context.today, context, { weekday: 'short', month: 'long' });
           return { ...section, detail, impliedDay: context.today };
         }
-        const isPartial = hasNextPage && index === groups.length - 1;
+        const isPartial = hasNextPage && canSectionGrow(group.key, items, context);
         return { ...section, detail: `${group.items.length}${isPartial ? '+' : ''}` };
       }),
     [items, context, hasNextPage],

@@ -4,7 +4,7 @@ import { describeDeletion } from './deletion';
 import { canSeeItem } from './permissions';
 import { formatRecurrence } from './recurrence';
 import { changeAllDay, convertSchedule, listDayPresets } from './scheduleEdits';
-import { groupItems } from './sections';
+import { canSectionGrow, groupItems } from './sections';
 import { describeStatus } from './status';
 
 const context = { timeZone: 'America/Denver', today: '2027-03-10', uses24HourClock: true };
@@ -21,6 +21,16 @@ test.each([
   ['done', buildItem({ dueAt: '2027-03-01T12:00:00Z', status: 'completed' })],
 ])('row %#: the item is grouped as %s in the saved zone', (expectedKey, item) => {
   expect(groupItems([item], context)).toEqual([{ key: expectedKey, items: [item] }]);
+});
+
+test('overdue items can follow a page that ends with a past event', () => {
+  const pastEvent = buildEvent('2027-03-08T18:00:00Z', '2027-03-08T19:00:00Z');
+
+  expect(canSectionGrow('overdue', [pastEvent], context)).toBe(true);
+});
+
+test('no overdue item follows a page that ends with an undated item', () => {
+  expect(canSectionGrow('overdue', [buildItem()], context)).toBe(false);
 });
 
 test.each([

@@ -26,3 +26,16 @@ export function groupItems<T extends Item>(
     .map(([key, groupedItems]) => ({ key, items: groupedItems }))
     .filter((group) => group.items.length > 0);
 }
+
+/** Reports whether the page after the sorted `items` can add to the section. */
+export function canSectionGrow(
+  key: SectionKey,
+  items: readonly Item[],
+  context: DateContext,
+): boolean {
+  const lastItem = items.at(-1);
+  if (!lastItem) return true;
+  const lastKey = getSectionKey(lastItem, context);
+  // Overdue items and past events are interleaved in list order.
+  return lastKey === 'past' || SECTION_KEYS.indexOf(key) >= SECTION_KEYS.indexOf(lastKey);
+}
