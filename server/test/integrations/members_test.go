@@ -65,3 +65,18 @@ func TestItemDeletedWhileHiddenKeepsInstallersEventOnceRevealed(t *testing.T) {
 
 	assert.Len(t, contributor.listEvents(), 1)
 }
+
+func TestItemDeletedWhileHiddenLeavesProjectVersionAlone(t *testing.T) {
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
+	created, _ := c.exportItem(t, JSON{"assigneeIds": []uuid.UUID{contributor.user.ID}})
+	c.user.UpdateItem(t, created, JSON{"removeAssigneeIds": []uuid.UUID{contributor.user.ID}})
+	c.user.DeleteItem(t, created)
+	c.advancePastUndoPeriod(t)
+	c.sync(t)
+	expected := c.getProjectVersion(t)
+
+	c.advanceClock(t, day)
+
+	assert.Equal(t, expected, c.getProjectVersion(t))
+}

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"tercet/server/internal/access"
+	"tercet/server/internal/api"
 	"tercet/server/internal/database"
 	"tercet/server/internal/integration/calendar"
 )
@@ -41,6 +42,25 @@ func (r *syncRun) findEventLinks(ctx context.Context, events []calendar.Event) (
 		links[eventIDs[slices.Index(creationKeys, found.ID)]] = found
 	}
 	return links, err
+}
+
+// listResumableItemIDs returns the items of detached links that can be linked again: the events
+// that are not deleted and that the installer sees.
+func (r *syncRun) listResumableItemIDs(ctx context.Context, links map[string]*link) (resumableIDs []uuid.UUID, err error) {
+	var detachedIDs []uuid.UUID
+	for _, candidate := range links {
+		if candidate.State == stateDetached {
+			detachedIDs = append(detachedIDs, candidate.ItemID)
+		}
+	}
+	if len(detachedIDs) == 0 {
+		return nil, nil
+	}
+	err = r.session.Transact(ctx, func(tx *database.Tx, installer access.Member) error {
+		return tx.Table("items").Where(installer.VisibleItem()).
+			Where("id IN ? AND type = ? AND deleted_at IS NULL", detachedIDs, api.ItemTypeEvent).Pluck("id", &resumableIDs).Error
+	})
+	return resumableIDs, err
 }
 
 // findFirstOccurrence requires that events holds an occurrence of seriesID.

@@ -97,12 +97,17 @@ func (r *syncRun) applyListedEvents(ctx context.Context, events []calendar.Event
 	if err != nil {
 		return err
 	}
+	resumableIDs, err := r.listResumableItemIDs(ctx, links)
+	if err != nil {
+		return err
+	}
 	var unlinked, changed []calendar.Event
 	for _, event := range events {
 		switch eventLink := links[event.ID]; {
 		case eventLink == nil && r.isImportable(event):
 			unlinked = append(unlinked, event)
-		case eventLink == nil, eventLink.isCurrent(event), event.IsExcluded && eventLink.State == stateDetached:
+		case eventLink == nil, eventLink.isCurrent(event):
+		case eventLink.State == stateDetached && (event.IsExcluded || !slices.Contains(resumableIDs, eventLink.ItemID)):
 		default:
 			changed = append(changed, event)
 		}
