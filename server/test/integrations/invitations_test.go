@@ -158,3 +158,28 @@ func TestInvitationToOurCopyDoesNotDeleteOriginalEvent(t *testing.T) {
 
 	assert.Contains(t, author.listEvents(), original)
 }
+
+func TestInvitationThatIsSentAgainAfterDecliningIsLinkedToSameItem(t *testing.T) {
+	organizer, attendee := connectTwoAttendees(t)
+	organizer.importEvent(t, setSharedUID, setAttendee)
+	_, declined := attendee.importEvent(t, setSharedUID, setInvitation)
+	attendee.fake.DeleteEvent(declined.ID)
+	attendee.sync(t)
+	attendee.fake.AddEvent(attendee.buildEvent(setSharedUID, setInvitation))
+
+	attendee.sync(t)
+
+	assert.Len(t, attendee.getOnlyItem(t).ExternalRefs, 2)
+}
+
+func TestInvitationThatArrivesAfterOurCopyWasRemovedIsLinked(t *testing.T) {
+	organizer, attendee := connectTwoAttendees(t)
+	organizer.importEvent(t, setSharedUID, setAttendee)
+	attendee.fake.DeleteEvent(attendee.getOnlyEvent(t).ID)
+	attendee.sync(t)
+	attendee.fake.AddEvent(attendee.buildEvent(setSharedUID, setInvitation))
+
+	attendee.sync(t)
+
+	assert.Len(t, attendee.getOnlyItem(t).ExternalRefs, 2)
+}

@@ -18,8 +18,8 @@ type knownMeetings struct {
 	// links are the project's links with the same meeting keys, in any calendar.
 	links   []link
 	itemIDs []uuid.UUID
-	// ownMeetingKeys maps those links' items to the meeting key of their link in this calendar.
-	ownMeetingKeys map[uuid.UUID]string
+	// ownLinks maps those links' items to their link in this calendar.
+	ownLinks map[uuid.UUID]link
 }
 
 // findKnownMeetings uses no join. During a first sync the table's statistics are stale, and the
@@ -39,20 +39,22 @@ func (r *syncRun) findKnownMeetings(db *gorm.DB, events []calendar.Event) (known
 	}
 	var ownLinks []link
 	err = r.selectLinks(db).Where("item_id IN ?", known.itemIDs).Find(&ownLinks).Error
-	known.ownMeetingKeys = map[uuid.UUID]string{}
+	known.ownLinks = map[uuid.UUID]link{}
 	for _, own := range ownLinks {
-		known.ownMeetingKeys[own.ItemID] = own.MeetingKey
+		known.ownLinks[own.ItemID] = own
 	}
 	return known, err
 }
 
-// mapCopiedItems maps meeting keys to the items that this calendar links with another event.
+// mapCopiedItems maps meeting keys to the items that this calendar links with another event: Tercet's
+// copy, or a detached one, such as a declined invitation that is now sent again under a new ID.
 func (k knownMeetings) mapCopiedItems() map[string]uuid.UUID {
 	itemIDs := map[string]uuid.UUID{}
 	for _, meeting := range k.links {
 		// A detached link's event may have moved to this calendar.
 		mayExist := meeting.State == stateLinked || meeting.State == stateDetached
-		if ownKey, hasOwnLink := k.ownMeetingKeys[meeting.ItemID]; hasOwnLink && ownKey != meeting.MeetingKey && mayExist {
+		own, hasOwnLink := k.ownLinks[meeting.ItemID]
+		if hasOwnLink && mayExist && (own.MeetingKey != meeting.MeetingKey || own.State == stateDetached) {
 			itemIDs[meeting.MeetingKey] = meeting.ItemID
 		}
 	}
@@ -75,7 +77,7 @@ func (r *syncRun) omitDuplicateMeetings(ctx context.Context, events []calendar.E
 			itemID, isCopied := copiedItemIDs[event.MeetingKey]
 			if !isCopied {
 				remaining = append(remaining, event)
-			} else if err := r.selectLinks(tx.DB).Where("item_id = ?", itemID).Update("invitation_id", event.ID).Error; err != nil {
+			} else if err := r.recordInvitation(tx.DB, itemID, event.ID); err != nil {
 				return err
 			}
 		}
@@ -85,6 +87,12 @@ func (r *syncRun) omitDuplicateMeetings(ctx context.Context, events []calendar.E
 		return nil, fmt.Errorf("omit duplicate meetings: %w", err)
 	}
 	return remaining, nil
+}
+
+// recordInvitation also flags a detached link, so that checkLink links the invitation.
+func (r *syncRun) recordInvitation(db *gorm.DB, itemID uuid.UUID, invitationID string) error {
+	return r.selectLinks(db).Where("item_id = ? AND invitation_id <> ?", itemID, invitationID).
+		Updates(map[string]any{"invitation_id": invitationID, "needs_check": gorm.Expr("needs_check OR state = ?", stateDetached)}).Error
 }
 
 // findLinkableMeetings maps meeting keys to other calendars' links, for the items that the installer
@@ -101,7 +109,7 @@ func (r *syncRun) findLinkableMeetings(write *access.Write, events []calendar.Ev
 
 	linkable := map[string][]link{}
 	for _, meeting := range known.links {
-		_, hasOwnLink := known.ownMeetingKeys[meeting.ItemID]
+		_, hasOwnLink := known.ownLinks[meeting.ItemID]
 		selected := linkable[meeting.MeetingKey]
 		isSecondItem := len(selected) > 0 && selected[0].ItemID != meeting.ItemID
 		if !hasOwnLink && !isSecondItem && slices.Contains(visibleIDs, meeting.ItemID) {
