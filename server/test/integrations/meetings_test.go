@@ -115,6 +115,18 @@ func TestMeetingThatIsTwoItemsIsNotCopiedBesideItself(t *testing.T) {
 	assert.Len(t, c.listEvents(), 1)
 }
 
+func TestMeetingThatIsTwoItemsIsNotCopiedBesideItsPrivateEvent(t *testing.T) {
+	c := newConnection(t, google)
+	contributor := c.connectContributor(t)
+	_, meeting := c.importEvent(t, setSharedUID)
+	c.fake.EditEvent(meeting.ID, func(event *fakecalendar.Event) { event.IsPrivate = true })
+	c.sync(t)
+
+	contributor.importEvent(t, setSharedUID)
+
+	assert.Len(t, c.listEvents(), 1)
+}
+
 // importSharedMeeting returns each calendar's copy of a meeting that is one item.
 func importSharedMeeting(t *testing.T, organizer, attendee *connection) (meeting, invitation fakecalendar.Event) {
 	meeting = organizer.fake.AddEvent(organizer.buildEvent(setSharedUID))

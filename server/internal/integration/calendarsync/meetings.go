@@ -119,13 +119,14 @@ func (r *syncRun) findLinkableMeetings(write *access.Write, events []calendar.Ev
 	return linkable, nil
 }
 
-// hasMeetingOfItem reports whether this calendar holds the item's meeting under another item. A
-// private project has two items for one meeting when its second importer cannot see the first.
+// hasMeetingOfItem reports whether this calendar has the item's meeting under another item, linked or
+// detached. A private project has two items for one meeting when its second importer cannot see the first.
 func (r *syncRun) hasMeetingOfItem(ctx context.Context, itemID uuid.UUID) (bool, error) {
 	var count int64
 	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
-		return r.selectAllLinks(tx.DB).Where(`state = ? AND meeting_key = ANY(ARRAY(
-			SELECT meeting_key FROM calendar_links WHERE item_id = ? AND meeting_key <> ''))`, stateLinked, itemID).Count(&count).Error
+		return r.selectAllLinks(tx.DB).Where(`state IN ? AND meeting_key = ANY(ARRAY(
+			SELECT meeting_key FROM calendar_links WHERE item_id = ? AND meeting_key <> ''))`,
+			[]linkState{stateLinked, stateDetached}, itemID).Count(&count).Error
 	})
 	return count > 0, err
 }
