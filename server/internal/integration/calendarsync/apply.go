@@ -101,6 +101,12 @@ func (r *syncRun) applyEvent(write *access.Write, eventLink *link, event calenda
 	if !isLive {
 		return updateLink(write.Tx.DB, eventLink)
 	}
+	switch isOrganizerSynced, err := hasSyncedOrganizer(write.Tx.DB, target, eventLink); {
+	case err != nil:
+		return err
+	case isOrganizerSynced:
+		return updateLink(write.Tx.DB, eventLink)
+	}
 	return r.mergeIntoItem(write, eventLink, target)
 }
 

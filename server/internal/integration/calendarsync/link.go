@@ -58,7 +58,7 @@ type link struct {
 	// SentDigest holds the fields of a write whose response is outstanding or was lost.
 	SentDigest digest `gorm:"serializer:json"`
 	// UnmergedEvent waits for the next push, which skips an item that is deleted, not an event, or
-	// hidden from the installer.
+	// hidden from the installer, and an invitation whose organizer's event syncs.
 	UnmergedEvent *calendar.Event `gorm:"serializer:json"`
 	// NeedsCheck means that only reading the event tells whether it exists.
 	NeedsCheck bool

@@ -151,7 +151,14 @@ func markMeetingCopiesSynced(db *gorm.DB, source *link, imported fieldSet) error
 	}
 	for _, meetingCopy := range copies {
 		meetingCopy.ItemDigest.copyFields(source.ItemDigest, imported)
-		if err := db.Model(&meetingCopy).Select("item_digest").Updates(&meetingCopy).Error; err != nil {
+		columns := []string{"item_digest"}
+		// An invitation can be outdated, so the organizer's next sync compares its event with this version.
+		if meetingCopy.IsOrganizer && !source.IsOrganizer {
+			meetingCopy.EventDigest.copyFields(source.EventDigest, imported)
+			meetingCopy.NeedsCheck = true
+			columns = append(columns, "event_digest", "needs_check")
+		}
+		if err := db.Model(&meetingCopy).Select(columns).Updates(&meetingCopy).Error; err != nil {
 			return fmt.Errorf("update calendar link %s: %w", meetingCopy.ID, err)
 		}
 	}

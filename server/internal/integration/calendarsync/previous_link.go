@@ -18,7 +18,9 @@ func (l *link) inheritDigests(meetingLinks []link, event calendar.Event) {
 	l.ItemDigest, l.SentDigest = previous.ItemDigest, previous.SentDigest
 
 	// An event that is no newer than the last merged version holds no edit, and would revert the item.
-	if previous.UnmergedEvent == nil && !event.UpdatedAt.After(previous.EventUpdatedAt) {
+	// The organizer's event is never behind an invitation, whose time also advances with each reply.
+	isAuthoritative := event.IsOrganizer && !previous.IsOrganizer
+	if !isAuthoritative && previous.UnmergedEvent == nil && !event.UpdatedAt.After(previous.EventUpdatedAt) {
 		return
 	}
 	l.EventDigest.copyFields(previous.EventDigest, fieldSet{titleField: true, scheduleField: true, bodyField: isBodyComparable(previous, event)})

@@ -79,6 +79,24 @@ func (r *syncRun) takePushStep(ctx context.Context, source *item.Item, itemLink 
 		return true, r.markPushed(ctx, itemLink, source)
 	case itemLink.IsDeleting:
 		return false, r.checkLink(ctx, itemLink)
+	default:
+		return r.reconcileEvent(ctx, source, itemLink)
+	}
+}
+
+// reconcileEvent takes the next step for a live item and its linked event.
+func (r *syncRun) reconcileEvent(ctx context.Context, source *item.Item, itemLink *link) (isDone bool, err error) {
+	var isOrganizerSynced bool
+	err = r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) (err error) {
+		isOrganizerSynced, err = hasSyncedOrganizer(tx.DB, source, itemLink)
+		return err
+	})
+	switch {
+	case err != nil:
+		return false, err
+	case isOrganizerSynced:
+		// The link keeps its digests, so both sides merge as usual once the organizer's event stops syncing.
+		return true, r.markPushed(ctx, itemLink, source)
 	case itemLink.UnmergedEvent != nil:
 		return false, r.session.Write(ctx, func(write *access.Write) error {
 			return r.applyEvent(write, itemLink, *itemLink.UnmergedEvent)
