@@ -10,12 +10,14 @@ import {
   SEARCH_SECTIONS,
   selectMatchingItems,
   type ResultGroup,
+  type SearchResult,
 } from '../../utils/search/searchResults';
 import { getSearchTerms } from '../../utils/search/searchText';
 import { useCachedItems } from '../items/useCachedItems';
 import { useProjects } from '../projects/useProjects';
 import { useCachedQuickNotes } from '../quickNotes/useCachedQuickNotes';
 import { useIsOnline } from '../sync/useIsOnline';
+import { useQueueState } from '../sync/useQueueState';
 import { useAccount } from '../useAccount';
 
 /** The server's page size for a section. */
@@ -70,10 +72,11 @@ function isSameSearch(previous: SearchParameters, next: SearchParameters): boole
 /** Searches on the server, or in the cache while the server cannot answer. */
 export function useSearch(parameters: SearchParameters) {
   const { query, projectId, section } = parameters;
-  const { api, queryClient } = useAccount();
+  const { api, queryClient, queue, localItems } = useAccount();
   const isOnline = useIsOnline();
   const { projects } = useProjects();
   const items = useCachedItems(projectId);
+  const deletedIds = useQueueState(() => queue.listDeletedIds());
   const terms = useMemo(() => getSearchTerms(query), [query]);
   const [cachedPageCount, setCachedPageCount] = useState(1);
 
@@ -101,6 +104,9 @@ export function useSearch(parameters: SearchParameters) {
     const scopedProjects = projects.filter(({ id }) => !projectId || id === projectId);
     const content = { queryClient, items, quickNotes, projects: scopedProjects };
     const limit = PAGE_SIZE * (section ? cachedPageCount : 1);
+    // A response holds an entity until its deletion is sent and the search is refetched.
+    const isDeleted = ({ id, itemId }: SearchResult) =>
+      deletedIds.includes(id) || (itemId !== undefined && localItems.isRemoved(itemId));
     return (section ? [section] : SEARCH_SECTIONS)
       .filter((name) => name !== 'projects' || !projectId)
       .map((name) =>
@@ -108,6 +114,7 @@ export function useSearch(parameters: SearchParameters) {
           ? createCachedGroup(content, name, terms, limit)
           : createServerGroup(pages ?? [], name, terms, items),
       )
+      .map((group) => ({ ...group, results: group.results.filter((hit) => !isDeleted(hit)) }))
       .filter(({ results }) => results.length > 0);
   }, [
     terms,
@@ -120,6 +127,8 @@ export function useSearch(parameters: SearchParameters) {
     cachedPageCount,
     isFromCache,
     pages,
+    deletedIds,
+    localItems,
   ]);
 
   function fetchNextPage() {

@@ -30,6 +30,11 @@ export class ItemCache {
     return this.state.getState().itemsById.get(itemId);
   }
 
+  /** Reports whether the server has said, in this run, that the item is deleted or hidden. */
+  isRemoved(itemId: string): boolean {
+    return this.removalsById.has(itemId);
+  }
+
   /** Returns a check for whether a project has been purged since this call. */
   watchPurges(): (projectId: string) => boolean {
     const initialCount = this.purgeCount;

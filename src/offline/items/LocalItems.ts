@@ -62,6 +62,12 @@ export class LocalItems {
     return this.getSnapshot().itemsById.get(itemId);
   }
 
+  /** Reports whether the item is deleted or hidden, by a queued change or on the server. */
+  isRemoved(itemId: string): boolean {
+    const { itemsById, pendingById } = this.getSnapshot();
+    return !itemsById.has(itemId) && (pendingById.has(itemId) || this.cache.isRemoved(itemId));
+  }
+
   private createSnapshot(cachedItems: ReadonlyMap<string, Item>, itemEntries: QueueEntry[]) {
     const entriesById = new Map<string, QueueEntry[]>();
     for (const entry of itemEntries) {

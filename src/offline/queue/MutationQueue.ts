@@ -88,6 +88,15 @@ export class MutationQueue {
     return this.findCreateEntry(entityId) !== undefined;
   }
 
+  /** Returns the IDs of the entities whose last queued change deletes them. */
+  listDeletedIds(): string[] {
+    const activeEntries = this.entries.filter(({ status }) => status !== 'refused');
+    const lastEntriesById = new Map(activeEntries.map((entry) => [entry.variables.id, entry]));
+    return [...lastEntriesById.values()]
+      .filter((entry) => this.store.getDefinition(entry).operation === 'delete')
+      .map(({ variables }) => variables.id);
+  }
+
   /** Sends a failed entry again, and with it the entries that it blocks. */
   async retry(sequence: number): Promise<void> {
     const entry = this.store.findEntry(sequence);

@@ -3,8 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders';
 import { createPlanningBackend } from '../../../test/fakePlanningData';
 import { FakeProblem } from '../../../test/FakeProblem';
-import { pressControl } from '../../../test/interactions';
+import { fillField, pressControl } from '../../../test/interactions';
+import { buildComment, createItemBackend } from '../../../test/itemScreens';
 import { renderScreen } from '../../../test/renderScreen';
+import { ItemDetailScreen } from '../items/ItemDetailScreen';
 import { SearchScreen } from './SearchScreen';
 
 beforeEach(() => jest.useFakeTimers());
@@ -115,6 +117,78 @@ test('a result follows a later change of its item', async () => {
   backend.changeItem({ ...item, title: 'Cancel the hall' });
 
   expect(await screen.findByText('Cancel the hall')).toBeOnTheScreen();
+});
+
+describe('an item that is deleted from its result', () => {
+  /** The search is answered once, so only the app can remove a result. */
+  async function deleteFoundItem(setUp) {
+    const item = buildItem({ title: 'Book the hall' });
+    const backend = createItemBackend({ items: [item] });
+    const { projectId, id: itemId, title } = item;
+    const hit = { id: 'comment', projectId, itemId, title, excerpt: 'The hall has a stage' };
+    const items = buildPage([item, buildItem({ title: 'Hall keys' })]);
+    backend.on('GET /search', () => buildResults({ items, comments: buildPage([hit]) }));
+    setUp?.(backend);
+    await renderScreen(SearchScreen, { backend, routes: { ItemDetail: ItemDetailScreen } });
+    await fillField('Search', 'hall');
+    fireEvent.press(await screen.findByText('The hall has a stage'));
+    backend.on('GET /search', () => new Promise(() => undefined));
+    await pressControl('More actions');
+    await pressControl('Delete task');
+    await pressControl('Delete');
+    await screen.findByText('Hall keys');
+    return backend;
+  }
+  const holdDeletion = (backend) =>
+    backend.on('DELETE /items/{id}', () => new Promise(() => undefined));
+
+  test('is not listed while its deletion is queued', async () => {
+    await deleteFoundItem(holdDeletion);
+
+    expect(screen.queryByText('Book the hall')).toBeNull();
+  });
+
+  test('is listed again after Undo', async () => {
+    await deleteFoundItem(holdDeletion);
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('The hall has a stage')).toBeOnTheScreen();
+  });
+
+  test('is not listed between its deletion and the next response', async () => {
+    const backend = await deleteFoundItem();
+
+    await waitFor(() => expect(backend.getRequests('GET /search').length).toBeGreaterThan(1));
+
+    expect(screen.queryByText('Book the hall')).toBeNull();
+  });
+});
+
+test('a comment is not listed while its deletion is queued', async () => {
+  const item = buildItem({ commentCount: 1 });
+  const { projectId, id: itemId, title } = item;
+  const hit = { id: 'comment', projectId, itemId, title, excerpt: 'The hall has a stage' };
+  const backend = createItemBackend({ items: [item] });
+  backend.on('GET /search', () =>
+    buildResults({
+      items: buildPage([buildItem({ title: 'Hall keys' })]),
+      comments: buildPage([hit]),
+    }),
+  );
+  backend.on('GET /items/{id}/comments', () => buildPage([buildComment({ id: hit.id })]));
+  backend.on('DELETE /comments/{id}', () => new Promise(() => undefined));
+  await renderScreen(SearchScreen, { backend, routes: { ItemDetail: ItemDetailScreen } });
+  await fillField('Search', 'hall');
+  fireEvent.press(await screen.findByText('The hall has a stage'));
+
+  await pressControl(/^Options for/);
+  await pressControl('Delete comment');
+  await pressControl('Delete');
+  await pressControl('Back');
+
+  await screen.findByText('Hall keys');
+  expect(screen.queryByText('The hall has a stage')).toBeNull();
 });
 
 describe('while the server has not answered the next search', () => {
