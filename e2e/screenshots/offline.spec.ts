@@ -1,13 +1,14 @@
 import { expect, test } from '../support/fixtures';
 import {
   attachFiles,
+  confirmDialog,
   createPhoto,
   createSharedItem,
   getButton,
   openItemInProject,
 } from '../support/items';
 import { goOffline, readStorage } from '../support/offline';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, waitUntilSnackbarHides } from '../support/screenshots';
 
 test('details that are not cached', async ({ openPhone }) => {
   const { ana, luis, item } = await createSharedItem();
@@ -28,4 +29,20 @@ test('details that are not cached', async ({ openPhone }) => {
   await captureScreen(page, 'sync/detail-not-cached');
   await getButton(page, 'View Hall.png').click();
   await captureScreen(page, 'sync/photo-not-cached');
+});
+
+test('a deletion that is queued', async ({ openPhone }) => {
+  const { ana } = await createSharedItem();
+  const page = await openPhone(ana);
+  await openItemInProject(page);
+  await goOffline(page);
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Delete task').click();
+  await confirmDialog(page, 'Delete');
+  await waitUntilSnackbarHides(page, 'Deleted');
+
+  await getButton(page, 'Project menu').click();
+  await page.getByRole('button', { name: 'Recently deleted' }).click();
+  await getButton(page, 'Restore Book the hall').waitFor();
+  await captureScreen(page, 'sync/deleted-pending');
 });

@@ -1,15 +1,16 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { listPendingDeletions } from '../../offline/items/listPendingDeletions';
 import { queryKeys } from '../../offline/queryKeys';
 import { getRows } from '../../offline/queryRows';
-import { useApi } from '../useApi';
+import { useAccount } from '../useAccount';
 import { useQueryState } from '../useQueryState';
-import { useCachedItems } from './useCachedItems';
+import { useLocalItems } from './useLocalItems';
 
 /** Returns the items that the user can restore, most recently deleted first. */
 export function useDeletedItems(projectId: string) {
-  const api = useApi();
+  const { api, userId } = useAccount();
   const query = useInfiniteQuery({
     queryKey: queryKeys.itemSummary(projectId, 'deletedItems'),
     queryFn: ({ pageParam }) =>
@@ -20,13 +21,18 @@ export function useDeletedItems(projectId: string) {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
   });
-  const liveItems = useCachedItems(projectId);
+  const localItems = useLocalItems();
   // FlashList reports its end again for each new array, which would repeat a failing page forever.
   const items = useMemo(() => {
+    const pendingItems = listPendingDeletions(localItems, userId).filter(
+      (item) => item.projectId === projectId,
+    );
     // A queued restore puts the item back among the live ones before this list is refetched.
-    const liveIds = new Set(liveItems.map(({ id }) => id));
-    return getRows(query.data).filter(({ id }) => !liveIds.has(id));
-  }, [query.data, liveItems]);
+    const serverItems = getRows(query.data).filter(
+      ({ id }) => !localItems.itemsById.has(id) && !pendingItems.some((item) => item.id === id),
+    );
+    return [...pendingItems, ...serverItems];
+  }, [query.data, localItems, projectId, userId]);
 
   return {
     ...useQueryState(query),

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { DeletedItemRow } from '../../components/items/DeletedItemRow';
+import { IncompleteListNotice } from '../../components/items/IncompleteListNotice';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   EmptyState,
@@ -22,7 +23,9 @@ export function DeletedItemsScreen({ route }: ScreenProps<'DeletedItems'>) {
 
   function renderContent() {
     if (isLoading) return <SkeletonRows />;
-    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+    if (error && items.length === 0) {
+      return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+    }
     if (items.length === 0) {
       return (
         <EmptyState
@@ -39,6 +42,7 @@ export function DeletedItemsScreen({ route }: ScreenProps<'DeletedItems'>) {
         renderItem={({ item }) => <DeletedItemRow item={item} />}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
         onEndReached={fetchNextPage}
+        ListHeaderComponent={error && <IncompleteListNotice />}
         ListFooterComponent={
           <NextPageFooter
             isFetching={isFetchingNextPage}
