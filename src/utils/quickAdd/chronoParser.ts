@@ -5,7 +5,7 @@ import { casual, GB, type Chrono, type Parser } from 'chrono-node/en';
 import { addDays } from 'date-fns/addDays';
 
 import { formatDayKey, parseDayKey, type DayKey } from '../dates';
-import { WEEKDAY } from './datePatterns';
+import { DAY_OF_MONTH, MONTH, RANGE_SEPARATOR, WEEKDAY } from './datePatterns';
 
 const MAX_DAYS_BETWEEN_SAME_DAY_OF_MONTH = 62;
 const NUMERIC_DATE = /\d[./-]\d+(?:[./-]|$| to )/;
@@ -31,21 +31,34 @@ function createParser(base: Chrono): Chrono {
 const monthFirstParser = createParser(casual);
 const dayFirstParser = createParser(GB);
 
-/** Rewrites the wordings that chrono does not know. */
+/** Each pattern matches a wording that chrono misreads, and its replacement is an equivalent. */
+const DAY_REWRITES: [RegExp, string][] = [
+  [/\bthe /g, ''],
+  [/\bweds\b/g, 'wed'],
+  [/^a week (?:on )?(?!from|after)/g, 'a week from '],
+  [new RegExp(`next week,? (?:on )?(${WEEKDAY})`, 'g'), '$1 next week'],
+  // "june 5–7" becomes "june 5 to 7".
+  [new RegExp(`(${MONTH}\\.? ?${DAY_OF_MONTH})${RANGE_SEPARATOR}`, 'g'), '$1 to '],
+  // "april 30 to 2 may" becomes "april 30 to may 2".
+  [
+    new RegExp(`(${MONTH}\\.? ?${DAY_OF_MONTH} to )(${DAY_OF_MONTH})(?: of |[ -]?)(${MONTH})`, 'g'),
+    '$1$3 $2',
+  ],
+];
+
 function normalizeDayText(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/\bthe /g, '')
-    .replace(new RegExp(`next week,? (?:on )?(${WEEKDAY})`, 'g'), '$1 next week');
+  return DAY_REWRITES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.toLowerCase(),
+  );
 }
 
 /** Returns the first such day from `referenceDay` on, and the last day of a range "a to b". */
 export function parseDays(text: string, referenceDay: DayKey, isMonthFirst: boolean) {
+  const dayText = normalizeDayText(text);
   // Only numeric dates need dayFirstParser, which reads "March 15" as the year 2015.
-  const parser = !isMonthFirst && NUMERIC_DATE.test(text) ? dayFirstParser : monthFirstParser;
-  const [result] = parser.parse(normalizeDayText(text), parseDayKey(referenceDay), {
-    forwardDate: true,
-  });
+  const parser = !isMonthFirst && NUMERIC_DATE.test(dayText) ? dayFirstParser : monthFirstParser;
+  const [result] = parser.parse(dayText, parseDayKey(referenceDay), { forwardDate: true });
   if (!result) return null;
   return {
     firstDay: formatDayKey(result.start.date()),

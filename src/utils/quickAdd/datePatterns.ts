@@ -2,28 +2,36 @@
 
 const joinAlternatives = (...sources: string[]) => `(?:${sources.join('|')})`;
 
-export const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?';
+export const WEEKDAY = '(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?';
 export const DAY_PART = '(?:morning|afternoon|evening|night)';
 export const RANGE_SEPARATOR = '(?: ?[-–] ?| (?:to|until|till|through) )';
 
-const BOUNDARY = '\\s*(?:$|[^\\s\\w]|\\d|(?:at|about|and|by|for|from|in|on|to|until|with)\\b)';
+/** The end of a phrase. A hyphen before a letter continues a word, as in "7-Eleven". */
+const BOUNDARY =
+  '(?!-[a-z])\\s*(?:$|[^\\s\\w]|\\d|(?:at|about|and|by|for|from|in|on|to|until|with)\\b)';
+const AFTER_DAY_PREPOSITION = '(?<=\\b(?:on|by|due) )';
 const MERIDIEM = '[ap](?:m|\\.m\\.?)';
-const MONTH =
+export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)';
 const DAY_NUMBER = '(?:3[01]|[0-2]?\\d)';
 const ORDINAL = `${DAY_NUMBER}(?:st|nd|rd|th)`;
 /** The lookahead leaves "May 3 pm" to the time. */
-const DAY_OF_MONTH = `(?:(?:the )?${ORDINAL}|${DAY_NUMBER}(?!\\d| ?${MERIDIEM}\\b))`;
+export const DAY_OF_MONTH = `(?:(?:the )?${ORDINAL}|${DAY_NUMBER}(?!\\d| ?${MERIDIEM}\\b))`;
 const DAYS_OF_MONTH = `${DAY_OF_MONTH}(?:${RANGE_SEPARATOR}${DAY_OF_MONTH})?`;
+/** A two-digit year is 24 to 39, so never an hour, and ends the phrase, unlike "25 guests". */
+const YEAR = `(?:20\\d\\d|(?:2[4-9]|3\\d)(?=${BOUNDARY}))`;
 const CALENDAR_DATE = joinAlternatives(
   // "14 May", "17th to 19th of April 2028"
-  `${DAYS_OF_MONTH}(?: of |[ -]?)${MONTH}(?:,?[ -]20\\d\\d)?`,
+  `${DAYS_OF_MONTH}(?: of |[ -]?)${MONTH}(?:,?[ -]${YEAR})?`,
   // "May 14", "April 17-19, 2028"
-  `${MONTH}\\.? ?${DAY_OF_MONTH}(?:${RANGE_SEPARATOR}${DAY_OF_MONTH}(?! ?${MONTH}\\b))?(?:,? 20\\d\\d)?`,
+  `${MONTH}\\.? ?${DAY_OF_MONTH}(?:${RANGE_SEPARATOR}${DAY_OF_MONTH}(?! ?${MONTH}\\b))?(?:,? ${YEAR})?`,
   // "2028-05-14", "14.5.2028", "14/5"
   '20\\d\\d[-/]\\d\\d?[-/]\\d\\d?',
   '\\d\\d?[.-]\\d\\d?[.-]20\\d\\d',
   '\\d\\d?/\\d\\d?(?:/(?:20)?\\d\\d)?',
+  // "14.05.28" and "by 14.5.28", but not the version number "8.1.27"
+  `\\d\\d?[.-]\\d\\d[.-]${YEAR}`,
+  `${AFTER_DAY_PREPOSITION}\\d\\d?[.-]\\d[.-]${YEAR}`,
 );
 const COUNT =
   '(?:\\d{1,3}(?:\\.\\d+)? ?|(?:half an?|a couple(?: of)?|a few|an?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve) )';
@@ -32,19 +40,23 @@ const DAY_COUNT = `(?:${COUNT}(?:day|week|month|year)s?|\\d{1,3}[dw])`;
 export const DAY = joinAlternatives(
   `(?:${WEEKDAY}\\.?,? )?${CALENDAR_DATE}`,
   // "friday 19th" and "on the 15th", but not "on the 3rd floor"
-  `(?:${WEEKDAY},? (?:the )?|(?<=\\b(?:on|by|due) )the )${ORDINAL}(?=${BOUNDARY}| ${DAY_PART})`,
+  `(?:${WEEKDAY},? (?:the )?|${AFTER_DAY_PREPOSITION}the )${ORDINAL}(?=${BOUNDARY}| ${DAY_PART})`,
   `next week,? (?:on )?${WEEKDAY}`,
-  `(?:this |next )?${WEEKDAY}(?: (?:this|next) week)?`,
+  `(?:this |next )?${WEEKDAY}(?: (?:of )?(?:this|next) week)?`,
   `today|tonight|this ${DAY_PART}|(?:(?:the )?day after )?tomorrow|tmrw?`,
-  '(?:this|next) weekend|next (?:week|month|year)',
-  `(?:the )?end of (?:the )?month(?=${BOUNDARY})`,
-  `(?:in|within) ${DAY_COUNT}`,
+  '(?:this|next) weekend',
+  // Not in "the middle of next week"
+  '(?<!\\bof )next (?:week|month|year)',
+  `(?:the )?end of (?:the |this |next )?month(?=${BOUNDARY})`,
+  `(?:in|within|after) ${DAY_COUNT}(?:(?:['’]s?)? time)?`,
   `${DAY_COUNT} (?:from|after) (?:now|today|tomorrow|${WEEKDAY})`,
+  // "a week on friday", but not "for a week on friday"
+  `(?<!\\b(?:for|once|twice|times) )a week (?:on ${WEEKDAY}|today|tomorrow)`,
 );
 
 const MINUTE_COUNT = `(?:${COUNT}(?:hours?|hrs?|h|minutes?|mins?)|\\d{1,3}m)`;
 export const DURATION = joinAlternatives(
-  `(?:in|within) ${MINUTE_COUNT}(?: (?:and )?${MINUTE_COUNT})?`,
+  `(?:in|within|after) ${MINUTE_COUNT}(?: (?:and )?${MINUTE_COUNT})?`,
   `${MINUTE_COUNT} from now`,
 );
 

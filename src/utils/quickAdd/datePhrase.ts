@@ -20,7 +20,7 @@ export interface DatePhrase extends TextRange {
 
 /** Precedes a date that is not the item's own: "last friday", "Black Friday", "every 2nd tuesday". */
 const EXCLUDED_PREFIX =
-  /\b(?:after|until|till|(?:days?|weeks?) before|last|past|yesterday(?: \w+)?) $/i;
+  /\b(?:after|every|until|till|(?:days?|weeks?) before|last|past|yesterday(?: \w+)?) $/i;
 const EXCLUDED_WEEKDAY_PREFIX =
   /\b(?:black|cyber|easter|good|first|second|third|fourth|1st|2nd|3rd|4th) $/i;
 

@@ -23,6 +23,7 @@ export interface DateToken extends TextRange {
 interface TokenContext {
   before: string;
   after: string;
+  /** Directly, or with one token between, as the zone of "3pm friday EST" does. */
   followsTime: boolean;
   followsToken: boolean;
   precedesToken: boolean;
@@ -32,6 +33,7 @@ interface TokenContext {
 const PREPOSITION =
   /(?:\b(?:due(?: by| on| at)?|starting(?: on| at| from)?|at(?: around| about)?|around|(?<!\b(?:day|week)s? )before|between|by|from|on)|@) $/i;
 
+const ZONE = '[A-Z]{2,5}(?:[+-]\\d\\d?(?::\\d\\d)?)?';
 const RANGE_GAP = new RegExp(`^${RANGE_SEPARATOR}$`, 'i');
 
 /** Matches whole words only: not in "$5.30", "5%", "Monday’s" or "monday.com". */
@@ -48,12 +50,14 @@ const TOKEN_PATTERNS: [TokenKind, RegExp][] = [
   ['duration', createTokenPattern(DURATION)],
   ['time', createTokenPattern(TIME)],
   ['dayPart', createTokenPattern(`(?:in the |at )?${DAY_PART}`)],
-  ['zone', createTokenPattern('[A-Z]{2,5}(?:[+-]\\d\\d?(?::\\d\\d)?)?', 'g')],
+  ['zone', createTokenPattern(`(?:${ZONE}|\\(${ZONE}\\))`, 'g')],
 ];
 
-/** Whether only spaces, a comma or a dash separate two ranges of `text`. */
-export function areAdjacent(text: string, left?: TextRange, right?: TextRange): boolean {
-  return !!left && !!right && /^[\s,]*[-–]?\s*$/.test(text.slice(left.end, right.start));
+/** Whether the gap before `right` is only spaces, a comma, a dash or, before a time, "after". */
+export function areAdjacent(text: string, left?: TextRange, right?: DateToken): boolean {
+  if (!left || !right) return false;
+  const gap = text.slice(left.end, right.start);
+  return /^[\s,]*[-–]?\s*$/.test(gap) || (right.kind === 'time' && /^ after $/i.test(gap));
 }
 
 /** Whether only a dash or a word such as "to" separates two ranges of `text`. */
@@ -82,13 +86,14 @@ function matchTokens(text: string): DateToken[] {
 /** Rejects a day that is an ordinary word or a fraction: "Buy sun cream", "Buy 3/4 inch pipe". */
 function isDay({ text, preposition }: DateToken, context: TokenContext): boolean {
   const { before, after, followsToken, precedesToken, isRangeEnd } = context;
-  const isShortWeekday = /^(sun|sat|wed)$/i.test(text);
+  const isShortWeekday = /^(sun|sat|weds?)$/i.test(text);
   if (!isShortWeekday && !/^\d+\/\d+$/.test(text)) return true;
   if (/^(SAT|24\/7)$/.test(text) || /\b(the|part|page|step) $/i.test(before)) return false;
 
   if (precedesToken || isRangeEnd) return true;
-  if (!isShortWeekday) return !!preposition || followsToken || after.trim() === '';
-  return PHRASE_BOUNDARY.test(after) && (!!preposition || followsToken);
+  if (preposition || followsToken) return !isShortWeekday || PHRASE_BOUNDARY.test(after);
+  // "Haircut sat" ends with a day, and "Get some sun" with a noun.
+  return after.trim() === '' && !/^sun$/i.test(text);
 }
 
 /** Rejects a number that nothing marks as a time: "Book room 12", "Look at 3 flats". */
@@ -132,7 +137,7 @@ export function findDateTokens(text: string, options: DateOptions): DateToken[] 
       before: text.slice(0, token.start),
       after: text.slice(token.end),
       followsToken,
-      followsTime: followsToken && previous?.kind === 'time',
+      followsTime: followsToken && tokens.slice(-2).some(({ kind }) => kind === 'time'),
       precedesToken: areAdjacent(text, token, next),
       isRangeEnd: areRangeEnds(text, previous, token) || areRangeEnds(text, token, next),
     };

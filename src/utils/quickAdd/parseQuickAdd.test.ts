@@ -85,6 +85,12 @@ test.each([
   'Report 31 February',
   'Rent March 90',
   'Retire in 99999 years',
+  'Get some sun',
+  'Stop at 7-Eleven',
+  'Upgrade PHP to 8.1.27',
+  'Ask if open on Sundays',
+  'Birthday every March 3',
+  'Report by the middle of next week',
 ])('"%s" keeps its words', (text) => {
   expect(parseLine(text)).toMatchObject({ title: text, phrases: [], dueAt: null });
 });
@@ -123,6 +129,22 @@ test.each([
   ['Call friday by 5', 'Call', '2027-03-12T16:00:00.000Z', false],
   ['Yoga 10am sat', 'Yoga', '2027-03-13T09:00:00.000Z', false],
   ['Call 3pm EST tomorrow', 'Call', '2027-03-11T20:00:00.000Z', false],
+  ['Call 3pm tomorrow EST', 'Call', '2027-03-11T20:00:00.000Z', false],
+  ['Call 3pm (EST)', 'Call', '2027-03-10T20:00:00.000Z', false],
+  ['Call friday after 5pm', 'Call', '2027-03-12T16:00:00.000Z', false],
+  ['Call friday after morning yoga', 'Call after morning yoga', '2027-03-12T00:00:00.000Z', true],
+  ['Call after 2 hours', 'Call', '2027-03-10T12:00:00.000Z', false],
+  ['Call after 3 days', 'Call', '2027-03-13T00:00:00.000Z', true],
+  ['Call in two weeks’ time', 'Call', '2027-03-24T00:00:00.000Z', true],
+  ['Call a week on friday', 'Call', '2027-03-19T00:00:00.000Z', true],
+  ['Rent a car for a week on friday', 'Rent a car for a week', '2027-03-12T00:00:00.000Z', true],
+  ['Call thursday of next week', 'Call', '2027-03-18T00:00:00.000Z', true],
+  ['Call Weds 9am', 'Call', '2027-03-17T08:00:00.000Z', false],
+  ['Haircut sat', 'Haircut', '2027-03-13T00:00:00.000Z', true],
+  ['Report by end of next month', 'Report', '2027-04-30T00:00:00.000Z', true],
+  ['Renew 14 May 28', 'Renew', '2028-05-14T00:00:00.000Z', true],
+  ['Renew 14.05.28', 'Renew', '2028-05-14T00:00:00.000Z', true],
+  ['Renew by 14.5.28', 'Renew', '2028-05-14T00:00:00.000Z', true],
 ])('"%s" becomes "%s" due %s', (text, title, dueAt, allDay) => {
   expect(parseLine(text)).toMatchObject({ title, dueAt, allDay });
 });
@@ -305,6 +327,7 @@ describe('repeat phrases', () => {
     ['Report every friday by midnight', [5]],
     ['Backup every sunday night at 1', [1]],
     ['Gym every week on monday and thursday', [1, 4]],
+    ['Gym on mondays and thursdays at 6pm', [1, 4]],
   ])('"%s" repeats on the ISO weekdays %j', (text, weekdays) => {
     expect(parseLine(text).recurrence).toEqual({ frequency: 'weekly', interval: 1, weekdays });
   });
@@ -339,6 +362,9 @@ describe('events', () => {
     ['Meeting 10-11 tomorrow', '2027-03-11T09:00:00.000Z', '2027-03-11T10:00:00.000Z'],
     ['Party friday evening to midnight', '2027-03-12T18:00:00.000Z', '2027-03-12T23:00:00.000Z'],
     ['Course mon-fri 9am to 5pm', '2027-03-15T08:00:00.000Z', '2027-03-19T16:00:00.000Z'],
+    ['Trip April 30 - 2 May', '2027-04-30T00:00:00.000Z', '2027-05-02T00:00:00.000Z'],
+    ['Trip June 5–7', '2027-06-05T00:00:00.000Z', '2027-06-07T00:00:00.000Z'],
+    ['Trip June 5 through 7', '2027-06-05T00:00:00.000Z', '2027-06-07T00:00:00.000Z'],
     ['Trip fri-sun', '2027-03-12T00:00:00.000Z', '2027-03-14T00:00:00.000Z'],
     [
       'Trip friday evening to sunday morning',

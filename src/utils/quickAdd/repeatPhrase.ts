@@ -30,9 +30,11 @@ const WEEKDAY = `${SINGULAR_WEEKDAY}s?\\b`;
 const WEEKDAY_LIST = `${WEEKDAY}(?:(?:,? and |, ?| & |/| )${WEEKDAY})*`;
 const WEEKDAY_RANGE = `${WEEKDAY}(?: ?[-–] ?| to | through )${WEEKDAY}`;
 const WEEKDAYS = `(?:weeks? on )?(?:${WEEKDAY_RANGE}|${WEEKDAY_LIST})`;
+/** Matches up to the weekday of "on mondays at 6". Without a time, "open on Sundays" is no rule. */
+const PLURAL_WEEKDAY_PREFIX = `(?:on )?(?=\\w+days\\b)(?=${WEEKDAYS},? (?:at |from )?\\d)`;
 // "Write the weekly report" does not repeat, and no rule expresses "first monday of every month".
 const REPEAT_PATTERN = new RegExp(
-  `(?<!\\bof )\\bevery (other |\\d+ )?(last day(?: of the month)?|weekday|weekend|${WEEKDAYS}|(?:day|week|month|year)s?|${DAY_PART})(?: (?:in the |at )?${DAY_PART})?\\b`,
+  `(?<!\\bof )\\b(?:every (other |\\d+ )?|${PLURAL_WEEKDAY_PREFIX})(last day(?: of the month)?|weekday|weekend|${WEEKDAYS}|(?:day|week|month|year)s?|${DAY_PART})(?: (?:in the |at )?${DAY_PART})?\\b`,
   'gi',
 );
 
