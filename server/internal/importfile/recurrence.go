@@ -8,9 +8,8 @@ import (
 	"time"
 
 	"tercet/server/internal/api"
+	"tercet/server/internal/recurrence"
 )
-
-const maxRecurrenceInterval = 365
 
 var (
 	intervalPhrase = regexp.MustCompile(`^every!? (?:(\d{1,3}|other) )?(day|week|month|year)s?$`)
@@ -30,19 +29,19 @@ var (
 // and returns the rule with its first occurrence from the day of now. The rule is nil for other text.
 func parseRepeatingDate(text string, now time.Time) (*api.Recurrence, *dateValue) {
 	phrase, clock, offset := splitClock(collapseSpaces(strings.ToLower(text)))
-	recurrence := parseRecurrence(phrase)
-	if recurrence == nil {
+	rule := parseRecurrence(phrase)
+	if rule == nil {
 		return nil, nil
 	}
 	day := getCalendarDate(now)
-	for recurrence.Weekdays != nil && !slices.Contains(*recurrence.Weekdays, (int(day.Weekday())+6)%7+1) {
+	for rule.Weekdays != nil && !slices.Contains(*rule.Weekdays, (int(day.Weekday())+6)%7+1) {
 		day = day.AddDate(0, 0, 1)
 	}
 	firstOccurrence, isValid := combineDayAndClock(day, clock, offset, now.Location())
 	if !isValid {
 		return nil, nil
 	}
-	return recurrence, &firstOccurrence
+	return rule, &firstOccurrence
 }
 
 func parseRecurrence(phrase string) *api.Recurrence {
@@ -56,7 +55,7 @@ func parseRecurrence(phrase string) *api.Recurrence {
 		} else if match[1] != "" {
 			interval, _ = strconv.Atoi(match[1]) // intervalPhrase admits only digits here.
 		}
-		if interval < 1 || interval > maxRecurrenceInterval {
+		if interval < 1 || interval > recurrence.MaxInterval {
 			return nil
 		}
 		return &api.Recurrence{Frequency: unitFrequencies[match[2]], Interval: interval}

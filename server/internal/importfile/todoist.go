@@ -67,9 +67,9 @@ func readTodoistTask(table *table, record record, dates *dateParser) *Draft {
 		date, deadline = deadline, ""
 	}
 	draft.appendToBody("Deadline", deadline)
-	if recurrence, firstOccurrence := parseRepeatingDate(date, dates.now.In(location)); recurrence != nil {
-		recurrence.TimeZone = new(location.String())
-		draft.Recurrence = recurrence
+	if rule, firstOccurrence := parseRepeatingDate(date, dates.now.In(location)); rule != nil {
+		rule.TimeZone = new(location.String())
+		draft.Recurrence = rule
 		draft.setDueDate(firstOccurrence)
 	} else {
 		draft.setDueDate(dates.readDate(draft, "Due", date, location))

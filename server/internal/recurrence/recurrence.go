@@ -12,10 +12,10 @@ import (
 	"tercet/server/internal/localday"
 )
 
-const (
-	shortestMonthLength = 28
-	maxInterval         = 365
-)
+// MaxInterval is the limit of Rule.Interval.
+const MaxInterval = 365
+
+const shortestMonthLength = 28
 
 var frequencies = map[api.RecurrenceFrequency]rrule.Frequency{
 	api.RecurrenceFrequencyDaily:   rrule.DAILY,
@@ -52,7 +52,7 @@ func (r Rule) GetSeriesDueAt(dueAt time.Time) time.Time {
 // IsValid reports whether the frequency, the interval and the weekdays are in range.
 func (r Rule) IsValid() bool {
 	_, isKnownFrequency := frequencies[r.Frequency]
-	return isKnownFrequency && r.Interval >= 1 && r.Interval <= maxInterval &&
+	return isKnownFrequency && r.Interval >= 1 && r.Interval <= MaxInterval &&
 		!slices.ContainsFunc(r.Weekdays, func(weekday int) bool { return weekday < 1 || weekday > len(isoWeekdays) })
 }
 
