@@ -91,17 +91,22 @@ func splitClock(text string) (rest, clock, offset string) {
 	return strings.TrimSuffix(text, match[0]), match[1], match[2]
 }
 
-// isClock reports whether text is only a time of day.
+// isClock reports whether text is only a valid time of day.
 func isClock(text string) bool {
 	rest, clock, _ := splitClock(" " + collapseSpaces(text))
-	return rest == "" && clock != ""
+	_, isValid := parseClock(clock)
+	return rest == "" && isValid
+}
+
+func parseClock(clock string) (time.Time, bool) {
+	return parseLayouts(strings.ToUpper(strings.ReplaceAll(clock, " ", "")), clockLayouts)
 }
 
 func combineDayAndClock(day time.Time, clock, offset string, location *time.Location) (dateValue, bool) {
 	if clock == "" {
 		return dateValue{time: day, isAllDay: true}, true
 	}
-	timeOfDay, isValid := parseLayouts(strings.ToUpper(strings.ReplaceAll(clock, " ", "")), clockLayouts)
+	timeOfDay, isValid := parseClock(clock)
 	if offset != "" {
 		location = time.UTC
 		if zoned, hasOffset := parseLayouts(offset, []string{"-07:00", "-0700"}); hasOffset {

@@ -17,7 +17,7 @@ func (d *Draft) setSpreadsheetDates(row spreadsheetRow, dates *dateParser) {
 		row[fieldStart], row[fieldDue] = row[fieldDue], ""
 	}
 	if row[fieldEnd] == "" && row[fieldEndTime] != "" {
-		row[fieldEnd] = row[fieldStart]
+		row[fieldEnd], _, _ = splitClock(collapseSpaces(row[fieldStart]))
 	}
 	location := dates.now.Location()
 	readDate := func(label string, day, clock field) *dateValue {

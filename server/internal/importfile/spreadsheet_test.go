@@ -166,6 +166,26 @@ func TestUnreadableTimeKeepsItsDate(t *testing.T) {
 	assert.Equal(t, "Time: TBD", draft.Body)
 }
 
+func TestOutOfRangeTimeKeepsItsDate(t *testing.T) {
+	for _, clock := range []string{"24:00", "14:30 PM"} {
+		t.Run(clock, func(t *testing.T) {
+			draft := parseText(t, "Title,Date,Time\nBriefing,2027-03-15,"+clock).Drafts[0]
+
+			require.NotNil(t, draft.DueAt)
+			assert.Equal(t, "2027-03-15T00:00:00Z", formatUTC(draft.DueAt))
+			assert.Equal(t, "Time: "+clock, draft.Body)
+		})
+	}
+}
+
+func TestEndTimeTakesItsDayFromTimedStart(t *testing.T) {
+	expected := listItems(parseText(t, "Title,Start,End\nBriefing,2027-03-15 9:00,2027-03-15 10:30"))
+
+	actual := listItems(parseText(t, "Title,Start,End\nBriefing,2027-03-15 9:00,10:30"))
+
+	assert.Equal(t, expected, actual)
+}
+
 func TestTimeRangeIsNotReadAsUTCOffset(t *testing.T) {
 	draft := parseText(t, "Title,Date,Time\nBriefing,2027-03-15,9:00-10:00").Drafts[0]
 
