@@ -5,9 +5,9 @@ export interface QueryState {
   isLoading: boolean;
   /** Set only when nothing is cached. */
   error: Error | null;
-  /** True during `refresh`, and not during a background refetch. */
+  /** True during `refreshData`, and not during a background refetch. */
   isRefreshing: boolean;
-  refresh(): Promise<void>;
+  refreshData(): Promise<void>;
 }
 
 interface QueryResult {
@@ -19,10 +19,10 @@ interface QueryResult {
 
 export function useQueryState({ data, isLoading, error, refetch }: QueryResult): QueryState {
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const refresh = useCallback(async () => {
+  const refreshData = useCallback(async () => {
     setIsRefreshing(true);
     await refetch();
     setIsRefreshing(false);
   }, [refetch]);
-  return { isLoading, error: data === undefined ? error : null, isRefreshing, refresh };
+  return { isLoading, error: data === undefined ? error : null, isRefreshing, refreshData };
 }

@@ -42,7 +42,7 @@ test.each([
 
 test('initials are readable on every avatar color', () => {
   const unreadableColors = avatarPalette.filter(
-    (color) => getContrast(color, brandColors.ink) < MINIMUM_CONTRAST,
+    (color) => getContrast(color, brandColors.navy) < MINIMUM_CONTRAST,
   );
 
   expect(unreadableColors).toEqual([]);

@@ -2,8 +2,8 @@ import type { CoverColor } from '../api/schema.gen';
 
 /** Colors that are the same in both themes. */
 export const brandColors = {
-  ink: '#05222F',
-  paper: '#FFFFFF',
+  navy: '#05222F',
+  white: '#FFFFFF',
   check: '#5FD3A2',
   dot: '#F4C724',
   ring: '#4CCFCF',

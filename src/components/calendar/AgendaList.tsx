@@ -60,7 +60,7 @@ export function AgendaList({ calendar, days, header, emptyState, onAddEvent }: A
     <ItemSectionList
       ref={listRef}
       sections={days.map(createSection)}
-      onRefresh={calendar.refresh}
+      onRefresh={calendar.refreshData}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
     />

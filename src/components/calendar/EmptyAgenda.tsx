@@ -22,13 +22,13 @@ function describeState({
   hasEarlierDays,
   onAddEvent,
 }: EmptyAgendaProps): EmptyStateProps {
-  const { grid, filter, error, refresh } = calendar;
+  const { grid, filter, error, refreshData } = calendar;
   if (error) {
     return {
       drawing: 'error',
       title: 'That didn’t load',
       message: getErrorMessage(error),
-      action: { label: 'Retry', onPress: refresh },
+      action: { label: 'Retry', onPress: refreshData },
     };
   }
 

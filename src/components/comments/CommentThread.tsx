@@ -38,7 +38,7 @@ export function CommentThread({ item }: { item: Item }) {
                 ? `Couldn’t load ${formatCount(missingCount, 'comment')}.`
                 : `${formatCount(missingCount, 'comment')} will load when you’re back online.`}
             </Text>
-            {isOnline && <TextButton label="Retry" onPress={thread.refresh} />}
+            {isOnline && <TextButton label="Retry" onPress={thread.refreshData} />}
           </View>
         )}
         {hasEarlier && (

@@ -55,7 +55,7 @@ export function FocusList({ focus, projects }: { focus: Focus; projects: Project
   if (sections.length === 0) {
     return (
       <ScrollView
-        refreshControl={<PullToRefresh onRefresh={focus.refresh} />}
+        refreshControl={<PullToRefresh onRefresh={focus.refreshData} />}
         contentContainerStyle={styles.centered}
       >
         <FinishedState hasDoneItems={false} />
@@ -68,7 +68,7 @@ export function FocusList({ focus, projects }: { focus: Focus; projects: Project
     <ItemSectionList
       projects={projects}
       sections={sections}
-      onRefresh={focus.refresh}
+      onRefresh={focus.refreshData}
       ListFooterComponent={focus.isIncomplete ? <IncompleteListNotice /> : null}
       ListHeaderComponent={
         focus.toDoCount === 0 ? <FinishedState hasDoneItems={focus.doneCount > 0} /> : null

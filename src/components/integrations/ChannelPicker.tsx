@@ -80,7 +80,7 @@ export function ChannelPicker({ integration, project }: TargetPickerProps) {
             title="No channels found"
             message="Only public channels can be connected."
           >
-            <TextButton label="Refresh" loading={query.isRefreshing} onPress={query.refresh} />
+            <TextButton label="Refresh" loading={query.isRefreshing} onPress={query.refreshData} />
           </EmptyState>
         }
         renderItem={({ item: { id, name } }) => (

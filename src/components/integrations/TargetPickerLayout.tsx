@@ -30,7 +30,7 @@ export function TargetPickerLayout({
 }: TargetPickerLayoutProps) {
   if (query.isLoading) return <SkeletonRows />;
   if (query.error)
-    return <ErrorState message={getErrorMessage(query.error)} onRetry={query.refresh} />;
+    return <ErrorState message={getErrorMessage(query.error)} onRetry={query.refreshData} />;
 
   return (
     <>

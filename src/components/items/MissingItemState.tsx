@@ -7,7 +7,7 @@ import { radii, spacing } from '../../theme';
 import { EmptyState, ErrorState, Skeleton, SkeletonBlock } from '../ui';
 
 /** What a screen about one item shows while that item is loading, unreachable or gone. */
-export function MissingItemState({ isLoading, error, refresh }: QueryState) {
+export function MissingItemState({ isLoading, error, refreshData }: QueryState) {
   const navigation = useNavigation();
 
   if (isLoading) {
@@ -23,7 +23,7 @@ export function MissingItemState({ isLoading, error, refresh }: QueryState) {
       </Skeleton>
     );
   }
-  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refreshData} />;
   return (
     <EmptyState
       drawing="locked"

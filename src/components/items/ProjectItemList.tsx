@@ -51,7 +51,7 @@ export function ProjectItemList({ projectId, filter, emptyState }: ProjectItemLi
   if (items.length === 0 && list.error) {
     return (
       <ScrollView contentContainerStyle={styles.empty}>
-        <ErrorState inline message={getErrorMessage(list.error)} onRetry={list.refresh} />
+        <ErrorState inline message={getErrorMessage(list.error)} onRetry={list.refreshData} />
       </ScrollView>
     );
   }
@@ -61,7 +61,7 @@ export function ProjectItemList({ projectId, filter, emptyState }: ProjectItemLi
   if (items.length === 0 && !hasNextPage) {
     return (
       <ScrollView
-        refreshControl={<PullToRefresh onRefresh={list.refresh} />}
+        refreshControl={<PullToRefresh onRefresh={list.refreshData} />}
         contentContainerStyle={styles.empty}
       >
         {incompleteNotice}
@@ -73,7 +73,7 @@ export function ProjectItemList({ projectId, filter, emptyState }: ProjectItemLi
   return (
     <ItemSectionList
       sections={sections}
-      onRefresh={list.refresh}
+      onRefresh={list.refreshData}
       onEndReached={list.fetchNextPage}
       ListEmptyComponent={<TextButton label="Show more" onPress={list.fetchNextPage} />}
       ListFooterComponent={

@@ -32,11 +32,12 @@ interface PeopleListProps {
 
 export function PeopleList({ project, weekStart, dateContext, onManage }: PeopleListProps) {
   const user = useCurrentUser();
-  const { members, isLoading, error, refresh } = useMembers(project.id);
+  const { members, isLoading, error, refreshData } = useMembers(project.id);
   const workloads = useWorkloads(project.id, weekStart);
-  const { invitations, refresh: refreshInvitations } = useProjectInvitations(project.id);
+  const { invitations, refreshData: refreshInvitations } = useProjectInvitations(project.id);
   const isOwner = project.role === 'owner';
-  const refreshAll = () => Promise.all([refresh(), workloads.refresh(), refreshInvitations()]);
+  const refreshAll = () =>
+    Promise.all([refreshData(), workloads.refreshData(), refreshInvitations()]);
 
   if (isLoading) {
     return (
@@ -81,7 +82,7 @@ export function PeopleList({ project, weekStart, dateContext, onManage }: People
         <Banner
           icon="alert-circle-outline"
           message="The counts for this week didn’t load."
-          action={{ label: 'Retry', onPress: workloads.refresh }}
+          action={{ label: 'Retry', onPress: workloads.refreshData }}
         />
       )}
       <FlashList

@@ -66,9 +66,9 @@ export function Cover({ cover, style }: { cover: ProjectCover; style: StyleProp<
     <View aria-hidden style={[styles.cover, { backgroundColor: coverColors[cover.color] }, style]}>
       <Svg width="100%" height="100%" viewBox="0 0 360 120" preserveAspectRatio="xMaxYMid slice">
         <G
-          fill={brandColors.paper}
+          fill={brandColors.white}
           fillOpacity={0.16}
-          stroke={brandColors.paper}
+          stroke={brandColors.white}
           strokeOpacity={0.22}
           strokeWidth={0}
         >

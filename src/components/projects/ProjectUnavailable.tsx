@@ -6,14 +6,14 @@ import type { RootNavigation } from '../../navigation/types';
 import { EmptyState, ErrorState, Header, Screen, SkeletonRows } from '../ui';
 
 /** The screen shown in place of a project that is loading, failed to load or is gone. */
-export function ProjectUnavailable({ isLoading, error, refresh }: QueryState) {
+export function ProjectUnavailable({ isLoading, error, refreshData }: QueryState) {
   const navigation = useNavigation<RootNavigation>();
 
   return (
     <Screen insetBottom>
       <Header />
       {isLoading && <SkeletonRows />}
-      {error && <ErrorState message={getErrorMessage(error)} onRetry={refresh} />}
+      {error && <ErrorState message={getErrorMessage(error)} onRetry={refreshData} />}
       {!isLoading && !error && (
         <EmptyState
           drawing="locked"

@@ -38,7 +38,7 @@ export const SearchResultList = memo(function SearchResultList({
 }: SearchResultListProps) {
   const { projects } = useProjects();
   const search = useSearch(parameters);
-  const { terms, groups, isOnline, isFromCache, isSearching, fetchNextPage, refresh } = search;
+  const { terms, groups, isOnline, isFromCache, isSearching, fetchNextPage, refreshData } = search;
 
   const showAllResults = { label: 'All results', onPress: () => onChangeSection(undefined) };
 
@@ -122,7 +122,7 @@ export const SearchResultList = memo(function SearchResultList({
         <Banner
           icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
           message={`${isOnline ? 'Can’t reach Tercet' : 'You’re offline'}. Searching this phone only.`}
-          action={isOnline ? { label: 'Retry', onPress: () => refresh() } : undefined}
+          action={isOnline ? { label: 'Retry', onPress: () => refreshData() } : undefined}
         />
       )}
       {renderContent()}

@@ -8,7 +8,7 @@ import { runReportingErrors } from '../../utils/runReportingErrors';
 import { confirmAction, ListRow, SkeletonRows, SwitchRow, TextButton } from '../ui';
 
 export function CalendarFeedRows({ projectId }: { projectId: string }) {
-  const { url, isLoading, error, refresh, isUpdating, resetFeed, deleteFeed } =
+  const { url, isLoading, error, refreshData, isUpdating, resetFeed, deleteFeed } =
     useCalendarFeed(projectId);
   const isOnline = useIsOnline();
   const isDisabled = !isOnline || isUpdating;
@@ -39,7 +39,7 @@ export function CalendarFeedRows({ projectId }: { projectId: string }) {
       <ListRow
         title="The feed didn’t load"
         subtitle={getErrorMessage(error)}
-        trailing={<TextButton label="Retry" onPress={refresh} />}
+        trailing={<TextButton label="Retry" onPress={refreshData} />}
       />
     );
   }

@@ -28,5 +28,5 @@ export function Avatar({ user, size = 32 }: { user: AvatarUser; size?: number })
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
-  initials: { color: brandColors.ink, fontFamily: fonts.bold },
+  initials: { color: brandColors.navy, fontFamily: fonts.bold },
 });

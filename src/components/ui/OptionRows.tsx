@@ -60,7 +60,7 @@ export function SwitchRow(props: OptionRowProps) {
       <Switch
         value={props.checked}
         color={colors.accent}
-        thumbColor={brandColors.paper}
+        thumbColor={brandColors.white}
         trackColor={{ true: colors.accent, false: colors.outline }}
         ios_backgroundColor={colors.outline}
       />

@@ -15,7 +15,7 @@ export function useCalendarMonth(projectId: string, month: DayKey, showsTasks: b
   const { firstWeekday, timeZone } = useDateContext();
   const { filter } = useSelectedFilter(projectId);
   const grid = useMemo(() => createMonthGrid(month, firstWeekday), [month, firstWeekday]);
-  const { items, isFetchingFirstPage, error, isIncomplete, refresh } = useItemList(
+  const { items, isFetchingFirstPage, error, isIncomplete, refreshData } = useItemList(
     projectId,
     createCalendarCriteria(filter.criteria, grid, showsTasks),
   );
@@ -25,5 +25,13 @@ export function useCalendarMonth(projectId: string, month: DayKey, showsTasks: b
   );
 
   // Cached items may all be on the grid's days of adjacent months, and then say nothing of this one.
-  return { grid, itemsByDay, filter, isLoading: isFetchingFirstPage, error, isIncomplete, refresh };
+  return {
+    grid,
+    itemsByDay,
+    filter,
+    isLoading: isFetchingFirstPage,
+    error,
+    isIncomplete,
+    refreshData,
+  };
 }

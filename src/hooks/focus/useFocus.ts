@@ -74,6 +74,6 @@ export function useFocus() {
     isIncomplete: (!query.data || query.hasNextPage) && (!isOnline || query.isError),
     isFetchingNextPage: query.isFetchingNextPage,
     fetchNextPage: query.fetchNextPage,
-    refresh: query.refetch,
+    refreshData: query.refetch,
   };
 }

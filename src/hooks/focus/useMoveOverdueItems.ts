@@ -9,7 +9,7 @@ import type { Focus } from './useFocus';
 
 /** Returns the "Move to today" action, or undefined when none of the user's own items is overdue. */
 export function useMoveOverdueItems(focus: Focus) {
-  const { ownOverdueItems, hasUnloadedOwnOverdue, isIncomplete, refresh } = focus;
+  const { ownOverdueItems, hasUnloadedOwnOverdue, isIncomplete, refreshData } = focus;
   const api = useApi();
   const { today } = useDateContext();
   const { moveItemsToDay } = useItemActions();
@@ -23,7 +23,7 @@ export function useMoveOverdueItems(focus: Focus) {
     if (!isConfirmed) return;
     const { count } = await api.post('/focus/move-overdue');
     showSnackbar({ message: `Rescheduled ${formatCount(count, 'Tak')}` });
-    await refresh();
+    await refreshData();
   }
 
   async function moveCachedItems() {

@@ -26,7 +26,7 @@ export function useProjectInvitations(projectId: string) {
     enabled: !useIsUnsynced(projectId),
   });
 
-  return { invitations: query.data ?? NO_INVITATIONS, refresh: query.refetch };
+  return { invitations: query.data ?? NO_INVITATIONS, refreshData: query.refetch };
 }
 
 export function useInvitePeople(projectId: string) {

@@ -17,7 +17,7 @@ export function useReceivedInvitations() {
     queryFn: () => fetchAllPages((cursor) => api.get('/invitations', { query: { cursor } })),
   });
 
-  return { invitations: query.data ?? [], refresh: query.refetch };
+  return { invitations: query.data ?? [], refreshData: query.refetch };
 }
 
 /** Removes the invitation from the list once it is answered, or turns out to be revoked. */

@@ -146,6 +146,6 @@ export function useSearch(parameters: SearchParameters) {
     isFetchingNextPage: search.isFetchingNextPage,
     hasNextPageFailed: !isFromCache && search.isFetchNextPageError,
     fetchNextPage,
-    refresh: search.refetch,
+    refreshData: search.refetch,
   };
 }

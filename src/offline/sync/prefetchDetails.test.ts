@@ -119,7 +119,7 @@ test('a note is fetched once for each version', async () => {
 describe('in a project with more than one page of notes', () => {
   const listedNote = buildQuickNote({ id: 'listed' });
   const unlistedNote = buildQuickNote({ id: 'unlisted' });
-  const detailKey = (note) => getQuickNoteKey(DEFAULT_PROJECT_ID, 'detail', note.id);
+  const getDetailKey = (note) => getQuickNoteKey(DEFAULT_PROJECT_ID, 'detail', note.id);
 
   async function cacheNotes() {
     const device = await openAccountWith({ notes: [listedNote, unlistedNote] });
@@ -152,7 +152,7 @@ describe('in a project with more than one page of notes', () => {
     const contents = queryClient.getQueriesData({
       queryKey: getQuickNoteKey(DEFAULT_PROJECT_ID, 'detail'),
     });
-    expect(contents).toEqual([[detailKey(listedNote), listedNote]]);
+    expect(contents).toEqual([[getDetailKey(listedNote), listedNote]]);
   });
 
   test('a change drops the lists by tag, which hold excerpts', async () => {
@@ -172,7 +172,7 @@ describe('in a project with more than one page of notes', () => {
 
     await prefetch();
 
-    expect(queryClient.getQueryData(detailKey(unlistedNote))).toEqual(unlistedNote);
+    expect(queryClient.getQueryData(getDetailKey(unlistedNote))).toEqual(unlistedNote);
   });
 
   test('an unlisted note stays while a change to it is queued', async () => {
@@ -187,7 +187,7 @@ describe('in a project with more than one page of notes', () => {
 
     await prefetch();
 
-    expect(queryClient.getQueryData(detailKey(unlistedNote))).toEqual(unlistedNote);
+    expect(queryClient.getQueryData(getDetailKey(unlistedNote))).toEqual(unlistedNote);
   });
 });
 

@@ -30,7 +30,7 @@ const SECTIONS: { scope: FilterScope; title: string; detail: string }[] = [
 
 export function FiltersScreen({ route, navigation }: ScreenProps<'Filters'>) {
   const projectId = route.params?.projectId;
-  const { filters, isLoading, error, refresh } = useFilters(projectId);
+  const { filters, isLoading, error, refreshData } = useFilters(projectId);
   const { updateFilter } = useFilterMutations();
   const { projects } = useProjects();
 
@@ -65,7 +65,7 @@ export function FiltersScreen({ route, navigation }: ScreenProps<'Filters'>) {
   function renderContent() {
     if (filters.length > 0) {
       return (
-        <ScrollView refreshControl={<PullToRefresh onRefresh={refresh} />}>
+        <ScrollView refreshControl={<PullToRefresh onRefresh={refreshData} />}>
           {SECTIONS.map(renderSection)}
           <Text variant="metadata" color="textSecondary" style={styles.hint}>
             Star a filter to make it your default. Focus applies it across all your projects.
@@ -73,7 +73,7 @@ export function FiltersScreen({ route, navigation }: ScreenProps<'Filters'>) {
         </ScrollView>
       );
     }
-    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refreshData} />;
     if (isLoading) return <SkeletonRows rowCount={4} />;
     return (
       <EmptyState

@@ -25,12 +25,12 @@ export function FocusScreen() {
 
   function renderContent() {
     const { projects } = projectList;
-    const { isLoading, error, refresh } = projects.length > 0 ? focus : projectList;
+    const { isLoading, error, refreshData } = projects.length > 0 ? focus : projectList;
     if (isLoading) return <SkeletonRows rowCount={5} />;
     if (error) {
       return (
         <View style={styles.error}>
-          <ErrorState message={getErrorMessage(error)} onRetry={() => refresh()} />
+          <ErrorState message={getErrorMessage(error)} onRetry={() => refreshData()} />
         </View>
       );
     }

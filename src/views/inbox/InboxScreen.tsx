@@ -40,7 +40,7 @@ export function InboxScreen() {
     unreadCount,
     isLoading,
     error,
-    refresh,
+    refreshData,
     fetchNextPage,
     isFetchingNextPage,
     hasNextPageFailed,
@@ -84,7 +84,7 @@ export function InboxScreen() {
         <ErrorState
           title="Couldn’t load your inbox"
           message={getErrorMessage(error)}
-          onRetry={refresh}
+          onRetry={refreshData}
         />
       );
     }
@@ -96,7 +96,7 @@ export function InboxScreen() {
         getItemType={(row) => typeof row}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={rows.length === 0 && styles.emptyList}
-        refreshControl={<PullToRefresh onRefresh={refresh} />}
+        refreshControl={<PullToRefresh onRefresh={refreshData} />}
         onEndReached={fetchNextPage}
         ListHeaderComponent={permission === 'undetermined' ? <PushPermissionCard /> : null}
         ListFooterComponent={

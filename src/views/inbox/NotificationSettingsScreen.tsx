@@ -21,7 +21,7 @@ import { spacing } from '../../theme';
 const KINDS = Object.keys(NOTIFICATION_KINDS) as NotificationKind[];
 
 export function NotificationSettingsScreen() {
-  const { settings, error, refresh, updateSettings } = useNotificationSettings();
+  const { settings, error, refreshData, updateSettings } = useNotificationSettings();
   const isOnline = useIsOnline();
 
   function renderContent() {
@@ -30,7 +30,7 @@ export function NotificationSettingsScreen() {
         <ErrorState
           title="Couldn’t load your settings"
           message={getErrorMessage(error)}
-          onRetry={refresh}
+          onRetry={refreshData}
         />
       );
     }

@@ -40,7 +40,7 @@ export function IntegrationsScreen({ route }: ScreenProps<'Integrations'>) {
 }
 
 function ProviderList({ projectId }: { projectId: string }) {
-  const { overview, error, refresh } = useIntegrations(projectId, { isPolling: true });
+  const { overview, error, refreshData } = useIntegrations(projectId, { isPolling: true });
   const isUnsynced = useIsUnsynced(projectId);
 
   if (isUnsynced) {
@@ -52,7 +52,7 @@ function ProviderList({ projectId }: { projectId: string }) {
       />
     );
   }
-  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refreshData} />;
   if (!overview) {
     return (
       <Skeleton style={[styles.cards, styles.skeleton]}>
@@ -70,7 +70,7 @@ function ProviderList({ projectId }: { projectId: string }) {
   return (
     <FormScroll
       contentContainerStyle={styles.cards}
-      refreshControl={<PullToRefresh onRefresh={refresh} />}
+      refreshControl={<PullToRefresh onRefresh={refreshData} />}
     >
       {overview.providers.map((provider) => (
         <ProviderCard

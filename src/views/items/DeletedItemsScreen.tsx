@@ -18,13 +18,20 @@ import { useDeletedItems } from '../../hooks/items/useDeletedItems';
 import type { ScreenProps } from '../../navigation/types';
 
 export function DeletedItemsScreen({ route }: ScreenProps<'DeletedItems'>) {
-  const { items, isLoading, error, refresh, isFetchingNextPage, hasNextPageFailed, fetchNextPage } =
-    useDeletedItems(route.params.projectId);
+  const {
+    items,
+    isLoading,
+    error,
+    refreshData,
+    isFetchingNextPage,
+    hasNextPageFailed,
+    fetchNextPage,
+  } = useDeletedItems(route.params.projectId);
 
   function renderContent() {
     if (isLoading) return <SkeletonRows />;
     if (error && items.length === 0) {
-      return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+      return <ErrorState message={getErrorMessage(error)} onRetry={refreshData} />;
     }
     if (items.length === 0) {
       return (
@@ -40,7 +47,7 @@ export function DeletedItemsScreen({ route }: ScreenProps<'DeletedItems'>) {
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <DeletedItemRow item={item} />}
-        refreshControl={<PullToRefresh onRefresh={refresh} />}
+        refreshControl={<PullToRefresh onRefresh={refreshData} />}
         onEndReached={fetchNextPage}
         ListHeaderComponent={error && <IncompleteListNotice />}
         ListFooterComponent={

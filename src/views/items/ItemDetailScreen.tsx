@@ -55,7 +55,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
     if (await confirmDelete(itemToDelete)) navigation.goBack();
   }
 
-  function refresh() {
+  function refreshDetails() {
     const queryKey = queryKeys.itemResource(projectId, itemId);
     return Promise.all([syncProject(projectId), queryClient.invalidateQueries({ queryKey })]);
   }
@@ -88,7 +88,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
             bottomOffset={COMPOSER_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            refreshControl={<PullToRefresh onRefresh={refresh} />}
+            refreshControl={<PullToRefresh onRefresh={refreshDetails} />}
             onContentSizeChange={revealSentComment}
             scrollEventThrottle={100}
             onScroll={({ nativeEvent }) =>

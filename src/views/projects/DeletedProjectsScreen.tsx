@@ -30,10 +30,10 @@ export function DeletedProjectsScreen() {
 }
 
 function DeletedProjectList() {
-  const { deletedProjects, isLoading, error, refresh } = useDeletedProjects();
+  const { deletedProjects, isLoading, error, refreshData } = useDeletedProjects();
 
   if (isLoading) return <SkeletonRows rowCount={3} />;
-  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refreshData} />;
   if (deletedProjects.length === 0) {
     return (
       <EmptyState
@@ -48,7 +48,7 @@ function DeletedProjectList() {
     <FlatList
       data={deletedProjects}
       renderItem={({ item }) => <DeletedProjectRow project={item} />}
-      refreshControl={<PullToRefresh onRefresh={refresh} />}
+      refreshControl={<PullToRefresh onRefresh={refreshData} />}
     />
   );
 }

@@ -32,8 +32,8 @@ export function ProjectsScreen() {
 
 function ProjectList() {
   const navigation = useNavigation();
-  const { projects, isLoading, error, refresh } = useProjects();
-  const { invitations, refresh: refreshInvitations } = useReceivedInvitations();
+  const { projects, isLoading, error, refreshData } = useProjects();
+  const { invitations, refreshData: refreshInvitations } = useReceivedInvitations();
   const openProject = useCallback(
     (projectId: string) => navigation.navigate('Project', { projectId }),
     [navigation],
@@ -50,7 +50,7 @@ function ProjectList() {
       <ErrorState
         title="Your projects didn’t load"
         message={getErrorMessage(error)}
-        onRetry={refresh}
+        onRetry={refreshData}
       />
     );
   }
@@ -79,7 +79,7 @@ function ProjectList() {
         }
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={
-          <PullToRefresh onRefresh={() => Promise.all([refresh(), refreshInvitations()])} />
+          <PullToRefresh onRefresh={() => Promise.all([refreshData(), refreshInvitations()])} />
         }
         contentContainerStyle={hasProjects ? styles.list : styles.emptyList}
       />

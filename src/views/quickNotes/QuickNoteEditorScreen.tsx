@@ -11,7 +11,11 @@ import type { ScreenProps } from '../../navigation/types';
 export function QuickNoteEditorScreen({ navigation, route }: ScreenProps<'QuickNoteEditor'>) {
   const { projectId, noteId } = route.params;
   const [isNew] = useState(route.params.isNew === true);
-  const { note, actions, isLoading, error, refresh } = useEditableNote(projectId, noteId, isNew);
+  const { note, actions, isLoading, error, refreshData } = useEditableNote(
+    projectId,
+    noteId,
+    isNew,
+  );
 
   // A restored route must load the note, and not start it again.
   useEffect(() => {
@@ -22,7 +26,7 @@ export function QuickNoteEditorScreen({ navigation, route }: ScreenProps<'QuickN
 
   function renderState() {
     if (isLoading) return <NoteSkeleton />;
-    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refreshData} />;
     return (
       <EmptyState
         drawing="locked"

@@ -37,7 +37,7 @@ export function QuickNoteHistoryScreen({ navigation, route }: ScreenProps<'Quick
     hasNextPageFailed,
     isLoading,
     error,
-    refresh,
+    refreshData,
   } = useNoteVersions(projectId, noteId);
 
   function renderVersion(row: QuickNoteVersion) {
@@ -68,7 +68,7 @@ export function QuickNoteHistoryScreen({ navigation, route }: ScreenProps<'Quick
 
   function renderContent() {
     if (isLoading) return <SkeletonRows rowCount={5} />;
-    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refreshData} />;
     if (versions.length === 0) {
       return (
         <EmptyState
@@ -92,7 +92,7 @@ export function QuickNoteHistoryScreen({ navigation, route }: ScreenProps<'Quick
             onRetry={fetchNextPage}
           />
         }
-        refreshControl={<PullToRefresh onRefresh={refresh} />}
+        refreshControl={<PullToRefresh onRefresh={refreshData} />}
       />
     );
   }

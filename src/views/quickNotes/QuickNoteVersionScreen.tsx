@@ -15,7 +15,10 @@ export function QuickNoteVersionScreen({ navigation, route }: ScreenProps<'Quick
   const { projectId, noteId, version, savedAt } = route.params;
   const dateContext = useDateContext();
   const isOnline = useIsOnline();
-  const { content, restoreVersion, isRestoring, error, refresh } = useNoteVersion(noteId, version);
+  const { content, restoreVersion, isRestoring, error, refreshData } = useNoteVersion(
+    noteId,
+    version,
+  );
 
   async function restoreAndReturn() {
     await restoreVersion();
@@ -28,7 +31,7 @@ export function QuickNoteVersionScreen({ navigation, route }: ScreenProps<'Quick
     <Screen>
       <Header title="Earlier version" subtitle={formatDateTime(savedAt, dateContext)} />
       <SyncBanner />
-      {error && <ErrorState message={getErrorMessage(error)} onRetry={refresh} />}
+      {error && <ErrorState message={getErrorMessage(error)} onRetry={refreshData} />}
       {!error && !content && <NoteSkeleton />}
       {content && (
         <>

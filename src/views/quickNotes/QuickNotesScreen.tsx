@@ -38,7 +38,7 @@ export function QuickNotesScreen() {
   function renderEmptyList() {
     if (list.isLoading) return <NoteListSkeleton />;
     if (list.error) {
-      return <ErrorState inline message={getErrorMessage(list.error)} onRetry={list.refresh} />;
+      return <ErrorState inline message={getErrorMessage(list.error)} onRetry={list.refreshData} />;
     }
     return selectedTag ? (
       <EmptyState
@@ -76,7 +76,7 @@ export function QuickNotesScreen() {
         // Anchoring would hide a note that moves to the top when it is edited.
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={list.fetchNextPage}
-        refreshControl={<PullToRefresh onRefresh={list.refresh} />}
+        refreshControl={<PullToRefresh onRefresh={list.refreshData} />}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={renderFooter()}
         contentContainerStyle={styles.list}

@@ -17,7 +17,7 @@ import { useDeleteAccount, useUnsavedCount } from '../../hooks/settings/useAccou
 import { formatCount } from '../../utils/text';
 
 export function DeleteAccountScreen() {
-  const { projects, isLoading, error, refresh } = useProjects();
+  const { projects, isLoading, error, refreshData } = useProjects();
   const deletion = useDeleteAccount();
   const unsavedCount = useUnsavedCount();
   const ownedProjects = projects.filter(({ role }) => role === 'owner');
@@ -33,7 +33,7 @@ export function DeleteAccountScreen() {
       destructive: true,
     });
     // A refusal can mean that a project was handed to this user in the meantime.
-    if (isConfirmed) deletion.mutate(undefined, { onError: refresh });
+    if (isConfirmed) deletion.mutate(undefined, { onError: refreshData });
   }
 
   return (
@@ -46,7 +46,7 @@ export function DeleteAccountScreen() {
           erased. Taks and comments that you added stay, shown as “Former member”.
         </Text>
         {isLoading && <SkeletonRows rowCount={2} />}
-        {error && <ErrorState inline message={getErrorMessage(error)} onRetry={refresh} />}
+        {error && <ErrorState inline message={getErrorMessage(error)} onRetry={refreshData} />}
         {ownedProjects.length > 0 && (
           <Text role="heading" variant="title">
             First, transfer or delete the{' '}

@@ -24,13 +24,13 @@ import { syncLabels } from '../../utils/syncLabels';
 
 export function TagsScreen({ route }: ScreenProps<'Tags'>) {
   const { projectId } = route.params;
-  const { tags, isLoading, error, refresh } = useTags(projectId);
+  const { tags, isLoading, error, refreshData } = useTags(projectId);
   const [editor, setEditor] = useState<{ tag?: Tag } | null>(null);
   const createAction = { label: 'New tag', onPress: () => setEditor({}) };
 
   function renderContent() {
     if (isLoading) return <SkeletonRows />;
-    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refreshData} />;
     if (tags.length === 0) {
       return (
         <EmptyState
@@ -55,7 +55,7 @@ export function TagsScreen({ route }: ScreenProps<'Tags'>) {
             />
           )}
           maintainVisibleContentPosition={{ disabled: true }}
-          refreshControl={<PullToRefresh onRefresh={refresh} />}
+          refreshControl={<PullToRefresh onRefresh={refreshData} />}
           contentContainerStyle={styles.list}
         />
         <FloatingButton extended {...createAction} />
