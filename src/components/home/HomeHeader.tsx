@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
-import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
-import { Avatar, HeaderBar, IconButton, Logo, Text, Touchable, Wordmark } from '../ui';
+import { sizes, spacing } from '../../theme';
+import { Avatar, HeaderBar, HeaderTitle, IconButton, Logo, Touchable, Wordmark } from '../ui';
 
 interface HomeHeaderProps {
   /** Replaces the logo and wordmark. */
@@ -18,14 +18,7 @@ export function HomeHeader({ title }: HomeHeaderProps) {
     <HeaderBar>
       <View style={styles.brand}>
         {title ? (
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {title}
-          </Text>
+          <HeaderTitle title={title} />
         ) : (
           <>
             <Logo size={26} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { HeaderBar } from './HeaderBar';
+import { HeaderTitle } from './HeaderTitle';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -22,16 +23,7 @@ export function Header({ title, subtitle, subtitleIcon, actions, children }: Hea
     <HeaderBar>
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
       <View style={styles.titles}>
-        {!!title && (
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {title}
-          </Text>
-        )}
+        {!!title && <HeaderTitle title={title} />}
         {!!subtitle && (
           <View style={styles.subtitleRow}>
             {subtitleIcon && <Icon name={subtitleIcon} size={12} />}

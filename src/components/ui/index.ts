@@ -22,6 +22,7 @@ export * from './FormScroll';
 export * from './FormTextField';
 export * from './Header';
 export * from './HeaderBar';
+export * from './HeaderTitle';
 export * from './Icon';
 export * from './IconButton';
 export * from './ListRow';
