@@ -25,6 +25,7 @@ export function CodeInput({ hasError, onChange }: CodeInputProps) {
   return (
     <OTPTextView
       ref={inputRef}
+      // The library passes the same props to every cell, so a label cannot include the index.
       aria-label="Code digit"
       autoFocus
       autoComplete="one-time-code"
