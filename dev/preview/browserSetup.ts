@@ -33,8 +33,9 @@ export function setUpBrowser(): void {
     focusElement.call(this, this.closest('[role=dialog]') ? { preventScroll: true } : options);
   };
   cancelClicksAfterDrags();
-  // A page cannot move a screen reader's focus or make it speak.
+  // A page cannot detect a screen reader, move its focus or make it speak.
   Object.assign(AccessibilityInfo, {
+    isScreenReaderEnabled: () => Promise.resolve(false),
     sendAccessibilityEvent: () => {},
     announceForAccessibilityWithOptions: () => {},
   });

@@ -3,8 +3,10 @@ import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScreenReaderEnabled } from '../../hooks/ui/useIsScreenReaderEnabled';
 import { hideSnackbar, useSnackbarStore } from '../../stores/snackbar';
 import { createThemedStyles, floatingShadow, radii, sizes, spacing } from '../../theme';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
@@ -16,15 +18,23 @@ export function Snackbar({ position }: { position: 'top' | 'bottom' }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const snackbar = useSnackbarStore((state) => state.snackbar);
+  // Reaching the action with a screen reader takes longer than any fixed timeout allows.
+  const isPersistent = useIsScreenReaderEnabled() && !!snackbar?.action;
 
   useEffect(() => {
     if (!snackbar) return;
+    const { message, action } = snackbar;
+    const announcement = action ? `${message}. ${action.label} button available.` : message;
     // The priority keeps VoiceOver from cutting the message off when a closing sheet moves the focus.
-    AccessibilityInfo.announceForAccessibilityWithOptions(snackbar.message, { priority: 'high' });
+    AccessibilityInfo.announceForAccessibilityWithOptions(announcement, { priority: 'high' });
+  }, [snackbar]);
+
+  useEffect(() => {
+    if (!snackbar || isPersistent) return;
     const defaultDurationMs = snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
     const timer = setTimeout(hideSnackbar, snackbar.durationMs ?? defaultDurationMs);
     return () => clearTimeout(timer);
-  }, [snackbar]);
+  }, [snackbar, isPersistent]);
 
   if (!snackbar) return null;
   const { message, action } = snackbar;
@@ -52,6 +62,14 @@ export function Snackbar({ position }: { position: 'top' | 'bottom' }) {
               hideSnackbar();
               action.onPress();
             }}
+          />
+        )}
+        {isPersistent && (
+          <IconButton
+            icon="close"
+            label="Dismiss message"
+            color="onButton"
+            onPress={hideSnackbar}
           />
         )}
       </View>
