@@ -97,6 +97,37 @@ test('a retry waits for Retry-After', async () => {
   expect(edit.send).toHaveBeenCalledTimes(2);
 });
 
+describe('while an entry waits for a retry', () => {
+  async function enqueueBehindBackoff() {
+    const [first, second] = ['first', 'second'].map((name) =>
+      buildDefinition({ kind: `test.${name}` }),
+    );
+    first.send.mockRejectedValue(new ApiError({ status: 0, code: 'network_error' }));
+    const { queue } = await createQueue(first, second);
+    for (const definition of [first, second]) {
+      await queue.enqueue(definition, { ...target, id: definition.kind });
+    }
+    await jest.advanceTimersByTimeAsync(0);
+    return { queue, first, second };
+  }
+
+  test('discarding it sends the next entry of its lane at once', async () => {
+    const { queue, second } = await enqueueBehindBackoff();
+
+    await queue.discard(queue.entries[0].sequence);
+
+    expect(second.send).toHaveBeenCalled();
+  });
+
+  test('discarding another entry does not end its backoff', async () => {
+    const { queue, first } = await enqueueBehindBackoff();
+
+    await queue.discard(queue.entries[1].sequence);
+
+    expect(first.send).toHaveBeenCalledTimes(1);
+  });
+});
+
 test('a conflict is merged and resent under a new idempotency key', async () => {
   const edit = buildDefinition({
     send: (api, { text }) => api.post('/save', { body: { text } }),

@@ -24,6 +24,11 @@ interface Delivery {
   completion: Promise<void>;
 }
 
+interface Backoff {
+  sequence: number;
+  timer: ReturnType<typeof setTimeout>;
+}
+
 interface FailureCounts {
   total: number;
   serverErrors: number;
@@ -33,7 +38,7 @@ interface FailureCounts {
 /** Sends entries in order within a lane. Each project has one lane for edits and one for uploads. */
 export class QueueSender {
   private readonly deliveriesByLane = new Map<string, Delivery>();
-  private readonly backoffTimersByLane = new Map<string, ReturnType<typeof setTimeout>>();
+  private readonly backoffsByLane = new Map<string, Backoff>();
   private readonly failureCountsBySequence = new Map<number, FailureCounts>();
   private readonly heldSequences = new Set<number>();
   private isStopped = false;
@@ -56,15 +61,18 @@ export class QueueSender {
     }
   }
 
+  /** Ends the entry's running request or its backoff, so that its lane does not wait for it. */
   abort(sequence: number): void {
     for (const delivery of this.deliveriesByLane.values()) {
       if (delivery.sequence === sequence) delivery.controller.abort();
     }
+    for (const [lane, backoff] of this.backoffsByLane) {
+      if (backoff.sequence === sequence) this.endBackoff(lane);
+    }
   }
 
   async flush(): Promise<void> {
-    for (const timer of this.backoffTimersByLane.values()) clearTimeout(timer);
-    this.backoffTimersByLane.clear();
+    for (const lane of this.backoffsByLane.keys()) this.endBackoff(lane);
     this.startDeliveries();
     while (this.deliveriesByLane.size > 0) {
       await Promise.all([...this.deliveriesByLane.values()].map(({ completion }) => completion));
@@ -80,10 +88,7 @@ export class QueueSender {
   private startDeliveries(): void {
     if (this.isStopped || !this.account.status.getState().isConnected) return;
     const earlier = new Prerequisites(this.store.getDefinition);
-    const busyLanes = new Set([
-      ...this.deliveriesByLane.keys(),
-      ...this.backoffTimersByLane.keys(),
-    ]);
+    const busyLanes = new Set([...this.deliveriesByLane.keys(), ...this.backoffsByLane.keys()]);
     for (const entry of this.store.entries) {
       if (entry.status === 'refused') continue;
       const lane = this.getLane(entry);
@@ -196,11 +201,16 @@ export class QueueSender {
     const failureCount = this.failureCountsBySequence.get(entry.sequence)?.total ?? 1;
     const timer = setTimeout(
       () => {
-        this.backoffTimersByLane.delete(lane);
+        this.endBackoff(lane);
         this.startDeliveries();
       },
       Math.max(minimumDelayMs, getRetryDelayMs(failureCount)),
     );
-    this.backoffTimersByLane.set(lane, timer);
+    this.backoffsByLane.set(lane, { sequence: entry.sequence, timer });
+  }
+
+  private endBackoff(lane: string): void {
+    clearTimeout(this.backoffsByLane.get(lane)?.timer);
+    this.backoffsByLane.delete(lane);
   }
 }
