@@ -9,8 +9,12 @@ export function useMemberLookup(projectId: string) {
 
   return useMemo(() => {
     const names = new Map(members.map(({ userId, displayName }) => [userId, displayName]));
-    const getName = (userId: string) => names.get(userId) ?? 'Former member';
+    // A project always has an owner, so an empty list has not been fetched.
+    const isLoaded = members.length > 0;
+    const fallbackName = isLoaded ? 'Former member' : 'someone';
+    const getName = (userId: string) => names.get(userId) ?? fallbackName;
     return {
+      isLoaded,
       getName,
       /** Omits IDs that are no longer members. */
       getUsers: (userIds: readonly string[]): UserSummary[] =>

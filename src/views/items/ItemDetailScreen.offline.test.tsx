@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildItem, buildPage, DEFAULT_PROJECT_ID, DEFAULT_USER_ID } from '../../../test/builders';
-import { buildComment, createItemBackend, waitForRequest } from '../../../test/itemScreens';
+import { buildComment, createItemBackend, luis, waitForRequest } from '../../../test/itemScreens';
 import { renderScreen } from '../../../test/renderScreen';
 import { ItemDetailScreen } from './ItemDetailScreen';
 
 const COMMENTS = 'GET /items/{id}/comments';
 const ATTACHMENTS = 'GET /items/{id}/attachments';
+const MEMBERS = 'GET /projects/{id}/members';
 const EmptyScreen = () => null;
 
 /** Starts the app, goes offline once `lastRoute` was prefetched, and only then opens the item. */
@@ -41,6 +42,27 @@ test('files that are not cached are counted', async () => {
   );
 
   expect(await screen.findByText(/^1 file will load when/)).toBeOnTheScreen();
+});
+
+describe('while the project’s members are not cached', () => {
+  const openAssignedNote = () =>
+    openItemOffline(
+      { type: 'note', status: 'unread', assigneeIds: [luis.userId] },
+      'GET /projects/{id}/items',
+      (backend) => backend.refuse(MEMBERS, 500),
+    );
+
+  test('an assignee is not called a former member', async () => {
+    await openAssignedNote();
+
+    expect(await screen.findByText('Not yet read by someone')).toBeOnTheScreen();
+  });
+
+  test('assignees are counted', async () => {
+    await openAssignedNote();
+
+    expect(await screen.findByRole('button', { name: '1 assignee' })).toBeOnTheScreen();
+  });
 });
 
 test('an item that was never opened shows the user’s upcoming reminder', async () => {

@@ -5,6 +5,7 @@ import { useMemberLookup } from '../../../hooks/items/useMemberLookup';
 import type { SelectionProps } from '../../../hooks/items/useSelectionDraft';
 import { spacing } from '../../../theme';
 import { joinNames } from '../../../utils/joinNames';
+import { formatCount } from '../../../utils/text';
 import { Avatar, ListRow, Text } from '../../ui';
 import { ChipGroup } from '../ChipGroup';
 import { AssigneeSheet } from '../pickers/AssigneeSheet';
@@ -13,19 +14,25 @@ const MAX_SHOWN_ASSIGNEES = 6;
 
 export function AssigneesRow(props: Omit<SelectionProps, 'onClose'> & { projectId: string }) {
   const [isOpen, setIsOpen] = useState(false);
-  const users = useMemberLookup(props.projectId).getUsers(props.selectedIds);
+  const { projectId, selectedIds } = props;
+  const { isLoaded, getUsers } = useMemberLookup(projectId);
+  const users = getUsers(selectedIds);
   const names = joinNames(users.map(({ displayName }) => displayName));
   const hiddenCount = users.length - MAX_SHOWN_ASSIGNEES;
+  const placeholder =
+    !isLoaded && selectedIds.length > 0
+      ? formatCount(selectedIds.length, 'assignee')
+      : 'Assign people';
 
   return (
     <>
       <ListRow
-        aria-label={names ? `Assigned to ${names}` : 'Assign people'}
+        aria-label={names ? `Assigned to ${names}` : placeholder}
         icon="people-outline"
         onPress={() => setIsOpen(true)}
       >
         <ChipGroup style={styles.users}>
-          {users.length === 0 && <Text color="textSecondary">Assign people</Text>}
+          {users.length === 0 && <Text color="textSecondary">{placeholder}</Text>}
           {users.slice(0, MAX_SHOWN_ASSIGNEES).map((user) => (
             <View key={user.id} style={styles.user}>
               <Avatar user={user} size={24} />
