@@ -101,10 +101,10 @@ func (r *syncRun) applyEvent(write *access.Write, eventLink *link, event calenda
 	if !isLive {
 		return updateLink(write.Tx.DB, eventLink)
 	}
-	switch isOrganizerSynced, err := hasSyncedOrganizer(write.Tx.DB, target, eventLink); {
+	switch organizer, err := findSyncedOrganizer(write.Tx.DB, eventLink); {
 	case err != nil:
 		return err
-	case isOrganizerSynced:
+	case organizer != nil:
 		return updateLink(write.Tx.DB, eventLink)
 	}
 	return r.mergeIntoItem(write, eventLink, target)

@@ -86,16 +86,20 @@ func (r *syncRun) takePushStep(ctx context.Context, source *item.Item, itemLink 
 
 // reconcileEvent takes the next step for a live item and its linked event.
 func (r *syncRun) reconcileEvent(ctx context.Context, source *item.Item, itemLink *link) (isDone bool, err error) {
-	var isOrganizerSynced bool
+	var organizer *link
 	err = r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) (err error) {
-		isOrganizerSynced, err = hasSyncedOrganizer(tx.DB, source, itemLink)
+		organizer, err = findSyncedOrganizer(tx.DB, itemLink)
 		return err
 	})
 	switch {
 	case err != nil:
 		return false, err
-	case isOrganizerSynced:
-		// The link keeps its digests, so both sides merge as usual once the organizer's event stops syncing.
+	case organizer != nil:
+		itemLink.advanceToOrganizer(organizer)
+		if itemLink.UnmergedEvent != nil || itemLink.ItemDigest != computeDigest(getItemFields(source)) {
+			// ItemVersion stays behind, so that each sync checks whether organizer has synced the change or stopped.
+			return true, r.saveLink(ctx, itemLink)
+		}
 		return true, r.markPushed(ctx, itemLink, source)
 	case itemLink.UnmergedEvent != nil:
 		return false, r.session.Write(ctx, func(write *access.Write) error {
