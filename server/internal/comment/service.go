@@ -133,6 +133,9 @@ func (s *Service) Update(
 		if err := target.MarkChanged(write, item.CountDelta{}); err != nil {
 			return err
 		}
+		if err := s.notifications.AnnounceCommentChange(write.Tx, commentID); err != nil {
+			return err
+		}
 		response = buildWriteResponse(edited, skippedIDs)
 		return s.recordAlerts(write, edited, item.SubtractIDs(listMentionIDs(edited.Mentions), previousMentionIDs...), nil)
 	})
@@ -152,6 +155,9 @@ func (s *Service) Delete(ctx context.Context, actor access.Actor, commentID uuid
 			return apperror.PermissionDenied("an entry of kind activity cannot be deleted")
 		}
 		if err := write.Member.RequireCommentDeletion(deleted.AuthorID); err != nil {
+			return err
+		}
+		if err := s.notifications.AnnounceCommentChange(write.Tx, commentID); err != nil {
 			return err
 		}
 		if err := write.Tx.Exec("DELETE FROM comments WHERE id = ?", commentID).Error; err != nil {

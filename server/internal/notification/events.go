@@ -2,6 +2,7 @@ package notification
 
 import (
 	"errors"
+	"fmt"
 
 	"github.com/google/uuid"
 
@@ -48,6 +49,22 @@ func (s *Service) RecordInvitation(write *access.Write, invitation lifecycle.Inv
 		InvitationID: &invitation.ID,
 		ActorID:      &invitation.InviterID,
 	}})
+}
+
+// AnnounceCommentChange tells the users whose inbox quotes a comment to refetch it. Call it before
+// deleting the comment, which also deletes those entries.
+func (s *Service) AnnounceCommentChange(tx *database.Tx, commentID uuid.UUID) error {
+	var userIDs []uuid.UUID
+	err := tx.Raw("SELECT DISTINCT user_id FROM notifications WHERE comment_id = ?", commentID).Scan(&userIDs).Error
+	if err != nil {
+		return fmt.Errorf("list users notified of comment %s: %w", commentID, err)
+	}
+	tx.AfterCommit(func() {
+		for _, userID := range userIDs {
+			s.platform.Live.PublishResourceChange(userID, api.UserResourceNotifications)
+		}
+	})
+	return nil
 }
 
 // DeleteForMember deletes a former member's inbox entries for the project.

@@ -106,6 +106,28 @@ func TestDeletedCommentLeavesThreadCountAndInbox(t *testing.T) {
 	assert.Empty(t, listAlertKinds(t, f.other))
 }
 
+func TestDeletingCommentNotifiesOpenInboxes(t *testing.T) {
+	f := newTransparentFixture(t)
+	created := f.contributor.CreateComment(t, f.other.CreateItem(t, f.project), "Called them")
+	connection := f.other.ConnectLive(t)
+
+	f.contributor.Send(t, "DELETE", getCommentPath(created), nil).RequireSuccess(t)
+
+	message := connection.WaitForMessage(t, api.LiveMessageTypeResourceChanged)
+	assert.Equal(t, new(api.UserResourceNotifications), message.Resource)
+}
+
+func TestEditingCommentNotifiesOpenInboxes(t *testing.T) {
+	f := newTransparentFixture(t)
+	created := f.contributor.CreateComment(t, f.other.CreateItem(t, f.project), "Called them")
+	connection := f.other.ConnectLive(t)
+
+	f.contributor.Send(t, "PATCH", getCommentPath(created), JSON{"text": "Wrote to them"}).RequireSuccess(t)
+
+	message := connection.WaitForMessage(t, api.LiveMessageTypeResourceChanged)
+	assert.Equal(t, new(api.UserResourceNotifications), message.Resource)
+}
+
 func TestMentionedParticipantGetsOnlyMentionAlert(t *testing.T) {
 	f := newTransparentFixture(t)
 	task := f.owner.CreateItem(t, f.project)
