@@ -92,10 +92,22 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	}
 	// A connection that breaks after the server accepted the message must not cause a second copy.
 	if err := client.DialAndSendWithContext(ctx, composed); err != nil && !composed.IsDelivered() {
-		return fmt.Errorf("send mail: %w", err)
+		return fmt.Errorf("send mail: %w", redactedError{cause: err, recipient: message.To})
 	}
 	return nil
 }
+
+// redactedError keeps recipient, which go-mail and SMTP servers both quote, out of the logs and the outbox.
+type redactedError struct {
+	cause     error
+	recipient string
+}
+
+func (e redactedError) Error() string {
+	return strings.ReplaceAll(e.cause.Error(), e.recipient, "[recipient]")
+}
+
+func (e redactedError) Unwrap() error { return e.cause }
 
 // IsRecipientRejected reports whether the SMTP server permanently refused the message's recipient.
 // A refusal by policy, such as "relay access denied", usually concerns SMTP_URL and not the address.

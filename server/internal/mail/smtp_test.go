@@ -95,6 +95,16 @@ func TestDeniedRelayingIsNotRejectionOfRecipient(t *testing.T) {
 	assert.False(t, IsRecipientRejected(err))
 }
 
+func TestSendErrorOmitsRecipientAddress(t *testing.T) {
+	server := startRelay(t, noTLS)
+	server.recipientError.Store(&smtp.SMTPError{Code: 554, Message: "<" + message.To + ">: relay access denied"})
+
+	err := sendMessage(t, "smtp://"+userInfo+server.address)
+
+	require.ErrorContains(t, err, "relay access denied")
+	assert.NotContains(t, err.Error(), message.To)
+}
+
 func TestConnectionThatClosesAfterAcceptingMessageIsSuccess(t *testing.T) {
 	server := startRelay(t, noTLS)
 	server.closesAfterMessage.Store(true)
