@@ -33,17 +33,17 @@ func (m Member) Permissions() api.ProjectPermissions {
 
 // RequireOwner guards the project's settings, deletion, invitations and memberships.
 func (m Member) RequireOwner() error {
-	return require(m.IsOwner(), "only the project owner may do this")
+	return requirePermission(m.IsOwner(), "only the project owner may do this")
 }
 
 // RequireMemberRemoval guards removing userID from the project, which a member may do to themselves.
 func (m Member) RequireMemberRemoval(userID uuid.UUID) error {
-	return require(m.IsOwner() || m.UserID == userID, "only the project owner may remove another member")
+	return requirePermission(m.IsOwner() || m.UserID == userID, "only the project owner may remove another member")
 }
 
 // RequireItemDeletion guards deleting and restoring an item.
 func (m Member) RequireItemDeletion(creatorID uuid.UUID) error {
-	return require(m.IsOwner() || m.UserID == creatorID, "only its creator or the project owner may delete or restore an item")
+	return requirePermission(m.IsOwner() || m.UserID == creatorID, "only its creator or the project owner may delete or restore an item")
 }
 
 // DeletableItems is the condition for the items that pass RequireItemDeletion.
@@ -56,29 +56,29 @@ func (m Member) DeletableItems() clause.Expr {
 
 // RequireAttachmentDeletion guards deleting an attachment.
 func (m Member) RequireAttachmentDeletion(uploaderID, itemCreatorID uuid.UUID) error {
-	return require(m.IsOwner() || m.UserID == uploaderID || m.UserID == itemCreatorID,
+	return requirePermission(m.IsOwner() || m.UserID == uploaderID || m.UserID == itemCreatorID,
 		"only its uploader, the item's creator or the project owner may delete an attachment")
 }
 
 // RequireCommentEdit guards editing a comment.
 func (m Member) RequireCommentEdit(authorID uuid.UUID) error {
-	return require(m.UserID == authorID, "only its author may edit a comment")
+	return requirePermission(m.UserID == authorID, "only its author may edit a comment")
 }
 
 // RequireCommentDeletion guards deleting a comment.
 func (m Member) RequireCommentDeletion(authorID uuid.UUID) error {
-	return require(m.IsOwner() || m.UserID == authorID, "only its author or the project owner may delete a comment")
+	return requirePermission(m.IsOwner() || m.UserID == authorID, "only its author or the project owner may delete a comment")
 }
 
 // RequireProjectFilterManagement guards creating, editing and deleting project-scope filters.
 func (m Member) RequireProjectFilterManagement() error {
-	return require(m.Permissions().CanManageProjectFilters, "canManageProjectFilters is required")
+	return requirePermission(m.Permissions().CanManageProjectFilters, "canManageProjectFilters is required")
 }
 
 // RequireIntegrationInstall guards installing an integration with provider.
 func (m Member) RequireIntegrationInstall(provider api.IntegrationProvider) error {
 	permissions := m.Permissions()
-	return require(permissions.CanInstallIntegrations && slices.Contains(permissions.AllowedProviders, provider),
+	return requirePermission(permissions.CanInstallIntegrations && slices.Contains(permissions.AllowedProviders, provider),
 		"canInstallIntegrations is required for provider "+string(provider))
 }
 
@@ -89,10 +89,10 @@ func (m Member) SeesIntegration(installerID uuid.UUID) bool {
 
 // RequireIntegrationConfiguration guards browsing the provider account and choosing the target.
 func (a Actor) RequireIntegrationConfiguration(installerID uuid.UUID) error {
-	return require(a.ID == installerID, "only its installer may configure an integration")
+	return requirePermission(a.ID == installerID, "only its installer may configure an integration")
 }
 
-func require(isAllowed bool, detail string) error {
+func requirePermission(isAllowed bool, detail string) error {
 	if isAllowed {
 		return nil
 	}

@@ -51,12 +51,12 @@ func (s QuickNoteSharing) CanSeeShareToken(userID uuid.UUID) bool {
 
 // RequireEdit returns a 403 error unless the user can edit.
 func (s QuickNoteSharing) RequireEdit(userID uuid.UUID) error {
-	return require(s.CanEdit(userID), "editScope "+string(s.EditScope)+" does not include this user")
+	return requirePermission(s.CanEdit(userID), "editScope "+string(s.EditScope)+" does not include this user")
 }
 
 // RequireNoteOwner returns a 403 error unless the user owns the note.
 func (s QuickNoteSharing) RequireNoteOwner(userID uuid.UUID) error {
-	return require(userID == s.OwnerID, "only the note's owner can change its permissions or delete it")
+	return requirePermission(userID == s.OwnerID, "only the note's owner can change its permissions or delete it")
 }
 
 // RequireLinkControl returns a 403 error unless the member can reset or turn off the link.

@@ -125,7 +125,7 @@ func (c *Comment) listFields() []any {
 	}
 }
 
-func load(db *gorm.DB, commentID uuid.UUID) (Comment, error) {
+func loadComment(db *gorm.DB, commentID uuid.UUID) (Comment, error) {
 	var loaded Comment
 	if err := Query(db).Where("comments.id = ?", commentID).Take(&loaded).Error; err != nil {
 		return Comment{}, fmt.Errorf("load comment %s: %w", commentID, err)

@@ -172,7 +172,7 @@ func (s *Service) writeComment(
 	ctx context.Context, actor access.Actor, commentID uuid.UUID, apply func(*access.Write, *item.Item, Comment) error,
 ) error {
 	return s.items.WriteChild(ctx, actor.ID, "comments", commentID, func(write *access.Write, target *item.Item) error {
-		locked, err := load(write.Tx.DB, commentID)
+		locked, err := loadComment(write.Tx.DB, commentID)
 		if err != nil {
 			return err
 		}
@@ -199,7 +199,7 @@ func buildWriteResponse(written Comment, skippedMentionIDs []uuid.UUID) *api.Com
 // getComment returns a comment that actor sees, which is the response to an idempotent replay.
 func (s *Service) getComment(ctx context.Context, actor access.Actor, commentID uuid.UUID) (api.Comment, error) {
 	db := s.platform.DB.WithContext(ctx)
-	loaded, err := load(db, commentID)
+	loaded, err := loadComment(db, commentID)
 	if err != nil {
 		return api.Comment{}, err
 	}

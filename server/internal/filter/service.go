@@ -76,7 +76,7 @@ func (s *Service) CountMatches(ctx context.Context, actor access.Actor, params a
 	return item.Count(db, access.BuildProjectItemsCondition(actor.ID), criteria.BuildCondition(viewer))
 }
 
-func (s *Service) get(ctx context.Context, actor access.Actor, filterID uuid.UUID) (api.Filter, error) {
+func (s *Service) getFilter(ctx context.Context, actor access.Actor, filterID uuid.UUID) (api.Filter, error) {
 	loaded, err := loadVisible(s.platform.DB.WithContext(ctx), actor.ID, filterID)
 	return loaded.ToAPI(actor.ID), err
 }

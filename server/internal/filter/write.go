@@ -24,7 +24,7 @@ type filterWrite struct {
 	project *access.Write
 }
 
-func (s *Service) write(ctx context.Context, userID uuid.UUID, projectID *uuid.UUID, apply func(filterWrite) error) error {
+func (s *Service) runWrite(ctx context.Context, userID uuid.UUID, projectID *uuid.UUID, apply func(filterWrite) error) error {
 	var err error
 	if projectID == nil {
 		err = idempotency.Transact(ctx, s.platform.DB, s.platform.Clock.Now(), func(tx *database.Tx) error {
@@ -47,7 +47,7 @@ func (s *Service) writeExisting(ctx context.Context, userID, filterID uuid.UUID,
 	if err != nil {
 		return err
 	}
-	return s.write(ctx, userID, found.ProjectID, func(write filterWrite) error {
+	return s.runWrite(ctx, userID, found.ProjectID, func(write filterWrite) error {
 		current, err := loadVisible(write.tx.DB, userID, filterID)
 		if err != nil {
 			return err
@@ -64,7 +64,7 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, request api.Cr
 		OwnerID:   actor.ID,
 		CreatedAt: s.platform.Clock.Now(),
 	}
-	err := s.write(ctx, actor.ID, created.ProjectID, func(write filterWrite) error {
+	err := s.runWrite(ctx, actor.ID, created.ProjectID, func(write filterWrite) error {
 		err := write.applyFields(&created, api.UpdateFilterRequest{
 			Scope:        &request.Scope,
 			Name:         &request.Name,
@@ -84,7 +84,7 @@ func (s *Service) Create(ctx context.Context, actor access.Actor, request api.Cr
 	if err != nil {
 		return api.Filter{}, err
 	}
-	return s.get(ctx, actor, created.ID)
+	return s.getFilter(ctx, actor, created.ID)
 }
 
 // Update applies the fields that request carries. IsDefault alone needs no permission.
@@ -102,7 +102,7 @@ func (s *Service) Update(
 	if err != nil {
 		return api.Filter{}, err
 	}
-	return s.get(ctx, actor, filterID)
+	return s.getFilter(ctx, actor, filterID)
 }
 
 // Delete deletes a filter, and with it anyone's choice of it as their default.

@@ -22,7 +22,7 @@ func BuildVisibleCondition(userID uuid.UUID) clause.Expr {
 
 // LoadVisible returns the item if userID sees it and it is not deleted.
 func LoadVisible(db *gorm.DB, userID, itemID uuid.UUID) (*Item, error) {
-	return load(db, itemID, BuildVisibleCondition(userID))
+	return loadItem(db, itemID, BuildVisibleCondition(userID))
 }
 
 // RequireVisible is LoadVisible for a caller that needs none of the item's fields.
@@ -41,16 +41,16 @@ func RequireVisible(db *gorm.DB, userID, itemID uuid.UUID) error {
 
 // LoadForWrite returns the item if the member of write sees it and it is not deleted.
 func LoadForWrite(write *access.Write, itemID uuid.UUID) (*Item, error) {
-	return load(write.Tx.DB, itemID, sqlexpr.And(notDeleted, write.Member.VisibleItem()))
+	return loadItem(write.Tx.DB, itemID, sqlexpr.And(notDeleted, write.Member.VisibleItem()))
 }
 
 // LoadIncludingDeleted is LoadForWrite for an item that may be deleted.
 func LoadIncludingDeleted(write *access.Write, itemID uuid.UUID) (*Item, error) {
-	return load(write.Tx.DB, itemID, write.Member.VisibleItem())
+	return loadItem(write.Tx.DB, itemID, write.Member.VisibleItem())
 }
 
-// load returns an error that wraps gorm.ErrRecordNotFound if the item does not satisfy condition.
-func load(db *gorm.DB, itemID uuid.UUID, condition clause.Expr) (*Item, error) {
+// loadItem returns an error that wraps gorm.ErrRecordNotFound if the item does not satisfy condition.
+func loadItem(db *gorm.DB, itemID uuid.UUID, condition clause.Expr) (*Item, error) {
 	query := database.CachePlans(db).Raw("SELECT "+Columns+" FROM items WHERE items.id = ? AND (?)", itemID, condition)
 	loaded, err := database.ScanRows(query, 1, (*Item).ListFields)
 	if err == nil && len(loaded) == 0 {

@@ -67,7 +67,7 @@ func (i *Item) buildNextOccurrence(schedule Schedule) Item {
 // retractNextOccurrence deletes the next occurrence of a reopened task, unless it has changed since
 // its creation. One that is kept stays linked, so completing the task again creates no other.
 func (w *Writer) retractNextOccurrence(write *access.Write, task *Item, origin Origin) error {
-	next, err := load(write.Tx.DB, *task.NextOccurrenceID, notDeleted)
+	next, err := loadItem(write.Tx.DB, *task.NextOccurrenceID, notDeleted)
 	switch {
 	case errors.Is(err, gorm.ErrRecordNotFound):
 	case err != nil:

@@ -127,14 +127,14 @@ func (s *Service) PurgeExpired(ctx context.Context) error {
 	var projectIDs []uuid.UUID
 	err := s.platform.DB.WithContext(ctx).Table("projects").Where("deleted_at <= ?", s.platform.Clock.Now().Add(-restorePeriod)).Pluck("id", &projectIDs).Error
 	for _, projectID := range projectIDs {
-		if purgeErr := s.purge(ctx, projectID); purgeErr != nil {
+		if purgeErr := s.purgeProject(ctx, projectID); purgeErr != nil {
 			err = errors.Join(err, fmt.Errorf("purge project %s: %w", projectID, purgeErr))
 		}
 	}
 	return err
 }
 
-func (s *Service) purge(ctx context.Context, projectID uuid.UUID) error {
+func (s *Service) purgeProject(ctx context.Context, projectID uuid.UUID) error {
 	if err := lifecycle.Run(s.platform.Hooks.ProjectPurging, ctx, projectID); err != nil {
 		return err
 	}
