@@ -10,6 +10,10 @@ import { IntegrationTargetScreen } from './IntegrationTargetScreen';
 const CREATE_ROUTE = 'POST /integrations/{id}/targets';
 const CONFIGURE_ROUTE = 'PUT /integrations/{id}/target';
 
+// FlatList updates from a timer, which would fire outside `act` between a slow test and its cleanup.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 /** `targetsByParent` maps a parent ID, or "root", to the names of its targets. */
 async function renderPicker(kind, targetsByParent) {
   const integration = buildIntegration({ kind, state: 'needs_target', target: undefined });
