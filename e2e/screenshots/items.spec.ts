@@ -214,6 +214,23 @@ test('photos, conflicts, offline and permissions', async ({ openPhone }) => {
   await capture(page, 'detail-gone');
 });
 
+test('a photo that is gone from the server', async ({ openPhone }) => {
+  const { ana, luis, item } = await createSharedItem();
+  const senderPage = await openPhone(ana);
+  await openItemInProject(senderPage);
+  await attachFiles(senderPage, [await createPhoto(senderPage, 'Hall.png')]);
+  await expect.poll(async () => (await ana.getItem(item)).attachmentCount).toBe(1);
+  const page = await openPhone(luis);
+  await page.route('**/attachments/*/content', (route) =>
+    route.fulfill({ status: 404, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await openItemInProject(page);
+
+  await getButton(page, 'View Hall.png').click();
+  await page.getByText('It was deleted, or you no longer have access to it.').waitFor();
+  await capture(page, 'photo-download-failed');
+});
+
 test('drafts', async ({ openPhone }) => {
   const { ana, luis, item } = await createSharedItem();
   const page = await openPhone(luis);

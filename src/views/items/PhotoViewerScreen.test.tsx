@@ -13,12 +13,12 @@ const attachments = [
   { id: 'second', fileName: 'field.jpg', mimeType: 'image/jpeg', sizeBytes: 1024 },
 ];
 
-async function renderViewer() {
+async function renderViewer(services = {}) {
   const item = buildItem();
   const backend = createItemBackend({ items: [item] });
   backend.on('GET /items/{id}/attachments', () => buildPage(attachments));
   const params = { projectId: DEFAULT_PROJECT_ID, itemId: item.id, attachmentId: 'first' };
-  await renderScreen(PhotoViewerScreen, { backend, params });
+  await renderScreen(PhotoViewerScreen, { backend, params, services });
 }
 
 test('the next photo skips files that are not photos', async () => {
@@ -38,6 +38,20 @@ test('a photo that the phone cannot decode is offered to another app', async () 
   });
 
   expect(screen.getByRole('button', { name: 'Open in another app' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['response has status 404', 'It was deleted, or you no longer have access to it.'],
+  ['The request timed out.', 'Check your connection and try again.'],
+])('a download that fails with "%s" says why', async (errorMessage, expectedText) => {
+  const attachmentCache = {
+    getFile: jest.fn().mockRejectedValue(new Error(errorMessage)),
+    retainFiles: jest.fn().mockResolvedValue(undefined),
+  };
+
+  await renderViewer({ attachmentCache });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('only Android downscales a photo, to a size that it can draw', async () => {
