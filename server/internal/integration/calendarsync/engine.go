@@ -82,6 +82,8 @@ type syncRun struct {
 	origin      item.Origin
 	logger      *slog.Logger
 	now         time.Time
+	// listedAt is the time of the calendar's last full listing. pullChanges sets it.
+	listedAt time.Time
 }
 
 func (e *Engine) sync(ctx context.Context, session *integration.Session) error {

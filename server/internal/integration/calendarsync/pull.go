@@ -53,6 +53,7 @@ func (r *syncRun) pullChanges(ctx context.Context) error {
 
 // pullFrom stores the next cursor last. Applying the same changes again changes nothing.
 func (r *syncRun) pullFrom(ctx context.Context, cursor syncCursor) error {
+	r.listedAt = cursor.ListedAt
 	changes, err := r.calendar.ListChanges(ctx, cursor.Token, buildWindow(cursor.ListedAt, singleEventDayCount))
 	if err != nil {
 		return fmt.Errorf("list changes: %w", err)

@@ -19,7 +19,8 @@ import (
 const maxPushSteps = 6
 
 // pushChanges takes the most recently changed items first, so that a large backlog, or an event
-// that keeps failing, delays no new edit.
+// that keeps failing, delays no new edit. An occurrence is not copied before a full listing has had it
+// in the window: until then, this calendar may hold the same meeting without a link.
 func (r *syncRun) pushChanges(ctx context.Context) error {
 	var itemIDs []uuid.UUID
 	err := r.session.Transact(ctx, func(tx *database.Tx, installer access.Member) error {
@@ -27,10 +28,12 @@ func (r *syncRun) pushChanges(ctx context.Context) error {
 			SELECT items.id FROM items
 			LEFT JOIN calendar_links link ON link.item_id = items.id AND link.kind = ? AND link.calendar_key = ?
 			WHERE ? AND items.type = 'event' AND CASE
-				WHEN link.id IS NULL THEN items.deleted_at IS NULL AND items.end_at >= ?
+				WHEN link.id IS NULL THEN items.deleted_at IS NULL AND items.end_at >= ? AND (items.start_at < ?
+					OR NOT EXISTS (SELECT FROM calendar_links WHERE item_id = items.id AND series_id <> ''))
 				ELSE link.item_version < items.version END
 			ORDER BY items.version DESC`,
-			r.session.Kind, r.calendarKey, installer.VisibleItems(), buildWindow(r.now, singleEventDayCount).Start).Scan(&itemIDs).Error
+			r.session.Kind, r.calendarKey, installer.VisibleItems(),
+			buildWindow(r.now, singleEventDayCount).Start, buildWindow(r.listedAt, occurrenceDayCount).End).Scan(&itemIDs).Error
 	})
 	if err != nil {
 		return fmt.Errorf("list items to push: %w", err)
