@@ -36,6 +36,8 @@ const DAY_REWRITES: [RegExp, string][] = [
   [/\bthe /g, ''],
   [/\bweds\b/g, 'wed'],
   [/^a week (?:on )?(?!from|after)/g, 'a week from '],
+  // Without "this", an offset counts from the nearest such weekday, which can be in the past.
+  [new RegExp(`(from|after) (${WEEKDAY})`, 'g'), '$1 this $2'],
   [new RegExp(`next week,? (?:on )?(${WEEKDAY})`, 'g'), '$1 next week'],
   // "june 5–7" becomes "june 5 to 7".
   [new RegExp(`(${MONTH}\\.? ?${DAY_OF_MONTH})${RANGE_SEPARATOR}`, 'g'), '$1 to '],

@@ -1,6 +1,13 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { addDaysToKey, getDayKey, getTimeOfDay, type DayKey, type TimeOfDay } from '../dates';
+import {
+  addDaysToKey,
+  createInstant,
+  getDayKey,
+  getTimeOfDay,
+  type DayKey,
+  type TimeOfDay,
+} from '../dates';
 import { parseDays, parseDurationMs, parseZoneOffset } from './chronoParser';
 import type { DateWords } from './datePhrase';
 import type { DateOptions } from './dateTokens';
@@ -44,6 +51,18 @@ function readDays(from: DateWords, to: DateWords, hasTimePassed: boolean, option
   return isPastWeekday ? parseDays(text, addDaysToKey(today, 1), isMonthFirst) : days;
 }
 
+/** Returns the instant of a wall-clock time in the typed `zone`, or in `timeZone` without one. */
+function computeInstantMs(
+  day: DayKey,
+  time: TimeOfDay,
+  zone: string | undefined,
+  timeZone: string,
+): number {
+  if (!zone) return Date.parse(createInstant(day, time, timeZone));
+  const offsetMs = (parseZoneOffset(zone, day) ?? 0) * millisecondsInMinute;
+  return Date.parse(`${day}T${time}Z`) - offsetMs;
+}
+
 /** Converts `value` from the typed `zone` to the user's zone. */
 function convertZone(
   value: PartialDateTime,
@@ -52,9 +71,7 @@ function convertZone(
   timeZone: string,
 ): PartialDateTime {
   if (!zone || !value.time) return value;
-  const day = value.day ?? fallbackDay;
-  const offsetMs = (parseZoneOffset(zone, day) ?? 0) * millisecondsInMinute;
-  const instantMs = Date.parse(`${day}T${value.time}Z`) - offsetMs;
+  const instantMs = computeInstantMs(value.day ?? fallbackDay, value.time, zone, timeZone);
   return {
     day: value.day && getDayKey(instantMs, timeZone),
     time: getTimeOfDay(instantMs, timeZone),
@@ -84,8 +101,11 @@ export function parseDate(
     options.type !== 'event' && times.isAfterMidnight && times.startTime === '00:00';
   const startTime = isDueAtMidnight ? LAST_MINUTE_OF_DAY : times.startTime;
   const isAfterMidnight = times.isAfterMidnight && !isDueAtMidnight;
+  const zone = from.zone ?? to.zone;
   const hasTimePassed =
-    !isAfterMidnight && startTime !== null && startTime <= getTimeOfDay(options.nowMs, timeZone);
+    !isAfterMidnight &&
+    startTime !== null &&
+    computeInstantMs(today, startTime, zone, timeZone) <= options.nowMs;
   const days = readDays(from, to, hasTimePassed, options);
 
   const start = { day: days?.firstDay ?? null, time: startTime };
@@ -93,7 +113,6 @@ export function parseDate(
     day: days?.lastDay ? addDaysToKey(days.lastDay, endTimes.isAfterMidnight ? 1 : 0) : null,
     time: endTimes.endTime ?? endTimes.startTime ?? times.endTime,
   };
-  const zone = from.zone ?? to.zone;
   return {
     from: convertZone(start, zone, today, timeZone),
     to: convertZone(end, to.zone ?? zone, start.day ?? today, timeZone),

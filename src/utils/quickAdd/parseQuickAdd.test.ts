@@ -233,6 +233,21 @@ test('today’s weekday with a time that has passed is next week’s', () => {
   expect(parseLine('Call wednesday 9am').dueAt).toBe('2027-03-17T08:00:00.000Z');
 });
 
+test.each([
+  ['Call wednesday 9am EST', '2027-03-10T14:00:00.000Z'],
+  ['Call wednesday 3pm JST', '2027-03-17T06:00:00.000Z'],
+])('"%s" skips today only if the time has passed in that zone', (text, expected) => {
+  expect(parseLine(text).dueAt).toBe(expected);
+});
+
+test.each([
+  ['Call a week on monday', '2027-03-22T00:00:00.000Z'],
+  ['Call 2 weeks from tuesday', '2027-03-30T00:00:00.000Z'],
+  ['Call 2 days after sunday', '2027-03-16T00:00:00.000Z'],
+])('"%s" counts from the coming weekday, even if the last one is nearer', (text, expected) => {
+  expect(parseLine(text).dueAt).toBe(expected);
+});
+
 test('a numeric date follows the order of the locale', () => {
   expect(parseLine('Report 4/5').dueAt).toBe('2027-05-04T00:00:00.000Z');
   expect(parseLine('Report 4/5', { isMonthFirst: true }).dueAt).toBe('2027-04-05T00:00:00.000Z');
