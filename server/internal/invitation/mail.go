@@ -10,7 +10,6 @@ import (
 
 	"tercet/server/internal/access"
 	"tercet/server/internal/apperror"
-	"tercet/server/internal/jobs"
 	"tercet/server/internal/mail"
 	"tercet/server/internal/ratelimit"
 )
@@ -65,7 +64,9 @@ func (s *Service) SendMail(ctx context.Context, invitationID uuid.UUID) error {
 	}
 	err = s.platform.Mailer.Send(ctx, message)
 	if mail.IsRecipientRejected(err) {
-		return jobs.Permanent(err)
+		// A mistyped address is nothing for the operator to repair, so it is not a failed job.
+		s.platform.Logger.Warn("SMTP server rejected an invitation's recipient", "invitationId", invitationID, "error", err)
+		return nil
 	}
 	return err
 }

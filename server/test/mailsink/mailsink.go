@@ -25,6 +25,8 @@ type Sink struct {
 	URL string
 	// IsUnavailable makes the server refuse every message with a temporary error.
 	IsUnavailable atomic.Bool
+	// RejectsRecipients makes the server refuse every recipient as an unknown mailbox.
+	RejectsRecipients atomic.Bool
 
 	listener net.Listener
 	mutex    sync.Mutex
@@ -77,6 +79,9 @@ func (s *session) Mail(string, *smtp.MailOptions) error {
 }
 
 func (s *session) Rcpt(to string, _ *smtp.RcptOptions) error {
+	if s.sink.RejectsRecipients.Load() {
+		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "no such user"}
+	}
 	s.recipient = to
 	return nil
 }

@@ -111,6 +111,19 @@ func TestInvitationMailIsRetriedAfterMailOutage(t *testing.T) {
 	assert.Len(t, server.Mail.ListMessages("luis@example.com"), 1)
 }
 
+func TestInvitationToRejectedAddressLeavesNoFailedJob(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	owner := server.CreateUser(t)
+	project := owner.CreateProject(t, api.ProjectVisibilityPrivate)
+	server.Mail.RejectsRecipients.Store(true)
+	owner.Invite(t, project, "luis@example.com")
+
+	server.RunJobs(t)
+
+	assert.Zero(t, server.CountRows(t, "outbox"))
+}
+
 func TestInvitingTwiceSendsOneMail(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
