@@ -54,16 +54,23 @@ func (s *Service) RequestCode(ctx context.Context, clientIP, rawEmail string) er
 	if err != nil {
 		return err
 	}
-	err = db.Exec(`
+	if err := s.mailCode(ctx, email, code); err != nil {
+		return err
+	}
+	// Only a mailed code is stored, so a request that the limits refund allows no guess. It is stored
+	// even if the client has disconnected meanwhile.
+	err = db.WithContext(context.WithoutCancel(ctx)).Exec(`
 		INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES (?, ?, ?)
 		ON CONFLICT (email) DO UPDATE SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, attempt_count = 0`,
 		email, codeHash, now.Add(codeLifetime)).Error
 	if err != nil {
 		return fmt.Errorf("store code: %w", err)
 	}
-	return s.mailCode(ctx, email, code)
+	return nil
 }
 
+// mailCode refunds the request's use of codeLimits when SMTP is unavailable, so that retries during
+// an outage do not lock the email out after it.
 func (s *Service) mailCode(ctx context.Context, email, code string) error {
 	message, err := mail.Compose(email, mail.Content{
 		Subject:      code + " is your Tercet code",
@@ -80,6 +87,9 @@ func (s *Service) mailCode(ctx context.Context, email, code string) error {
 		return apperror.InvalidField("email", "undeliverable", "the mail server rejected this address")
 	}
 	if err != nil {
+		for _, limit := range codeLimits {
+			err = errors.Join(err, limit.Refund(s.platform.DB.WithContext(ctx), email))
+		}
 		return errors.Join(apperror.New(http.StatusServiceUnavailable, "mail_unavailable", "the code could not be mailed"), err)
 	}
 	return nil

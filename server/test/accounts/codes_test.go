@@ -117,6 +117,40 @@ func TestCodeRequestReportsMailOutage(t *testing.T) {
 	requestCode(t, server, "ana@example.com").RequireProblem(t, 503, "mail_unavailable")
 }
 
+func TestCodeRequestReportsRejectedAddress(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	server.Mail.RejectsRecipients.Store(true)
+
+	fieldError := requestCode(t, server, "ana@example.com").RequireFieldError(t, "email")
+
+	assert.Equal(t, "undeliverable", fieldError.Code)
+}
+
+func TestCodeRequestsDuringMailOutageDoNotCountTowardEmailLimits(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	server.Mail.IsUnavailable.Store(true)
+	for range 20 {
+		requestCode(t, server, "ana@example.com").RequireProblem(t, 503, "mail_unavailable")
+	}
+	server.Mail.IsUnavailable.Store(false)
+
+	requestCode(t, server, "ana@example.com").RequireSuccess(t)
+}
+
+func TestCodeRequestDuringMailOutageKeepsEarlierCodeValid(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	user := server.CreateUser(t)
+	code := server.RequestCode(t, user.Email)
+	server.Mail.IsUnavailable.Store(true)
+
+	requestCode(t, server, user.Email).RequireProblem(t, 503, "mail_unavailable")
+
+	verifyCode(t, server, user.Email, code).RequireSuccess(t)
+}
+
 func TestForwardedAddressIsIgnoredWithoutTrustedProxy(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t, testserver.WithConfig(func(c *config.Config) { c.AuthRequestsPerIP = 1 }))
