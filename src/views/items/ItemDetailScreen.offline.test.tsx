@@ -8,6 +8,7 @@ import { ItemDetailScreen } from './ItemDetailScreen';
 const COMMENTS = 'GET /items/{id}/comments';
 const ATTACHMENTS = 'GET /items/{id}/attachments';
 const MEMBERS = 'GET /projects/{id}/members';
+const TAGS = 'GET /projects/{id}/tags';
 const EmptyScreen = () => null;
 
 /** Starts the app, goes offline once `lastRoute` was prefetched, and only then opens the item. */
@@ -42,6 +43,20 @@ test('files that are not cached are counted', async () => {
   );
 
   expect(await screen.findByText(/^1 file will load when/)).toBeOnTheScreen();
+});
+
+test('tags that are not cached are counted', async () => {
+  await openItemOffline({ tagIds: ['venue', 'budget'] }, 'GET /projects/{id}/items', (backend) =>
+    backend.refuse(TAGS, 500),
+  );
+
+  expect(await screen.findByRole('button', { name: '2 tags' })).toBeOnTheScreen();
+});
+
+test('a deleted tag is not counted', async () => {
+  await openItemOffline({ tagIds: ['deleted'] }, TAGS);
+
+  expect(await screen.findByRole('button', { name: 'Add tags' })).toBeOnTheScreen();
 });
 
 describe('while the project’s members are not cached', () => {
