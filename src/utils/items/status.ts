@@ -5,6 +5,7 @@ import {
   hasEventEnded,
   isOnDay,
   isOverdue,
+  lowercaseAdjacentDayNames,
   type DateContext,
 } from '../dates';
 
@@ -59,6 +60,6 @@ export function describeStatus(
   const days = getItemDays(item, timeZone);
   if (!days) return { label: status, tone };
   const day = formatRelativeDay(days.firstDay < today ? today : days.firstDay, context);
-  const dayPhrase = day.replace(/^(Today|Tomorrow)$/, (word) => word.toLowerCase());
+  const dayPhrase = lowercaseAdjacentDayNames(day);
   return { label: `${status} · ${item.type === 'event' ? '' : 'due '}${dayPhrase}`, tone };
 }
