@@ -16,12 +16,12 @@ function getActivityIcon({ status, schedule }: Activity): IconName {
 interface ActivityEntryProps {
   comment: Comment;
   activity: Activity;
-  getName: (userId: string) => string;
+  listNames: (userIds: string[]) => string[];
 }
 
-export function ActivityEntry({ comment, activity, getName }: ActivityEntryProps) {
+export function ActivityEntry({ comment, activity, listNames }: ActivityEntryProps) {
   const context = useDateContext();
-  const description = describeActivity(activity, getName, context);
+  const description = describeActivity(activity, listNames, context);
 
   return (
     <View style={styles.entry}>

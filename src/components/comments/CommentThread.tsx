@@ -18,7 +18,7 @@ export function CommentThread({ item }: { item: Item }) {
   const thread = useComments(item.projectId, item.id);
   const { comments, isLoading, hasEarlier, isFetchingEarlier, fetchEarlier } = thread;
   const isOnline = useIsOnline();
-  const { getName } = useMemberLookup(item.projectId);
+  const { listNames } = useMemberLookup(item.projectId);
   const [menuComment, setMenuComment] = useState<Comment | null>(null);
   const [editedComment, setEditedComment] = useState<Comment | null>(null);
 
@@ -54,7 +54,7 @@ export function CommentThread({ item }: { item: Item }) {
               key={comment.id}
               comment={comment}
               activity={comment.activity}
-              getName={getName}
+              listNames={listNames}
             />
           ) : (
             <CommentEntry key={comment.id} comment={comment} onOpenMenu={setMenuComment} />

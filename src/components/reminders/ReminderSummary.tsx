@@ -23,9 +23,9 @@ export function ReminderSummary({
   reminder: ListedReminder;
 }) {
   const context = useDateContext();
-  const { getName } = useMemberLookup(item.projectId);
+  const { listNames } = useMemberLookup(item.projectId);
   const { audience, offsetMinutes, sent } = reminder;
-  const assigneeNames = joinNames(item.assigneeIds.map(getName)) || 'the assignees (none yet)';
+  const assigneeNames = joinNames(listNames(item.assigneeIds)) || 'the assignees (none yet)';
   const isOff = needsDate(reminder, item);
   const details = [
     sent && !isOff && 'Sent',

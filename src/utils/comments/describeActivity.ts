@@ -19,17 +19,17 @@ function describeSchedule(schedule: ItemSchedule, context: DateContext): string 
 /** Returns the predicate of an activity sentence, such as "completed this". */
 export function describeActivity(
   { status, schedule, addedAssigneeIds = [], removedAssigneeIds = [] }: Activity,
-  getName: (userId: string) => string,
+  listNames: (userIds: string[]) => string[],
   context: DateContext,
 ): string {
   const phrases: string[] = [];
   if (status) phrases.push(STATUS_PHRASES[status]);
   if (schedule) phrases.push(describeSchedule(schedule, context));
   if (addedAssigneeIds.length > 0) {
-    phrases.push(`assigned ${joinNames(addedAssigneeIds.map(getName))}`);
+    phrases.push(`assigned ${joinNames(listNames(addedAssigneeIds))}`);
   }
   if (removedAssigneeIds.length > 0) {
-    phrases.push(`unassigned ${joinNames(removedAssigneeIds.map(getName))}`);
+    phrases.push(`unassigned ${joinNames(listNames(removedAssigneeIds))}`);
   }
   return phrases.join(', ');
 }

@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildItem, buildPage, DEFAULT_PROJECT_ID, DEFAULT_USER_ID } from '../../../test/builders';
-import { buildComment, createItemBackend, luis, waitForRequest } from '../../../test/itemScreens';
+import {
+  buildComment,
+  createItemBackend,
+  luis,
+  marta,
+  waitForRequest,
+} from '../../../test/itemScreens';
 import { renderScreen } from '../../../test/renderScreen';
 import { ItemDetailScreen } from './ItemDetailScreen';
 
@@ -60,9 +66,9 @@ test('a deleted tag is not counted', async () => {
 });
 
 describe('while the project’s members are not cached', () => {
-  const openAssignedNote = () =>
+  const openAssignedNote = (assigneeIds = [luis.userId]) =>
     openItemOffline(
-      { type: 'note', status: 'unread', assigneeIds: [luis.userId] },
+      { type: 'note', status: 'unread', assigneeIds },
       'GET /projects/{id}/items',
       (backend) => backend.refuse(MEMBERS, 500),
     );
@@ -71,6 +77,12 @@ describe('while the project’s members are not cached', () => {
     await openAssignedNote();
 
     expect(await screen.findByText('Not yet read by someone')).toBeOnTheScreen();
+  });
+
+  test('a sentence counts several people', async () => {
+    await openAssignedNote([luis.userId, marta.userId]);
+
+    expect(await screen.findByText('Not yet read by 2 people')).toBeOnTheScreen();
   });
 
   test('assignees are counted', async () => {

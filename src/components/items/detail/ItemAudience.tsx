@@ -22,9 +22,9 @@ function Remark({ icon, text }: { icon: IconName; text: string }) {
   );
 }
 
-function describeReaders({ readByIds, assigneeIds }: Item, getName: (id: string) => string) {
-  const readerNames = joinNames(readByIds.map(getName));
-  const awaitedNames = joinNames(assigneeIds.filter((id) => !readByIds.includes(id)).map(getName));
+function describeReaders({ readByIds, assigneeIds }: Item, formatNames: (ids: string[]) => string) {
+  const readerNames = formatNames(readByIds);
+  const awaitedNames = formatNames(assigneeIds.filter((id) => !readByIds.includes(id)));
   const sentences = [
     readerNames && `Read by ${readerNames}`,
     awaitedNames && `Not yet read by ${awaitedNames}`,
@@ -37,8 +37,7 @@ export function ItemAudience({ item }: { item: Item }) {
   const { project } = useProject(item.projectId);
   const { members } = useMembers(item.projectId);
   const currentUser = useCurrentUser();
-  const { getName } = useMemberLookup(item.projectId);
-  const getReaderName = (userId: string) => (userId === currentUser.id ? 'you' : getName(userId));
+  const { listNames } = useMemberLookup(item.projectId);
   const viewerNames = useItemViewers(item.projectId, item).map((user) => user.displayName);
   const calendarNames = joinNames(listCalendarNames(item.externalRefs));
   const privateViewers =
@@ -46,10 +45,15 @@ export function ItemAudience({ item }: { item: Item }) {
       ? joinNames(['you', ...viewerNames])
       : 'its creator, assignees and the owner';
 
+  function formatReaderNames(userIds: string[]): string {
+    const otherNames = listNames(userIds.filter((id) => id !== currentUser.id));
+    return joinNames(userIds.includes(currentUser.id) ? ['you', ...otherNames] : otherNames);
+  }
+
   return (
     <View style={styles.remarks}>
       {item.type === 'note' && (
-        <Remark icon="checkmark-done" text={describeReaders(item, getReaderName)} />
+        <Remark icon="checkmark-done" text={describeReaders(item, formatReaderNames)} />
       )}
       {!!calendarNames && <Remark icon="sync" text={`Synced with ${calendarNames}`} />}
       {project?.visibility === 'transparent' && (
