@@ -65,7 +65,9 @@ export class LocalItems {
   /** Reports whether the item is deleted or hidden, by a queued change or on the server. */
   isRemoved(itemId: string): boolean {
     const { itemsById, pendingById } = this.getSnapshot();
-    return !itemsById.has(itemId) && (pendingById.has(itemId) || this.cache.isRemoved(itemId));
+    if (itemsById.has(itemId)) return false;
+    const lastEntry = pendingById.get(itemId)?.entries.at(-1);
+    return lastEntry?.kind === itemMutations.remove.kind || this.cache.isRemoved(itemId);
   }
 
   private createSnapshot(cachedItems: ReadonlyMap<string, Item>, itemEntries: QueueEntry[]) {
