@@ -28,26 +28,26 @@ export function startSync(account: Account, config: SyncConfig): () => void {
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleMessage({ type, projectId, version, resource, alert }: LiveMessage): void {
-    if (type === 'ready') catchUp();
+    if (type === 'ready') flushAndRefetch();
     if (type === 'projectChanged' && projectId) feed.catchUp(projectId, version ?? Infinity);
     if (type === 'resourceChanged') void queryClient.invalidateQueries({ queryKey: [resource] });
     if (type === 'alert' && alert) onAlert(alert);
   }
 
   /** The refetched project list tells the feed which projects have changed. */
-  function catchUp(): void {
+  function flushAndRefetch(): void {
     void queue.flush();
     void queryClient.invalidateQueries({
       predicate: (query) => query.queryKey[0] !== 'project' || query.state.status === 'error',
     });
   }
 
-  function resume(): void {
+  function resumeSync(): void {
     if (isForeground && status.getState().isConnected) live.verify();
-    catchUp();
+    flushAndRefetch();
   }
 
-  function poll(): void {
+  function pollServer(): void {
     if (!isForeground || !status.getState().isConnected) return;
     live.verify();
     void queryClient.invalidateQueries({ queryKey: queryKeys.projects });
@@ -58,7 +58,7 @@ export function startSync(account: Account, config: SyncConfig): () => void {
   function handleReachability(isServerReachable: boolean): void {
     clearTimeout(probeTimer);
     if (!isServerReachable) {
-      probeTimer = setTimeout(poll, PROBE_DELAY_MS);
+      probeTimer = setTimeout(pollServer, PROBE_DELAY_MS);
       return;
     }
     void queryClient.refetchQueries(
@@ -67,7 +67,7 @@ export function startSync(account: Account, config: SyncConfig): () => void {
     );
   }
 
-  const pollTimer = setInterval(poll, POLL_INTERVAL_MS);
+  const pollTimer = setInterval(pollServer, POLL_INTERVAL_MS);
   const stopFunctions = [
     () => clearInterval(pollTimer),
     () => clearTimeout(probeTimer),
@@ -75,13 +75,13 @@ export function startSync(account: Account, config: SyncConfig): () => void {
     services.connectivity.subscribeToNetwork((isConnected) => {
       if (isConnected === status.getState().isConnected) return;
       status.setState({ isConnected });
-      if (isConnected) resume();
+      if (isConnected) resumeSync();
       else live.disconnect();
     }),
     services.connectivity.subscribeToForeground((isNowForeground) => {
       const hasReturned = isNowForeground && !isForeground;
       isForeground = isNowForeground;
-      if (hasReturned) resume();
+      if (hasReturned) resumeSync();
       // In the background the gateway delivers alerts, and the socket would show them again.
       if (!isForeground) live.disconnect();
     }),
