@@ -122,6 +122,20 @@ it('does not send text that was over the limit when the page was hidden', async 
   expect(api.updateNote.mock.calls[0][0].contentHtml).toContain('Shortened');
 });
 
+it('keeps a later edit when the response to a claimed edit arrives', async () => {
+  const { session, replaceText, getStoredText } = createSession();
+  replaceText('First', 'Claimed');
+  const runningSave = session.synchronize();
+  session.discardEdits();
+  replaceText('Second', 'Later');
+  session.assignIdempotencyKey();
+  await runningSave;
+
+  await session.synchronize();
+
+  expect(getStoredText()).toBe('Claimed\nLater');
+});
+
 it('does not report a draft as refused before the server has answered', () => {
   const base = { title: 'Plan', contentHtml: initialHtml };
   const draft = { sentEdits: [], unsentEdits: [{ base, content: { ...base, title: 'Draft' } }] };

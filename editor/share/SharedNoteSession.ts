@@ -125,7 +125,7 @@ export class SharedNoteSession {
     try {
       const body = { ...mergeNoteEdit(edit, note), version: note.version };
       this.note = await this.api.updateNote(body, edit.idempotencyKey);
-      this.updateDraft({ sentEdits: this.draft.sentEdits.slice(1) });
+      this.updateDraft({ sentEdits: this.draft.sentEdits.filter((other) => other !== edit) });
     } catch (error) {
       if (hasStatus(error, 403, 409)) this.note = await this.api.getNote();
       if (hasStatus(error, 409)) return this.synchronize();

@@ -32,7 +32,7 @@ export function startSharePage(): void {
     () => formatNoteText(session.getContent()),
     () => {
       session.discardEdits();
-      render();
+      renderNote();
     },
   );
   const editor = new NoteEditor({
@@ -49,7 +49,7 @@ export function startSharePage(): void {
     warning.show(saveState);
   }
 
-  function render(): void {
+  function renderNote(): void {
     const content = session.getContent();
     const title = session.hasNote ? content.title : content.title || 'Your unsaved changes';
     editor.showContent({ ...content, title });
@@ -58,7 +58,7 @@ export function startSharePage(): void {
     updateSaveState();
   }
 
-  async function synchronize(): Promise<void> {
+  async function synchronizeNote(): Promise<void> {
     if (isSynchronizing || (document.hidden && !session.hasUnsavedEdits)) return;
     window.clearTimeout(timer);
     isSynchronizing = true;
@@ -66,9 +66,9 @@ export function startSharePage(): void {
     isSynchronizing = false;
     // The server answers the reload with its page for a link that no longer works.
     if (hasStatus(lastError, 404) && !session.hasUnsavedEdits) return location.reload();
-    render();
+    renderNote();
     const retryAfterMs = lastError instanceof ResponseError ? lastError.retryAfterMs : 0;
-    timer = window.setTimeout(synchronize, retryAfterMs || SYNCHRONIZE_INTERVAL_MS);
+    timer = window.setTimeout(synchronizeNote, retryAfterMs || SYNCHRONIZE_INTERVAL_MS);
   }
 
   window.addEventListener('beforeunload', (event) => {
@@ -78,14 +78,14 @@ export function startSharePage(): void {
     // The browser may freeze the hidden page, which then misses another tab's claim of its draft.
     session.assignIdempotencyKey();
     // Saves before a phone suspends or closes the hidden page, and resumes polling on return.
-    void synchronize();
+    void synchronizeNote();
   });
   addClaimListener(() => {
     // Two tabs of a link that does not work would reload and claim the draft in turn.
     if (!hasStatus(lastError, 404)) session.discardEdits();
   });
 
-  render();
+  renderNote();
   getElement('main').replaceChildren(warning.element, editor.element);
-  void synchronize();
+  void synchronizeNote();
 }
