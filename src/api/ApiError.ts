@@ -34,6 +34,11 @@ export function hasStatus(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.status === status;
 }
 
+/** Reports whether the server says that the entity is deleted or hidden. A proxy's 404 does not. */
+export function isNotFoundError(error: unknown): boolean {
+  return hasStatus(error, 404) && error.code === 'not_found';
+}
+
 /** Reports whether the same request can be expected to succeed later. */
 export function isTransientError(error: unknown): error is ApiError {
   return error instanceof ApiError && TRANSIENT_STATUSES.includes(error.status);

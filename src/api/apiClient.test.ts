@@ -1,7 +1,7 @@
 import axios, { AxiosError } from 'axios';
 
 import { createApiClient } from './apiClient';
-import { ApiError } from './ApiError';
+import { ApiError, UNEXPECTED_RESPONSE_CODE } from './ApiError';
 import { getErrorMessage, getFieldErrorMessages } from './errorMessages';
 
 function createClient(respond = () => ({ status: 200, headers: {} })) {
@@ -56,6 +56,12 @@ test('an unknown code is explained by its status, never by its technical detail'
   const error = new ApiError({ status: 403, code: 'new_code', detail: 'role must be owner' });
 
   expect(getErrorMessage(error)).toBe('You don’t have permission to do that.');
+});
+
+test.each([401, 404])('a proxy’s %i is explained as an unreachable server', (status) => {
+  const error = new ApiError({ status, code: UNEXPECTED_RESPONSE_CODE });
+
+  expect(getErrorMessage(error)).toBe('Can’t reach Tercet. Check your connection and try again.');
 });
 
 test('field errors are returned by field', () => {

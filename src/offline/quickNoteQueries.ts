@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
-import { hasStatus } from '../api/ApiError';
+import { isNotFoundError } from '../api/ApiError';
 import type { QuickNote } from '../api/schema.gen';
 import type { Account } from './Account';
 import { queryKeys } from './queryKeys';
@@ -35,7 +35,7 @@ export function getQuickNoteOptions({ api }: Account, { id, projectId }: QuickNo
       try {
         return await api.get('/quick-notes/{id}', { path: { id } });
       } catch (error) {
-        if (hasStatus(error, 404)) return null;
+        if (isNotFoundError(error)) return null;
         throw error;
       }
     },

@@ -1,9 +1,10 @@
 export const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Please try again.';
+export const NETWORK_ERROR_MESSAGE = 'Can’t reach Tercet. Check your connection and try again.';
 
 const UNAVAILABLE_MESSAGE = 'Tercet is busy right now. Try again in a moment.';
 
 export const commonErrorMessages: Record<string, string> = {
-  network_error: 'Can’t reach Tercet. Check your connection and try again.',
+  network_error: NETWORK_ERROR_MESSAGE,
   storage_write_failed: 'Couldn’t save on this phone. Free up some space and try again.',
   id_conflict: 'It had already been saved.',
   required: 'This can’t be empty.',

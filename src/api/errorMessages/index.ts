@@ -1,8 +1,13 @@
 import { MissingFileError } from '../../services/storage';
-import { ApiError } from '../ApiError';
+import { ApiError, UNEXPECTED_RESPONSE_CODE } from '../ApiError';
 import type { FieldError } from '../schema.gen';
 import { accountErrorMessages } from './accounts';
-import { commonErrorMessages, statusMessages, UNKNOWN_ERROR_MESSAGE } from './common';
+import {
+  commonErrorMessages,
+  NETWORK_ERROR_MESSAGE,
+  statusMessages,
+  UNKNOWN_ERROR_MESSAGE,
+} from './common';
 import { filterErrorMessages } from './filters';
 import { integrationErrorMessages } from './integrations';
 import { itemErrorMessages } from './items';
@@ -24,6 +29,10 @@ function findFieldMessage({ field, code }: FieldError): string | undefined {
 /** Returns one sentence for the user about `error`, from its first known field error or its code. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) {
+    // A proxy's 401 or 404 says nothing about the session or the entity.
+    if (error.code === UNEXPECTED_RESPONSE_CODE && [401, 404].includes(error.status)) {
+      return NETWORK_ERROR_MESSAGE;
+    }
     return (
       error.fieldErrors.map(findFieldMessage).find(Boolean) ??
       messages[error.code] ??

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { hasStatus } from '../../api/ApiError';
+import { isNotFoundError } from '../../api/ApiError';
 import { fetchAllPages } from '../../api/fetchAllPages';
 import type { Invitation } from '../../api/schema.gen';
 import { queryKeys } from '../../offline/queryKeys';
@@ -28,7 +28,7 @@ function useInvitationAnswer({ id }: Invitation, sendAnswer: () => Promise<unkno
     mutationFn: sendAnswer,
     onSuccess: () => removeRow(queryClient, queryKey, id),
     onError: (error) => {
-      if (!hasStatus(error, 404)) return;
+      if (!isNotFoundError(error)) return;
       removeRow(queryClient, queryKey, id);
       showSnackbar({ message: 'That invitation is no longer open.' });
     },

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import { hasStatus } from '../../api/ApiError';
+import { isNotFoundError } from '../../api/ApiError';
 import { useAccount } from '../useAccount';
 import { useQueryState } from '../useQueryState';
 
@@ -27,6 +27,6 @@ export function useItem(itemId: string) {
     ...useQueryState(query),
     item,
     isLoading: !item && query.isFetching,
-    error: item || hasStatus(query.error, 404) ? null : query.error,
+    error: item || isNotFoundError(query.error) ? null : query.error,
   };
 }

@@ -1,4 +1,4 @@
-import { hasStatus } from '../../api/ApiError';
+import { isNotFoundError } from '../../api/ApiError';
 import type { Changes, Item, Project } from '../../api/schema.gen';
 import type { Account } from '../Account';
 import { queryKeys } from '../queryKeys';
@@ -125,7 +125,7 @@ export class ChangeFeed {
         hasMore = changes.hasMore || !isCurrent;
       } while (hasMore || read.isRepeatRequested);
     } catch (error) {
-      if (!hasStatus(error, 404) || error.code !== 'not_found') throw error;
+      if (!isNotFoundError(error)) throw error;
       this.purgeProject(projectId);
     } finally {
       this.readsByProject.delete(projectId);
