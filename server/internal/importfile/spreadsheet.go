@@ -78,6 +78,7 @@ func (r *Result) addSpreadsheetRows(table *table, dates *dateParser) {
 		for field, index := range columnIndexes {
 			row[field] = record.getCell(index)
 		}
+		row.trimZeroClocks(columnIndexes)
 		draft := newTaskDraft(record.row, row[fieldTitle], row[fieldBody])
 		draft.Tags = splitList(row[fieldTags])
 		draft.Assignees = parsePeople(row[fieldAssignees])

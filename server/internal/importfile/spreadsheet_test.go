@@ -3,6 +3,7 @@ package importfile_test
 import (
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -196,4 +197,68 @@ func TestChecklistMarkIgnoresLetterCase(t *testing.T) {
 	draft := parseText(t, "Title,Checklist\nBook the hall,[X] Call").Drafts[0]
 
 	assert.Equal(t, []api.ExportedChecklistEntry{{Text: "Call", Done: true}}, draft.Checklist)
+}
+
+func TestZeroTimeOfDateIsIgnoredBesideTimeColumn(t *testing.T) {
+	filesByName := map[string]string{
+		"time":            "Title,Date,Time\nBriefing,DATE,14:30",
+		"empty time":      "Title,Date,Time\nBriefing,DATE,",
+		"unreadable time": "Title,Date,Time\nBriefing,DATE,TBD",
+		"one date":        "Title,Date,Start time,End time\nBriefing,DATE,9:00,10:30",
+		"two dates":       "Title,Start date,Start time,End date,End time\nBriefing,DATE,9:00,DATE,10:30",
+		"start and end":   "Title,Date,Start,End\nBriefing,DATE,9:00,10:30",
+	}
+	for name, file := range filesByName {
+		for _, clock := range []string{" 00:00:00", " 0:00", " 12:00:00 AM", "T00:00:00.000Z"} {
+			t.Run(name+"/"+clock, func(t *testing.T) {
+				expected := listItems(parseText(t, strings.ReplaceAll(file, "DATE", "2027-03-15")))
+
+				actual := listItems(parseText(t, strings.ReplaceAll(file, "DATE", "2027-03-15"+clock)))
+
+				assert.Equal(t, expected, actual)
+			})
+		}
+	}
+}
+
+func TestZeroTimeIsMidnightWithoutTimeColumn(t *testing.T) {
+	draft := parseText(t, "Title,Start,End\nParty,2027-03-15 20:00:00,2027-03-16 00:00:00").Drafts[0]
+
+	assert.Equal(t, "2027-03-15T23:00:00Z", formatUTC(draft.EndAt))
+}
+
+func TestOvernightRowEndsOnNextDay(t *testing.T) {
+	expectedEndsByCells := map[string]string{
+		"2027-03-15,22:00,01:00": "2027-03-16T00:00:00Z",
+		"2027-03-15,8 pm,12 am":  "2027-03-15T23:00:00Z",
+	}
+	for cells, expectedEnd := range expectedEndsByCells {
+		t.Run(cells, func(t *testing.T) {
+			draft := parseText(t, "Title,Date,Start time,End time\nNight shift,"+cells).Drafts[0]
+
+			assert.Equal(t, expectedEnd, formatUTC(draft.EndAt))
+		})
+	}
+}
+
+func TestOvernightRowKeepsItsEndTimeWhenDSTStarts(t *testing.T) {
+	berlin, err := time.LoadLocation("Europe/Berlin")
+	require.NoError(t, err)
+	content := []byte("Title,Date,Start time,End time\nNight shift,2027-03-27,22:00,06:00")
+
+	result, err := importfile.Parse(content, importfile.Options{Now: options.Now.In(berlin)})
+
+	require.NoError(t, err)
+	assert.Equal(t, "2027-03-28T04:00:00Z", formatUTC(result.Drafts[0].EndAt))
+}
+
+func TestEndBeforeStartIsReportedUnlessOvernight(t *testing.T) {
+	for _, cells := range []string{"9:00,,5:00", "12:00,,1:00", "15:00,,14:00", "22:00,2027-03-15,01:00"} {
+		t.Run(cells, func(t *testing.T) {
+			draft := parseText(t, "Title,Date,Start time,End date,End time\nShift,2027-03-15,"+cells).Drafts[0]
+
+			require.Len(t, draft.Adjustments, 1)
+			assert.Equal(t, api.ImportProblemCodeInvalidSchedule, draft.Adjustments[0].Code)
+		})
+	}
 }
