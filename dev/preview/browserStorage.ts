@@ -7,6 +7,7 @@ import type {
   KeyValueStorage,
   StringStorage,
 } from '../../src/services/storage';
+import { downloadBlob } from './downloadBlob';
 
 const fileStore = createStore('tercet-files', 'files');
 
@@ -94,12 +95,10 @@ const downloadUrlsById = new Map<string, Partial<Record<AttachmentVariant, strin
 
 /** Lasts until the page is reloaded. */
 export const attachmentCache: AttachmentCache = {
-  async getFile(attachmentId, variant, { uri, headers }) {
+  async getFile(attachmentId, variant, source) {
     const cachedUrl = downloadUrlsById.get(attachmentId)?.[variant];
     if (cachedUrl) return cachedUrl;
-    const response = await fetch(uri, { headers });
-    if (!response.ok) throw new Error(`download ${uri}: status ${response.status}`);
-    const url = URL.createObjectURL(await response.blob());
+    const url = URL.createObjectURL(await downloadBlob(source));
     downloadUrlsById.set(attachmentId, { ...downloadUrlsById.get(attachmentId), [variant]: url });
     return url;
   },

@@ -7,6 +7,7 @@ import {
   type PickedFile,
 } from '../../src/services/itemServices';
 import { DateTimePicker } from './DateTimePicker';
+import { downloadBlob } from './downloadBlob';
 
 async function pickFromDisk(type: string): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ type, multiple: true, base64: false });
@@ -33,11 +34,9 @@ export const previewItemServices: ItemServices = {
   },
 
   attachmentOpener: {
-    async openFile({ uri, headers }, fileName) {
-      const response = await fetch(uri, { headers });
-      if (!response.ok) throw new Error(`download ${fileName}: status ${response.status}`);
+    async openFile(source, fileName) {
       const link = document.createElement('a');
-      link.href = URL.createObjectURL(await response.blob());
+      link.href = URL.createObjectURL(await downloadBlob(source));
       link.download = fileName;
       link.click();
     },

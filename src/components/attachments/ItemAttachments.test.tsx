@@ -4,7 +4,9 @@ import { Linking } from 'react-native';
 import { buildPage } from '../../../test/builders';
 import { pressControl } from '../../../test/interactions';
 import { buildPickedFile, renderItemDetail } from '../../../test/itemScreens';
+import { ApiError } from '../../api/ApiError';
 import { CameraPermissionError } from '../../services/itemServices';
+import { StorageWriteError } from '../../services/storage';
 
 function renderAttachment(fields) {
   const attachment = { id: 'file', sizeBytes: 1024, hasThumbnail: false, ...fields };
@@ -75,12 +77,29 @@ test('a file is opened from its cached copy', async () => {
 
 test('a file that was deleted on the server says so when opened', async () => {
   const { services } = await renderAttachment(pdf);
-  services.attachmentCache.getFile.mockRejectedValue(new Error('response has status 404'));
+  services.attachmentCache.getFile.mockRejectedValue(
+    new ApiError({ status: 404, code: 'download_failed', detail: 'not found' }),
+  );
 
   await pressControl(/^plan.pdf/);
 
   expect(await screen.findByText(/^Couldn’t open “plan.pdf”. It was deleted/)).toBeOnTheScreen();
 });
+
+test.each([
+  [new StorageWriteError('disk is full'), /^Couldn’t open “plan.pdf”.*Free up some space/],
+  [new Error('share request is in progress'), /^Couldn’t open “plan.pdf”. Something went wrong/],
+])(
+  'a local failure to open a file does not mention the connection: %s',
+  async (error, expectedText) => {
+    const { services } = await renderAttachment(pdf);
+    services.attachmentOpener.openFile.mockRejectedValue(error);
+
+    await pressControl(/^plan.pdf/);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 test('an image that the viewer does not show opens in another app, despite its thumbnail', async () => {
   const scan = { fileName: 'scan.tiff', mimeType: 'image/tiff', hasThumbnail: true };

@@ -2,11 +2,11 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { getErrorMessage } from '../../api/errorMessages';
 import type { Item } from '../../api/schema.gen';
 import { usePhotoUri } from '../../hooks/attachments/useAttachmentFile';
 import { useOpenAttachment } from '../../hooks/attachments/useOpenAttachment';
 import type { ItemAttachment } from '../../offline/mutations/attachments';
-import { getDownloadErrorMessage } from '../../utils/attachments/downloadErrors';
 import { formatFileSize } from '../../utils/attachments/files';
 import { EmptyState, ErrorState, Header, IconButton, Spinner } from '../ui';
 import { AttachmentMenuButton } from './AttachmentMenuButton';
@@ -34,7 +34,7 @@ export function PhotoPage({ item, photo, onSwipe }: PhotoPageProps) {
       return (
         <ErrorState
           title="Couldn’t download this photo"
-          message={getDownloadErrorMessage(error)}
+          message={getErrorMessage(error)}
           onRetry={retry}
         />
       );

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { getErrorMessage } from '../../api/errorMessages';
 import type { ItemAttachment } from '../../offline/mutations/attachments';
 import { useServices } from '../../services/ServicesContext';
 import { showSnackbar } from '../../stores/snackbar';
-import { getDownloadErrorMessage } from '../../utils/attachments/downloadErrors';
 import { useAttachmentFile } from './useAttachmentFile';
 
 /** Hands the file to the system, which offers to open, save or share it. */
@@ -20,7 +20,7 @@ export function useOpenAttachment(attachment: ItemAttachment) {
       await attachmentOpener.openFile({ uri }, attachment.fileName, attachment.mimeType);
     } catch (error) {
       showSnackbar({
-        message: `Couldn’t open “${attachment.fileName}”. ${getDownloadErrorMessage(error)}`,
+        message: `Couldn’t open “${attachment.fileName}”. ${getErrorMessage(error)}`,
       });
     }
     setIsOpening(false);

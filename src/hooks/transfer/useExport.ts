@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { getErrorMessage } from '../../api/errorMessages';
 import { useServices } from '../../services/ServicesContext';
 import { showSnackbar } from '../../stores/snackbar';
-import { getDownloadErrorMessage } from '../../utils/attachments/downloadErrors';
 import { useApi } from '../useApi';
 
 export type ExportFormat = 'json' | 'csv';
@@ -22,6 +22,6 @@ export function useExport(projectId: string, projectName: string) {
         mimeTypes[format],
       ),
     onError: (error) =>
-      showSnackbar({ message: `The export didn’t download. ${getDownloadErrorMessage(error)}` }),
+      showSnackbar({ message: `The export didn’t download. ${getErrorMessage(error)}` }),
   });
 }

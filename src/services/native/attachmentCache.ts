@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { MAX_ATTACHMENT_CACHE_BYTES } from '../../config/attachments';
 import type { AttachmentCache } from '../storage';
+import { downloadFile } from './downloadFile';
 
 /** Each file's name is its attachment's ID, a dot and a suffix. */
 const directory = new Directory(Paths.cache, 'attachments');
@@ -27,9 +28,9 @@ export const attachmentCache: AttachmentCache = {
     const file = new File(directory, `${attachmentId}.${variant}`);
     if (file.exists) return file.uri;
     directory.create({ idempotent: true });
-    // Android leaves a partial file when a download fails, which must not pass for the whole.
+    // Android writes to the destination as it downloads, and a partial file must not be returned.
     const download = new File(directory, `${attachmentId}.${randomUUID()}`);
-    await File.downloadFileAsync(uri, download, { headers });
+    await downloadFile(uri, download, headers);
     await download.move(file, { overwrite: true });
     deleteOldestFiles();
     return file.uri;

@@ -8,6 +8,9 @@ jest.mock('expo-file-system', () => {
   class Entry {
     static downloadFileAsync = jest.fn();
     create = jest.fn();
+    exists = true;
+    delete = jest.fn();
+    async copy() {}
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
@@ -49,4 +52,12 @@ test('a file name past 255 bytes is shortened before its extension', async () =>
   expect(shareAsync.mock.lastCall[0]).toBe(
     `file:///cache/opened-attachment/${'会'.repeat(83)}.pdf`,
   );
+});
+
+test('a failed copy of a local file is a storage error', async () => {
+  jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(new Error('disk is full'));
+
+  const opening = attachmentOpener.openFile({ uri: 'file:///plan' }, 'plan.txt', 'text/plain');
+
+  await expect(opening).rejects.toMatchObject({ code: 'storage_write_failed' });
 });

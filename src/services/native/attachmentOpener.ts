@@ -2,6 +2,8 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { AttachmentOpener } from '../itemServices';
+import { StorageWriteError } from '../storage';
+import { downloadFile } from './downloadFile';
 import { fileStorage, openedFileDirectory } from './fileStorage';
 
 /** The limit of Android's file systems, in UTF-8. */
@@ -23,13 +25,21 @@ function shortenFileName(fileName: string): string {
   return joinName();
 }
 
+async function copyFile(source: File, destination: File): Promise<void> {
+  try {
+    await source.copy(destination);
+  } catch (error) {
+    throw source.exists ? new StorageWriteError(error) : error;
+  }
+}
+
 export const attachmentOpener: AttachmentOpener = {
   async openFile({ uri, headers }, fileName, mimeType) {
     await fileStorage.deleteOpenedFile();
     openedFileDirectory.create();
     const file = new File(openedFileDirectory, shortenFileName(sanitizeFileName(fileName)));
-    if (headers) await File.downloadFileAsync(uri, file, { headers });
-    else await new File(uri).copy(file);
+    if (headers) await downloadFile(uri, file, headers);
+    else await copyFile(new File(uri), file);
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
 };

@@ -5,6 +5,7 @@ import { buildItem, buildPage, DEFAULT_PROJECT_ID } from '../../../test/builders
 import { pressControl } from '../../../test/interactions';
 import { createItemBackend } from '../../../test/itemScreens';
 import { renderScreen } from '../../../test/renderScreen';
+import { ApiError } from '../../api/ApiError';
 import { PhotoViewerScreen } from './PhotoViewerScreen';
 
 const attachments = [
@@ -41,11 +42,11 @@ test('a photo that the phone cannot decode is offered to another app', async () 
 });
 
 test.each([
-  ['response has status 404', 'It was deleted, or you no longer have access to it.'],
-  ['The request timed out.', 'Check your connection and try again.'],
-])('a download that fails with "%s" says why', async (errorMessage, expectedText) => {
+  [404, 'download_failed', 'It was deleted, or you no longer have access to it.'],
+  [0, 'network_error', 'Can’t reach Tercet. Check your connection and try again.'],
+])('a download that fails with status %i says why', async (status, code, expectedText) => {
   const attachmentCache = {
-    getFile: jest.fn().mockRejectedValue(new Error(errorMessage)),
+    getFile: jest.fn().mockRejectedValue(new ApiError({ status, code, detail: 'GET failed' })),
     retainFiles: jest.fn().mockResolvedValue(undefined),
   };
 
