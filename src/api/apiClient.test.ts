@@ -70,3 +70,16 @@ test('field errors are returned by field', () => {
 
   expect(getFieldErrorMessages(error)).toEqual({ nickname: 'This is too long.' });
 });
+
+test.each([
+  ['email', 'undeliverable', 'Check it for typos'],
+  ['timeZone', 'invalid_time_zone', 'Choose a nearby city'],
+  ['recurrence', 'no_due_date', 'with a due date'],
+  ['checklist', 'too_many', 'up to 200 steps'],
+  ['fireAt', 'too_many', 'up to 20 upcoming reminders'],
+])('the field error %s.%s names its cause', (field, code, expectedText) => {
+  const fieldErrors = [{ field, code, detail: '' }];
+  const error = new ApiError({ status: 422, code: 'validation_failed', fieldErrors });
+
+  expect(getErrorMessage(error)).toContain(expectedText);
+});

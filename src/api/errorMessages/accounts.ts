@@ -9,5 +9,6 @@ export const accountErrorMessages: Record<string, string> = {
   already_member: 'They’re already in this project.',
   'currentPassword.required': 'Enter your current password.',
   'currentPassword.incorrect': 'That isn’t your current password.',
-  'timeZone.invalid': 'That time zone isn’t supported. Choose a nearby city.',
+  'email.undeliverable': 'We can’t send mail to that address. Check it for typos.',
+  'timeZone.invalid_time_zone': 'That time zone isn’t supported. Choose a nearby city.',
 };
