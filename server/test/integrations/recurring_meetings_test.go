@@ -151,3 +151,17 @@ func TestOccurrenceThatEntersWindowIsCopiedAfterMembersDailyListing(t *testing.T
 		assert.Len(t, member.listEvents(), 1)
 	})
 }
+
+func TestSingleEventBeyondWindowIsCopiedToEveryCalendarAtOnce(t *testing.T) {
+	forEachProvider(t, func(t *testing.T, owner *connection) {
+		owner.makeTransparent(t)
+		member := owner.connectContributor(t)
+		start := eventStart.AddDate(5, 0, 0)
+
+		owner.createItem(t, JSON{"startAt": start, "endAt": start.Add(time.Hour)})
+		owner.server.RunSyncs(t)
+
+		assert.Len(t, owner.listEvents(), 1)
+		assert.Len(t, member.listEvents(), 1)
+	})
+}
