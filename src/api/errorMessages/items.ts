@@ -1,5 +1,6 @@
 import { MAX_CHECKLIST_ENTRIES } from '../../config/items';
 import { END_BEFORE_START_MESSAGE } from '../../utils/items/scheduleEdits';
+import { DUPLICATE_TAG_NAME_MESSAGE } from '../../utils/tags/tagSchema';
 
 /** The user's words for problem codes, and for field errors as `<field>.<code>`. */
 export const itemErrorMessages: Record<string, string> = {
@@ -10,6 +11,7 @@ export const itemErrorMessages: Record<string, string> = {
   'fireAt.too_many': 'You can have up to 20 upcoming reminders on one Tak.',
   'fireAt.in_past': 'The reminder’s time had already passed.',
   'offsetMinutes.no_date': 'The reminder followed a date that has been removed.',
+  'name.duplicate': DUPLICATE_TAG_NAME_MESSAGE,
   file_too_large: 'The file is larger than 50 MB.',
   unsupported_file: 'Programs and scripts can’t be attached.',
 };

@@ -92,3 +92,21 @@ describe('a tag created offline whose name someone else has added', () => {
     expect(device.backend.getRequests('DELETE /tags/{id}')).toEqual([]);
   });
 });
+
+test('a rename to a name that someone else has added is refused with that reason', async () => {
+  const { backend, queue } = await openTestAccount();
+  backend.refuse('PATCH /tags/{id}', 422, 'validation_failed', [
+    { field: 'name', code: 'duplicate' },
+  ]);
+
+  await queue.enqueue(tagMutations.update, {
+    id: buildTag().id,
+    projectId,
+    patch: { name: 'Venue' },
+  });
+  await queue.flush();
+
+  expect(queue.entries).toMatchObject([
+    { status: 'refused', reason: 'This project already has a tag with that name.' },
+  ]);
+});

@@ -3,6 +3,8 @@ import { z } from 'zod/v3';
 import { createRequiredTextSchema } from '../validation';
 import { normalizeTagName } from './normalizeTagName';
 
+export const DUPLICATE_TAG_NAME_MESSAGE = 'This project already has a tag with that name.';
+
 export const tagNameSchema = createRequiredTextSchema(30, 'Enter a name for the tag.');
 
 /** `takenNames` are the project's other tags; names are unique without letter case. */
@@ -12,7 +14,7 @@ export function createTagSchema(takenNames: readonly string[]) {
   return z.object({
     name: tagNameSchema.refine(
       (name) => !normalizedNames.has(normalizeTagName(name)),
-      'This project already has a tag with that name.',
+      DUPLICATE_TAG_NAME_MESSAGE,
     ),
     color: z.string(),
   });
