@@ -30,6 +30,7 @@ type relay struct {
 	address            string
 	certificate        *x509.Certificate
 	recipientError     atomic.Pointer[smtp.SMTPError]
+	closesAtRecipient  atomic.Bool
 	closesAfterMessage atomic.Bool
 	hasReceivedLogin   atomic.Bool
 	messageCount       atomic.Int32
@@ -102,6 +103,9 @@ func (s *relaySession) Mail(string, *smtp.MailOptions) error {
 }
 
 func (s *relaySession) Rcpt(string, *smtp.RcptOptions) error {
+	if s.relay.closesAtRecipient.Load() {
+		return s.connection.Conn().Close()
+	}
 	if err := s.relay.recipientError.Load(); err != nil {
 		return err
 	}

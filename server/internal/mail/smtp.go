@@ -16,6 +16,9 @@ import (
 
 const (
 	sendTimeout = 10 * time.Second
+	// minPermanentReplyCode is the first SMTP reply code of a permanent failure. SendError.IsTemp is
+	// no substitute, since it is also false for a closed connection or a timeout.
+	minPermanentReplyCode = 500
 	// policyStatusPrefix starts the enhanced status codes of RFC 3463's "security or policy" subject.
 	policyStatusPrefix = "5.7."
 )
@@ -113,6 +116,6 @@ func (e redactedError) Unwrap() error { return e.cause }
 // A refusal by policy, such as "relay access denied", usually concerns SMTP_URL and not the address.
 func IsRecipientRejected(err error) bool {
 	sendErr, ok := errors.AsType[*gomail.SendError](err)
-	return ok && sendErr.Reason == gomail.ErrSMTPRcptTo && !sendErr.IsTemp() &&
+	return ok && sendErr.Reason == gomail.ErrSMTPRcptTo && sendErr.ErrorCode() >= minPermanentReplyCode &&
 		!strings.HasPrefix(sendErr.EnhancedStatusCode(), policyStatusPrefix)
 }

@@ -95,6 +95,16 @@ func TestDeniedRelayingIsNotRejectionOfRecipient(t *testing.T) {
 	assert.False(t, IsRecipientRejected(err))
 }
 
+func TestConnectionThatClosesAtRecipientIsNotRejectionOfRecipient(t *testing.T) {
+	server := startRelay(t, noTLS)
+	server.closesAtRecipient.Store(true)
+
+	err := sendMessage(t, "smtp://"+userInfo+server.address)
+
+	require.Error(t, err)
+	assert.False(t, IsRecipientRejected(err))
+}
+
 func TestSendErrorOmitsRecipientAddress(t *testing.T) {
 	server := startRelay(t, noTLS)
 	server.recipientError.Store(&smtp.SMTPError{Code: 554, Message: "<" + message.To + ">: relay access denied"})
