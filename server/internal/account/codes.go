@@ -70,7 +70,7 @@ func (s *Service) RequestCode(ctx context.Context, clientIP, rawEmail string) er
 }
 
 // mailCode refunds the request's use of codeLimits when SMTP is unavailable, so that retries during
-// an outage do not lock the email out after it.
+// an outage do not lock the email out after it. It does so even if the client has disconnected.
 func (s *Service) mailCode(ctx context.Context, email, code string) error {
 	message, err := mail.Compose(email, mail.Content{
 		Subject:      code + " is your Tercet code",
@@ -88,7 +88,7 @@ func (s *Service) mailCode(ctx context.Context, email, code string) error {
 	}
 	if err != nil {
 		for _, limit := range codeLimits {
-			err = errors.Join(err, limit.Refund(s.platform.DB.WithContext(ctx), email))
+			err = errors.Join(err, limit.Refund(s.platform.DB.WithContext(context.WithoutCancel(ctx)), email))
 		}
 		return errors.Join(apperror.New(http.StatusServiceUnavailable, "mail_unavailable", "the code could not be mailed"), err)
 	}

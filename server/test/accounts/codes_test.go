@@ -1,6 +1,7 @@
 package accounts_test
 
 import (
+	"context"
 	"sync"
 	"testing"
 	"time"
@@ -9,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tercet/server/internal/config"
+	"tercet/server/internal/mail"
 	"tercet/server/test/testserver"
 )
 
@@ -98,6 +100,19 @@ func TestCodeRequestsAreLimitedPerEmailUntilRetryAfter(t *testing.T) {
 	requestCode(t, server, "ana@example.com").RequireSuccess(t)
 }
 
+func TestConcurrentCodeRequestsAreLimitedPerEmail(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+
+	var requests sync.WaitGroup
+	for range 12 {
+		requests.Go(func() { requestCode(t, server, "ana@example.com") })
+	}
+	requests.Wait()
+
+	assert.Len(t, server.Mail.ListMessages("ana@example.com"), 5)
+}
+
 func TestCodeRequestsAreLimitedToTwentyPerDay(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
@@ -127,6 +142,17 @@ func TestCodeRequestReportsRejectedAddress(t *testing.T) {
 	assert.Equal(t, "undeliverable", fieldError.Code)
 }
 
+func TestCodeRequestsToRejectedAddressCountTowardEmailLimits(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	server.Mail.RejectsRecipients.Store(true)
+	for range 5 {
+		requestCode(t, server, "ana@example.com").RequireFieldError(t, "email")
+	}
+
+	requestCode(t, server, "ana@example.com").RequireProblem(t, 429, "rate_limited")
+}
+
 func TestCodeRequestsDuringMailOutageDoNotCountTowardEmailLimits(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
@@ -137,6 +163,28 @@ func TestCodeRequestsDuringMailOutageDoNotCountTowardEmailLimits(t *testing.T) {
 	server.Mail.IsUnavailable.Store(false)
 
 	requestCode(t, server, "ana@example.com").RequireSuccess(t)
+}
+
+// cancelingSender fails like an SMTP server that does not answer before the client disconnects.
+type cancelingSender struct{ cancelRequest context.CancelFunc }
+
+func (s cancelingSender) Send(context.Context, mail.Message) error {
+	s.cancelRequest()
+	return context.DeadlineExceeded
+}
+
+func TestCodeRequestsCanceledDuringMailOutageDoNotCountTowardEmailLimits(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	workingSender := server.App.Mailer
+	for range 5 {
+		ctx, cancel := context.WithCancel(t.Context())
+		server.App.Mailer = cancelingSender{cancelRequest: cancel}
+		require.ErrorContains(t, server.App.API.Accounts.RequestCode(ctx, "192.0.2.1", "ana@example.com"), "mail_unavailable")
+	}
+	server.App.Mailer = workingSender
+
+	assert.NoError(t, server.App.API.Accounts.RequestCode(t.Context(), "192.0.2.1", "ana@example.com"))
 }
 
 func TestCodeRequestDuringMailOutageKeepsEarlierCodeValid(t *testing.T) {
