@@ -71,8 +71,9 @@ export function parseDays(text: string, referenceDay: DayKey, isMonthFirst: bool
 
 /** Returns the length of a duration such as "in 2 hours". */
 export function parseDurationMs(text: string): number {
+  const durationText = text.replace(/a half$/i, '30 minutes');
   // chrono adds to the device's wall clock, which has no DST transition at the epoch.
-  return casual.parseDate(text, new Date(0))?.getTime() ?? 0;
+  return casual.parseDate(durationText, new Date(0))?.getTime() ?? 0;
 }
 
 /** Returns the UTC offset in minutes that a name such as "ET" has on `day`, or null if unknown. */

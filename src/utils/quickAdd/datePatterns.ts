@@ -56,7 +56,7 @@ export const DAY = joinAlternatives(
 
 const MINUTE_COUNT = `(?:${COUNT}(?:hours?|hrs?|h|minutes?|mins?)|\\d{1,3}m)`;
 export const DURATION = joinAlternatives(
-  `(?:in|within|after) ${MINUTE_COUNT}(?: (?:and )?${MINUTE_COUNT})?`,
+  `(?:in|within|after) ${MINUTE_COUNT}(?: (?:and )?${MINUTE_COUNT}|(?<=hours?) and a half)?`,
   `${MINUTE_COUNT} from now`,
 );
 

@@ -110,6 +110,7 @@ test.each([
   ['Call at 03:00', 'Call', '2027-03-11T02:00:00.000Z', false],
   ['Lunch at noon with Sam', 'Lunch with Sam', '2027-03-10T11:00:00.000Z', false],
   ['Call in 2 hours', 'Call', '2027-03-10T12:00:00.000Z', false],
+  ['Call in an hour and a half', 'Call', '2027-03-10T11:30:00.000Z', false],
   ['Call 3pm EST', 'Call', '2027-03-10T20:00:00.000Z', false],
   ['9am get milk', 'get milk', '2027-03-11T08:00:00.000Z', false],
   ['Lunch 12 noon', 'Lunch', '2027-03-10T11:00:00.000Z', false],
@@ -349,6 +350,14 @@ describe('repeat phrases', () => {
 
   test('a note gets no date from a repeat phrase', () => {
     expect(parseLine('Ideas for stretching every morning', { type: 'note' }).dueAt).toBeNull();
+  });
+
+  test.each([
+    ['Gym every monday starting next week', '2027-03-15T00:00:00.000Z'],
+    ['Gym every tue and fri from next week', '2027-03-16T00:00:00.000Z'],
+    ['Gym every weekend starting next week', '2027-03-20T00:00:00.000Z'],
+  ])('"%s" is first due on its earliest weekday of next week', (text, dueAt) => {
+    expect(parseLine(text)).toMatchObject({ title: 'Gym', dueAt });
   });
 
   test('an event keeps the phrase as words, since only tasks repeat', () => {

@@ -6,7 +6,12 @@ import { findTitleDayPart } from './dayParts';
 import { MASK, maskRanges } from './maskRanges';
 import { parseDate, type ParsedDate } from './parseDate';
 import { findReferences, type ReferenceTarget } from './references';
-import { findRepeatPhrases, shiftWeekdays } from './repeatPhrase';
+import {
+  findRepeatPhrases,
+  qualifyStartDay,
+  shiftWeekdays,
+  type RepeatPhrase,
+} from './repeatPhrase';
 
 /** A `day` and a `time` are the two halves of a date that other words separate. */
 export type PhraseKind = 'date' | 'day' | 'time' | 'repeat' | 'assignee' | 'tag';
@@ -45,17 +50,17 @@ function extractTitle(text: string, phrases: TextRange[]): string {
     .replace(/^(?:[\s,;]|[:–-]\s)+|(?:[\s,;:]|\s[–-])+$/g, '');
 }
 
-/** `repeatDayPart` is the "morning" of "every monday morning". */
 function readDate(
   phrases: DatePhrase[],
-  repeatDayPart: string | undefined,
+  repeat: RepeatPhrase | undefined,
   title: string,
   options: DateOptions,
 ): ParsedDate | null {
   // Only a task's repeat has a chip, with which the user can dismiss the implied time.
-  if (phrases.length === 0 && !(repeatDayPart && options.type === 'task')) return null;
+  if (phrases.length === 0 && !(repeat?.dayPart && options.type === 'task')) return null;
   const [first, second] = phrases;
-  const from = { dayPart: repeatDayPart, ...first?.from, ...second?.from };
+  const from = { dayPart: repeat?.dayPart, ...first?.from, ...second?.from };
+  if (repeat && from.day) from.day = qualifyStartDay(from.day, repeat.recurrence);
   return parseDate(from, first?.to ?? second?.to ?? {}, findTitleDayPart(title), options);
 }
 
@@ -84,7 +89,7 @@ export function parseQuickAdd(text: string, options: ParseOptions): ParsedQuickA
   const repeat = repeatPhrases.filter(isActive).at(-1);
   const dateText = maskRanges(plainText, repeatPhrases);
   const dates = selectDatePhrases(findDatePhrases(dateText, options).filter(isActive));
-  const date = readDate(dates, repeat?.dayPart, maskRanges(dateText, dates), options);
+  const date = readDate(dates, repeat, maskRanges(dateText, dates), options);
   const getDateKind = ({ from }: DatePhrase) => {
     if (dates.length === 1) return 'date';
     return from.day ? 'day' : 'time';

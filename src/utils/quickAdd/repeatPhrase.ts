@@ -81,6 +81,16 @@ export function shiftWeekdays(recurrence: Recurrence): Recurrence {
   return weekdays ? { ...recurrence, weekdays } : recurrence;
 }
 
+/**
+ * Returns `dayText` as the start of `recurrence`. "Next week" alone is seven days from today, which
+ * would skip the rule's earlier weekdays, so it gets the first of them: "mon next week".
+ */
+export function qualifyStartDay(dayText: string, { weekdays = [] }: Recurrence): string {
+  const [firstWeekday] = weekdays;
+  if (!firstWeekday || dayText.toLowerCase() !== 'next week') return dayText;
+  return `${ISO_WEEKDAY_PREFIXES[firstWeekday - 1]} ${dayText}`;
+}
+
 /** Returns the first day on or after `earliestDay` that `recurrence` selects. */
 export function getFirstOccurrenceDay(recurrence: Recurrence, earliestDay: DayKey): DayKey {
   if (recurrence.lastDayOfMonth) {
