@@ -82,8 +82,8 @@ func (m Member) RequireIntegrationInstall(provider api.IntegrationProvider) erro
 		"canInstallIntegrations is required for provider "+string(provider))
 }
 
-// SeesIntegration reports whether the member may see, sync and disconnect an integration.
-func (m Member) SeesIntegration(installerID uuid.UUID) bool {
+// CanSeeIntegration reports whether the member may see, sync and disconnect an integration.
+func (m Member) CanSeeIntegration(installerID uuid.UUID) bool {
 	return m.IsOwner() || m.UserID == installerID
 }
 

@@ -39,7 +39,7 @@ func NewScope(userID uuid.UUID, members ...Member) Scope {
 	scope := Scope{UserID: userID}
 	for _, member := range members {
 		scope.ProjectIDs = append(scope.ProjectIDs, member.ProjectID)
-		if member.SeesAllItems() {
+		if member.CanSeeAllItems() {
 			scope.UnrestrictedIDs = append(scope.UnrestrictedIDs, member.ProjectID)
 		} else {
 			scope.RestrictedIDs = append(scope.RestrictedIDs, member.ProjectID)

@@ -14,15 +14,15 @@ import (
 // in the form that each kind of query needs. Every form refers to the table name "items", and none
 // tests items.deleted_at.
 
-// SeesAllItems reports whether no item of the project is hidden from the member.
-func (m Member) SeesAllItems() bool {
+// CanSeeAllItems reports whether no item of the project is hidden from the member.
+func (m Member) CanSeeAllItems() bool {
 	return m.IsOwner() || m.Visibility == api.ProjectVisibilityTransparent
 }
 
 // VisibleItems is the condition for lists and counts. It starts from the member's own items, so its
 // cost does not depend on the size of a private project.
 func (m Member) VisibleItems() clause.Expr {
-	if m.SeesAllItems() {
+	if m.CanSeeAllItems() {
 		return gorm.Expr("items.project_id = ?", m.ProjectID)
 	}
 	return gorm.Expr("(items.project_id = ? AND ?)", m.ProjectID, buildCreatedOrAssignedCondition(m.UserID, database.UUIDArray{m.ProjectID}))
@@ -30,7 +30,7 @@ func (m Member) VisibleItems() clause.Expr {
 
 // VisibleItem is the condition for rows that another condition has already selected, such as by ID.
 func (m Member) VisibleItem() clause.Expr {
-	if m.SeesAllItems() {
+	if m.CanSeeAllItems() {
 		return m.VisibleItems()
 	}
 	return gorm.Expr("(items.project_id = ? AND ?)", m.ProjectID, buildParticipantCondition(m.UserID))

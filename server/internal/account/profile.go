@@ -36,7 +36,7 @@ func (s *Service) UpdateUser(ctx context.Context, actor access.Actor, request ap
 		if len(columns) == 0 {
 			return nil
 		}
-		if name, isGiven := columns["display_name"]; isGiven && name != actor.DisplayName {
+		if name, isPresent := columns["display_name"]; isPresent && name != actor.DisplayName {
 			if err := s.members.AnnounceNameChange(tx, actor.ID); err != nil {
 				return err
 			}

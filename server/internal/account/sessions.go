@@ -81,8 +81,8 @@ func (s *Service) startSession(tx *database.Tx, owner user) (api.Session, error)
 	return api.Session{Token: token, User: owner.toAPI()}, nil
 }
 
-// revokeSessions revokes the user's sessions except keptSessionID, which may be uuid.Nil.
-func (s *Service) revokeSessions(tx *database.Tx, userID, keptSessionID uuid.UUID) error {
+// revokeSessions revokes the user's sessions except exemptSessionID, which may be uuid.Nil.
+func (s *Service) revokeSessions(tx *database.Tx, userID, exemptSessionID uuid.UUID) error {
 	tx.AfterCommit(func() { s.platform.Live.PublishSessionRevocation(userID) })
-	return tx.Exec("DELETE FROM sessions WHERE user_id = ? AND id <> ?", userID, keptSessionID).Error
+	return tx.Exec("DELETE FROM sessions WHERE user_id = ? AND id <> ?", userID, exemptSessionID).Error
 }

@@ -88,7 +88,7 @@ func New(configuration config.Config, dependencies Dependencies) (*Application, 
 			Hooks:   &lifecycle.Hooks{},
 		},
 	}
-	if err := app.wire(dependencies); err != nil {
+	if err := app.wireServices(dependencies); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
 	return app, nil
@@ -99,7 +99,7 @@ func (a *Application) Close() error {
 	return errors.Join(database.Close(a.DB), a.Redis.Close())
 }
 
-func (a *Application) wire(dependencies Dependencies) (err error) {
+func (a *Application) wireServices(dependencies Dependencies) (err error) {
 	if err := a.DB.Raw("SELECT 'tercet:' || current_database()").Scan(&a.Namespace).Error; err != nil {
 		return fmt.Errorf("read the database name: %w", err)
 	}

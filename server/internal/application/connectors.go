@@ -28,7 +28,7 @@ func (a *Application) wireConnectors(dependencies ConnectorDependencies) error {
 	if settings.Dropbox.IsConfigured() {
 		remote := dropboxsync.NewProvider(settings.Dropbox, cmp.Or(dependencies.DropboxEndpoints, dropboxsync.ProductionEndpoints))
 		a.API.Dropbox = dropboxsync.Register(a.Platform, a.API.Integrations, remote, a.API.Items.Writer, a.API.Attachments)
-		a.Router.GET(dropboxsync.WebhookPath, a.API.AnswerDropboxChallenge)
+		a.Router.GET(dropboxsync.WebhookPath, a.API.ServeDropboxChallenge)
 		a.Router.POST(dropboxsync.WebhookPath, a.API.ReceiveDropboxWebhook)
 	}
 	return nil

@@ -77,22 +77,22 @@ func (c Config) DeriveKey(purpose string) []byte {
 
 func (c Config) validate() error {
 	var problems []error
-	require := func(isValid bool, format string, arguments ...any) {
+	checkSetting := func(isValid bool, format string, arguments ...any) {
 		if !isValid {
 			problems = append(problems, fmt.Errorf(format, arguments...))
 		}
 	}
 	_, mailFromErr := mail.ParseAddress(c.MailFrom)
 
-	require(len(c.SecretKey) >= minSecretKeyLength, "SECRET_KEY must have at least %d characters", minSecretKeyLength)
-	require(isURL(c.PublicURL, "http", "https"), "PUBLIC_URL must be an http:// or https:// URL")
-	require(isURL(c.SMTPURL, "smtp", "smtps"), "SMTP_URL must be an smtp:// or smtps:// URL")
-	require(c.Push.GatewayURL == "" || isURL(c.Push.GatewayURL, "http", "https"), "PUSH_GATEWAY_URL must be an http:// or https:// URL")
-	require(mailFromErr == nil, "MAIL_FROM must be an email address")
-	require(c.DatabaseMaxConnections >= 2, "DATABASE_MAX_CONNECTIONS must be at least 2")
-	require(c.WorkerConcurrency >= 1, "WORKER_CONCURRENCY must be at least 1")
-	require(c.AuthRequestsPerIP >= 1, "AUTH_REQUESTS_PER_IP must be at least 1")
-	require(c.BcryptCost >= bcrypt.DefaultCost && c.BcryptCost <= bcrypt.MaxCost,
+	checkSetting(len(c.SecretKey) >= minSecretKeyLength, "SECRET_KEY must have at least %d characters", minSecretKeyLength)
+	checkSetting(isURL(c.PublicURL, "http", "https"), "PUBLIC_URL must be an http:// or https:// URL")
+	checkSetting(isURL(c.SMTPURL, "smtp", "smtps"), "SMTP_URL must be an smtp:// or smtps:// URL")
+	checkSetting(c.Push.GatewayURL == "" || isURL(c.Push.GatewayURL, "http", "https"), "PUSH_GATEWAY_URL must be an http:// or https:// URL")
+	checkSetting(mailFromErr == nil, "MAIL_FROM must be an email address")
+	checkSetting(c.DatabaseMaxConnections >= 2, "DATABASE_MAX_CONNECTIONS must be at least 2")
+	checkSetting(c.WorkerConcurrency >= 1, "WORKER_CONCURRENCY must be at least 1")
+	checkSetting(c.AuthRequestsPerIP >= 1, "AUTH_REQUESTS_PER_IP must be at least 1")
+	checkSetting(c.BcryptCost >= bcrypt.DefaultCost && c.BcryptCost <= bcrypt.MaxCost,
 		"BCRYPT_COST must be between %d and %d", bcrypt.DefaultCost, bcrypt.MaxCost)
 	return errors.Join(problems...)
 }

@@ -78,11 +78,11 @@ func (s *Service) moveBatch(
 	if err != nil {
 		return 0, fmt.Errorf("load overdue items: %w", err)
 	}
-	today, _ := localday.Split(write.Now, location)
+	today, _ := localday.SplitInstant(write.Now, location)
 	for _, overdue := range items {
 		dueAt := today
 		if !overdue.AllDay {
-			_, timeOfDay := localday.Split(*overdue.DueAt, location)
+			_, timeOfDay := localday.SplitInstant(*overdue.DueAt, location)
 			dueAt = localday.ToInstant(today, timeOfDay, location)
 		}
 		request := api.UpdateItemRequest{DueAt: nullable.NewNullableWithValue(dueAt)}

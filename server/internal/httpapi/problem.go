@@ -53,8 +53,8 @@ func classifyError(err error) *apperror.Error {
 	if isCoded {
 		return coded
 	}
-	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return apperror.New(http.StatusRequestEntityTooLarge, "body_too_large", fmt.Sprintf("the request body exceeds %d bytes", tooLarge.Limit))
+	if maxBytesError, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return apperror.New(http.StatusRequestEntityTooLarge, "body_too_large", fmt.Sprintf("the request body exceeds %d bytes", maxBytesError.Limit))
 	}
 	switch {
 	case errors.Is(err, gorm.ErrDuplicatedKey):

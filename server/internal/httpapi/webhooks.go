@@ -66,8 +66,8 @@ func (s *Server) ReceiveSlackWebhook(c *gin.Context) {
 	writeChallenge(c, challenge)
 }
 
-// AnswerDropboxChallenge serves the request by which Dropbox verifies a webhook URL.
-func (s *Server) AnswerDropboxChallenge(c *gin.Context) {
+// ServeDropboxChallenge serves the request by which Dropbox verifies a webhook URL.
+func (s *Server) ServeDropboxChallenge(c *gin.Context) {
 	writeChallenge(c, c.Query("challenge"))
 }
 

@@ -55,7 +55,7 @@ func (p *plan) addItem(source *importfile.Draft) {
 		Type:          source.Type,
 		Title:         source.Title,
 		IsDone:        source.IsDone,
-		ActionedAt:    keepValidTime(source.DoneAt),
+		ActionedAt:    filterValidTime(source.DoneAt),
 		Schedule:      item.Schedule{DueAt: source.DueAt, StartAt: source.StartAt, EndAt: source.EndAt, AllDay: source.AllDay},
 		Recurrence:    source.Recurrence,
 		SeriesAnchor:  source.SeriesAnchor,
@@ -73,14 +73,14 @@ func (p *plan) addItem(source *importfile.Draft) {
 		if userID, isMember := p.people.findUserID(person); isMember {
 			draft.AssigneeIDs = append(draft.AssigneeIDs, userID)
 		} else {
-			source.KeepInBody(api.ImportProblemCodeUnknownPerson, "Assignee", person.Name)
+			source.AppendToBody(api.ImportProblemCodeUnknownPerson, "Assignee", person.Name)
 		}
 	}
 	for _, name := range source.Tags {
-		if tagID, isKept := p.tags.resolveID(name); isKept {
+		if tagID, isRetained := p.tags.resolveID(name); isRetained {
 			draft.TagIDs = append(draft.TagIDs, tagID)
 		} else {
-			source.KeepInBody(api.ImportProblemCodeTagNotKept, "Tag", name)
+			source.AppendToBody(api.ImportProblemCodeTagNotKept, "Tag", name)
 		}
 	}
 	if !source.HasValidBodyLength() {
@@ -97,13 +97,13 @@ func (p *plan) addItem(source *importfile.Draft) {
 			ItemID:    draft.ID,
 			Kind:      api.CommentKindComment,
 			Text:      imported.Text,
-			CreatedAt: optional.Get(keepValidTime(imported.CreatedAt)),
+			CreatedAt: optional.Get(filterValidTime(imported.CreatedAt)),
 		})
 	}
 }
 
-// keepValidTime returns nil for a timestamp outside the years that the API can represent.
-func keepValidTime(timestamp *time.Time) *time.Time {
+// filterValidTime returns nil for a timestamp outside the years that the API can represent.
+func filterValidTime(timestamp *time.Time) *time.Time {
 	if timestamp == nil || item.ValidateYear("timestamp", *timestamp) != nil {
 		return nil
 	}
@@ -117,7 +117,7 @@ func (p *plan) addQuickNote(position int, source api.ExportedQuickNote) {
 		return
 	}
 	for _, name := range source.Tags {
-		if tagID, isKept := p.tags.resolveID(name); isKept {
+		if tagID, isRetained := p.tags.resolveID(name); isRetained {
 			draft.TagIDs = append(draft.TagIDs, tagID)
 		}
 	}

@@ -47,7 +47,7 @@ func loadTagIndex(db *gorm.DB, projectID uuid.UUID, declaredTags []api.ExportedT
 }
 
 // resolveID returns the ID of the tag with name, and plans that tag if the project lacks it.
-func (i *tagIndex) resolveID(name string) (tagID uuid.UUID, isKept bool) {
+func (i *tagIndex) resolveID(name string) (tagID uuid.UUID, isRetained bool) {
 	normalizedName := tag.NormalizeName(name)
 	if tagID, exists := i.idsByNormalizedName[normalizedName]; exists {
 		return tagID, true

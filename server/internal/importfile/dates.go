@@ -184,7 +184,7 @@ func (p *dateParser) readDate(draft *Draft, label, text string, location *time.L
 	}
 	date, isValid := p.parseDate(text, location)
 	if !isValid {
-		draft.KeepInBody(api.ImportProblemCodeUnreadableDate, label, text)
+		draft.AppendToBody(api.ImportProblemCodeUnreadableDate, label, text)
 		return nil
 	}
 	return &date

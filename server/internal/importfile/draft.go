@@ -47,8 +47,8 @@ func newProblem(row int, title string, code api.ImportProblemCode, value string)
 	}
 }
 
-// KeepInBody appends a value that fits no field to the body, and records the adjustment.
-func (d *Draft) KeepInBody(code api.ImportProblemCode, label, value string) {
+// AppendToBody appends a value that fits no field to the body, and records the adjustment.
+func (d *Draft) AppendToBody(code api.ImportProblemCode, label, value string) {
 	d.appendToBody(label, value)
 	d.Adjustments = append(d.Adjustments, newProblem(d.Row, d.Title, code, value))
 }

@@ -76,7 +76,7 @@ func parseTercetExport(text []byte) (*Result, error) {
 	for index, item := range export.Items {
 		draft := &Draft{Row: index + 1, ExportedItem: item}
 		if !draft.Type.Valid() {
-			draft.KeepInBody(api.ImportProblemCodeUnreadableValue, "Type", string(draft.Type))
+			draft.AppendToBody(api.ImportProblemCodeUnreadableValue, "Type", string(draft.Type))
 			draft.Type = api.ItemTypeTask
 		}
 		for _, date := range []*time.Time{draft.DueAt, draft.StartAt, draft.EndAt, draft.SeriesAnchor, draft.PostponedFrom} {

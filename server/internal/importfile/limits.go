@@ -14,12 +14,12 @@ import (
 // applyLimits fits every draft to the rules of an item, and skips those that cannot fit.
 func (r *Result) applyLimits() {
 	r.Drafts = slices.DeleteFunc(r.Drafts, func(draft *Draft) bool {
-		draft.fitTitle()
-		draft.fitSchedule()
-		draft.fitTags()
-		draft.fitChecklist()
-		draft.fitComments()
-		draft.fitReminders()
+		draft.enforceTitleLimit()
+		draft.enforceScheduleLimits()
+		draft.enforceTagLimits()
+		draft.enforceChecklistLimits()
+		draft.enforceCommentLimits()
+		draft.enforceReminderLimits()
 		switch {
 		case draft.Title == "":
 			r.SkipRow(draft.Row, draft.Body, api.ImportProblemCodeMissingTitle)
@@ -33,27 +33,27 @@ func (r *Result) applyLimits() {
 	slices.SortStableFunc(r.SkippedRows, func(a, b api.ImportProblem) int { return a.Row - b.Row })
 }
 
-func (d *Draft) fitTitle() {
+func (d *Draft) enforceTitleLimit() {
 	d.Title = collapseSpaces(d.Title)
 	if utf8.RuneCountInString(d.Title) > maxTitleLength {
-		d.KeepInBody(api.ImportProblemCodeTitleShortened, "Full title", d.Title)
+		d.AppendToBody(api.ImportProblemCodeTitleShortened, "Full title", d.Title)
 		d.Title = validation.TruncateText(d.Title, maxTitleLength)
 	}
 }
 
-// fitSchedule leaves an event with a start and an end, and any other item with a due date at most.
-func (d *Draft) fitSchedule() {
+// enforceScheduleLimits leaves an event with a start and an end, and any other item with a due date at most.
+func (d *Draft) enforceScheduleLimits() {
 	if d.Type == api.ItemTypeEvent && d.StartAt == nil {
 		d.StartAt, d.DueAt = d.DueAt, nil
 	}
 	if d.Type == api.ItemTypeEvent && d.StartAt == nil {
 		d.Type = api.ItemTypeTask
-		d.KeepInBody(api.ImportProblemCodeInvalidSchedule, "Type", "event")
+		d.AppendToBody(api.ImportProblemCodeInvalidSchedule, "Type", "event")
 	}
 
 	if d.Type == api.ItemTypeEvent {
 		if d.EndAt != nil && d.EndAt.Before(*d.StartAt) {
-			d.KeepInBody(api.ImportProblemCodeInvalidSchedule, "End", formatDate(*d.EndAt, d.AllDay))
+			d.AppendToBody(api.ImportProblemCodeInvalidSchedule, "End", formatDate(*d.EndAt, d.AllDay))
 			d.EndAt = nil
 		}
 		if d.EndAt == nil {
@@ -79,14 +79,14 @@ func (d *Draft) moveDateToBody(label string, date **time.Time) {
 	}
 }
 
-func (d *Draft) fitTags() {
+func (d *Draft) enforceTagLimits() {
 	var tags []string
 	for _, tag := range d.Tags {
 		tag = collapseSpaces(tag)
 		switch {
 		case tag == "" || slices.ContainsFunc(tags, func(other string) bool { return strings.EqualFold(tag, other) }):
 		case utf8.RuneCountInString(tag) > MaxTagLength || len(tags) == maxTagCount:
-			d.KeepInBody(api.ImportProblemCodeTagNotKept, "Tag", tag)
+			d.AppendToBody(api.ImportProblemCodeTagNotKept, "Tag", tag)
 		default:
 			tags = append(tags, tag)
 		}
@@ -94,14 +94,14 @@ func (d *Draft) fitTags() {
 	d.Tags = tags
 }
 
-func (d *Draft) fitChecklist() {
+func (d *Draft) enforceChecklistLimits() {
 	var checklist []api.ExportedChecklistEntry
 	for _, entry := range d.Checklist {
 		entry.Text = collapseSpaces(entry.Text)
 		switch {
 		case entry.Text == "":
 		case utf8.RuneCountInString(entry.Text) > maxChecklistTextLength || len(checklist) == maxChecklistLength:
-			d.KeepInBody(api.ImportProblemCodeChecklistNotKept, "Checklist", entry.Text)
+			d.AppendToBody(api.ImportProblemCodeChecklistNotKept, "Checklist", entry.Text)
 		default:
 			checklist = append(checklist, entry)
 		}
@@ -109,9 +109,9 @@ func (d *Draft) fitChecklist() {
 	d.Checklist = checklist
 }
 
-// fitComments splits long comments. The importing user becomes each comment's author, so the
+// enforceCommentLimits splits long comments. The importing user becomes each comment's author, so the
 // original author is named in the text.
-func (d *Draft) fitComments() {
+func (d *Draft) enforceCommentLimits() {
 	var comments []api.ExportedComment
 	for _, comment := range d.Comments {
 		text := strings.TrimSpace(comment.Text)
@@ -125,13 +125,13 @@ func (d *Draft) fitComments() {
 	d.Comments = comments
 }
 
-func (d *Draft) fitReminders() {
+func (d *Draft) enforceReminderLimits() {
 	var reminders []api.ExportedReminder
 	for _, exported := range d.Reminders {
 		if reminder.CanImport(exported) && len(reminders) < reminder.MaxImportedCount {
 			reminders = append(reminders, exported)
 		} else {
-			d.KeepInBody(api.ImportProblemCodeUnreadableValue, "Reminder", formatDate(exported.FireAt, false))
+			d.AppendToBody(api.ImportProblemCodeUnreadableValue, "Reminder", formatDate(exported.FireAt, false))
 		}
 	}
 	d.Reminders = reminders

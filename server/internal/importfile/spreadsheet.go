@@ -99,7 +99,7 @@ func (d *Draft) setSpreadsheetStatus(text string) {
 	status := collapseSpaces(strings.ToLower(text))
 	d.IsDone = slices.Contains(doneStatuses, status)
 	if !d.IsDone && !slices.Contains(openStatuses, status) {
-		d.KeepInBody(api.ImportProblemCodeUnreadableValue, "Status", text)
+		d.AppendToBody(api.ImportProblemCodeUnreadableValue, "Status", text)
 	}
 }
 

@@ -83,7 +83,7 @@ func (d *Draft) normalizeDateCells(dayCell, clockCell, clockLabel string, dates 
 	if _, isDate := dates.parseDate(clockCell, dates.now.Location()); isDate && dayCell == "" {
 		return clockCell, ""
 	}
-	d.KeepInBody(api.ImportProblemCodeUnreadableDate, clockLabel, clockCell)
+	d.AppendToBody(api.ImportProblemCodeUnreadableDate, clockLabel, clockCell)
 	return dayCell, ""
 }
 

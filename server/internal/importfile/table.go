@@ -69,18 +69,18 @@ func readTable(text string) (*table, error) {
 	text = newlineReplacer.Replace(text)
 	var delimiter rune
 	var header record
-	var headerIndex, bestColumnCount int
+	var headerIndex, headerColumnCount int
 	for _, candidate := range delimiters {
 		if strings.Count(text, string(candidate)) > maxCellCount {
 			return nil, newFileError("import_too_many_rows", "file has more than %d cells", maxCellCount)
 		}
 		records, _ := readRecords(text, candidate, true, maxHeaderIndex)
 		index, columnCount := findHeader(records)
-		if columnCount > 0 && cmp.Or(columnCount-bestColumnCount, records[index].width-header.width) > 0 {
-			delimiter, header, headerIndex, bestColumnCount = candidate, records[index], index, columnCount
+		if columnCount > 0 && cmp.Or(columnCount-headerColumnCount, records[index].width-header.width) > 0 {
+			delimiter, header, headerIndex, headerColumnCount = candidate, records[index], index, columnCount
 		}
 	}
-	if bestColumnCount == 0 {
+	if headerColumnCount == 0 {
 		return nil, newFileError("import_no_title_column", "no header row has a title column (%s)", strings.Join(fieldColumns[fieldTitle], ", "))
 	}
 

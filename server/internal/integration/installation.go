@@ -23,7 +23,7 @@ func (s *Service) Disconnect(ctx context.Context, actor access.Actor, integratio
 		return err
 	}
 	return s.platform.Locker.Write(ctx, integration.ProjectID, actor.ID, func(write *access.Write) error {
-		if !write.Member.SeesIntegration(integration.InstalledBy) {
+		if !write.Member.CanSeeIntegration(integration.InstalledBy) {
 			return apperror.NotFound("integration")
 		}
 		return deleteIntegration(write, integration.ID)

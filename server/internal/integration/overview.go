@@ -33,7 +33,7 @@ func (s *Service) GetOverview(ctx context.Context, actor access.Actor, projectID
 
 	overview := api.IntegrationOverview{Integrations: []api.Integration{}}
 	for _, row := range rows {
-		if member.SeesIntegration(row.InstalledBy) {
+		if member.CanSeeIntegration(row.InstalledBy) {
 			overview.Integrations = append(overview.Integrations, row.toResponse(s.platform.Clock.Now()))
 		}
 	}
@@ -58,7 +58,7 @@ func (s *Service) loadVisible(ctx context.Context, actor access.Actor, integrati
 	if err != nil {
 		return Integration{}, err
 	}
-	if !member.SeesIntegration(integration.InstalledBy) {
+	if !member.CanSeeIntegration(integration.InstalledBy) {
 		return Integration{}, apperror.NotFound("integration")
 	}
 	return integration, nil

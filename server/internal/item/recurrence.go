@@ -99,7 +99,7 @@ func (i *Item) rescheduleSeries(write *access.Write, previous Schedule) error {
 		return err
 	}
 	location := access.GetLocation(timeZone)
-	today, _ := localday.Split(write.Now, location)
+	today, _ := localday.SplitInstant(write.Now, location)
 	rule := *i.Recurrence
 	seriesDueAt := rule.GetSeriesDueAt(*previous.DueAt)
 	seriesDate, dueDate := getDate(seriesDueAt, previous.AllDay, location), getDate(*i.DueAt, i.AllDay, location)

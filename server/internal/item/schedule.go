@@ -49,7 +49,7 @@ func getDate(value time.Time, allDay bool, location *time.Location) time.Time {
 	if allDay {
 		return value
 	}
-	date, _ := localday.Split(value, location)
+	date, _ := localday.SplitInstant(value, location)
 	return date
 }
 

@@ -99,7 +99,7 @@ func (s *Service) List(
 		days := localday.NewRange(params.From.Time, params.To.Time, actor.Location())
 		query.Scope = sqlexpr.And(query.Scope, BuildIndexedDaysCondition(gorm.Expr("items.project_id = ?", projectID), days))
 	}
-	if member.SeesAllItems() && params.TagID == nil && params.AssigneeID == nil && params.From == nil {
+	if member.CanSeeAllItems() && params.TagID == nil && params.AssigneeID == nil && params.From == nil {
 		// Such a page is one index range, whatever the size of the project.
 		db = database.CachePlans(db)
 	}
@@ -168,7 +168,7 @@ func buildWriteResponse(member access.Member, written *Item, skipped Skipped) *a
 	response := written.ToAPI(member.UserID)
 	response.SkippedAssigneeIds = optional.OmitEmpty(skipped.AssigneeIDs)
 	response.SkippedTagIds = optional.OmitEmpty(skipped.TagIDs)
-	if !member.SeesAllItems() && !slices.Contains(written.ListParticipantIDs(), member.UserID) {
+	if !member.CanSeeAllItems() && !slices.Contains(written.ListParticipantIDs(), member.UserID) {
 		response.AccessLost = new(true)
 	}
 	return &response

@@ -66,7 +66,7 @@ func newHandler[Payload any](isBulk bool, handle func(ctx context.Context, paylo
 		payloads := make([]Payload, len(jobs))
 		for index, job := range jobs {
 			if err := json.Unmarshal([]byte(job.Payload), &payloads[index]); err != nil {
-				return Permanent(fmt.Errorf("decode payload of job %s: %w", job.ID, err))
+				return MarkPermanent(fmt.Errorf("decode payload of job %s: %w", job.ID, err))
 			}
 		}
 		return handle(ctx, payloads)

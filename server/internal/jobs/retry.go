@@ -17,8 +17,8 @@ type permanentError struct{ error }
 
 func (e permanentError) Unwrap() error { return e.error }
 
-// Permanent wraps a handler's error to mark the job as failed without a retry.
-func Permanent(err error) error {
+// MarkPermanent wraps a handler's error to mark the job as failed without a retry.
+func MarkPermanent(err error) error {
 	return permanentError{err}
 }
 

@@ -25,12 +25,12 @@ func NewRange(firstDate, lastDate time.Time, location *time.Location) Range {
 
 // NewDay returns the day that contains instant in location.
 func NewDay(instant time.Time, location *time.Location) Range {
-	date, _ := Split(instant, location)
+	date, _ := SplitInstant(instant, location)
 	return NewRange(date, date, location)
 }
 
-// Split returns the date and the wall-clock time of instant in location.
-func Split(instant time.Time, location *time.Location) (date time.Time, timeOfDay time.Duration) {
+// SplitInstant returns the date and the wall-clock time of instant in location.
+func SplitInstant(instant time.Time, location *time.Location) (date time.Time, timeOfDay time.Duration) {
 	wallClock := ToWallClock(instant, location)
 	date = wallClock.Truncate(24 * time.Hour)
 	return date, wallClock.Sub(date)

@@ -16,9 +16,9 @@ const cleanupBatchSize = 200
 
 // DeleteOrphans deletes the files whose attachment is gone, and those of abandoned uploads.
 func (s *Store) DeleteOrphans(ctx context.Context) error {
-	isUploadOver := gorm.Expr("upload_expires_at IS NULL OR upload_expires_at <= ?", s.platform.Clock.Now())
+	isUploadFinished := gorm.Expr("upload_expires_at IS NULL OR upload_expires_at <= ?", s.platform.Clock.Now())
 	for {
-		deletedCount, err := s.deleteUnattached(ctx, isUploadOver)
+		deletedCount, err := s.deleteUnattached(ctx, isUploadFinished)
 		if err != nil || deletedCount < cleanupBatchSize {
 			return err
 		}

@@ -63,13 +63,13 @@ func (r Rule) FindNext(dueAt time.Time, allDay bool, now time.Time) (time.Time, 
 	if err != nil {
 		return time.Time{}, false, fmt.Errorf("load time zone %q: %w", r.TimeZone, err)
 	}
-	today, _ := localday.Split(now, location)
+	today, _ := localday.SplitInstant(now, location)
 	if allDay {
 		location = time.UTC
 	}
-	anchorDate, timeOfDay := localday.Split(r.Anchor, location)
-	dueDate, _ := localday.Split(dueAt, location)
-	seriesDate, _ := localday.Split(r.GetSeriesDueAt(dueAt), location)
+	anchorDate, timeOfDay := localday.SplitInstant(r.Anchor, location)
+	dueDate, _ := localday.SplitInstant(dueAt, location)
+	seriesDate, _ := localday.SplitInstant(r.GetSeriesDueAt(dueAt), location)
 
 	dates, err := rrule.NewRRule(r.buildOption(anchorDate, seriesDate))
 	if err != nil {

@@ -97,7 +97,7 @@ func copyToOccurrence(write *access.Write, previous, next *item.Item) error {
 
 // shiftByDays moves instant by the whole days nearest to distance, and keeps its local time.
 func shiftByDays(instant time.Time, distance time.Duration, location *time.Location) time.Time {
-	date, timeOfDay := localday.Split(instant, location)
+	date, timeOfDay := localday.SplitInstant(instant, location)
 	return localday.ToInstant(date.Add(distance.Round(24*time.Hour)), timeOfDay, location)
 }
 

@@ -87,7 +87,7 @@ func computeFireAt(schedule item.Schedule, offsetMinutes int, location *time.Loc
 		if wholeDays == 0 {
 			return date.Add(-offset)
 		}
-		date, timeOfDay = localday.Split(date, location)
+		date, timeOfDay = localday.SplitInstant(date, location)
 	}
 	return localday.ToInstant(date.Add(-wholeDays), timeOfDay, location).Add(wholeDays - offset)
 }

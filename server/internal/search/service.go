@@ -47,21 +47,21 @@ func (s *Service) Search(ctx context.Context, actor access.Actor, params api.Sea
 		return api.SearchResults{}, err
 	}
 	current := searcher{db: db, scope: scope, query: searchtext.ParseQuery(params.Query), cursor: params.Cursor}
-	includes := func(section api.SearchSection) bool {
+	includesSection := func(section api.SearchSection) bool {
 		return len(current.query) > 0 && (params.Section == nil || *params.Section == section)
 	}
 
 	results := newEmptyResults()
-	if includes(api.SearchSectionProjects) && params.ProjectID == nil {
+	if includesSection(api.SearchSectionProjects) && params.ProjectID == nil {
 		results.Projects, err = current.findProjects()
 	}
-	if err == nil && includes(api.SearchSectionItems) {
+	if err == nil && includesSection(api.SearchSectionItems) {
 		results.Items, err = current.findItems()
 	}
-	if err == nil && includes(api.SearchSectionComments) {
+	if err == nil && includesSection(api.SearchSectionComments) {
 		results.Comments, err = current.findComments()
 	}
-	if err == nil && includes(api.SearchSectionQuickNotes) {
+	if err == nil && includesSection(api.SearchSectionQuickNotes) {
 		results.QuickNotes, err = s.quickNotes.Search(ctx, actor, current.query, params.ProjectID, params.Cursor)
 	}
 	return results, err

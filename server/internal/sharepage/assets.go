@@ -28,23 +28,23 @@ var (
 
 // asset is a static file. Its path contains its hash, so browsers may cache it forever.
 type asset struct {
-	path        string
-	contentType string
-	content     []byte
-	compressed  func() []byte
+	path          string
+	contentType   string
+	content       []byte
+	getCompressed func() []byte
 }
 
 func newAsset(name, contentType string, content []byte) asset {
 	hash := sha256.Sum256(content)
 	return asset{
-		path:        fmt.Sprintf("/assets/%x/%s", hash[:8], name),
-		contentType: contentType,
-		content:     content,
-		compressed:  sync.OnceValue(func() []byte { return compress(content) }),
+		path:          fmt.Sprintf("/assets/%x/%s", hash[:8], name),
+		contentType:   contentType,
+		content:       content,
+		getCompressed: sync.OnceValue(func() []byte { return compressContent(content) }),
 	}
 }
 
-func compress(content []byte) []byte {
+func compressContent(content []byte) []byte {
 	var compressed bytes.Buffer
 	writer := gzip.NewWriter(&compressed)
 	// Writing to a bytes.Buffer cannot fail.
@@ -61,5 +61,5 @@ func (a asset) serve(c *gin.Context) {
 		return
 	}
 	c.Header("Content-Encoding", "gzip")
-	c.Data(http.StatusOK, a.contentType, a.compressed())
+	c.Data(http.StatusOK, a.contentType, a.getCompressed())
 }

@@ -75,7 +75,7 @@ func (s *Service) List(
 }
 
 func findMonday(now time.Time, location *time.Location) time.Time {
-	today, _ := localday.Split(now, location)
+	today, _ := localday.SplitInstant(now, location)
 	return today.AddDate(0, 0, -int(today.Weekday()-time.Monday+daysPerWeek)%daysPerWeek)
 }
 

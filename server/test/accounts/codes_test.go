@@ -42,7 +42,7 @@ func TestCodeSurvivesFourWrongAttempts(t *testing.T) {
 	code := server.RequestCode(t, user.Email)
 
 	for range 4 {
-		verifyCode(t, server, user.Email, getWrongCode(code))
+		verifyCode(t, server, user.Email, getIncorrectCode(code))
 	}
 
 	verifyCode(t, server, user.Email, code).RequireSuccess(t)
@@ -56,7 +56,7 @@ func TestCodeIsVoidAfterFiveConcurrentWrongAttempts(t *testing.T) {
 
 	var attempts sync.WaitGroup
 	for range 5 {
-		attempts.Go(func() { verifyCode(t, server, user.Email, getWrongCode(code)) })
+		attempts.Go(func() { verifyCode(t, server, user.Email, getIncorrectCode(code)) })
 	}
 	attempts.Wait()
 

@@ -19,7 +19,7 @@ func TestAccountDeletionIsBlockedWhileUserOwnsProject(t *testing.T) {
 
 	contributor.Send(t, "DELETE", "/me", nil).RequireProblem(t, 409, "owns_projects")
 
-	assert.Equal(t, contributor.Email, testserver.Request[api.User](t, contributor, "GET", "/me", nil).Email)
+	assert.Equal(t, contributor.Email, testserver.SendRequest[api.User](t, contributor, "GET", "/me", nil).Email)
 	assert.Equal(t, 2, owner.GetProject(t, project).MemberCount)
 }
 
@@ -83,7 +83,7 @@ func TestDeletedAccountDoesNotReturnWithRestoredProject(t *testing.T) {
 	owner.DeleteProject(t, project)
 	contributor.Send(t, "DELETE", "/me", nil).RequireSuccess(t)
 
-	restored := testserver.Request[api.Project](t, owner, "POST", testserver.GetProjectPath(project)+"/restore", nil)
+	restored := testserver.SendRequest[api.Project](t, owner, "POST", testserver.GetProjectPath(project)+"/restore", nil)
 
 	assert.Equal(t, 1, restored.MemberCount)
 }

@@ -17,25 +17,25 @@ func signUp(t *testing.T, server *testserver.Server, email, code string, overrid
 	t.Helper()
 	body := testserver.JSON{"email": email, "code": code, "displayName": "Ana", "timeZone": "Europe/Madrid"}
 	maps.Copy(body, overrides)
-	return server.Anonymous().Send(t, "POST", "/auth/sign-up", body)
+	return server.NewAnonymousClient().Send(t, "POST", "/auth/sign-up", body)
 }
 
 func signIn(t *testing.T, server *testserver.Server, email, password string) testserver.Response {
 	t.Helper()
-	return server.Anonymous().Send(t, "POST", "/auth/sign-in", testserver.JSON{"email": email, "password": password})
+	return server.NewAnonymousClient().Send(t, "POST", "/auth/sign-in", testserver.JSON{"email": email, "password": password})
 }
 
 func verifyCode(t *testing.T, server *testserver.Server, email, code string) testserver.Response {
 	t.Helper()
-	return server.Anonymous().Send(t, "POST", "/auth/verify-code", testserver.JSON{"email": email, "code": code})
+	return server.NewAnonymousClient().Send(t, "POST", "/auth/verify-code", testserver.JSON{"email": email, "code": code})
 }
 
 func requestCode(t *testing.T, server *testserver.Server, email string, options ...testserver.RequestOption) testserver.Response {
 	t.Helper()
-	return server.Anonymous().Send(t, "POST", "/auth/codes", testserver.JSON{"email": email}, options...)
+	return server.NewAnonymousClient().Send(t, "POST", "/auth/codes", testserver.JSON{"email": email}, options...)
 }
 
-func getWrongCode(code string) string {
+func getIncorrectCode(code string) string {
 	if code == "000000" {
 		return "000001"
 	}

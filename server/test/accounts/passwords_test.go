@@ -19,7 +19,7 @@ func TestSignInIgnoresLetterCaseOfEmail(t *testing.T) {
 
 	response := signIn(t, server, strings.ToUpper(user.Email), password)
 
-	assert.Equal(t, user.ID, testserver.Decode[api.Session](t, response.RequireSuccess(t)).User.ID)
+	assert.Equal(t, user.ID, testserver.DecodeBody[api.Session](t, response.RequireSuccess(t)).User.ID)
 }
 
 func TestSignInAnswersAlikeForWrongPasswordAndUnknownEmail(t *testing.T) {
@@ -30,7 +30,7 @@ func TestSignInAnswersAlikeForWrongPasswordAndUnknownEmail(t *testing.T) {
 	expected := signIn(t, server, withPassword.Email, "wrong").RequireProblem(t, 401, "invalid_credentials")
 
 	for _, email := range []string{withoutPassword.Email, testserver.CreateEmail()} {
-		assert.Equal(t, expected, testserver.Decode[api.Problem](t, signIn(t, server, email, "wrong")))
+		assert.Equal(t, expected, testserver.DecodeBody[api.Problem](t, signIn(t, server, email, "wrong")))
 	}
 }
 
@@ -115,7 +115,7 @@ func TestFirstPasswordNeedsNoCurrentPassword(t *testing.T) {
 	user := server.CreateUser(t)
 	server.Clock.Advance(day)
 
-	updated := testserver.Request[api.User](t, user, "PATCH", "/me", testserver.JSON{"password": password})
+	updated := testserver.SendRequest[api.User](t, user, "PATCH", "/me", testserver.JSON{"password": password})
 
 	assert.True(t, updated.HasPassword)
 }

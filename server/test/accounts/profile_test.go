@@ -14,7 +14,7 @@ func TestProfileUpdateChangesOnlyGivenFields(t *testing.T) {
 	server := testserver.New(t)
 	user := server.CreateUser(t, testserver.JSON{"displayName": "Ana"})
 
-	updated := testserver.Request[api.User](t, user, "PATCH", "/me", testserver.JSON{"timeZone": "Asia/Tokyo"})
+	updated := testserver.SendRequest[api.User](t, user, "PATCH", "/me", testserver.JSON{"timeZone": "Asia/Tokyo"})
 
 	assert.Equal(t, "Asia/Tokyo", updated.TimeZone)
 	assert.Equal(t, "Ana", updated.DisplayName)
@@ -27,7 +27,7 @@ func TestNameChangeReachesOtherMembersChangeFeed(t *testing.T) {
 	project := owner.CreateProject(t, api.ProjectVisibilityPrivate, contributor)
 	cursor := owner.ListChanges(t, project, "").Cursor
 
-	testserver.Request[api.User](t, contributor, "PATCH", "/me", testserver.JSON{"displayName": "Luis Ortega"})
+	testserver.SendRequest[api.User](t, contributor, "PATCH", "/me", testserver.JSON{"displayName": "Luis Ortega"})
 
 	assert.Contains(t, owner.ListChanges(t, project, cursor).ChangedResources, api.ProjectResourceMembers)
 }

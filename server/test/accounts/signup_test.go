@@ -17,7 +17,7 @@ func TestSignUpCreatesAccountWithMailedCode(t *testing.T) {
 
 	response := signUp(t, server, " Ana@Example.com ", code, testserver.JSON{"displayName": " Ana Moreno "})
 
-	user := testserver.Decode[api.Session](t, response.RequireSuccess(t)).User
+	user := testserver.DecodeBody[api.Session](t, response.RequireSuccess(t)).User
 	assert.Equal(t, api.User{ID: user.ID, Email: "ana@example.com", DisplayName: "Ana Moreno", TimeZone: "Europe/Madrid", CreatedAt: testserver.StartTime}, user)
 }
 
@@ -26,7 +26,7 @@ func TestSignUpWithPasswordStillNeedsCorrectCode(t *testing.T) {
 	server := testserver.New(t)
 	code := server.RequestCode(t, "ana@example.com")
 
-	response := signUp(t, server, "ana@example.com", getWrongCode(code), testserver.JSON{"password": password})
+	response := signUp(t, server, "ana@example.com", getIncorrectCode(code), testserver.JSON{"password": password})
 
 	response.RequireProblem(t, 401, "invalid_code")
 	assert.Zero(t, server.CountRows(t, "users"))

@@ -24,8 +24,8 @@ var (
 	requestCount = flag.Int("requests", 40, "number of requests per operation")
 )
 
-// ordinaryRequestLimit bounds the ordinary requests that are sent until one succeeds.
-const ordinaryRequestLimit = 100
+// validRequestLimit bounds the valid requests that are sent until one succeeds.
+const validRequestLimit = 100
 
 // alwaysRefusedIDs are the operations that need a secret or a state that the fixture lacks.
 var alwaysRefusedIDs = []string{"signUp", "signIn", "verifyCode", "completeAuthorization", "deleteMe"}
@@ -63,18 +63,18 @@ func TestNoGeneratedRequestCausesServerError(t *testing.T) {
 			t.Parallel()
 			g := newGenerator(t, newFixture(t, server))
 			hasSucceeded := slices.Contains(alwaysRefusedIDs, tested.OperationID)
-			send := func() {
+			sendGeneratedRequest := func() {
 				status := g.sendRequest(t, tested)
 				hasSucceeded = hasSucceeded || status < http.StatusMultipleChoices
 			}
 
 			for range *requestCount {
-				g.extremeRate, g.invalidRate = choose(g, 0.2, 0.5, 0.9), choose(g, 0, 0, 0.1, 0.4)
-				send()
+				g.extremeRate, g.invalidRate = chooseValue(g, 0.2, 0.5, 0.9), chooseValue(g, 0, 0, 0.1, 0.4)
+				sendGeneratedRequest()
 			}
 			g.extremeRate, g.invalidRate = 0, 0
-			for index := 0; index < ordinaryRequestLimit && !hasSucceeded; index++ {
-				send()
+			for index := 0; index < validRequestLimit && !hasSucceeded; index++ {
+				sendGeneratedRequest()
 			}
 
 			assert.True(t, hasSucceeded, "no request reached the end of the handler; the fixture may lack a value")

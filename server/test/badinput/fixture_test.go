@@ -18,14 +18,14 @@ import (
 
 type JSON = testserver.JSON
 
-const ordinaryTime = "2027-03-10T00:00:00Z"
+const validTime = "2027-03-10T00:00:00Z"
 
 // fixture holds one of every entity, so that generated requests pass the lookups of a handler.
 type fixture struct {
 	owner, invitee *testserver.Client
 	// idsByResource is keyed by a path's first segment, or by "users" or "checklist".
 	idsByResource map[string][]uuid.UUID
-	// valuesByName holds ordinary values for the parameters and properties that need particular ones.
+	// valuesByName holds valid values for the parameters and properties that need particular ones.
 	valuesByName map[string][]any
 }
 
@@ -41,8 +41,8 @@ func newFixture(t *testing.T, server *testserver.Server) *fixture {
 	owner.DeleteProject(t, deletedProject)
 	tag := owner.CreateTag(t, project, "venue")
 	note := owner.CreateQuickNote(t, project, JSON{"title": "Draft", "viewScope": "link", "editScope": "link"})
-	server.Anonymous().Send(t, "PATCH", "/shared-notes/"+*note.ShareToken, JSON{"version": 1, "title": "Plan"}).RequireSuccess(t)
-	filter := testserver.Request[api.Filter](t, owner, "POST", "/filters", JSON{"projectId": project.ID, "scope": "project", "name": "Venue"})
+	server.NewAnonymousClient().Send(t, "PATCH", "/shared-notes/"+*note.ShareToken, JSON{"version": 1, "title": "Plan"}).RequireSuccess(t)
+	filter := testserver.SendRequest[api.Filter](t, owner, "POST", "/filters", JSON{"projectId": project.ID, "scope": "project", "name": "Venue"})
 
 	f := &fixture{
 		owner:   owner,
@@ -76,19 +76,19 @@ func newFixture(t *testing.T, server *testserver.Server) *fixture {
 func (f *fixture) addItems(t *testing.T, project api.Project, tag api.Tag) {
 	entryID := uuid.New()
 	task := f.owner.CreateItem(t, project, JSON{
-		"dueAt":       ordinaryTime,
+		"dueAt":       validTime,
 		"assigneeIds": f.idsByResource["users"],
 		"tagIds":      []any{tag.ID},
 		"checklist":   []JSON{{"id": entryID, "text": "Tents", "done": false}},
 		"recurrence":  JSON{"frequency": "monthly", "interval": 1},
 	})
-	event := f.owner.CreateItem(t, project, JSON{"type": "event", "startAt": ordinaryTime, "endAt": ordinaryTime})
+	event := f.owner.CreateItem(t, project, JSON{"type": "event", "startAt": validTime, "endAt": validTime})
 	deletedNote := f.owner.CreateItem(t, project, JSON{"type": "note"})
 	f.owner.DeleteItem(t, deletedNote)
 	var photo bytes.Buffer
 	require.NoError(t, png.Encode(&photo, image.NewGray(image.Rect(0, 0, 1, 1))))
-	attachment := testserver.Decode[api.Attachment](t, f.owner.UploadFile(t, task, "plan.png", photo.Bytes()).RequireSuccess(t))
-	reminder := testserver.Request[api.Reminder](t, f.owner, "POST", testserver.GetItemPath(task)+"/reminders", JSON{"offsetMinutes": 10})
+	attachment := testserver.DecodeBody[api.Attachment](t, f.owner.UploadFile(t, task, "plan.png", photo.Bytes()).RequireSuccess(t))
+	reminder := testserver.SendRequest[api.Reminder](t, f.owner, "POST", testserver.GetItemPath(task)+"/reminders", JSON{"offsetMinutes": 10})
 
 	f.idsByResource["items"] = []uuid.UUID{task.ID, task.ID, event.ID, deletedNote.ID}
 	f.idsByResource["checklist"] = []uuid.UUID{entryID}

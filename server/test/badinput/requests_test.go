@@ -41,7 +41,7 @@ func (g *generator) generatePath(tested operation) string {
 func (g *generator) generatePathSegment(tested operation, parameter *openapi3.Parameter) string {
 	resourceIDs := g.fixture.idsByResource[strings.Split(tested.path, "/")[1]]
 	if parameter.Name == "id" && len(resourceIDs) > 0 && !g.drawBool(g.invalidRate) {
-		return choose(g, resourceIDs...).String()
+		return chooseValue(g, resourceIDs...).String()
 	}
 	return fmt.Sprint(g.generateValue(parameter.Name, parameter.Schema.Value))
 }
@@ -51,7 +51,7 @@ func (g *generator) generateBody(t *testing.T, tested operation) ([]byte, []test
 		return nil, nil
 	}
 	if g.drawBool(g.invalidRate / 2) {
-		return []byte(choose(g, invalidBodies...)), nil
+		return []byte(chooseValue(g, invalidBodies...)), nil
 	}
 	if content := tested.RequestBody.Value.Content["application/json"]; content != nil {
 		body, err := json.Marshal(g.generateValue("", content.Schema.Value))
@@ -61,7 +61,7 @@ func (g *generator) generateBody(t *testing.T, tested operation) ([]byte, []test
 
 	fileName, file := "tasks.csv", "Title\nBook the hall"
 	if g.drawBool(g.extremeRate) {
-		fileName, file = choose(g, fileName, choose(g, extremeTexts...)), choose(g, extremeFiles...)
+		fileName, file = chooseValue(g, fileName, chooseValue(g, extremeTexts...)), chooseValue(g, extremeFiles...)
 	}
 	body, withContentType := testserver.EncodeFileUpload(t, fileName, []byte(file))
 	if g.drawBool(g.invalidRate) {
@@ -72,10 +72,10 @@ func (g *generator) generateBody(t *testing.T, tested operation) ([]byte, []test
 
 func (g *generator) generateHeaders() (options []testserver.RequestOption) {
 	if g.drawBool(g.invalidRate / 2) {
-		options = append(options, testserver.WithHeader("Content-Type", choose(g, invalidContentTypes...)))
+		options = append(options, testserver.WithHeader("Content-Type", chooseValue(g, invalidContentTypes...)))
 	}
 	if g.drawBool(g.extremeRate / 3) {
-		header := choose(g, extremeHeaders...)
+		header := chooseValue(g, extremeHeaders...)
 		options = append(options, testserver.WithHeader(header[0], header[1]))
 	}
 	return options

@@ -25,14 +25,14 @@ var resourcesByNamePart = [][2]string{
 	{"assignee", "users"}, {"mention", "users"}, {"editor", "users"}, {"user", "users"},
 }
 
-// generator draws each value of a request as ordinary, extreme or invalid.
+// generator draws each value of a request as valid, extreme or invalid.
 type generator struct {
 	fixture                  *fixture
 	random                   *rand.Rand
 	extremeRate, invalidRate float64
 }
 
-func choose[Value any](g *generator, values ...Value) Value {
+func chooseValue[Value any](g *generator, values ...Value) Value {
 	return values[g.random.IntN(len(values))]
 }
 
@@ -47,11 +47,11 @@ func (g *generator) generateValue(name string, schema *openapi3.Schema) any {
 	case len(schema.AllOf) > 0:
 		return g.generateValue(name, schema.AllOf[0].Value)
 	case g.drawBool(g.invalidRate):
-		return choose(g, invalidValues...)
+		return chooseValue(g, invalidValues...)
 	case schema.Nullable && g.drawBool(0.2):
 		return nil
 	case len(schema.Enum) > 0:
-		return choose(g, schema.Enum...)
+		return chooseValue(g, schema.Enum...)
 	case schema.Type.Is(openapi3.TypeObject):
 		return g.generateObject(schema)
 	case schema.Type.Is(openapi3.TypeArray):
@@ -61,13 +61,13 @@ func (g *generator) generateValue(name string, schema *openapi3.Schema) any {
 	case schema.Format == "uuid":
 		return g.generateID(name, isExtreme)
 	case !isExtreme && g.fixture.valuesByName[name] != nil:
-		return choose(g, g.fixture.valuesByName[name]...)
+		return chooseValue(g, g.fixture.valuesByName[name]...)
 	case schema.Type.Is(openapi3.TypeInteger):
 		return g.generateInteger(schema, isExtreme)
 	case isExtreme:
 		return g.generateExtremeString(name, schema)
 	case schema.Format == "date-time":
-		return ordinaryTime
+		return validTime
 	case schema.Format == "date":
 		return "2027-03-08"
 	default:
@@ -76,7 +76,7 @@ func (g *generator) generateValue(name string, schema *openapi3.Schema) any {
 }
 
 func (g *generator) generateObject(schema *openapi3.Schema) JSON {
-	object, optionalRate := JSON{}, choose(g, 0.15, 0.3, 0.6)
+	object, optionalRate := JSON{}, chooseValue(g, 0.15, 0.3, 0.6)
 	for _, name := range slices.Sorted(maps.Keys(schema.Properties)) {
 		if g.shouldInclude(slices.Contains(schema.Required, name), optionalRate) {
 			object[name] = g.generateValue(name, schema.Properties[name].Value)
@@ -95,7 +95,7 @@ func (g *generator) shouldInclude(isRequired bool, optionalRate float64) bool {
 func (g *generator) generateArray(name string, schema *openapi3.Schema, isExtreme bool) []any {
 	length := 1
 	if isExtreme {
-		length = choose(g, 0, 2, 2, g.drawLengthAtLimit(schema.MaxItems))
+		length = chooseValue(g, 0, 2, 2, g.drawLengthAtLimit(schema.MaxItems))
 	}
 	elements := make([]any, length)
 	// A long array repeats one element, since one invalid element among many is nearly certain.
@@ -125,41 +125,41 @@ func (g *generator) drawLengthAtLimit(limit *uint64) int {
 func (g *generator) generateID(name string, isExtreme bool) string {
 	idsByResource := g.fixture.idsByResource
 	if isExtreme && g.drawBool(0.5) {
-		resource := choose(g, slices.Sorted(maps.Keys(idsByResource))...)
-		return strings.ToUpper(choose(g, idsByResource[resource]...).String())
+		resource := chooseValue(g, slices.Sorted(maps.Keys(idsByResource))...)
+		return strings.ToUpper(chooseValue(g, idsByResource[resource]...).String())
 	}
 	for _, mapping := range resourcesByNamePart {
 		if strings.Contains(strings.ToLower(name), mapping[0]) {
-			return choose(g, idsByResource[mapping[1]]...).String()
+			return chooseValue(g, idsByResource[mapping[1]]...).String()
 		}
 	}
-	return choose(g, uuid.New(), idsByResource["checklist"][0]).String()
+	return chooseValue(g, uuid.New(), idsByResource["checklist"][0]).String()
 }
 
 func (g *generator) generateInteger(schema *openapi3.Schema, isExtreme bool) int64 {
 	if !isExtreme {
 		return 1
 	}
-	minimum, maximum := int64(math.MinInt64), choose[int64](g, math.MaxInt32+1, 1<<53, math.MaxInt64)
+	minimum, maximum := int64(math.MinInt64), chooseValue[int64](g, math.MaxInt32+1, 1<<53, math.MaxInt64)
 	if schema.Min != nil {
 		minimum = int64(*schema.Min)
 	}
 	if schema.Max != nil {
 		maximum = int64(*schema.Max)
 	}
-	return choose(g, minimum, maximum)
+	return chooseValue(g, minimum, maximum)
 }
 
 func (g *generator) generateExtremeString(name string, schema *openapi3.Schema) string {
 	switch {
 	case name == "cursor":
-		return base64.RawURLEncoding.EncodeToString([]byte(choose(g, extremeCursorKeys...)))
+		return base64.RawURLEncoding.EncodeToString([]byte(chooseValue(g, extremeCursorKeys...)))
 	case schema.Format == "date-time":
-		return choose(g, extremeTimes...)
+		return chooseValue(g, extremeTimes...)
 	case schema.Format == "date":
-		return choose(g, extremeDates...)
+		return chooseValue(g, extremeDates...)
 	}
-	text := []rune(choose(g, extremeTexts...))
+	text := []rune(chooseValue(g, extremeTexts...))
 	if len(text) > 0 && g.drawBool(0.4) {
 		length := g.drawLengthAtLimit(schema.MaxLength)
 		text = slices.Repeat(text, length/len(text)+1)[:length]

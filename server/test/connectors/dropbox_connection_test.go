@@ -56,7 +56,7 @@ func TestDropboxTargetMustBeExistingFolder(t *testing.T) {
 func TestDropboxChallengeIsEchoedAsPlainText(t *testing.T) {
 	c := newUnconnectedDropbox(t)
 
-	response := c.server.Anonymous().SendToURL(t, http.MethodGet, c.server.URL+dropboxsync.WebhookPath+"?challenge=abc123", nil)
+	response := c.server.NewAnonymousClient().SendToURL(t, http.MethodGet, c.server.URL+dropboxsync.WebhookPath+"?challenge=abc123", nil)
 
 	assert.Equal(t, "abc123", string(response.Body))
 	assert.Equal(t, "text/plain", response.Header.Get("Content-Type"))
@@ -68,7 +68,7 @@ func TestDropboxWebhookWithWrongSignatureIsRefused(t *testing.T) {
 	c.addFile("plan.txt", "plan")
 	body := JSON{"list_folder": JSON{"accounts": []string{"dbid:" + account}}}
 
-	response := c.server.Anonymous().SendToURL(t, http.MethodPost, c.server.URL+dropboxsync.WebhookPath, body,
+	response := c.server.NewAnonymousClient().SendToURL(t, http.MethodPost, c.server.URL+dropboxsync.WebhookPath, body,
 		testserver.WithHeader("X-Dropbox-Signature", "00"))
 	c.server.RunSyncs(t)
 

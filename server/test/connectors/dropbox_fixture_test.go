@@ -59,7 +59,7 @@ func (c *dropboxConnection) importFile(t *testing.T, name string) {
 func (c *dropboxConnection) attachFile(t *testing.T, name, content string) (api.Item, api.Attachment) {
 	t.Helper()
 	task := c.owner.CreateItem(t, c.project)
-	added := testserver.Decode[api.Attachment](t, c.owner.UploadFile(t, task, name, []byte(content)).RequireSuccess(t))
+	added := testserver.DecodeBody[api.Attachment](t, c.owner.UploadFile(t, task, name, []byte(content)).RequireSuccess(t))
 	c.server.RunSyncs(t)
 	return task, added
 }

@@ -80,7 +80,7 @@ func (c *connection) listTargetNames(t *testing.T, parentID string) []string {
 		path += "?parentId=" + parentID
 	}
 	var names []string
-	for _, target := range testserver.Request[api.IntegrationTargetList](t, c.installer, http.MethodGet, path, nil).Data {
+	for _, target := range testserver.SendRequest[api.IntegrationTargetList](t, c.installer, http.MethodGet, path, nil).Data {
 		names = append(names, target.Name)
 	}
 	return names

@@ -19,7 +19,7 @@ func (c *slackConnection) sendWebhook(t *testing.T, secret string, sentAt time.T
 	for name, values := range fakeslack.SignRequest(secret, sentAt, body) {
 		options = append(options, testserver.WithHeader(name, values[0]))
 	}
-	return c.server.Anonymous().SendToURL(t, http.MethodPost, c.server.URL+slacksync.WebhookPath, body, options...)
+	return c.server.NewAnonymousClient().SendToURL(t, http.MethodPost, c.server.URL+slacksync.WebhookPath, body, options...)
 }
 
 func TestSlackChannelsOfEveryPageAreListedByName(t *testing.T) {

@@ -23,8 +23,8 @@ type Fault struct {
 	Method     string
 	PathSuffix string
 	Effect     Effect
-	// Before runs ahead of the request, and may edit the server to reproduce a race.
-	Before func()
+	// BeforeRequest runs ahead of the request, and may edit the server to reproduce a race.
+	BeforeRequest func()
 }
 
 // InjectFault queues fault for one request.

@@ -144,8 +144,8 @@ func (g graphAPI) deleteSubscription(w http.ResponseWriter, request *http.Reques
 
 func validateGraphEndpoint(endpointURL string) bool {
 	token := "Validation: Testing client application reachability <" + rand.Text() + ">"
-	answer, err := postWebhook(endpointURL+"?validationToken="+url.QueryEscape(token), nil, nil)
-	return err == nil && answer == token
+	response, err := postWebhook(endpointURL+"?validationToken="+url.QueryEscape(token), nil, nil)
+	return err == nil && response == token
 }
 
 func encodeGraphCalendar(calendar *Calendar) object {

@@ -74,8 +74,8 @@ func (s *Server) handleAPI(pattern string, handler apiHandler) {
 			return
 		}
 		fault := s.recordRequest(request)
-		if fault.Before != nil {
-			fault.Before()
+		if fault.BeforeRequest != nil {
+			fault.BeforeRequest()
 		}
 		s.mutex.Lock()
 		defer s.mutex.Unlock()

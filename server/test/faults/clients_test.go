@@ -89,7 +89,7 @@ func TestUploadThatStallsBeforeItsFileAnswers408(t *testing.T) {
 func TestUploadThatStallsInItsFileAnswers408AndLeavesNoFile(t *testing.T) {
 	f := newTimeoutFixture(t, httpapi.Timeouts{Stall: shortTimeout})
 
-	status, _, _ := readResponse(t, startPartialUpload(t, f.owner.Via(f.replica), f.item, uuid.NewString()))
+	status, _, _ := readResponse(t, startPartialUpload(t, f.owner.WithServer(f.replica), f.item, uuid.NewString()))
 
 	assert.Equal(t, http.StatusRequestTimeout, status)
 	assert.Zero(t, countFiles(t, f.replica.Config.MediaDirectory))

@@ -24,7 +24,7 @@ func TestSubscriptionCommandGrantsPro(t *testing.T) {
 
 	require.NoError(t, runCommand(command))
 
-	subscription := testserver.Request[api.Subscription](t, user, http.MethodGet, "/subscription", nil)
+	subscription := testserver.SendRequest[api.Subscription](t, user, http.MethodGet, "/subscription", nil)
 	assert.Equal(t, api.EntitlementPro, subscription.Entitlement)
 }
 

@@ -68,10 +68,10 @@ func (d *deployment) getEnvironment() []string {
 // startServer starts a process that runs no jobs.
 func (d *deployment) startServer(t *testing.T) serverProcess {
 	t.Helper()
-	return d.attach(t, startProcess(t, d.getEnvironment(), binaryPath, "serve", "-worker=false"))
+	return d.attachProcess(t, startProcess(t, d.getEnvironment(), binaryPath, "serve", "-worker=false"))
 }
 
-func (d *deployment) attach(t *testing.T, started *process) serverProcess {
+func (d *deployment) attachProcess(t *testing.T, started *process) serverProcess {
 	t.Helper()
 	return serverProcess{process: started, Server: testserver.Attach(started.waitForURL(t, "api"), d.mail)}
 }
@@ -130,7 +130,7 @@ func (s serverProcess) createProject(t *testing.T) (*testserver.Client, api.Proj
 
 func (s serverProcess) scrapeMetrics(t *testing.T) string {
 	t.Helper()
-	return string(s.Anonymous().SendToURL(t, http.MethodGet, s.waitForURL(t, "metrics")+"/metrics", nil).RequireSuccess(t).Body)
+	return string(s.NewAnonymousClient().SendToURL(t, http.MethodGet, s.waitForURL(t, "metrics")+"/metrics", nil).RequireSuccess(t).Body)
 }
 
 // createReminder adds an item whose reminder waits for makeRemindersDue.

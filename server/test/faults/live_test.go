@@ -16,7 +16,7 @@ func TestChangeReachesSocketOnAnotherServer(t *testing.T) {
 	t.Parallel()
 	d := newDeployment(t)
 	owner, project := d.startServer(t).createProject(t)
-	socket := owner.Via(d.startServer(t).Server).ConnectLive(t)
+	socket := owner.WithServer(d.startServer(t).Server).ConnectLive(t)
 	d.waitForSubscribers(t, 2)
 
 	owner.CreateItem(t, project)
@@ -29,7 +29,7 @@ func TestAlertOfWorkerReachesSocketsOnBothServers(t *testing.T) {
 	d := newDeployment(t)
 	owner, project := d.startServer(t).createProject(t)
 	createReminder(t, owner, project, "Book the hall")
-	firstSocket, secondSocket := owner.ConnectLive(t), owner.Via(d.startServer(t).Server).ConnectLive(t)
+	firstSocket, secondSocket := owner.ConnectLive(t), owner.WithServer(d.startServer(t).Server).ConnectLive(t)
 	d.startWorker(t)
 	d.waitForSubscribers(t, 3)
 
@@ -46,7 +46,7 @@ func TestLiveUpdatesCrossServersAgainAfterRedisRestarts(t *testing.T) {
 	otherServer := d.startServer(t)
 	d.waitForSubscribers(t, 2)
 	d.redis.kill()
-	socket := owner.Via(otherServer.Server).ConnectLive(t)
+	socket := owner.WithServer(otherServer.Server).ConnectLive(t)
 	owner.CreateItem(t, project)
 	var isNotified atomic.Bool
 	go func() {

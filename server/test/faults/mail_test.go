@@ -51,9 +51,9 @@ func TestInvitationIsMailedOnceAfterSMTPRefusedConnection(t *testing.T) {
 func TestCodeRequestAnswers503WhileSMTPRefusesConnections(t *testing.T) {
 	t.Parallel()
 	d := newDeployment(t)
-	server := d.attach(t, d.startProcessWithoutSMTP(t, "serve", "-worker=false"))
+	server := d.attachProcess(t, d.startProcessWithoutSMTP(t, "serve", "-worker=false"))
 
-	response := server.Anonymous().Send(t, http.MethodPost, "/auth/codes", JSON{"email": testserver.CreateEmail()})
+	response := server.NewAnonymousClient().Send(t, http.MethodPost, "/auth/codes", JSON{"email": testserver.CreateEmail()})
 
 	response.RequireProblem(t, http.StatusServiceUnavailable, "mail_unavailable")
 }

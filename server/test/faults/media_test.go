@@ -63,7 +63,7 @@ func startPartialUpload(t *testing.T, client *testserver.Client, item api.Item, 
 
 func uploadFile(t *testing.T, client *testserver.Client, item api.Item, content []byte) (attachmentPath string) {
 	t.Helper()
-	attachment := testserver.Decode[api.Attachment](t, client.UploadFile(t, item, "plan", content).RequireSuccess(t))
+	attachment := testserver.DecodeBody[api.Attachment](t, client.UploadFile(t, item, "plan", content).RequireSuccess(t))
 	return "/attachments/" + attachment.ID.String()
 }
 
@@ -77,7 +77,7 @@ func downloadOnlyAttachment(t *testing.T, client *testserver.Client, item api.It
 // startServerWithFullDisk starts a server that cannot write more than 512 bytes to a file.
 func (d *deployment) startServerWithFullDisk(t *testing.T) serverProcess {
 	t.Helper()
-	return d.attach(t, startProcess(t, d.getEnvironment(), "sh", "-c", `ulimit -f 1 && exec "$0" serve -worker=false`, binaryPath))
+	return d.attachProcess(t, startProcess(t, d.getEnvironment(), "sh", "-c", `ulimit -f 1 && exec "$0" serve -worker=false`, binaryPath))
 }
 
 func TestUploadToKilledServerIsStoredOnceByItsRetry(t *testing.T) {
@@ -90,7 +90,7 @@ func TestUploadToKilledServerIsStoredOnceByItsRetry(t *testing.T) {
 	waitUntil(t, "the partial file exists", func() bool { return d.countMediaFiles(t) == 1 })
 
 	server.kill()
-	owner = owner.Via(d.startServer(t).Server)
+	owner = owner.WithServer(d.startServer(t).Server)
 	attachmentsBeforeRetry := owner.ListAttachments(t, item)
 	owner.UploadFile(t, item, "plan.txt", fileContent, testserver.WithHeader("Idempotency-Key", key)).RequireSuccess(t)
 	d.query(t, "UPDATE media_files SET upload_expires_at = upload_expires_at - interval '1 day'")
@@ -109,7 +109,7 @@ func TestFullDiskRefusesUploadUntilThereIsSpace(t *testing.T) {
 
 	refused := owner.UploadFile(t, item, "plan.txt", fileContent, withKey)
 	fileCountAfterRefusal := d.countMediaFiles(t)
-	owner.Via(d.startServer(t).Server).UploadFile(t, item, "plan.txt", fileContent, withKey).RequireSuccess(t)
+	owner.WithServer(d.startServer(t).Server).UploadFile(t, item, "plan.txt", fileContent, withKey).RequireSuccess(t)
 
 	refused.RequireProblem(t, http.StatusServiceUnavailable, "storage_full")
 	assert.Zero(t, fileCountAfterRefusal)
@@ -124,7 +124,7 @@ func TestFullDiskLeavesNoPartialThumbnail(t *testing.T) {
 	require.NoError(t, png.Encode(&photo, image.NewGray(image.Rect(0, 0, 256, 256))))
 	attachmentPath := uploadFile(t, owner, owner.CreateItem(t, project), photo.Bytes())
 
-	response := owner.Via(d.startServerWithFullDisk(t).Server).Send(t, http.MethodGet, attachmentPath+"/thumbnail", nil)
+	response := owner.WithServer(d.startServerWithFullDisk(t).Server).Send(t, http.MethodGet, attachmentPath+"/thumbnail", nil)
 
 	response.RequireProblem(t, http.StatusServiceUnavailable, "storage_full")
 	assert.Equal(t, 1, d.countMediaFiles(t))

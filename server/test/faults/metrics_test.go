@@ -28,7 +28,7 @@ func TestMetricsReportRequestsSocketsPoolAndBacklog(t *testing.T) {
 func TestMetricsReportJobAttempts(t *testing.T) {
 	t.Parallel()
 	d := newDeployment(t)
-	server := d.attach(t, startProcess(t, d.getEnvironment(), binaryPath, "serve"))
+	server := d.attachProcess(t, startProcess(t, d.getEnvironment(), binaryPath, "serve"))
 	owner, project := server.createProject(t)
 
 	owner.Invite(t, project, "luis@example.com")
@@ -41,7 +41,7 @@ func TestUnmatchedRequestAddsNoLabelValue(t *testing.T) {
 	t.Parallel()
 	server := newDeployment(t).startServer(t)
 
-	server.Anonymous().SendToURL(t, "INVENTED", server.URL+"/invented", nil)
+	server.NewAnonymousClient().SendToURL(t, "INVENTED", server.URL+"/invented", nil)
 
 	assert.NotContains(t, strings.ToLower(server.scrapeMetrics(t)), "invented")
 }
@@ -50,7 +50,7 @@ func TestPublicListenerServesNoMetrics(t *testing.T) {
 	t.Parallel()
 	server := newDeployment(t).startServer(t)
 
-	response := server.Anonymous().SendToURL(t, http.MethodGet, server.URL+"/metrics", nil)
+	response := server.NewAnonymousClient().SendToURL(t, http.MethodGet, server.URL+"/metrics", nil)
 
 	assert.Equal(t, http.StatusNotFound, response.Status)
 }

@@ -69,8 +69,8 @@ func (c *postgresCluster) dropPrivileges() error {
 	return errors.Join(userErr, groupErr, os.Chown(c.directory, userID, groupID))
 }
 
-// run runs one of PostgreSQL's programs in the cluster's directory.
-func (c *postgresCluster) run(program string, arguments ...string) error {
+// runProgram runs one of PostgreSQL's programs in the cluster's directory.
+func (c *postgresCluster) runProgram(program string, arguments ...string) error {
 	command := exec.Command(filepath.Join(c.programDirectory, program), arguments...)
 	command.Dir = c.directory
 	command.SysProcAttr = &syscall.SysProcAttr{Credential: c.credential}
@@ -80,12 +80,12 @@ func (c *postgresCluster) run(program string, arguments ...string) error {
 // start returns when the cluster accepts connections. fsync matters only if the machine crashes.
 func (c *postgresCluster) start() error {
 	options := fmt.Sprintf("-h '' -k '%s' -p 5432 -c fsync=off", c.directory)
-	return c.run("pg_ctl", "start", "--pgdata=data", "--log=postgres.log", "--options", options)
+	return c.runProgram("pg_ctl", "start", "--pgdata=data", "--log=postgres.log", "--options", options)
 }
 
 // crash stops the cluster without a checkpoint, so that the next start replays its log.
 func (c *postgresCluster) crash() error {
-	return c.run("pg_ctl", "stop", "--pgdata=data", "--mode=immediate")
+	return c.runProgram("pg_ctl", "stop", "--pgdata=data", "--mode=immediate")
 }
 
 func (c *postgresCluster) remove() error {

@@ -105,7 +105,7 @@ func TestServerKilledDuringWritesLosesAndDoublesNone(t *testing.T) {
 	server.kill()
 	load.writers.Wait()
 	storedTitles := d.query(t, "SELECT title FROM items")
-	load.replay(t, owner.Via(d.startServer(t).Server), project)
+	load.replay(t, owner.WithServer(d.startServer(t).Server), project)
 
 	assert.Subset(t, storedTitles, load.acknowledgedKeys)
 	assert.ElementsMatch(t, load.sentKeys, d.query(t, "SELECT title FROM items"))

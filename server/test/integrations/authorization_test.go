@@ -39,7 +39,7 @@ func TestMalformedStateReturnsToAppWithError(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 
-	response := server.Anonymous().SendToURL(t, http.MethodGet, server.URL+"/oauth/callback?code=x&state=%00%ff", nil)
+	response := server.NewAnonymousClient().SendToURL(t, http.MethodGet, server.URL+"/oauth/callback?code=x&state=%00%ff", nil)
 
 	assert.Equal(t, "tercet://oauth-complete?error=authorization_invalid", response.Header.Get("Location"))
 }

@@ -79,7 +79,7 @@ func TestProviderEditDuringPushIsMergedNotOverwritten(t *testing.T) {
 		created, event := c.exportItem(t)
 		c.user.UpdateItem(t, created, JSON{"title": "Edited in the app"})
 		c.server.Clock.Advance(time.Minute)
-		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPatch, Before: func() { c.fake.EditEvent(event.ID, setTitle("Edited at the provider")) }})
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPatch, BeforeRequest: func() { c.fake.EditEvent(event.ID, setTitle("Edited at the provider")) }})
 
 		c.server.RunSyncs(t)
 

@@ -146,10 +146,10 @@ func (s *scenario) editItem() {
 func (s *scenario) editEvent() {
 	s.changeRandomEvent(func(fake *fakecalendar.Server, target fakecalendar.Event) {
 		edit := s.buildMove()
-		move := func(event *fakecalendar.Event) {
+		moveEvent := func(event *fakecalendar.Event) {
 			event.Start, event.End, event.AllDay = edit.Start, edit.End, edit.AllDay
 		}
-		fake.EditEvent(target.ID, pickRandom(s, []func(*fakecalendar.Event){setTitle(edit.Title), move}))
+		fake.EditEvent(target.ID, pickRandom(s, []func(*fakecalendar.Event){setTitle(edit.Title), moveEvent}))
 	})
 }
 

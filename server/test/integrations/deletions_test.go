@@ -186,19 +186,19 @@ func TestEventThatReturnsToWindowKeepsItsItem(t *testing.T) {
 
 func TestExpiredCursorReconcilesByEventID(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		kept, keptEvent := c.importEvent(t)
+		retained, retainedEvent := c.importEvent(t)
 		deletedEvent := c.fake.AddEvent(c.buildEvent())
 		c.sync(t)
 
 		// Graph reports successive expiries with different errors.
 		for _, title := range []string{"First edit", "Second edit"} {
-			c.fake.EditEvent(keptEvent.ID, setTitle(title))
+			c.fake.EditEvent(retainedEvent.ID, setTitle(title))
 			c.fake.DeleteEvent(deletedEvent.ID)
 			c.fake.ExpireCursors()
 			c.sync(t)
 
 			remaining := c.getOnlyItem(t)
-			assert.Equal(t, kept.ID, remaining.ID)
+			assert.Equal(t, retained.ID, remaining.ID)
 			assert.Equal(t, title, remaining.Title)
 		}
 	})
@@ -251,7 +251,7 @@ func TestDeletedCalendarDeletesNoItem(t *testing.T) {
 func TestCalendarDeletedDuringPushDeletesNoItem(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		imported, _ := c.importEvent(t)
-		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPatch, Before: func() { c.fake.DeleteCalendar(c.calendarID) }})
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPatch, BeforeRequest: func() { c.fake.DeleteCalendar(c.calendarID) }})
 
 		c.user.UpdateItem(t, imported, JSON{"title": "Council visit"})
 		c.server.RunSyncs(t)

@@ -238,9 +238,9 @@ func TestEventMadePrivateLeavesItemUnlinked(t *testing.T) {
 
 		c.sync(t)
 
-		kept := c.getOnlyItem(t)
-		assert.Equal(t, "Site walk", kept.Title)
-		assert.Empty(t, kept.ExternalRefs)
+		retained := c.getOnlyItem(t)
+		assert.Equal(t, "Site walk", retained.Title)
+		assert.Empty(t, retained.ExternalRefs)
 		assert.Len(t, c.listEvents(), 1)
 	})
 }

@@ -30,7 +30,7 @@ func (c *connection) createUnlistedEvent(t *testing.T) api.Item {
 	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Effect: fakecalendar.LostResponse})
 	created, event := c.exportItem(t)
 	c.fake.EditEvent(event.ID, func(event *fakecalendar.Event) { event.CalendarID = "" })
-	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() {
+	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, BeforeRequest: func() {
 		c.fake.EditEvent(event.ID, func(event *fakecalendar.Event) { event.CalendarID = c.calendarID })
 	}})
 	return created
@@ -93,7 +93,7 @@ func TestDeleteWithLostResponseDoesNotUndoRestore(t *testing.T) {
 func TestDeletingAlreadyDeletedEventSucceeds(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		created, event := c.exportItem(t)
-		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodDelete, Before: func() { c.fake.DeleteEvent(event.ID) }})
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodDelete, BeforeRequest: func() { c.fake.DeleteEvent(event.ID) }})
 
 		c.user.DeleteItem(t, created)
 		c.advancePastUndoPeriod(t)

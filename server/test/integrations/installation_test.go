@@ -48,7 +48,7 @@ func TestInstallingNeedsProOnInstallerOrOwner(t *testing.T) {
 	owner.BeginAuthorization(t, project, google).RequireProblem(t, http.StatusForbidden, "pro_required")
 }
 
-func newConnectionWithLapsedPro(t *testing.T) *connection {
+func newConnectionWithExpiredPro(t *testing.T) *connection {
 	c := newConnection(t, google)
 	c.user.GrantPro(t, new(c.server.Clock.Now().Add(time.Hour)))
 	c.advanceClock(t, day)
@@ -56,7 +56,7 @@ func newConnectionWithLapsedPro(t *testing.T) *connection {
 }
 
 func TestIntegrationKeepsSyncingAfterProLapses(t *testing.T) {
-	c := newConnectionWithLapsedPro(t)
+	c := newConnectionWithExpiredPro(t)
 
 	c.createItem(t)
 	c.server.RunSyncs(t)
@@ -65,7 +65,7 @@ func TestIntegrationKeepsSyncingAfterProLapses(t *testing.T) {
 }
 
 func TestIntegrationReconnectsAfterProLapses(t *testing.T) {
-	c := newConnectionWithLapsedPro(t)
+	c := newConnectionWithExpiredPro(t)
 
 	reconnected := c.user.Authorize(t, c.project, google, account)
 
@@ -73,7 +73,7 @@ func TestIntegrationReconnectsAfterProLapses(t *testing.T) {
 }
 
 func TestLapsedProCannotInstallAnotherProvider(t *testing.T) {
-	c := newConnectionWithLapsedPro(t)
+	c := newConnectionWithExpiredPro(t)
 
 	response := c.user.BeginAuthorization(t, c.project, outlook)
 
@@ -114,7 +114,7 @@ func TestRemovalPreviewCountsMembersIntegrations(t *testing.T) {
 	c := newConnection(t, google)
 	contributor := c.connectContributor(t)
 
-	preview := testserver.Request[api.RemovalPreview](t, c.user, http.MethodGet, testserver.GetMemberPath(c.project, contributor.user)+"/removal-preview", nil)
+	preview := testserver.SendRequest[api.RemovalPreview](t, c.user, http.MethodGet, testserver.GetMemberPath(c.project, contributor.user)+"/removal-preview", nil)
 
 	assert.Equal(t, 1, preview.IntegrationCount)
 }

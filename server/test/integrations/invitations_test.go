@@ -40,7 +40,7 @@ func TestLateInvitationReplacesOurCopy(t *testing.T) {
 
 func TestLateOutlookInvitationReplacesOurCopyAfterOutage(t *testing.T) {
 	m := newLateInvitation(t, newConnection(t, outlook))
-	m.attendee.fake.InjectFault(fakecalendar.Fault{PathSuffix: m.invitation.ID, Before: func() {
+	m.attendee.fake.InjectFault(fakecalendar.Fault{PathSuffix: m.invitation.ID, BeforeRequest: func() {
 		m.attendee.fake.InjectFault(fakecalendar.Fault{PathSuffix: "/calendarView", Effect: fakecalendar.Outage})
 	}})
 
@@ -128,7 +128,7 @@ func TestOurCopyWithAttendeesStaysBesideLateInvitation(t *testing.T) {
 
 func TestOurCopyStaysWhenLateInvitationIsDeletedFirst(t *testing.T) {
 	forEachLateInvitation(t, func(t *testing.T, m lateInvitation) {
-		m.attendee.fake.InjectFault(fakecalendar.Fault{PathSuffix: m.invitation.ID, Before: func() { m.attendee.fake.DeleteEvent(m.invitation.ID) }})
+		m.attendee.fake.InjectFault(fakecalendar.Fault{PathSuffix: m.invitation.ID, BeforeRequest: func() { m.attendee.fake.DeleteEvent(m.invitation.ID) }})
 
 		m.attendee.sync(t)
 

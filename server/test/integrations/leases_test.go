@@ -14,7 +14,7 @@ import (
 func TestSecondWorkerDoesNotSyncSameIntegration(t *testing.T) {
 	c := newConnection(t, google)
 	var readCountBefore, readCountAfter int
-	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() {
+	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, BeforeRequest: func() {
 		readCountBefore = c.fake.CountRequests(http.MethodGet)
 		c.user.Send(t, http.MethodPost, testserver.GetIntegrationPath(c.integration)+"/sync", nil)
 		c.server.RunJobs(t)
@@ -28,7 +28,7 @@ func TestSecondWorkerDoesNotSyncSameIntegration(t *testing.T) {
 
 func TestSyncOfStalledWorkerIsTakenOverWithoutDuplicate(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() { c.advanceClock(t, 2*time.Minute) }})
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, BeforeRequest: func() { c.advanceClock(t, 2*time.Minute) }})
 
 		c.exportItem(t)
 		c.sync(t)
@@ -42,7 +42,7 @@ func TestDisconnectDuringSyncStopsIt(t *testing.T) {
 	c := newConnection(t, google)
 	c.createItem(t)
 	c.createItem(t)
-	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, Before: func() { c.disconnect(t) }})
+	c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodPost, BeforeRequest: func() { c.disconnect(t) }})
 
 	c.server.RunSyncs(t)
 

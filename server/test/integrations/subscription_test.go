@@ -34,7 +34,7 @@ func postSignedChange(t *testing.T, server *testserver.Server, secret string, si
 	timestamp := strconv.FormatInt(signedAt.Unix(), 10)
 	mac := hmac.New(sha256.New, []byte(secret))
 	mac.Write([]byte(timestamp + "." + string(body)))
-	return server.Anonymous().SendToURL(t, http.MethodPost, server.URL+"/webhooks/subscription", body,
+	return server.NewAnonymousClient().SendToURL(t, http.MethodPost, server.URL+"/webhooks/subscription", body,
 		testserver.WithHeader("Tercet-Timestamp", timestamp), testserver.WithHeader("Tercet-Signature", hex.EncodeToString(mac.Sum(nil))))
 }
 
@@ -43,13 +43,13 @@ func buildChange(user *testserver.Client, entitlement string, effectiveAt time.T
 }
 
 func getSubscription(t *testing.T, user *testserver.Client) api.Subscription {
-	return testserver.Request[api.Subscription](t, user, http.MethodGet, "/subscription", nil)
+	return testserver.SendRequest[api.Subscription](t, user, http.MethodGet, "/subscription", nil)
 }
 
 func TestCheckoutURLNamesUserAndPlan(t *testing.T) {
 	user := newCustomer(t)
 
-	checkout := testserver.Request[api.Checkout](t, user, http.MethodPost, "/subscription/checkouts", JSON{"plan": "yearly"})
+	checkout := testserver.SendRequest[api.Checkout](t, user, http.MethodPost, "/subscription/checkouts", JSON{"plan": "yearly"})
 
 	assert.Equal(t, "https://shop.example.com?plan=yearly&source=app&userId="+user.ID.String(), checkout.URL)
 }
@@ -78,9 +78,9 @@ func TestLapsedProIsFreeWithItsEndDate(t *testing.T) {
 
 	user.Server.Clock.Advance(time.Hour)
 
-	lapsed := getSubscription(t, user)
-	assert.Equal(t, api.EntitlementFree, lapsed.Entitlement)
-	assert.Equal(t, expiresAt, lapsed.ExpiresAt.MustGet())
+	expired := getSubscription(t, user)
+	assert.Equal(t, api.EntitlementFree, expired.Entitlement)
+	assert.Equal(t, expiresAt, expired.ExpiresAt.MustGet())
 }
 
 func TestSignedWebhookGrantsPro(t *testing.T) {
@@ -112,7 +112,7 @@ func TestInvalidWebhookGrantsNothing(t *testing.T) {
 		"stale timestamp":     {webhookSecret, now.Add(-6 * time.Minute), buildChange(user, "pro", now), http.StatusUnauthorized},
 		"unknown entitlement": {webhookSecret, now, buildChange(user, "gold", now), http.StatusUnprocessableEntity},
 		"future effectiveAt":  {webhookSecret, now, buildChange(user, "pro", now.Add(day)), http.StatusUnprocessableEntity},
-		"unknown user":        {webhookSecret, now, buildChange(user.Server.Anonymous(), "pro", now), http.StatusNotFound},
+		"unknown user":        {webhookSecret, now, buildChange(user.Server.NewAnonymousClient(), "pro", now), http.StatusNotFound},
 		"misspelled field":    {webhookSecret, now, JSON{"userId": user.ID, "entitlement": "pro", "effectiveAt": now, "expiry": now}, http.StatusBadRequest},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -20,7 +20,7 @@ func TestOnlyWritableCalendarsAreOffered(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		c.fake.AddCalendar(fakecalendar.Calendar{Account: account, Name: "Holidays", IsReadOnly: true})
 
-		targets := testserver.Request[api.IntegrationTargetList](t, c.user, http.MethodGet, testserver.GetIntegrationPath(c.integration)+"/targets", nil)
+		targets := testserver.SendRequest[api.IntegrationTargetList](t, c.user, http.MethodGet, testserver.GetIntegrationPath(c.integration)+"/targets", nil)
 
 		assert.ElementsMatch(t, []api.IntegrationTarget{{ID: c.calendarID, Name: "Spring Fair"}, {ID: account, Name: "Personal"}}, targets.Data)
 	})
@@ -43,7 +43,7 @@ func TestUnknownCalendarIsRefused(t *testing.T) {
 func TestItemSyncsWithNewlyChosenCalendar(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
 		created, _ := c.exportItem(t)
-		target := testserver.Request[api.IntegrationTarget](t, c.user, http.MethodPost, testserver.GetIntegrationPath(c.integration)+"/targets", JSON{"name": "Fair 2027"})
+		target := testserver.SendRequest[api.IntegrationTarget](t, c.user, http.MethodPost, testserver.GetIntegrationPath(c.integration)+"/targets", JSON{"name": "Fair 2027"})
 
 		c.chooseTarget(t, target.ID).RequireSuccess(t)
 		c.server.RunSyncs(t)

@@ -18,7 +18,7 @@ import (
 
 func TestRefusedAccessTokenIsRefreshedOnceAndRequestRepeated(t *testing.T) {
 	forEachProvider(t, func(t *testing.T, c *connection) {
-		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodGet, Before: c.fake.OAuth.ExpireAccessTokens})
+		c.fake.InjectFault(fakecalendar.Fault{Method: http.MethodGet, BeforeRequest: c.fake.OAuth.ExpireAccessTokens})
 
 		c.exportItem(t)
 

@@ -26,7 +26,7 @@ func getAttachmentPath(attached api.Attachment) string {
 
 func uploadFile(t *testing.T, client *testserver.Client, target api.Item, fileName string, content []byte) api.Attachment {
 	t.Helper()
-	return testserver.Decode[api.Attachment](t, client.UploadFile(t, target, fileName, content).RequireSuccess(t))
+	return testserver.DecodeBody[api.Attachment](t, client.UploadFile(t, target, fileName, content).RequireSuccess(t))
 }
 
 func uploadText(t *testing.T, client *testserver.Client, target api.Item) api.Attachment {

@@ -21,7 +21,7 @@ func getCommentPath(target api.Comment) string {
 func createMention(t *testing.T, author *testserver.Client, task api.Item, mentioned ...*testserver.Client) api.Comment {
 	t.Helper()
 	body := JSON{"text": "Please check", "mentionIds": listIDs(mentioned...)}
-	return testserver.Request[api.Comment](t, author, "POST", testserver.GetItemPath(task)+"/comments", body)
+	return testserver.SendRequest[api.Comment](t, author, "POST", testserver.GetItemPath(task)+"/comments", body)
 }
 
 func TestCommentAdvancesItemVersionAndCount(t *testing.T) {
@@ -47,8 +47,8 @@ func TestImportedThreadIsCountedAndPagedNewestFirst(t *testing.T) {
 	}))
 	path := testserver.GetItemPath(task) + "/comments"
 
-	firstPage := testserver.Request[api.CommentPage](t, f.owner, "GET", path, nil)
-	secondPage := testserver.Request[api.CommentPage](t, f.owner, "GET", path+"?cursor="+firstPage.NextCursor.MustGet(), nil)
+	firstPage := testserver.SendRequest[api.CommentPage](t, f.owner, "GET", path, nil)
+	secondPage := testserver.SendRequest[api.CommentPage](t, f.owner, "GET", path+"?cursor="+firstPage.NextCursor.MustGet(), nil)
 
 	assert.Equal(t, "50", firstPage.Data[0].Text)
 	require.Len(t, secondPage.Data, 1)
@@ -60,9 +60,9 @@ func TestRetriedCommentIsStoredOnce(t *testing.T) {
 	f := newTransparentFixture(t)
 	task := f.owner.CreateItem(t, f.project)
 	path, key := testserver.GetItemPath(task)+"/comments", testserver.WithNewIdempotencyKey()
-	created := testserver.Request[api.Comment](t, f.other, "POST", path, JSON{"text": "Called them"}, key)
+	created := testserver.SendRequest[api.Comment](t, f.other, "POST", path, JSON{"text": "Called them"}, key)
 
-	replayed := testserver.Request[api.Comment](t, f.other, "POST", path, JSON{"text": "Called them"}, key)
+	replayed := testserver.SendRequest[api.Comment](t, f.other, "POST", path, JSON{"text": "Called them"}, key)
 
 	assert.Equal(t, created, replayed)
 	assert.Equal(t, []string{"commented"}, listAlertKinds(t, f.owner))
@@ -73,7 +73,7 @@ func TestAuthorEditsComment(t *testing.T) {
 	task := f.owner.CreateItem(t, f.project)
 	created := f.contributor.CreateComment(t, task, "Caled")
 
-	edited := testserver.Request[api.Comment](t, f.contributor, "PATCH", getCommentPath(created), JSON{"text": "Called"})
+	edited := testserver.SendRequest[api.Comment](t, f.contributor, "PATCH", getCommentPath(created), JSON{"text": "Called"})
 
 	assert.Equal(t, "Called", edited.Text)
 	assert.Equal(t, f.Clock.Now(), edited.EditedAt.MustGet())

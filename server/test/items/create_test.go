@@ -41,8 +41,8 @@ func TestTitleLengthCountsCodePoints(t *testing.T) {
 
 func TestInvalidItemIsRefusedByField(t *testing.T) {
 	f := newTransparentFixture(t)
-	stranger := f.CreateUser(t)
-	foreignTag := stranger.CreateTag(t, stranger.CreateProject(t, api.ProjectVisibilityPrivate), "venue")
+	nonMember := f.CreateUser(t)
+	foreignTag := nonMember.CreateTag(t, nonMember.CreateProject(t, api.ProjectVisibilityPrivate), "venue")
 	entry := JSON{"id": uuid.New(), "text": "Call", "done": false}
 	testCases := map[string]struct {
 		fields        JSON
@@ -57,7 +57,7 @@ func TestInvalidItemIsRefusedByField(t *testing.T) {
 		"end before start":       {JSON{"type": "event", "startAt": "2027-03-05T10:00:00Z", "endAt": "2027-03-05T09:00:00Z"}, "endAt"},
 		"all-day with a time":    {JSON{"allDay": true, "dueAt": "2027-03-05T00:00:00+01:00"}, "dueAt"},
 		"year 10000 in UTC":      {JSON{"dueAt": "9999-12-31T23:00:00-05:00"}, "dueAt"},
-		"stranger as assignee":   {JSON{"assigneeIds": listIDs(stranger)}, "assigneeIds"},
+		"non-member as assignee": {JSON{"assigneeIds": listIDs(nonMember)}, "assigneeIds"},
 		"foreign tag":            {JSON{"tagIds": []uuid.UUID{foreignTag.ID}}, "tagIds"},
 		"repeated checklist ID":  {JSON{"checklist": []JSON{entry, entry}}, "checklist"},
 		"recurrence without due": {JSON{"recurrence": JSON{"frequency": "daily", "interval": 1}}, "recurrence"},
@@ -107,10 +107,10 @@ func TestRetriedCreateMakesOneItemAndOneAlert(t *testing.T) {
 	f := newTransparentFixture(t)
 	key := testserver.WithNewIdempotencyKey()
 	body := JSON{"id": uuid.New(), "type": "task", "title": "Book the hall", "assigneeIds": listIDs(f.contributor)}
-	created := testserver.Request[api.Item](t, f.owner, "POST", f.getItemsPath(), body, key)
+	created := testserver.SendRequest[api.Item](t, f.owner, "POST", f.getItemsPath(), body, key)
 
 	for range 2 {
-		assert.Equal(t, created, testserver.Request[api.Item](t, f.owner, "POST", f.getItemsPath(), body, key))
+		assert.Equal(t, created, testserver.SendRequest[api.Item](t, f.owner, "POST", f.getItemsPath(), body, key))
 	}
 
 	assert.Equal(t, 1, f.CountRows(t, "items"))

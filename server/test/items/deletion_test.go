@@ -13,7 +13,7 @@ import (
 func (f fixture) listDeletedTitles(t *testing.T, client *testserver.Client) []string {
 	t.Helper()
 	path := testserver.GetProjectPath(f.project) + "/deleted-items"
-	return listTitles(testserver.Request[api.ItemPage](t, client, "GET", path, nil).Data)
+	return listTitles(testserver.SendRequest[api.ItemPage](t, client, "GET", path, nil).Data)
 }
 
 func TestAssigneeCannotDeleteItem(t *testing.T) {
@@ -47,7 +47,7 @@ func TestRestoredItemKeepsCommentsAndFiles(t *testing.T) {
 	f.advanceDays(t, 29)
 	f.RunJobs(t)
 
-	restored := testserver.Request[api.Item](t, f.owner, "POST", testserver.GetItemPath(task)+"/restore", nil)
+	restored := testserver.SendRequest[api.Item](t, f.owner, "POST", testserver.GetItemPath(task)+"/restore", nil)
 
 	assert.True(t, restored.DeletedAt.IsNull())
 	assert.Len(t, f.owner.ListComments(t, task), 1)

@@ -91,7 +91,7 @@ func (f fixture) listAllPages(t *testing.T, query url.Values) []api.Item {
 	query.Set("limit", "2")
 	var items []api.Item
 	for {
-		page := testserver.Request[api.ItemPage](t, f.owner, "GET", f.getItemsPath()+"?"+query.Encode(), nil)
+		page := testserver.SendRequest[api.ItemPage](t, f.owner, "GET", f.getItemsPath()+"?"+query.Encode(), nil)
 		items = slices.Concat(items, page.Data)
 		if page.NextCursor.IsNull() {
 			return items
@@ -121,7 +121,7 @@ func TestSharedFilterCases(t *testing.T) {
 			assert.Equal(t, testCase.ExpectedTitles, listTitles(f.listAllPages(t, query)))
 			if !query.Has("from") {
 				query.Set("projectId", f.project.ID.String())
-				matches := testserver.Request[api.ItemCount](t, f.owner, "GET", "/item-count?"+query.Encode(), nil)
+				matches := testserver.SendRequest[api.ItemCount](t, f.owner, "GET", "/item-count?"+query.Encode(), nil)
 				assert.Len(t, testCase.ExpectedTitles, matches.Count)
 			}
 		})

@@ -21,12 +21,12 @@ const (
 
 func getFocus(t *testing.T, client *testserver.Client) api.Focus {
 	t.Helper()
-	return testserver.Request[api.Focus](t, client, "GET", "/focus", nil)
+	return testserver.SendRequest[api.Focus](t, client, "GET", "/focus", nil)
 }
 
 func moveOverdue(t *testing.T, client *testserver.Client) (movedCount int) {
 	t.Helper()
-	return testserver.Request[api.ItemCount](t, client, "POST", "/focus/move-overdue", nil, testserver.WithNewIdempotencyKey()).Count
+	return testserver.SendRequest[api.ItemCount](t, client, "POST", "/focus/move-overdue", nil, testserver.WithNewIdempotencyKey()).Count
 }
 
 func TestFocusSections(t *testing.T) {
@@ -129,7 +129,7 @@ func TestFocusSectionContinuesOnNextPage(t *testing.T) {
 	f.createItems(t, 51, item.Draft{Schedule: item.Schedule{DueAt: new(parseTime(t, yesterdayNoon))}})
 	focus := getFocus(t, f.owner)
 
-	page := testserver.Request[api.ItemPage](t, f.owner, "GET", "/focus/items?section=overdue&cursor="+focus.Overdue.NextCursor.MustGet(), nil)
+	page := testserver.SendRequest[api.ItemPage](t, f.owner, "GET", "/focus/items?section=overdue&cursor="+focus.Overdue.NextCursor.MustGet(), nil)
 
 	assert.Equal(t, 51, focus.OverdueCount)
 	assert.Equal(t, []string{"Task 50"}, listTitles(page.Data))
@@ -172,7 +172,7 @@ func TestRetriedMoveToTodayMovesRemainingItems(t *testing.T) {
 	f.owner.Send(t, "POST", "/focus/move-overdue", nil, key).RequireProblem(t, 409, "id_conflict")
 	require.NoError(t, f.DB.Exec("DROP INDEX one_entry").Error)
 
-	retried := testserver.Request[api.ItemCount](t, f.owner, "POST", "/focus/move-overdue", nil, key)
+	retried := testserver.SendRequest[api.ItemCount](t, f.owner, "POST", "/focus/move-overdue", nil, key)
 
 	assert.Equal(t, 1, retried.Count)
 }

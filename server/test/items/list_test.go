@@ -34,8 +34,8 @@ func TestItemsArePagedBy50(t *testing.T) {
 	f := newTransparentFixture(t)
 	f.createItems(t, 51, item.Draft{})
 
-	firstPage := testserver.Request[api.ItemPage](t, f.owner, "GET", f.getItemsPath(), nil)
-	secondPage := testserver.Request[api.ItemPage](t, f.owner, "GET", f.getItemsPath()+"?cursor="+firstPage.NextCursor.MustGet(), nil)
+	firstPage := testserver.SendRequest[api.ItemPage](t, f.owner, "GET", f.getItemsPath(), nil)
+	secondPage := testserver.SendRequest[api.ItemPage](t, f.owner, "GET", f.getItemsPath()+"?cursor="+firstPage.NextCursor.MustGet(), nil)
 
 	assert.Len(t, firstPage.Data, 50)
 	assert.Equal(t, []string{"Task 50"}, listTitles(secondPage.Data))

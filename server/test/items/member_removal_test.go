@@ -77,7 +77,7 @@ func TestRemovalPreviewCountsAssignmentsRemindersAndFilters(t *testing.T) {
 	f.createFilter(t, f.contributor, nil)
 
 	path := testserver.GetMemberPath(f.project, f.contributor) + "/removal-preview"
-	preview := testserver.Request[api.RemovalPreview](t, f.owner, "GET", path, nil)
+	preview := testserver.SendRequest[api.RemovalPreview](t, f.owner, "GET", path, nil)
 
 	assert.Equal(t, api.RemovalPreview{AssignedItemCount: 1, ReminderCount: 1, PersonalFilterCount: 1}, preview)
 }

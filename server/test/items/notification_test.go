@@ -14,7 +14,7 @@ import (
 
 func markRead(t *testing.T, client *testserver.Client, selection JSON) (unreadCount int) {
 	t.Helper()
-	return testserver.Request[api.UnreadCount](t, client, "POST", "/notifications/read", selection).UnreadCount
+	return testserver.SendRequest[api.UnreadCount](t, client, "POST", "/notifications/read", selection).UnreadCount
 }
 
 func TestChangesAlertCreatorAndAssigneesButNotActor(t *testing.T) {
@@ -94,7 +94,7 @@ func TestInboxHidesItemAfterAccessIsLost(t *testing.T) {
 
 	f.owner.UpdateItem(t, task, JSON{"removeAssigneeIds": listIDs(f.contributor)})
 
-	page := testserver.Request[api.NotificationPage](t, f.contributor, "GET", "/notifications", nil)
+	page := testserver.SendRequest[api.NotificationPage](t, f.contributor, "GET", "/notifications", nil)
 	assert.Empty(t, page.Data)
 	assert.Zero(t, page.UnreadCount)
 }
@@ -126,5 +126,5 @@ func TestMarkingAllSkipsOtherUsers(t *testing.T) {
 
 	assert.Zero(t, markRead(t, f.contributor, JSON{}))
 
-	assert.Equal(t, 1, testserver.Request[api.UnreadCount](t, f.other, "GET", "/notifications/unread-count", nil).UnreadCount)
+	assert.Equal(t, 1, testserver.SendRequest[api.UnreadCount](t, f.other, "GET", "/notifications/unread-count", nil).UnreadCount)
 }

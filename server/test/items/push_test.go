@@ -67,7 +67,7 @@ func registerDevice(t *testing.T, client *testserver.Client, device JSON) {
 
 func updateSettings(t *testing.T, client *testserver.Client, changes JSON) api.NotificationSettings {
 	t.Helper()
-	return testserver.Request[api.NotificationSettings](t, client, "PATCH", "/notification-settings", changes)
+	return testserver.SendRequest[api.NotificationSettings](t, client, "PATCH", "/notification-settings", changes)
 }
 
 func (f fixture) assignTask(t *testing.T) api.Item {

@@ -19,12 +19,12 @@ func getRemindersPath(target api.Item) string {
 
 func createReminder(t *testing.T, client *testserver.Client, target api.Item, fields JSON) api.Reminder {
 	t.Helper()
-	return testserver.Request[api.Reminder](t, client, "POST", getRemindersPath(target), fields)
+	return testserver.SendRequest[api.Reminder](t, client, "POST", getRemindersPath(target), fields)
 }
 
 func listReminders(t *testing.T, client *testserver.Client, path string) []api.Reminder {
 	t.Helper()
-	return testserver.Request[api.ReminderPage](t, client, "GET", path, nil).Data
+	return testserver.SendRequest[api.ReminderPage](t, client, "GET", path, nil).Data
 }
 
 func (f fixture) runJobsAt(t *testing.T, now string) {

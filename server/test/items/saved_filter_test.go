@@ -17,7 +17,7 @@ func (f fixture) createFilter(t *testing.T, client *testserver.Client, fields JS
 	t.Helper()
 	body := JSON{"projectId": f.project.ID, "scope": "personal", "name": "Venue tasks"}
 	maps.Copy(body, fields)
-	return testserver.Request[api.Filter](t, client, "POST", "/filters", body)
+	return testserver.SendRequest[api.Filter](t, client, "POST", "/filters", body)
 }
 
 func getFilterPath(filter api.Filter) string {
@@ -26,12 +26,12 @@ func getFilterPath(filter api.Filter) string {
 
 func updateFilter(t *testing.T, client *testserver.Client, filter api.Filter, changes JSON) api.Filter {
 	t.Helper()
-	return testserver.Request[api.Filter](t, client, "PATCH", getFilterPath(filter), changes)
+	return testserver.SendRequest[api.Filter](t, client, "PATCH", getFilterPath(filter), changes)
 }
 
 func listFilters(t *testing.T, client *testserver.Client) []api.Filter {
 	t.Helper()
-	return testserver.Request[api.FilterPage](t, client, "GET", "/filters", nil).Data
+	return testserver.SendRequest[api.FilterPage](t, client, "GET", "/filters", nil).Data
 }
 
 func TestPersonalFilterIsHiddenEvenFromProjectOwner(t *testing.T) {
@@ -111,10 +111,10 @@ func TestFilterKeepsIDOfDeletedTag(t *testing.T) {
 	assert.Equal(t, []api.Filter{filter}, listFilters(t, f.owner))
 }
 
-func TestFilterRefusesStrangersTag(t *testing.T) {
+func TestFilterRefusesNonMembersTag(t *testing.T) {
 	f := newTransparentFixture(t)
-	stranger := f.CreateUser(t)
-	tag := stranger.CreateTag(t, stranger.CreateProject(t, api.ProjectVisibilityPrivate), "secret")
+	nonMember := f.CreateUser(t)
+	tag := nonMember.CreateTag(t, nonMember.CreateProject(t, api.ProjectVisibilityPrivate), "secret")
 
 	for _, projectID := range []*uuid.UUID{&f.project.ID, nil} {
 		body := JSON{"projectId": projectID, "scope": "personal", "name": "Theirs", "tagIds": []uuid.UUID{tag.ID}}

@@ -15,7 +15,7 @@ import (
 // runSearch runs query. parameters is empty, or starts with "&".
 func runSearch(t *testing.T, client *testserver.Client, query, parameters string) api.SearchResults {
 	t.Helper()
-	return testserver.Request[api.SearchResults](t, client, "GET", "/search?query="+url.QueryEscape(query)+parameters, nil)
+	return testserver.SendRequest[api.SearchResults](t, client, "GET", "/search?query="+url.QueryEscape(query)+parameters, nil)
 }
 
 // The app's offline search is tested against the same file.

@@ -75,7 +75,7 @@ func TestReplayedUpdateDoesNotUndoLaterEdit(t *testing.T) {
 	f.owner.Send(t, "PATCH", testserver.GetItemPath(task), JSON{"title": "First"}, key).RequireSuccess(t)
 	f.contributor.UpdateItem(t, task, JSON{"title": "Second"})
 
-	replayed := testserver.Request[api.Item](t, f.owner, "PATCH", testserver.GetItemPath(task), JSON{"title": "First"}, key)
+	replayed := testserver.SendRequest[api.Item](t, f.owner, "PATCH", testserver.GetItemPath(task), JSON{"title": "First"}, key)
 
 	assert.Equal(t, "Second", replayed.Title)
 }

@@ -15,7 +15,7 @@ import (
 func (f fixture) getWorkload(t *testing.T, viewer, member *testserver.Client) api.Workload {
 	t.Helper()
 	path := testserver.GetProjectPath(f.project) + "/workloads?userId=" + member.ID.String()
-	page := testserver.Request[api.WorkloadPage](t, viewer, "GET", path, nil)
+	page := testserver.SendRequest[api.WorkloadPage](t, viewer, "GET", path, nil)
 	require.Len(t, page.Data, 1)
 	return page.Data[0]
 }

@@ -24,7 +24,7 @@ type fixture struct {
 	server *testserver.Server
 	// creator created item, and assignee is assigned to it. contributor is neither. removed was
 	// assigned to it until their removal.
-	owner, creator, assignee, contributor, invitee, removed, stranger *testserver.Client
+	owner, creator, assignee, contributor, invitee, removed, nonMember *testserver.Client
 
 	project    api.Project
 	invitation api.Invitation
@@ -41,7 +41,7 @@ type role struct {
 func newFixture(t *testing.T, server *testserver.Server) *fixture {
 	t.Helper()
 	f := &fixture{server: server}
-	for _, client := range []**testserver.Client{&f.owner, &f.creator, &f.assignee, &f.contributor, &f.invitee, &f.removed, &f.stranger} {
+	for _, client := range []**testserver.Client{&f.owner, &f.creator, &f.assignee, &f.contributor, &f.invitee, &f.removed, &f.nonMember} {
 		*client = f.server.CreateUser(t)
 	}
 	f.project = f.owner.CreateProject(t, api.ProjectVisibilityPrivate, f.creator, f.assignee, f.contributor, f.removed)
@@ -62,7 +62,7 @@ func (f *fixture) createItem(t *testing.T, otherAssigneeIDs ...uuid.UUID) api.It
 func (f *fixture) listRoles(expected statuses) []role {
 	itemTexts, projectTexts := []string{privateText}, []string{privateText, f.project.Name}
 	roles := []role{
-		{"stranger", f.stranger, expected.stranger, projectTexts},
+		{"non-member", f.nonMember, expected.nonMember, projectTexts},
 		{"removed member", f.removed, expected.removed, projectTexts},
 		{"invitee", f.invitee, expected.invitee, itemTexts},
 		{"other contributor", f.contributor, expected.contributor, itemTexts},

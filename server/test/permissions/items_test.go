@@ -39,7 +39,7 @@ func sendToNewAttachment(method, suffix string) func(*testing.T, *fixture) reque
 	return func(t *testing.T, f *fixture) request {
 		var content bytes.Buffer
 		require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 1, 1))))
-		attachment := testserver.Decode[api.Attachment](t, f.creator.UploadFile(t, f.item, "plan.png", content.Bytes()).RequireSuccess(t))
+		attachment := testserver.DecodeBody[api.Attachment](t, f.creator.UploadFile(t, f.item, "plan.png", content.Bytes()).RequireSuccess(t))
 		return request{method: method, path: "/attachments/" + attachment.ID.String() + suffix}
 	}
 }
@@ -51,14 +51,14 @@ func sendToNewFilter(method string, scope api.FilterScope, body any) func(*testi
 		if scope == api.FilterScopeProject {
 			author = f.owner
 		}
-		filter := testserver.Request[api.Filter](t, author, "POST", "/filters", testserver.JSON{"projectId": f.project.ID, "scope": scope, "name": "Venue"})
+		filter := testserver.SendRequest[api.Filter](t, author, "POST", "/filters", testserver.JSON{"projectId": f.project.ID, "scope": scope, "name": "Venue"})
 		return request{method: method, path: "/filters/" + filter.ID.String(), body: body}
 	}
 }
 
 func createReminder(t *testing.T, f *fixture, audience api.ReminderAudience) api.Reminder {
 	t.Helper()
-	return testserver.Request[api.Reminder](t, f.creator, "POST", testserver.GetItemPath(f.item)+"/reminders", testserver.JSON{"audience": audience, "fireAt": reminderTime})
+	return testserver.SendRequest[api.Reminder](t, f.creator, "POST", testserver.GetItemPath(f.item)+"/reminders", testserver.JSON{"audience": audience, "fireAt": reminderTime})
 }
 
 func sendToNewReminder(audience api.ReminderAudience) func(*testing.T, *fixture) request {

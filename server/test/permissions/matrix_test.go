@@ -14,7 +14,7 @@ import (
 
 // statuses holds the expected HTTP status for each role of the fixture.
 type statuses struct {
-	owner, creator, assignee, contributor, invitee, removed, stranger int
+	owner, creator, assignee, contributor, invitee, removed, nonMember int
 }
 
 type request struct {

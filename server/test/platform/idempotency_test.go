@@ -23,7 +23,7 @@ func TestConcurrentReplaysCreateOneEntity(t *testing.T) {
 	var requests sync.WaitGroup
 	for index := range projectIDs {
 		requests.Go(func() {
-			projectIDs[index] = testserver.Request[api.Project](t, owner, "POST", "/projects", testserver.JSON{"name": "Spring Fair"}, key).ID
+			projectIDs[index] = testserver.SendRequest[api.Project](t, owner, "POST", "/projects", testserver.JSON{"name": "Spring Fair"}, key).ID
 		})
 	}
 	requests.Wait()
@@ -39,9 +39,9 @@ func TestReplayReturnsCurrentStateWithoutWriting(t *testing.T) {
 	project := owner.CreateProject(t, api.ProjectVisibilityPrivate)
 	path, key := testserver.GetProjectPath(project), testserver.WithNewIdempotencyKey()
 	owner.Send(t, "PATCH", path, testserver.JSON{"name": "First"}, key).RequireSuccess(t)
-	expected := testserver.Request[api.Project](t, owner, "PATCH", path, testserver.JSON{"name": "Second"})
+	expected := testserver.SendRequest[api.Project](t, owner, "PATCH", path, testserver.JSON{"name": "Second"})
 
-	replayed := testserver.Request[api.Project](t, owner, "PATCH", path, testserver.JSON{"name": "First"}, key)
+	replayed := testserver.SendRequest[api.Project](t, owner, "PATCH", path, testserver.JSON{"name": "First"}, key)
 
 	assert.Equal(t, expected, replayed)
 }
@@ -67,7 +67,7 @@ func TestRefusedWriteDoesNotUseUpItsKey(t *testing.T) {
 	owner.CreateTag(t, project, "Venue")
 	owner.Send(t, "POST", path, testserver.JSON{"name": "Venue"}, key).RequireFieldError(t, "name")
 
-	created := testserver.Request[api.Tag](t, owner, "POST", path, testserver.JSON{"name": "Budget"}, key)
+	created := testserver.SendRequest[api.Tag](t, owner, "POST", path, testserver.JSON{"name": "Budget"}, key)
 
 	assert.Equal(t, "Budget", created.Name)
 }

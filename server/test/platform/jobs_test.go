@@ -89,7 +89,7 @@ func TestFailedJobIsRetriedOnlyWhenDue(t *testing.T) {
 func TestPermanentFailureIsNotRetried(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	attemptCount := registerHandler(server, jobs.Permanent(errJobFailed))
+	attemptCount := registerHandler(server, jobs.MarkPermanent(errJobFailed))
 	enqueueJob(t, server)
 	require.ErrorIs(t, server.App.Jobs.RunDueJobs(t.Context()), errJobFailed)
 

@@ -23,7 +23,7 @@ func TestRequestLogHasRequestIDAndNoRequestValues(t *testing.T) {
 	lines := make(lineWriter, 100)
 	server := testserver.New(t, func(s *testserver.Server) { s.Dependencies.Logger = slog.New(slog.NewJSONHandler(lines, nil)) })
 
-	response := server.Anonymous().Send(t, "PATCH", "/projects/secret-path?query=secret-query", testserver.JSON{"name": "secret-body"},
+	response := server.NewAnonymousClient().Send(t, "PATCH", "/projects/secret-path?query=secret-query", testserver.JSON{"name": "secret-body"},
 		testserver.WithHeader("Authorization", "Bearer secret-token"))
 
 	line := <-lines

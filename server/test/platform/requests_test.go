@@ -75,7 +75,7 @@ func TestPropertyInAnotherLetterCaseIsIgnored(t *testing.T) {
 	server := testserver.New(t)
 	body := []byte(`{"name": "Spring Fair", "Visibility": "public"}`)
 
-	project := testserver.Request[api.Project](t, server.CreateUser(t), "POST", "/projects", body)
+	project := testserver.SendRequest[api.Project](t, server.CreateUser(t), "POST", "/projects", body)
 
 	assert.Equal(t, api.ProjectVisibilityPrivate, project.Visibility)
 }
@@ -83,7 +83,7 @@ func TestPropertyInAnotherLetterCaseIsIgnored(t *testing.T) {
 func TestValidationErrorDoesNotQuoteSubmittedValues(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	response := server.Anonymous().Send(t, "POST", "/auth/sign-up", testserver.JSON{"password": "hunter2", "code": "secret"})
+	response := server.NewAnonymousClient().Send(t, "POST", "/auth/sign-up", testserver.JSON{"password": "hunter2", "code": "secret"})
 
 	response.RequireFieldError(t, "password")
 	assert.NotContains(t, string(response.Body), "hunter2")
@@ -110,7 +110,7 @@ func TestEveryOperationButPublicOnesNeedsToken(t *testing.T) {
 	var publicPaths []string
 	for path, pathItem := range document.Paths.Map() {
 		for method := range pathItem.Operations() {
-			if server.Anonymous().Send(t, method, path, nil).Status != 401 {
+			if server.NewAnonymousClient().Send(t, method, path, nil).Status != 401 {
 				publicPaths = append(publicPaths, path)
 			}
 		}
@@ -125,8 +125,8 @@ func TestCrossOriginAccessIsLimitedToAllowedOrigins(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t, testserver.WithConfig(func(c *config.Config) { c.AllowedOrigins = []string{"https://app.example.com"} }))
 
-	allowed := server.Anonymous().Send(t, "OPTIONS", "/projects", nil, testserver.WithHeader("Origin", "https://app.example.com"))
-	other := server.Anonymous().Send(t, "OPTIONS", "/projects", nil, testserver.WithHeader("Origin", "https://other.example.com"))
+	allowed := server.NewAnonymousClient().Send(t, "OPTIONS", "/projects", nil, testserver.WithHeader("Origin", "https://app.example.com"))
+	other := server.NewAnonymousClient().Send(t, "OPTIONS", "/projects", nil, testserver.WithHeader("Origin", "https://other.example.com"))
 
 	assert.Equal(t, "https://app.example.com", allowed.RequireSuccess(t).Header.Get("Access-Control-Allow-Origin"))
 	assert.Empty(t, other.Header.Get("Access-Control-Allow-Origin"))
@@ -137,18 +137,18 @@ func TestServerIsReadyWithoutRedis(t *testing.T) {
 	server := testserver.New(t, withoutRedis(t))
 
 	for _, path := range []string{"/healthz", "/readyz"} {
-		server.Anonymous().SendToURL(t, "GET", server.URL+path, nil).RequireSuccess(t)
+		server.NewAnonymousClient().SendToURL(t, "GET", server.URL+path, nil).RequireSuccess(t)
 	}
 }
 
 func TestInvisibleResourceAnswersLikeMissingOne(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	owner, stranger := server.CreateUser(t), server.CreateUser(t)
+	owner, nonMember := server.CreateUser(t), server.CreateUser(t)
 	task := owner.CreateItem(t, owner.CreateProject(t, api.ProjectVisibilityPrivate))
 
-	invisible := stranger.Send(t, "PATCH", testserver.GetItemPath(task), testserver.JSON{"title": "Renamed"})
-	missing := stranger.Send(t, "PATCH", "/items/"+uuid.NewString(), testserver.JSON{"title": "Renamed"})
+	invisible := nonMember.Send(t, "PATCH", testserver.GetItemPath(task), testserver.JSON{"title": "Renamed"})
+	missing := nonMember.Send(t, "PATCH", "/items/"+uuid.NewString(), testserver.JSON{"title": "Renamed"})
 
 	assert.Equal(t, missing.RequireProblem(t, 404, "not_found"), invisible.RequireProblem(t, 404, "not_found"))
 }

@@ -35,7 +35,7 @@ func TestFeedWithoutCursorReturnsOnlyCurrentCursor(t *testing.T) {
 	project := owner.CreateProject(t, api.ProjectVisibilityPrivate)
 	owner.CreateItem(t, project)
 
-	changes := testserver.Request[api.Changes](t, owner, "GET", testserver.GetProjectPath(project)+"/changes", nil)
+	changes := testserver.SendRequest[api.Changes](t, owner, "GET", testserver.GetProjectPath(project)+"/changes", nil)
 
 	assert.Empty(t, changes.Items)
 	assert.False(t, changes.Reset)

@@ -38,8 +38,8 @@ func TestDeletedProjectIsListedForItsOwnerOnly(t *testing.T) {
 	owner.DeleteProject(t, project)
 
 	expected := api.DeletedProject{ID: project.ID, Name: project.Name, Cover: project.Cover, DeletedAt: testserver.StartTime, PurgeAt: testserver.StartTime.Add(30 * day)}
-	assert.Equal(t, []api.DeletedProject{expected}, testserver.Request[api.DeletedProjectList](t, owner, "GET", "/deleted-projects", nil).Data)
-	assert.Empty(t, testserver.Request[api.DeletedProjectList](t, contributor, "GET", "/deleted-projects", nil).Data)
+	assert.Equal(t, []api.DeletedProject{expected}, testserver.SendRequest[api.DeletedProjectList](t, owner, "GET", "/deleted-projects", nil).Data)
+	assert.Empty(t, testserver.SendRequest[api.DeletedProjectList](t, contributor, "GET", "/deleted-projects", nil).Data)
 }
 
 func TestRestoreBringsBackMembersAndItems(t *testing.T) {

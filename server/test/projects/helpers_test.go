@@ -15,12 +15,12 @@ const day = 24 * time.Hour
 
 func listProjects(t *testing.T, client *testserver.Client) []api.Project {
 	t.Helper()
-	return testserver.Request[api.ProjectList](t, client, "GET", "/projects", nil).Data
+	return testserver.SendRequest[api.ProjectList](t, client, "GET", "/projects", nil).Data
 }
 
 func listInvitations(t *testing.T, client *testserver.Client) []api.Invitation {
 	t.Helper()
-	return testserver.Request[api.InvitationList](t, client, "GET", "/invitations", nil).Data
+	return testserver.SendRequest[api.InvitationList](t, client, "GET", "/invitations", nil).Data
 }
 
 func getInvitationPath(invitation api.Invitation) string {
@@ -43,7 +43,7 @@ func listPageIDs(t *testing.T, client *testserver.Client, path, idField string) 
 		NextCursor *string
 	}
 	for cursor := new(""); cursor != nil; {
-		current := testserver.Request[page](t, client, "GET", path+"?cursor="+*cursor, nil)
+		current := testserver.SendRequest[page](t, client, "GET", path+"?cursor="+*cursor, nil)
 		pages = append(pages, optional.MapList(current.Data, func(row testserver.JSON) any { return row[idField] }))
 		cursor = current.NextCursor
 	}

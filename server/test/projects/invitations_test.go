@@ -19,7 +19,7 @@ func TestInviteeSignsUpAndAccepts(t *testing.T) {
 	owner.Invite(t, project, " Luis@Example.com ")
 	invitee := server.CreateUser(t, testserver.JSON{"email": "luis@example.com"})
 
-	joined := testserver.Request[api.Project](t, invitee, "POST", getInvitationPath(listInvitations(t, invitee)[0])+"/accept", nil)
+	joined := testserver.SendRequest[api.Project](t, invitee, "POST", getInvitationPath(listInvitations(t, invitee)[0])+"/accept", nil)
 
 	assert.Equal(t, api.ProjectRoleContributor, joined.Role)
 	assert.Equal(t, []api.Project{joined}, listProjects(t, invitee))
@@ -48,9 +48,9 @@ func TestAcceptingTwiceReturnsProject(t *testing.T) {
 	project := owner.CreateProject(t, api.ProjectVisibilityPrivate)
 	invitee := server.CreateUser(t)
 	path := getInvitationPath(owner.Invite(t, project, invitee.Email)) + "/accept"
-	expected := testserver.Request[api.Project](t, invitee, "POST", path, nil)
+	expected := testserver.SendRequest[api.Project](t, invitee, "POST", path, nil)
 
-	assert.Equal(t, expected, testserver.Request[api.Project](t, invitee, "POST", path, nil))
+	assert.Equal(t, expected, testserver.SendRequest[api.Project](t, invitee, "POST", path, nil))
 }
 
 func TestRemovedMemberCannotReuseInvitation(t *testing.T) {
@@ -71,7 +71,7 @@ func TestInvitationMailKeepsUserTextAsText(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	owner := server.CreateUser(t, testserver.JSON{"displayName": "Ana\r\nBcc: x@example.com"})
-	project := testserver.Request[api.Project](t, owner, "POST", "/projects", testserver.JSON{"name": "<b>Fête</b>"})
+	project := testserver.SendRequest[api.Project](t, owner, "POST", "/projects", testserver.JSON{"name": "<b>Fête</b>"})
 
 	owner.Invite(t, project, "luis@example.com")
 	server.RunJobs(t)
@@ -89,7 +89,7 @@ func TestInvitationMailLinksToPageThatOpensApp(t *testing.T) {
 	owner.Invite(t, project, "luis@example.com")
 	server.RunJobs(t)
 
-	page := server.Anonymous().SendToURL(t, "GET", server.URL+"/invitation", nil).RequireSuccess(t)
+	page := server.NewAnonymousClient().SendToURL(t, "GET", server.URL+"/invitation", nil).RequireSuccess(t)
 
 	assert.Contains(t, server.Mail.ListMessages("luis@example.com")[0].Text, server.URL+"/invitation")
 	assert.Contains(t, string(page.Body), `href="tercet://"`)
@@ -155,7 +155,7 @@ func TestBatchInvitesEachNewEmailOnceAndReportsMembers(t *testing.T) {
 	project := owner.CreateProject(t, api.ProjectVisibilityPrivate, contributor)
 	emails := []string{"luis@example.com", contributor.Email, "marta@example.com", "Luis@example.com"}
 
-	batch := testserver.Request[api.InvitationBatch](t, owner, "POST", testserver.GetProjectPath(project)+"/invitations/batch", testserver.JSON{"emails": emails})
+	batch := testserver.SendRequest[api.InvitationBatch](t, owner, "POST", testserver.GetProjectPath(project)+"/invitations/batch", testserver.JSON{"emails": emails})
 
 	assert.Len(t, batch.Invitations, 2)
 	assert.Equal(t, []string{contributor.Email}, batch.MemberEmails)

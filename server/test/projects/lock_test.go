@@ -50,7 +50,7 @@ func TestLockTimeoutAnswersServiceUnavailable(t *testing.T) {
 	replica := server.StartReplica(t, testserver.WithConfig(func(c *config.Config) { c.DatabaseURL += "&lock_timeout=10ms" }))
 	holdProjectLock(t, server, project, func(*access.Write) error { return nil })
 
-	response := owner.Via(replica).Send(t, "POST", testserver.GetProjectPath(project)+"/tags", testserver.JSON{"name": "Venue"})
+	response := owner.WithServer(replica).Send(t, "POST", testserver.GetProjectPath(project)+"/tags", testserver.JSON{"name": "Venue"})
 
 	response.RequireProblem(t, 503, "unavailable")
 }

@@ -91,7 +91,7 @@ func TestContributorLeaves(t *testing.T) {
 	contributor.RemoveMember(t, project, contributor)
 
 	assert.Empty(t, listProjects(t, contributor))
-	assert.Len(t, testserver.Request[api.MemberList](t, owner, "GET", testserver.GetProjectPath(project)+"/members", nil).Data, 1)
+	assert.Len(t, testserver.SendRequest[api.MemberList](t, owner, "GET", testserver.GetProjectPath(project)+"/members", nil).Data, 1)
 }
 
 func TestLeavingContributorCannotResetNoteLinks(t *testing.T) {
@@ -113,7 +113,7 @@ func TestRemovalPreviewCountsAssignedItems(t *testing.T) {
 	owner.CreateItem(t, project, assignTo(contributor))
 	owner.CreateItem(t, project)
 
-	preview := testserver.Request[api.RemovalPreview](t, owner, "GET", testserver.GetMemberPath(project, contributor)+"/removal-preview", nil)
+	preview := testserver.SendRequest[api.RemovalPreview](t, owner, "GET", testserver.GetMemberPath(project, contributor)+"/removal-preview", nil)
 
 	assert.Equal(t, api.RemovalPreview{AssignedItemCount: 1}, preview)
 }

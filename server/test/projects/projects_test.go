@@ -25,7 +25,7 @@ func TestNewProjectIsPrivateOwnedAndEmpty(t *testing.T) {
 	server := testserver.New(t)
 	owner := server.CreateUser(t)
 
-	project := testserver.Request[api.Project](t, owner, "POST", "/projects", testserver.JSON{"name": " Spring Fair "})
+	project := testserver.SendRequest[api.Project](t, owner, "POST", "/projects", testserver.JSON{"name": " Spring Fair "})
 
 	assert.Equal(t, "Spring Fair", project.Name)
 	assert.Equal(t, api.ProjectVisibilityPrivate, project.Visibility)
@@ -61,10 +61,10 @@ func TestProjectUpdateChangesOnlyGivenFields(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	owner := server.CreateUser(t)
-	project := testserver.Request[api.Project](t, owner, "POST", "/projects", testserver.JSON{"name": "Spring Fair", "description": "In May"})
+	project := testserver.SendRequest[api.Project](t, owner, "POST", "/projects", testserver.JSON{"name": "Spring Fair", "description": "In May"})
 	cover := api.ProjectCover{Color: api.CoverColorRose, Pattern: api.CoverPatternWaves}
 
-	updated := testserver.Request[api.Project](t, owner, "PATCH", testserver.GetProjectPath(project), testserver.JSON{"description": "", "cover": cover})
+	updated := testserver.SendRequest[api.Project](t, owner, "PATCH", testserver.GetProjectPath(project), testserver.JSON{"description": "", "cover": cover})
 
 	assert.Equal(t, "Spring Fair", updated.Name)
 	assert.Empty(t, updated.Description)
@@ -78,7 +78,7 @@ func TestProjectListFiltersByRole(t *testing.T) {
 	owner.CreateProject(t, api.ProjectVisibilityPrivate, contributor)
 	owned := contributor.CreateProject(t, api.ProjectVisibilityPrivate)
 
-	list := testserver.Request[api.ProjectList](t, contributor, "GET", "/projects?role=owner", nil)
+	list := testserver.SendRequest[api.ProjectList](t, contributor, "GET", "/projects?role=owner", nil)
 
 	assert.Equal(t, []api.Project{owned}, list.Data)
 }
@@ -145,7 +145,7 @@ func TestTransparencyPreviewCountsItemsHiddenFromSomeContributor(t *testing.T) {
 	first.CreateItem(t, project, assignTo(second))
 	owner.DeleteItem(t, owner.CreateItem(t, project))
 
-	preview := testserver.Request[api.TransparencyPreview](t, owner, "GET", testserver.GetProjectPath(project)+"/transparency-preview", nil)
+	preview := testserver.SendRequest[api.TransparencyPreview](t, owner, "GET", testserver.GetProjectPath(project)+"/transparency-preview", nil)
 
 	assert.Equal(t, 2, preview.RevealedItemCount)
 }

@@ -13,7 +13,7 @@ import (
 
 func listTags(t *testing.T, client *testserver.Client, project api.Project) []api.Tag {
 	t.Helper()
-	return testserver.Request[api.TagList](t, client, "GET", testserver.GetProjectPath(project)+"/tags", nil).Data
+	return testserver.SendRequest[api.TagList](t, client, "GET", testserver.GetProjectPath(project)+"/tags", nil).Data
 }
 
 func TestTagsAreListedByNameWithoutLetterCase(t *testing.T) {

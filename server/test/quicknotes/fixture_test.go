@@ -28,7 +28,7 @@ func newFixture(t *testing.T) fixture {
 		author:       server.CreateUser(t),
 		listed:       server.CreateUser(t),
 		member:       server.CreateUser(t),
-		visitor:      server.Anonymous(),
+		visitor:      server.NewAnonymousClient(),
 	}
 	f.project = f.projectOwner.CreateProject(t, api.ProjectVisibilityPrivate, f.author, f.listed, f.member)
 	return f

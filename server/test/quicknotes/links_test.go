@@ -34,10 +34,10 @@ func TestLinkThatWasTurnedOffStaysInvalidWhenSharedAgain(t *testing.T) {
 	note := f.createNote(t, "link", "link")
 
 	f.author.UpdateQuickNote(t, note, JSON{"viewScope": "project"})
-	sharedAgain := f.author.UpdateQuickNote(t, note, JSON{"viewScope": "link"})
+	reshared := f.author.UpdateQuickNote(t, note, JSON{"viewScope": "link"})
 
 	assert.Equal(t, http.StatusNotFound, f.getLinkStatus(t, note))
-	assert.Equal(t, http.StatusOK, f.getLinkStatus(t, sharedAgain))
+	assert.Equal(t, http.StatusOK, f.getLinkStatus(t, reshared))
 }
 
 func TestShortShareTokenIsRefused(t *testing.T) {

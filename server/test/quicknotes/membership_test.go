@@ -87,7 +87,7 @@ func TestRemovalResetsLinksWhenAsked(t *testing.T) {
 func (f fixture) previewAuthorRemoval(t *testing.T, viewer *testserver.Client) api.RemovalPreview {
 	t.Helper()
 	path := testserver.GetMemberPath(f.project, f.author) + "/removal-preview"
-	return testserver.Request[api.RemovalPreview](t, viewer, http.MethodGet, path, nil)
+	return testserver.SendRequest[api.RemovalPreview](t, viewer, http.MethodGet, path, nil)
 }
 
 func TestRemovalPreviewCountsTransferredNotesAndLinks(t *testing.T) {

@@ -54,8 +54,8 @@ func TestReplayedSaveIsNoConflict(t *testing.T) {
 	key := testserver.WithNewIdempotencyKey()
 	save := JSON{"version": note.Version, "title": "Renamed"}
 
-	first := testserver.Request[api.QuickNote](t, f.author, http.MethodPatch, testserver.GetQuickNotePath(note), save, key)
-	replay := testserver.Request[api.QuickNote](t, f.author, http.MethodPatch, testserver.GetQuickNotePath(note), save, key)
+	first := testserver.SendRequest[api.QuickNote](t, f.author, http.MethodPatch, testserver.GetQuickNotePath(note), save, key)
+	replay := testserver.SendRequest[api.QuickNote](t, f.author, http.MethodPatch, testserver.GetQuickNotePath(note), save, key)
 
 	assert.Equal(t, first, replay)
 }
@@ -104,8 +104,8 @@ func TestListPagesByMostRecentEdit(t *testing.T) {
 	f.saveText(t, f.author, oldest, "Edited").RequireSuccess(t)
 	path := testserver.GetProjectPath(f.project) + "/quick-notes"
 
-	firstPage := testserver.Request[api.QuickNotePage](t, f.author, http.MethodGet, path, nil)
-	lastPage := testserver.Request[api.QuickNotePage](t, f.author, http.MethodGet, path+"?cursor="+firstPage.NextCursor.MustGet(), nil)
+	firstPage := testserver.SendRequest[api.QuickNotePage](t, f.author, http.MethodGet, path, nil)
+	lastPage := testserver.SendRequest[api.QuickNotePage](t, f.author, http.MethodGet, path+"?cursor="+firstPage.NextCursor.MustGet(), nil)
 
 	assert.Equal(t, oldest.ID, firstPage.Data[0].ID)
 	require.Len(t, lastPage.Data, 1)
@@ -119,7 +119,7 @@ func TestListFiltersByTag(t *testing.T) {
 	untagged := f.author.CreateQuickNote(t, f.project, JSON{"tagIds": []any{tag.ID}})
 	f.author.UpdateQuickNote(t, untagged, JSON{"removeTagIds": []any{tag.ID}})
 
-	page := testserver.Request[api.QuickNotePage](t, f.author, http.MethodGet, testserver.GetProjectPath(f.project)+"/quick-notes?tagId="+tag.ID.String(), nil)
+	page := testserver.SendRequest[api.QuickNotePage](t, f.author, http.MethodGet, testserver.GetProjectPath(f.project)+"/quick-notes?tagId="+tag.ID.String(), nil)
 
 	require.Len(t, page.Data, 1)
 	assert.Equal(t, tagged.ID, page.Data[0].ID)

@@ -22,9 +22,9 @@ const (
 
 func TestEveryViewScopeEditScopeAndRole(t *testing.T) {
 	f := newFixture(t)
-	outsider := f.server.CreateUser(t)
-	roleNames := []string{"author", "listed", "member", "project owner", "outsider", "visitor"}
-	clients := []*testserver.Client{f.author, f.listed, f.member, f.projectOwner, outsider, f.visitor}
+	nonMember := f.server.CreateUser(t)
+	roleNames := []string{"author", "listed", "member", "project owner", "non-member", "visitor"}
+	clients := []*testserver.Client{f.author, f.listed, f.member, f.projectOwner, nonMember, f.visitor}
 	expectedPermissions := map[[2]string][]permission{
 		{"contributors", "owner"}:  {edit, view, none, none, none, none},
 		{"contributors", "listed"}: {edit, edit, none, none, none, none},
@@ -49,7 +49,7 @@ func TestEveryViewScopeEditScopeAndRole(t *testing.T) {
 				assert.Equal(t, readStatuses[expected], client.Send(t, http.MethodGet, path, nil).Status, "read")
 				assert.Equal(t, writeStatuses[expected], f.saveText(t, client, note, roleNames[index]).Status, "save")
 				assert.Equal(t, expected == edit, f.author.GetQuickNote(t, note).Excerpt == roleNames[index], "stored")
-				if client == f.visitor || client == outsider {
+				if client == f.visitor || client == nonMember {
 					return
 				}
 				isListed := slices.ContainsFunc(client.ListQuickNotes(t, f.project), func(row api.QuickNoteSummary) bool { return row.ID == note.ID })
@@ -127,7 +127,7 @@ func TestSearchStaysWithinEachNotesPermission(t *testing.T) {
 	f := newFixture(t)
 	note := f.createNote(t, "contributors", "owner")
 	searchNotes := func(client *testserver.Client) []api.SearchHit {
-		return testserver.Request[api.SearchResults](t, client, http.MethodGet, "/search?query=EIGHT", nil).QuickNotes.Data
+		return testserver.SendRequest[api.SearchResults](t, client, http.MethodGet, "/search?query=EIGHT", nil).QuickNotes.Data
 	}
 
 	assert.Equal(t, []api.SearchHit{{ID: note.ID, ProjectID: f.project.ID, Title: "Handbook", Excerpt: "Arrive by eight"}}, searchNotes(f.listed))

@@ -17,7 +17,7 @@ func (f fixture) listVersionExcerpts(t *testing.T, note api.QuickNote) []string 
 	t.Helper()
 	var excerpts []string
 	for cursor, hasMore := "", true; hasMore; hasMore = cursor != "" {
-		page := testserver.Request[api.QuickNoteVersionPage](t, f.author, http.MethodGet, testserver.GetQuickNotePath(note)+"/versions?cursor="+cursor, nil)
+		page := testserver.SendRequest[api.QuickNoteVersionPage](t, f.author, http.MethodGet, testserver.GetQuickNotePath(note)+"/versions?cursor="+cursor, nil)
 		for _, version := range page.Data {
 			excerpts = append(excerpts, version.Excerpt)
 		}
@@ -31,7 +31,7 @@ func TestTextThatVisitorErasedCanBeRestored(t *testing.T) {
 	note := f.createNote(t, "link", "link")
 	f.saveText(t, f.visitor, note, "Erased").RequireSuccess(t)
 
-	restored := testserver.Request[api.QuickNote](t, f.listed, http.MethodPost, testserver.GetQuickNotePath(note)+"/versions/1/restore", nil)
+	restored := testserver.SendRequest[api.QuickNote](t, f.listed, http.MethodPost, testserver.GetQuickNotePath(note)+"/versions/1/restore", nil)
 
 	assert.Equal(t, note.ContentHTML, restored.ContentHTML)
 	assert.Equal(t, 3, restored.Version)
@@ -44,7 +44,7 @@ func TestVersionNamesItsAuthorAndLength(t *testing.T) {
 	f.saveText(t, f.visitor, note, "Café").RequireSuccess(t)
 	f.saveText(t, f.listed, note, "Third").RequireSuccess(t)
 
-	versions := testserver.Request[api.QuickNoteVersionPage](t, f.author, http.MethodGet, testserver.GetQuickNotePath(note)+"/versions", nil).Data
+	versions := testserver.SendRequest[api.QuickNoteVersionPage](t, f.author, http.MethodGet, testserver.GetQuickNotePath(note)+"/versions", nil).Data
 
 	assert.Nil(t, versions[0].Author)
 	assert.Equal(t, 4, versions[0].TextLength)

@@ -22,7 +22,7 @@ func CreateEmail() string {
 // RequestCode requests a one-time code for email, and returns it from the mail.
 func (s *Server) RequestCode(t testing.TB, email string) string {
 	t.Helper()
-	s.Anonymous().Send(t, http.MethodPost, "/auth/codes", JSON{"email": email}).RequireSuccess(t)
+	s.NewAnonymousClient().Send(t, http.MethodPost, "/auth/codes", JSON{"email": email}).RequireSuccess(t)
 	messages := s.Mail.ListMessages(email)
 	require.NotEmpty(t, messages)
 	return codePattern.FindString(messages[0].Text)
@@ -37,14 +37,14 @@ func (s *Server) CreateUser(t testing.TB, overrides ...JSON) *Client {
 		maps.Copy(body, override)
 	}
 	body["code"] = s.RequestCode(t, body["email"].(string))
-	return s.newClient(Request[api.Session](t, s.Anonymous(), http.MethodPost, "/auth/sign-up", body))
+	return s.newClient(SendRequest[api.Session](t, s.NewAnonymousClient(), http.MethodPost, "/auth/sign-up", body))
 }
 
 // CreateSession signs the same user in again by code, as on another device.
 func (c *Client) CreateSession(t testing.TB) *Client {
 	t.Helper()
 	body := JSON{"email": c.Email, "code": c.Server.RequestCode(t, c.Email)}
-	return c.Server.newClient(Request[api.Session](t, c.Server.Anonymous(), http.MethodPost, "/auth/verify-code", body))
+	return c.Server.newClient(SendRequest[api.Session](t, c.Server.NewAnonymousClient(), http.MethodPost, "/auth/verify-code", body))
 }
 
 func (s *Server) newClient(session api.Session) *Client {

@@ -45,13 +45,13 @@ func WithNewIdempotencyKey() RequestOption {
 	return WithHeader("Idempotency-Key", uuid.NewString())
 }
 
-// Anonymous returns a client without a token.
-func (s *Server) Anonymous() *Client {
+// NewAnonymousClient returns a client without a token.
+func (s *Server) NewAnonymousClient() *Client {
 	return &Client{Server: s}
 }
 
-// Via returns a client with the same session that talks to another server.
-func (c *Client) Via(server *Server) *Client {
+// WithServer returns a client with the same session that talks to another server.
+func (c *Client) WithServer(server *Server) *Client {
 	return &Client{Server: server, ID: c.ID, Email: c.Email, Token: c.Token}
 }
 
@@ -87,14 +87,14 @@ func (c *Client) SendToURL(t testing.TB, method, url string, body any, options .
 	return response
 }
 
-// Request sends a request that must succeed, and returns its decoded body.
-func Request[Result any](t testing.TB, client *Client, method, path string, body any, options ...RequestOption) Result {
+// SendRequest sends a request that must succeed, and returns its decoded body.
+func SendRequest[Result any](t testing.TB, client *Client, method, path string, body any, options ...RequestOption) Result {
 	t.Helper()
-	return Decode[Result](t, client.Send(t, method, path, body, options...).RequireSuccess(t))
+	return DecodeBody[Result](t, client.Send(t, method, path, body, options...).RequireSuccess(t))
 }
 
-// Decode returns a response's JSON body, or the zero value for an empty body.
-func Decode[Result any](t testing.TB, response Response) Result {
+// DecodeBody returns a response's JSON body, or the zero value for an empty body.
+func DecodeBody[Result any](t testing.TB, response Response) Result {
 	t.Helper()
 	var result Result
 	if len(response.Body) > 0 {
@@ -114,7 +114,7 @@ func (r Response) RequireSuccess(t testing.TB) Response {
 func (r Response) RequireProblem(t testing.TB, status int, code string) api.Problem {
 	t.Helper()
 	require.Equal(t, status, r.Status, "body: %s", r.Body)
-	problem := Decode[api.Problem](t, r)
+	problem := DecodeBody[api.Problem](t, r)
 	require.Equal(t, code, problem.Code)
 	return problem
 }

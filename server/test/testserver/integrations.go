@@ -47,7 +47,7 @@ func (c *Client) GrantPro(t testing.TB, expiresAt *time.Time) {
 // ListIntegrations returns the project's integrations as the user sees them.
 func (c *Client) ListIntegrations(t testing.TB, project api.Project) api.IntegrationOverview {
 	t.Helper()
-	return Request[api.IntegrationOverview](t, c, http.MethodGet, GetProjectPath(project)+"/integrations", nil)
+	return SendRequest[api.IntegrationOverview](t, c, http.MethodGet, GetProjectPath(project)+"/integrations", nil)
 }
 
 // BeginAuthorization requests a provider's consent URL.
@@ -60,8 +60,8 @@ func (c *Client) BeginAuthorization(t testing.TB, project api.Project, kind api.
 // the browser hands back to the app.
 func (c *Client) SubmitConsent(t testing.TB, project api.Project, kind api.IntegrationProvider, account, decision string) url.Values {
 	t.Helper()
-	consentURL := Decode[api.IntegrationAuthorization](t, c.BeginAuthorization(t, project, kind).RequireSuccess(t)).URL
-	browser := c.Server.Anonymous()
+	consentURL := DecodeBody[api.IntegrationAuthorization](t, c.BeginAuthorization(t, project, kind).RequireSuccess(t)).URL
+	browser := c.Server.NewAnonymousClient()
 	form := url.Values{"account": {account}, "decision": {decision}}
 	consent := browser.SendToURL(t, http.MethodPost, consentURL, strings.NewReader(form.Encode()), WithHeader("Content-Type", "application/x-www-form-urlencoded"))
 	require.Equal(t, http.StatusSeeOther, consent.Status, "body: %s", consent.Body)
@@ -81,13 +81,13 @@ func (c *Client) CompleteAuthorization(t testing.TB, project api.Project, result
 func (c *Client) Authorize(t testing.TB, project api.Project, kind api.IntegrationProvider, account string) api.Integration {
 	t.Helper()
 	result := c.SubmitConsent(t, project, kind, account, fakeoauth.DecisionAllow)
-	return Decode[api.Integration](t, c.CompleteAuthorization(t, project, result).RequireSuccess(t))
+	return DecodeBody[api.Integration](t, c.CompleteAuthorization(t, project, result).RequireSuccess(t))
 }
 
 // ConfigureIntegration chooses a target, with "targetId" and optionally "itemType" in body.
 func (c *Client) ConfigureIntegration(t testing.TB, installed api.Integration, body JSON) api.Integration {
 	t.Helper()
-	return Request[api.Integration](t, c, http.MethodPut, GetIntegrationPath(installed)+"/target", body)
+	return SendRequest[api.Integration](t, c, http.MethodPut, GetIntegrationPath(installed)+"/target", body)
 }
 
 // SyncIntegration requests a sync, and runs it and the syncs that it causes.

@@ -20,7 +20,7 @@ func GetMemberPath(project api.Project, member *Client) string {
 // CreateProject creates "Spring Fair", which contributors join by invitation.
 func (c *Client) CreateProject(t testing.TB, visibility api.ProjectVisibility, contributors ...*Client) api.Project {
 	t.Helper()
-	project := Request[api.Project](t, c, http.MethodPost, "/projects", JSON{"name": "Spring Fair", "visibility": visibility})
+	project := SendRequest[api.Project](t, c, http.MethodPost, "/projects", JSON{"name": "Spring Fair", "visibility": visibility})
 	if len(contributors) == 0 {
 		return project
 	}
@@ -33,7 +33,7 @@ func (c *Client) CreateProject(t testing.TB, visibility api.ProjectVisibility, c
 // GetProject returns the current state of a project.
 func (c *Client) GetProject(t testing.TB, project api.Project) api.Project {
 	t.Helper()
-	return Request[api.Project](t, c, http.MethodGet, GetProjectPath(project), nil)
+	return SendRequest[api.Project](t, c, http.MethodGet, GetProjectPath(project), nil)
 }
 
 // DeleteProject deletes a project, restorably.
@@ -45,7 +45,7 @@ func (c *Client) DeleteProject(t testing.TB, project api.Project) {
 // Invite invites email to a project.
 func (c *Client) Invite(t testing.TB, project api.Project, email string) api.Invitation {
 	t.Helper()
-	return Request[api.Invitation](t, c, http.MethodPost, GetProjectPath(project)+"/invitations", JSON{"email": email})
+	return SendRequest[api.Invitation](t, c, http.MethodPost, GetProjectPath(project)+"/invitations", JSON{"email": email})
 }
 
 // AddMember invites a user, who accepts.
@@ -58,7 +58,7 @@ func (c *Client) AddMember(t testing.TB, project api.Project, invitee *Client) {
 // UpdateMember changes a member's role or permissions.
 func (c *Client) UpdateMember(t testing.TB, project api.Project, member *Client, changes JSON) api.Member {
 	t.Helper()
-	return Request[api.Member](t, c, http.MethodPatch, GetMemberPath(project, member), changes)
+	return SendRequest[api.Member](t, c, http.MethodPatch, GetMemberPath(project, member), changes)
 }
 
 // RemoveMember removes a member from a project.
@@ -70,11 +70,11 @@ func (c *Client) RemoveMember(t testing.TB, project api.Project, member *Client)
 // CreateTag creates a tag in a project.
 func (c *Client) CreateTag(t testing.TB, project api.Project, name string) api.Tag {
 	t.Helper()
-	return Request[api.Tag](t, c, http.MethodPost, GetProjectPath(project)+"/tags", JSON{"name": name})
+	return SendRequest[api.Tag](t, c, http.MethodPost, GetProjectPath(project)+"/tags", JSON{"name": name})
 }
 
 // ListChanges reads a project's change feed from cursor.
 func (c *Client) ListChanges(t testing.TB, project api.Project, cursor string) api.Changes {
 	t.Helper()
-	return Request[api.Changes](t, c, http.MethodGet, GetProjectPath(project)+"/changes?cursor="+cursor, nil)
+	return SendRequest[api.Changes](t, c, http.MethodGet, GetProjectPath(project)+"/changes?cursor="+cursor, nil)
 }

@@ -65,7 +65,7 @@ func New(t testing.TB, options ...Option) *Server {
 	sink, err := mailsink.Start()
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, sink.Close()) })
-	listener := listen(t)
+	listener := openListener(t)
 
 	server := &Server{Clock: NewClock(), Mail: sink, Push: &fakepush.Sender{}}
 	server.Config, err = config.Parse(map[string]string{
@@ -103,7 +103,7 @@ func (s *Server) StartReplica(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	replica := *s
 	replica.HasWorker = false
-	replica.start(t, listen(t), options)
+	replica.start(t, openListener(t), options)
 	return &replica
 }
 
@@ -149,7 +149,7 @@ func newHTTPClient() *http.Client {
 	}
 }
 
-func listen(t testing.TB) net.Listener {
+func openListener(t testing.TB) net.Listener {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)

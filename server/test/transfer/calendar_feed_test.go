@@ -11,12 +11,12 @@ import (
 
 func (f fixture) resetFeed(t *testing.T, client *testserver.Client) (url string) {
 	t.Helper()
-	return testserver.Request[api.CalendarFeed](t, client, "POST", f.path+"/calendar-feed", nil).URL.MustGet()
+	return testserver.SendRequest[api.CalendarFeed](t, client, "POST", f.path+"/calendar-feed", nil).URL.MustGet()
 }
 
 func (f fixture) fetchFeed(t *testing.T, url string) testserver.Response {
 	t.Helper()
-	return f.server.Anonymous().SendToURL(t, "GET", url, nil)
+	return f.server.NewAnonymousClient().SendToURL(t, "GET", url, nil)
 }
 
 func TestFeedGivesAllDayEventExclusiveEnd(t *testing.T) {

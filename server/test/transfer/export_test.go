@@ -41,7 +41,7 @@ func (f fixture) importIntoNewProject(t *testing.T, content string) string {
 
 func exportJSON(t *testing.T, client *testserver.Client, projectPath string) api.ProjectExport {
 	t.Helper()
-	return testserver.Request[api.ProjectExport](t, client, "GET", projectPath+"/export.json", nil)
+	return testserver.SendRequest[api.ProjectExport](t, client, "GET", projectPath+"/export.json", nil)
 }
 
 func TestJSONExportImportsBack(t *testing.T) {

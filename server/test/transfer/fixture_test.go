@@ -38,7 +38,7 @@ func (f fixture) importFile(t *testing.T, content string) {
 
 func (f fixture) previewFile(t *testing.T, content string) api.ImportPreview {
 	t.Helper()
-	return testserver.Decode[api.ImportPreview](t, sendFile(t, f.owner, f.path+"/import-previews", content).RequireSuccess(t))
+	return testserver.DecodeBody[api.ImportPreview](t, sendFile(t, f.owner, f.path+"/import-previews", content).RequireSuccess(t))
 }
 
 func downloadText(t *testing.T, client *testserver.Client, path string) string {

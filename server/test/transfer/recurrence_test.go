@@ -20,7 +20,7 @@ func (f fixture) createRepeatingTask(t *testing.T, frequency, dueDate string) ap
 
 func (f fixture) listItems(t *testing.T, projectPath, status string) []api.Item {
 	t.Helper()
-	return testserver.Request[api.ItemPage](t, f.owner, "GET", projectPath+"/items?status="+status, nil).Data
+	return testserver.SendRequest[api.ItemPage](t, f.owner, "GET", projectPath+"/items?status="+status, nil).Data
 }
 
 // completeOpenTask completes the only open task of a project, and returns the next due date.

@@ -143,7 +143,7 @@ func (r *syncRun) importFields(write *access.Write, eventLink *link, target *ite
 		return nil
 	}
 	itemUpdatedAt := target.ContentUpdatedAt
-	request := buildItemUpdate(target, buildPatch(fitToItem(event.Fields), selected))
+	request := buildItemUpdate(target, buildPatch(enforceItemLimits(event.Fields), selected))
 	if _, err := r.items.Update(write, target, request, r.origin); err != nil {
 		return err
 	}

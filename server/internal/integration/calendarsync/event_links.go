@@ -23,16 +23,16 @@ func (r *syncRun) findEventLinks(ctx context.Context, events []calendar.Event) (
 		}
 	}
 	eventIDs, creationKeys := listEventIDs(events), listCreationKeys(events)
-	var known, creating, madeRecurring []*link
+	var known, creating, convertedToRecurring []*link
 	err := r.session.Transact(ctx, func(tx *database.Tx, _ access.Member) error {
 		return errors.Join(
 			r.selectLinks(tx.DB).Where("event_id IN ?", eventIDs).Find(&known).Error,
 			r.selectLinks(tx.DB).Where("event_id = '' AND id IN ?", creationKeys).Find(&creating).Error,
-			r.selectLinks(tx.DB).Where("event_id IN ? AND state = ?", seriesIDs, stateLinked).Find(&madeRecurring).Error)
+			r.selectLinks(tx.DB).Where("event_id IN ? AND state = ?", seriesIDs, stateLinked).Find(&convertedToRecurring).Error)
 	})
 
 	links := map[string]*link{}
-	for _, found := range madeRecurring {
+	for _, found := range convertedToRecurring {
 		links[findFirstOccurrence(events, found.EventID).ID] = found
 	}
 	for _, found := range known {

@@ -72,8 +72,8 @@ func normalizeEvent(event calendar.Event) calendar.Event {
 	return event
 }
 
-// fitToItem returns a provider's fields as an item can hold them.
-func fitToItem(fields calendar.Fields) calendar.Fields {
+// enforceItemLimits returns a provider's fields as an item can hold them.
+func enforceItemLimits(fields calendar.Fields) calendar.Fields {
 	fields.Title = cmp.Or(validation.TruncateText(fields.Title, item.MaxTitleLength), untitledEventTitle)
 	fields.Body = validation.TruncateText(fields.Body, item.MaxBodyLength)
 	return fields

@@ -20,7 +20,7 @@ func (r *syncRun) isImportable(event calendar.Event) bool {
 }
 
 func buildDraft(event calendar.Event) item.Draft {
-	fields := fitToItem(event.Fields)
+	fields := enforceItemLimits(event.Fields)
 	return item.Draft{
 		ID:       uuid.New(),
 		Type:     api.ItemTypeEvent,
@@ -61,7 +61,7 @@ func (r *syncRun) importEvents(write *access.Write, events []calendar.Event) err
 			draft := buildDraft(event)
 			drafts, createdIDs = append(drafts, draft), append(createdIDs, draft.ID)
 			links[index] = r.newLink(draft.ID)
-			links[index].ItemDigest, links[index].ItemVersion = computeDigest(fitToItem(event.Fields)), write.Version
+			links[index].ItemDigest, links[index].ItemVersion = computeDigest(enforceItemLimits(event.Fields)), write.Version
 			links[index].EventDigest = computeDigest(event.Fields)
 		}
 		links[index].recordEvent(event)

@@ -19,7 +19,7 @@ type mergeResult struct {
 func (l *link) merge(itemFields calendar.Fields, itemUpdatedAt time.Time, event calendar.Event) (result mergeResult) {
 	itemDigest := computeDigest(itemFields)
 	eventDigest := computeDigest(event.Fields)
-	fittedDigest := computeDigest(fitToItem(event.Fields))
+	limitedDigest := computeDigest(enforceItemLimits(event.Fields))
 
 	for field := range fieldCount {
 		if eventDigest[field] == l.EventDigest[field] {
@@ -28,7 +28,7 @@ func (l *link) merge(itemFields calendar.Fields, itemUpdatedAt time.Time, event 
 		isOwnWrite := eventDigest[field] == l.SentDigest[field]
 		isItemChanged := itemDigest[field] != l.ItemDigest[field] || l.SentDigest[field] != ""
 		switch {
-		case isOwnWrite || fittedDigest[field] == itemDigest[field]:
+		case isOwnWrite || limitedDigest[field] == itemDigest[field]:
 		case !isItemChanged:
 			result.imported[field] = true
 		case event.UpdatedAt.After(itemUpdatedAt):
@@ -36,7 +36,7 @@ func (l *link) merge(itemFields calendar.Fields, itemUpdatedAt time.Time, event 
 		default:
 			result.isEventOverwritten = true
 		}
-		l.ItemDigest[field] = fittedDigest[field]
+		l.ItemDigest[field] = limitedDigest[field]
 	}
 	l.EventDigest, l.SentDigest, l.UnmergedEvent = eventDigest, digest{}, nil
 	return result

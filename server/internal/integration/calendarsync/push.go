@@ -56,14 +56,14 @@ func (r *syncRun) pushItem(ctx context.Context, itemID uuid.UUID) error {
 		if err != nil || source == nil {
 			return err
 		}
-		if isDone, err := r.takePushStep(ctx, source, itemLink); isDone || err != nil {
+		if isDone, err := r.runPushStep(ctx, source, itemLink); isDone || err != nil {
 			return err
 		}
 	}
 	return fmt.Errorf("event of item %s changed during each of %d steps", itemID, maxPushSteps)
 }
 
-func (r *syncRun) takePushStep(ctx context.Context, source *item.Item, itemLink *link) (isDone bool, err error) {
+func (r *syncRun) runPushStep(ctx context.Context, source *item.Item, itemLink *link) (isDone bool, err error) {
 	switch {
 	case source.DeletedAt != nil:
 		return true, r.pushDeletion(ctx, source, itemLink)

@@ -25,36 +25,36 @@ func classifyError(err, notFound error) error {
 		reason = response.Errors[0].Reason
 	}
 	// The response's message is omitted, because it can quote the event's text.
-	describe := func(class error) error {
+	wrapErrorClass := func(class error) error {
 		return fmt.Errorf("%w: Google status %d, reason %q", class, response.Code, reason)
 	}
 
 	switch reason {
 	case "rateLimitExceeded", "userRateLimitExceeded", "quotaExceeded", "dailyLimitExceeded":
-		return describe(provider.NewRateLimitError(response.Header))
+		return wrapErrorClass(provider.NewRateLimitError(response.Header))
 	case "fullSyncRequired":
-		return describe(calendar.ErrCursorExpired)
+		return wrapErrorClass(calendar.ErrCursorExpired)
 	case "deleted":
-		return describe(notFound)
+		return wrapErrorClass(notFound)
 	case "duplicate":
-		return describe(errDuplicateID)
+		return wrapErrorClass(errDuplicateID)
 	case "requiredAccessLevel":
-		return describe(provider.ErrTargetForbidden)
+		return wrapErrorClass(provider.ErrTargetForbidden)
 	case "insufficientPermissions":
-		return describe(provider.ErrGrantRevoked)
+		return wrapErrorClass(provider.ErrGrantRevoked)
 	case "forbidden", "forbiddenForNonOrganizer":
-		return describe(provider.ErrRejected)
+		return wrapErrorClass(provider.ErrRejected)
 	}
 	switch response.Code {
 	case http.StatusTooManyRequests:
-		return describe(provider.NewRateLimitError(response.Header))
+		return wrapErrorClass(provider.NewRateLimitError(response.Header))
 	case http.StatusNotFound:
-		return describe(notFound)
+		return wrapErrorClass(notFound)
 	case http.StatusPreconditionFailed:
-		return describe(calendar.ErrETagMismatch)
+		return wrapErrorClass(calendar.ErrETagMismatch)
 	case http.StatusBadRequest:
-		return describe(provider.ErrRejected)
+		return wrapErrorClass(provider.ErrRejected)
 	default:
-		return describe(errors.New("request failed"))
+		return wrapErrorClass(errors.New("request failed"))
 	}
 }
