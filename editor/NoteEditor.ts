@@ -8,7 +8,7 @@ import { createElement } from './dom';
 import { noteExtensions } from './extensions';
 import { createLinkForm, createLinkPreview } from './linkBar';
 import { createClipboardParser } from './paste/clipboardParser';
-import { createPictureNotice } from './paste/pictureNotice';
+import { createImageNotice } from './paste/imageNotice';
 import { convertWordLists } from './paste/wordLists';
 import { TitleField } from './TitleField';
 import { createToolbar } from './toolbar';
@@ -41,7 +41,7 @@ export class NoteEditor {
         createToolbar(this.editor, linkForm.open),
         linkForm.element,
         createLinkPreview(this.editor, listeners.onOpenLink, linkForm.open),
-        createPictureNotice(this.editor),
+        createImageNotice(this.editor),
       ]),
       createConflictNotice(this.editor),
       createElement('div', { className: 'note-scroller' }, [article]),

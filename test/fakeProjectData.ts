@@ -15,7 +15,7 @@ export function createFakeProjectData(backend) {
   let version = 1;
 
   const getContext = () => ({ userId: backend.user.id, queuedAt: new Date().toISOString() });
-  const stampProject = (project) => ({ ...project, version, changeCursor: String(version) });
+  const addProjectVersion = (project) => ({ ...project, version, changeCursor: String(version) });
   const listRows = (rows, projectId) =>
     [...rows.values()].filter((row) => row.projectId === projectId);
 
@@ -64,10 +64,10 @@ export function createFakeProjectData(backend) {
     'GET /filters': () => buildPage(),
     'GET /projects/{id}/quick-notes': () => buildPage(),
     'GET /reminders': () => buildPage(),
-    'GET /projects': () => buildPage([...projects.values()].map(stampProject)),
-    'POST /projects': ({ body }) => stampProject(saveRow(projects, buildProject(body))),
+    'GET /projects': () => buildPage([...projects.values()].map(addProjectVersion)),
+    'POST /projects': ({ body }) => addProjectVersion(saveRow(projects, buildProject(body))),
     'PATCH /projects/{id}': ({ path, body }) =>
-      stampProject(saveRow(projects, { ...getRow(projects, path.id), ...body })),
+      addProjectVersion(saveRow(projects, { ...getRow(projects, path.id), ...body })),
     'GET /projects/{id}/members': () =>
       buildPage(members ?? [buildMember({ userId: backend.user.id })]),
     'GET /projects/{id}/changes': listChanges,

@@ -2,7 +2,7 @@
 export function createFakePush(permission = 'undetermined') {
   const receiveListeners = new Set();
   const responseListeners = new Set();
-  const subscribe = (listeners) => (listener) => {
+  const createSubscriber = (listeners) => (listener) => {
     listeners.add(listener);
     return () => listeners.delete(listener);
   };
@@ -24,11 +24,11 @@ export function createFakePush(permission = 'undetermined') {
     },
     register: async () => ({ token: 'device-token', platform: 'ios' }),
     unregister: jest.fn(async () => push.scheduledAlerts.clear()),
-    onReceive: subscribe(receiveListeners),
+    onReceive: createSubscriber(receiveListeners),
     onResponse(listener) {
       if (push.launchResponse) listener(push.launchResponse);
       push.launchResponse = undefined;
-      return subscribe(responseListeners)(listener);
+      return createSubscriber(responseListeners)(listener);
     },
     async showAlert(alert, date) {
       push.scheduledAlerts.delete(alert.alertId);

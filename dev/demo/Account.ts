@@ -40,7 +40,7 @@ export async function getData<Data>(request: Promise<{ data?: Data }>): Promise<
 }
 
 /** Returns the request options that fill a route's `{id}` parameter. */
-export function withId({ id }: { id: string }): { params: { path: { id: string } } } {
+export function createIdParams({ id }: { id: string }): { params: { path: { id: string } } } {
   return { params: { path: { id } } };
 }
 
@@ -75,19 +75,21 @@ export class Account {
     const project = await getData(this.api.POST('/projects', { body }));
     for (const contributor of contributors) {
       const invitation = await this.invite(project, contributor.email);
-      await contributor.api.POST('/invitations/{id}/accept', withId(invitation));
+      await contributor.api.POST('/invitations/{id}/accept', createIdParams(invitation));
     }
     return project;
   }
 
   invite(project: { id: string }, email: string): Promise<{ id: string }> {
     const body = { email };
-    return getData(this.api.POST('/projects/{id}/invitations', { ...withId(project), body }));
+    return getData(
+      this.api.POST('/projects/{id}/invitations', { ...createIdParams(project), body }),
+    );
   }
 
   createTag(project: { id: string }, name: string, color?: string): Promise<Tag> {
     const body = { name, color };
-    return getData(this.api.POST('/projects/{id}/tags', { ...withId(project), body }));
+    return getData(this.api.POST('/projects/{id}/tags', { ...createIdParams(project), body }));
   }
 
   /** Creates a task unless `fields` names another type. */
@@ -96,24 +98,24 @@ export class Account {
     fields: Partial<CreateItemRequest> & { title: string },
   ): Promise<Item> {
     const body = { type: 'task' as const, ...fields };
-    return getData(this.api.POST('/projects/{id}/items', { ...withId(project), body }));
+    return getData(this.api.POST('/projects/{id}/items', { ...createIdParams(project), body }));
   }
 
   getItem(item: { id: string }): Promise<Item> {
-    return getData(this.api.GET('/items/{id}', withId(item)));
+    return getData(this.api.GET('/items/{id}', createIdParams(item)));
   }
 
   /** Returns the first page of the project's items. */
   async listItems(project: { id: string }): Promise<Item[]> {
-    return (await getData(this.api.GET('/projects/{id}/items', withId(project)))).data;
+    return (await getData(this.api.GET('/projects/{id}/items', createIdParams(project)))).data;
   }
 
   updateItem(item: { id: string }, body: UpdateItemRequest): Promise<Item> {
-    return getData(this.api.PATCH('/items/{id}', { ...withId(item), body }));
+    return getData(this.api.PATCH('/items/{id}', { ...createIdParams(item), body }));
   }
 
   createComment(item: { id: string }, text: string, mentionIds?: string[]): Promise<Comment> {
     const body = { text, mentionIds };
-    return getData(this.api.POST('/items/{id}/comments', { ...withId(item), body }));
+    return getData(this.api.POST('/items/{id}/comments', { ...createIdParams(item), body }));
   }
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CreateItemRequest, Item, Project, Tag } from '../../src/api/schema.gen';
-import { type Account, withId } from './Account';
+import { type Account, createIdParams } from './Account';
 import type { DemoItem, DemoProject } from './demoProject';
 import type { DemoPersonKey } from './people';
 import { getAllDayValue, getTimedValue } from './relativeDates';
@@ -63,7 +63,7 @@ export async function seedProject(
 
   for (const { title, contentHtml, tags: tagNames } of definition.quickNotes ?? []) {
     await owner.api.POST('/projects/{id}/quick-notes', {
-      ...withId(project),
+      ...createIdParams(project),
       body: {
         id: randomUUID(),
         title,

@@ -9,16 +9,16 @@ function openSession(url: string): Promise<string | null> {
 
   return new Promise((resolve) => {
     const closePoll = setInterval(
-      () => (!popup || popup.closed) && finish(null),
+      () => (!popup || popup.closed) && finishAuthorization(null),
       CLOSE_POLL_INTERVAL_MS,
     );
     window.addEventListener('message', handleMessage);
 
     function handleMessage(event: MessageEvent<{ returnUrl: string }>) {
-      if (event.source === popup) finish(event.data.returnUrl);
+      if (event.source === popup) finishAuthorization(event.data.returnUrl);
     }
 
-    function finish(returnUrl: string | null) {
+    function finishAuthorization(returnUrl: string | null) {
       clearInterval(closePoll);
       window.removeEventListener('message', handleMessage);
       popup?.close();

@@ -5,7 +5,7 @@ import {
   connectCalendar,
   editRemoteEvent,
   getProviderCard,
-  giveConsent,
+  grantConsent,
   grantPro,
   listRemoteEvents,
   revokeProviderAccount,
@@ -83,7 +83,7 @@ test('withdrawn access shows a banner in the project, and reconnecting resumes s
     startAt: getRelativeDate(1, '10:00'),
   });
   await expect(page.getByText('Outlook Calendar stopped syncing.')).toBeVisible();
-  await giveConsent(page, 'Reconnect', ana.email);
+  await grantConsent(page, 'Reconnect', ana.email);
 
   await expect(page.getByText('Outlook Calendar stopped syncing.')).toBeHidden();
   await expect

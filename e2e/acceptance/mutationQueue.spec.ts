@@ -102,16 +102,19 @@ test('random edits under faults and restarts arrive exactly once', async () => {
   for (const item of serverItems) {
     const expected = simulation.expectedItems.get(item.id);
     const thread = await fetchList(ana, '/items/{id}/comments', item);
-    const keptTitles = [item.title, ...getTexts(thread.filter(({ kind }) => kind === 'conflict'))];
-    conflictCount += keptTitles.length - 1;
+    const retainedTitles = [
+      item.title,
+      ...getTexts(thread.filter(({ kind }) => kind === 'conflict')),
+    ];
+    conflictCount += retainedTitles.length - 1;
     expect(item.status).toBe(expected.status);
     expect(new Set(item.assigneeIds)).toEqual(expected.assigneeIds);
     expect(getTexts(item.checklist)).toEqual(expected.checklistTexts.sort());
     expect(getTexts(thread.filter(({ kind }) => kind === 'comment'))).toEqual(
       expected.commentTexts.sort(),
     );
-    expect(keptTitles).toEqual(expect.arrayContaining([...expected.unreplacedTitles]));
-    expect(keptTitles).toEqual([...new Set(keptTitles)]);
+    expect(retainedTitles).toEqual(expect.arrayContaining([...expected.unreplacedTitles]));
+    expect(retainedTitles).toEqual([...new Set(retainedTitles)]);
   }
   for (const phone of phones) {
     await phone.loadProject(project.id);

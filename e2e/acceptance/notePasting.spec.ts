@@ -8,7 +8,7 @@ import {
   pasteContent,
 } from '../support/quickNotes';
 
-const PICTURE_NOTICE = 'Pictures were left out';
+const IMAGE_NOTICE = 'Pictures were left out';
 
 function createWordEntry(listStyle: string, marker: string, text: string): string {
   return `<p class=MsoListParagraph style='text-indent:-18.0pt;mso-list:${listStyle} lfo1'><![if !supportLists]><span
@@ -115,7 +115,7 @@ for (const { name, html, expected } of cases) {
     await pasteContent(getNoteText(page), html);
 
     expect(await waitForSavedHtml()).toBe(expected);
-    await expect(page.getByText(PICTURE_NOTICE)).toBeHidden();
+    await expect(page.getByText(IMAGE_NOTICE)).toBeHidden();
   });
 }
 
@@ -158,7 +158,7 @@ test('a picture in pasted text is left out with a notice', async ({ page }) => {
 
   await pasteContent(getNoteText(page), '<p>Before<img alt="Site map">after</p>');
 
-  await expect(page.getByText(PICTURE_NOTICE)).toBeVisible();
+  await expect(page.getByText(IMAGE_NOTICE)).toBeVisible();
   expect(await waitForSavedHtml()).toBe('<p>Before after</p>');
 });
 
@@ -168,7 +168,7 @@ test('a pasted picture file does not replace the selected text', async ({ page }
 
   await pasteContent(getNoteText(page), 'PNG', 'image/png');
 
-  await expect(page.getByText(PICTURE_NOTICE)).toBeVisible();
+  await expect(page.getByText(IMAGE_NOTICE)).toBeVisible();
   expect(await waitForSavedHtml()).toBe('<p>Keep</p>');
 });
 

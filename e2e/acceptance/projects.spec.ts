@@ -103,18 +103,18 @@ test('a deletion that ends after Back leaves the current screen open', async ({ 
   const { ana, project } = await createSharedProject();
   const page = await openPhone(ana);
   await openProject(page, 'Spring Fair');
-  const heldRoutes = [];
+  const stalledRoutes = [];
   await page.route(`**/projects/${project.id}`, (route) =>
-    route.request().method() === 'DELETE' ? heldRoutes.push(route) : route.continue(),
+    route.request().method() === 'DELETE' ? stalledRoutes.push(route) : route.continue(),
   );
   await chooseFromProjectMenu(page, 'Delete project');
   await pressButton(page, 'Delete');
-  await expect.poll(() => heldRoutes.length).toBe(1);
+  await expect.poll(() => stalledRoutes.length).toBe(1);
   await pressButton(page, 'Close menu');
   await pressButton(page, 'Back');
   await pressButton(page, 'Settings');
 
-  await heldRoutes[0].continue();
+  await stalledRoutes[0].continue();
 
   await expect(page.getByText('Deleted “Spring Fair”.')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();

@@ -4,7 +4,7 @@ import { getPreviewUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { openProject, openTab, signIn } from '../support/navigation';
 import { enablePush, goOffline, goOnline, refuseWrites, renameItem } from '../support/offline';
-import { holdRequests } from '../support/requests';
+import { stallRequests } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 
 const LONG_TITLE = 'Confirm the stall layout with the council, the fire officer and the school '
@@ -46,7 +46,7 @@ test('inbox with alerts', async ({ openPhone }) => {
 test('inbox without alerts', async ({ openPhone }) => {
   const ana = await createAccount();
   const page = await openPhone();
-  const failRequests = await holdRequests(page, '**/api/v1/notifications');
+  const failRequests = await stallRequests(page, '**/api/v1/notifications');
   await signIn(page, ana);
 
   await openTab(page, 'Inbox');

@@ -41,12 +41,12 @@ async function setUpProject(openPhone) {
 test('integrations', async ({ openPhone }) => {
   const { page, project, buildOwn, showOverview } = await setUpProject(openPhone);
 
-  const heldRoutes = [];
-  await page.route(OVERVIEW_URL, (route) => void heldRoutes.push(route));
+  const stalledRoutes = [];
+  await page.route(OVERVIEW_URL, (route) => void stalledRoutes.push(route));
   await openIntegrations(page, project.id);
   await captureScreen(page, 'integrations/list-loading');
   await page.route(OVERVIEW_URL, (route) => route.abort());
-  await Promise.allSettled(heldRoutes.map((route) => route.abort()));
+  await Promise.allSettled(stalledRoutes.map((route) => route.abort()));
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'integrations/list-error');
 

@@ -20,14 +20,14 @@ import {
 } from '../support/items';
 import { openProject, openTab, signIn } from '../support/navigation';
 import { closeSheet, getChip } from '../support/planning';
-import { holdRequests } from '../support/requests';
+import { stallRequests } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 
-const capture = (page: Page, name: string) => captureScreen(page, `items/${name}`);
+const captureItemScreen = (page: Page, name: string) => captureScreen(page, `items/${name}`);
 
 async function captureSheet(page: Page, buttonName: string, name: string) {
   await page.getByRole('button', { name: buttonName }).click();
-  await capture(page, name);
+  await captureItemScreen(page, name);
   await closeSheet(page);
 }
 
@@ -42,52 +42,52 @@ test('lists', async ({ openPhone }) => {
   await openProject(page, 'Spring Fair');
   const row = getItemRow(page, 'Pay the marquee deposit');
   await row.waitFor();
-  await capture(page, 'list');
+  await captureItemScreen(page, 'list');
 
   const endDrag = await startDrag(page, row, { x: 150, y: 0 });
-  await capture(page, 'list-swipe');
+  await captureItemScreen(page, 'list-swipe');
   await endDrag();
-  await capture(page, 'list-undo');
+  await captureItemScreen(page, 'list-undo');
   await getButton(page, 'Undo').click();
 
   await getChip(page, 'Done').click();
-  await capture(page, 'list-done');
+  await captureItemScreen(page, 'list-done');
   await openItem(page, 'Agree the budget');
-  await capture(page, 'detail-done');
+  await captureItemScreen(page, 'detail-done');
   await getButton(page, 'Back').click();
 
   await openTab(page, 'People');
   await getButton(page, 'Luis Ortega, all assigned Taks').click();
-  await capture(page, 'assigned');
+  await captureItemScreen(page, 'assigned');
 });
 
 test('list states', async ({ openPhone }) => {
   const ana = await createAccount();
   const project = await ana.createProject({ name: 'Spring Fair' });
   const page = await openPhone();
-  const failRequests = await holdRequests(page, '**/items?*');
+  const failRequests = await stallRequests(page, '**/items?*');
   await signIn(page, ana);
   await openProject(page, 'Spring Fair');
-  await capture(page, 'list-loading');
+  await captureItemScreen(page, 'list-loading');
   failRequests();
   await getButton(page, 'Retry').waitFor();
-  await capture(page, 'list-error');
+  await captureItemScreen(page, 'list-error');
   await page.unrouteAll();
   await getButton(page, 'Retry').click();
-  await capture(page, 'list-empty');
+  await captureItemScreen(page, 'list-empty');
 
   const item = await ana.createItem(project, { title: 'Book the hall', status: 'completed' });
   await page.getByText('All caught up').waitFor();
-  await capture(page, 'list-caught-up');
+  await captureItemScreen(page, 'list-caught-up');
   await getChip(page, 'Notes').click();
-  await capture(page, 'list-no-matches');
+  await captureItemScreen(page, 'list-no-matches');
 
   await getButton(page, 'Project menu').click();
   await page.getByRole('button', { name: 'Recently deleted' }).click();
-  await capture(page, 'deleted-empty');
+  await captureItemScreen(page, 'deleted-empty');
   await ana.api.DELETE('/items/{id}', withId(item));
   await getButton(page, 'Restore Book the hall').waitFor();
-  await capture(page, 'deleted');
+  await captureItemScreen(page, 'deleted');
 });
 
 test('a pinned note', async ({ openPhone }) => {
@@ -100,7 +100,7 @@ test('a pinned note', async ({ openPhone }) => {
   await folder.getByRole('button', { name: 'Add file' }).click();
   await page.bringToFront();
   await getItemRow(page, 'Dropbox inbox').getByLabel('1 attachment').waitFor();
-  await capture(page, 'list-pinned');
+  await captureItemScreen(page, 'list-pinned');
 });
 
 test('a reminder without a date', async ({ openPhone }) => {
@@ -113,7 +113,7 @@ test('a reminder without a date', async ({ openPhone }) => {
   const page = await openPhone(ana);
   await openItemInProject(page);
   await page.getByText('Off until there is a date').waitFor();
-  await capture(page, 'detail-reminder-off');
+  await captureItemScreen(page, 'detail-reminder-off');
 });
 
 test('detail and pickers', async ({ openPhone }) => {
@@ -126,7 +126,7 @@ test('detail and pickers', async ({ openPhone }) => {
   await page.getByText('Layout v3.pdf').waitFor();
   await expect(page.getByText('Pending')).toHaveCount(0);
   await getButton(page, 'Mark complete').scrollIntoViewIfNeeded();
-  await capture(page, 'detail');
+  await captureItemScreen(page, 'detail');
 
   await captureSheet(page, 'Date:', 'picker-date');
   await captureSheet(page, 'Assigned to', 'picker-assignees');
@@ -134,26 +134,26 @@ test('detail and pickers', async ({ openPhone }) => {
   await captureSheet(page, 'For you', 'picker-reminders');
   await captureSheet(page, 'Attach a file', 'picker-attachments');
   await getButton(page, 'Repeat: Never').click();
-  await capture(page, 'picker-repeat');
+  await captureItemScreen(page, 'picker-repeat');
   await page.getByRole('radio', { name: 'Custom' }).click();
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
-  await capture(page, 'picker-repeat-custom');
+  await captureItemScreen(page, 'picker-repeat-custom');
   await getButton(page, 'Done').click();
   await captureSheet(page, 'Edit Mark the fire lane', 'checklist-step');
 
   await page.getByRole('textbox', { name: 'Write a comment' }).pressSequentially('Thanks @');
   await scrollToThreadEnd(page);
-  await capture(page, 'thread-mention');
+  await captureItemScreen(page, 'thread-mention');
   await page.getByRole('textbox', { name: 'Write a comment' }).clear();
   await captureSheet(page, 'Options for Ana', 'thread-menu');
 
   await getButton(page, 'More actions').click();
   await getButton(page, 'Delete task').click();
-  await capture(page, 'detail-delete');
+  await captureItemScreen(page, 'detail-delete');
   await confirmDialog(page, 'Cancel');
   await getButton(page, 'Back').click();
   await openItem(page, 'Parking rules from the school');
-  await capture(page, 'detail-note');
+  await captureItemScreen(page, 'detail-note');
 });
 
 test('editor', async ({ openPhone }) => {
@@ -161,21 +161,21 @@ test('editor', async ({ openPhone }) => {
   const page = await openPhone(ana);
   await openProject(page, 'Spring Fair');
   await openNewItemEditor(page, 'Task');
-  await capture(page, 'editor-new');
+  await captureItemScreen(page, 'editor-new');
 
   await page.getByRole('radio', { name: 'Event' }).click();
   await page.getByLabel('Start time').fill('10:00');
   await page.getByLabel('End time').fill('09:00');
   await attachFiles(page, [pdfFile, { ...pdfFile, name: 'setup.exe' }]);
   await getButton(page, 'Save').click();
-  await capture(page, 'editor-errors');
+  await captureItemScreen(page, 'editor-errors');
   await getButton(page, 'Cancel').click();
-  await capture(page, 'editor-discard');
+  await captureItemScreen(page, 'editor-discard');
   await confirmDialog(page, 'Discard');
 
   await openItem(page, 'Book the hall');
   await getButton(page, 'Edit').click();
-  await capture(page, 'editor-existing');
+  await captureItemScreen(page, 'editor-existing');
 });
 
 test('photos, conflicts, offline and permissions', async ({ openPhone }) => {
@@ -190,28 +190,28 @@ test('photos, conflicts, offline and permissions', async ({ openPhone }) => {
     await createPhoto(page, 'Dusk.png', 20),
   ]);
   await expect.poll(async () => (await ana.getItem(item)).attachmentCount).toBe(2);
-  await capture(page, 'detail-photos');
+  await captureItemScreen(page, 'detail-photos');
   await getButton(page, 'View Hall.png').click();
-  await capture(page, 'photo-viewer');
+  await captureItemScreen(page, 'photo-viewer');
   await getButton(page, 'Back').click();
   await captureSheet(page, 'More actions', 'detail-no-permission');
 
   await page.context().grantPermissions([]);
   await getButton(page, 'Attach a file').click();
   await getButton(page, 'Take a photo').click();
-  await capture(page, 'camera-denied');
+  await captureItemScreen(page, 'camera-denied');
   await confirmDialog(page, 'Not now');
 
   await page.context().setOffline(true);
   await attachFiles(page, [pdfFile]);
   await sendComment(page, 'The caretaker has the keys.');
-  await capture(page, 'thread-offline');
+  await captureItemScreen(page, 'thread-offline');
   await page.context().setOffline(false);
   await expect(page.getByText('Pending', { exact: true })).toHaveCount(0);
 
   await ana.api.DELETE('/items/{id}', withId(item));
   await page.getByText('This Tak isn’t available').waitFor();
-  await capture(page, 'detail-gone');
+  await captureItemScreen(page, 'detail-gone');
 });
 
 test('a photo that is gone from the server', async ({ openPhone }) => {
@@ -228,7 +228,7 @@ test('a photo that is gone from the server', async ({ openPhone }) => {
 
   await getButton(page, 'View Hall.png').click();
   await page.getByText('It was deleted, or you no longer have access to it.').waitFor();
-  await capture(page, 'photo-download-failed');
+  await captureItemScreen(page, 'photo-download-failed');
 });
 
 test('drafts', async ({ openPhone }) => {
@@ -240,9 +240,9 @@ test('drafts', async ({ openPhone }) => {
 
   await ana.api.DELETE('/items/{id}', withId(item));
   await getButton(page, 'Review').waitFor();
-  await capture(page, 'drafts-banner');
+  await captureItemScreen(page, 'drafts-banner');
   await getButton(page, 'Review').click();
-  await capture(page, 'drafts');
+  await captureItemScreen(page, 'drafts');
 });
 
 test('extremes', async ({ openPhone }) => {
@@ -270,10 +270,10 @@ test('extremes', async ({ openPhone }) => {
   const page = await openPhone(ana);
   await openProject(page, 'Spring Fair');
   await getItemRow(page, title).waitFor();
-  await capture(page, 'extremes-list');
+  await captureItemScreen(page, 'extremes-list');
   await openItem(page, title);
-  await capture(page, 'extremes-detail');
+  await captureItemScreen(page, 'extremes-detail');
   await captureSheet(page, 'Assigned to', 'extremes-assignees');
   await getButton(page, 'Edit').click();
-  await capture(page, 'extremes-editor');
+  await captureItemScreen(page, 'extremes-editor');
 });

@@ -6,7 +6,7 @@ import { test } from '../support/fixtures';
 import { openProject, openTab } from '../support/navigation';
 import { closeSheet, getChip, getTitleInput, searchFor, typeInQuickAdd } from '../support/planning';
 import { pressButton } from '../support/projects';
-import { holdRequests } from '../support/requests';
+import { stallRequests } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 
 const LONG_TITLE = 'Agree the revised layout with the council, the school and every stallholder '
@@ -45,7 +45,7 @@ test('focus without items', async ({ openPhone }) => {
   await captureAfter(page, 'Your day starts with a project', 'focus/no-projects');
 
   await sam.createProject({ name: 'Home' });
-  const failRequests = await holdRequests(page, /v1\/focus/);
+  const failRequests = await stallRequests(page, /v1\/focus/);
   await page.reload();
   await openTab(page, 'Focus');
   await captureScreen(page, 'focus/loading');
@@ -116,7 +116,7 @@ test('calendar without items', async ({ openPhone }) => {
   await openTab(page, 'Calendar');
   await captureAfter(page, /^Nothing in/, 'calendar/empty');
 
-  const failRequests = await holdRequests(page, /items\?.*from=/);
+  const failRequests = await stallRequests(page, /items\?.*from=/);
   await pressButton(page, 'Next month');
   await captureScreen(page, 'calendar/loading');
   failRequests();
@@ -198,7 +198,7 @@ test('search', async ({ openPhone }) => {
   await searchFor(page, 'zeppelin');
   await captureAfter(page, 'No matches', 'search/no-matches');
 
-  const failRequests = await holdRequests(page, /v1\/search/);
+  const failRequests = await stallRequests(page, /v1\/search/);
   await searchFor(page, 'poster');
   await captureScreen(page, 'search/loading');
   failRequests();

@@ -28,13 +28,13 @@ test('projects, their menu and tags', async ({ openPhone }) => {
 
 test('loading, error, empty, offline and pending', async ({ openPhone }) => {
   const page = await openPhone();
-  const heldRoutes = [];
-  await page.route('**/api/v1/projects', (route) => heldRoutes.push(route));
+  const stalledRoutes = [];
+  await page.route('**/api/v1/projects', (route) => stalledRoutes.push(route));
   await signIn(page, await createAccount());
   await captureScreen(page, 'projects/list-loading');
 
   await page.route('**/api/v1/projects', (route) => route.abort());
-  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await Promise.all(stalledRoutes.map((route) => route.abort()));
   await expect(page.getByText('Your projects didn’t load')).toBeVisible();
   await captureScreen(page, 'projects/list-error');
 

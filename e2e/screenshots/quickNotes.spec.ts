@@ -15,7 +15,7 @@ import {
   openNoteList,
   pasteContent,
 } from '../support/quickNotes';
-import { holdRequests } from '../support/requests';
+import { stallRequests } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 
 const handbook = {
@@ -123,7 +123,7 @@ test('loading, error, empty and over the limit', async ({ openPhone }) => {
   const ana = await createAccount('Ana Moreno');
   await ana.createProject({ name: 'Spring Fair' });
   const phone = await openPhone();
-  const failRequests = await holdRequests(phone, '**/api/v1/projects/*/quick-notes*');
+  const failRequests = await stallRequests(phone, '**/api/v1/projects/*/quick-notes*');
   await signIn(phone, ana);
   await openNoteList(phone);
   await captureScreen(phone, 'quickNotes/list-loading');

@@ -7,7 +7,7 @@ import { test } from '../support/fixtures';
 import { attachFiles, createSharedItem, openItemInProject, pdfFile } from '../support/items';
 import { signIn } from '../support/navigation';
 import { pressButton } from '../support/projects';
-import { holdRequests } from '../support/requests';
+import { stallRequests } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 
 const linkedScreens = [
@@ -21,7 +21,7 @@ for (const { name, resource } of linkedScreens) {
     const project = await ana.createProject({ name: 'Spring Fair' });
     const page = await openPhone(ana);
     const path = `${resource}/${randomUUID()}`;
-    const failRequests = await holdRequests(page, `**/api/v1/${path}`);
+    const failRequests = await stallRequests(page, `**/api/v1/${path}`);
 
     await page.goto(`${getPreviewUrl()}/projects/${project.id}/${path}`);
     await page.getByRole('button', { name: 'Back' }).waitFor();
@@ -36,7 +36,7 @@ for (const { name, resource } of linkedScreens) {
 
 test('filters that do not load', async ({ openPhone }) => {
   const page = await openPhone();
-  const failRequests = await holdRequests(page, /v1\/filters/);
+  const failRequests = await stallRequests(page, /v1\/filters/);
   await signIn(page, await createAccount());
 
   await page.goto(`${getPreviewUrl()}/filters`);

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Account } from '../../dev/demo/Account';
 import { createAccount } from './accounts';
 import { getPreviewUrl, getServerUrl } from './environment';
-import { getProviderCard, giveConsent, grantPro, openIntegrations } from './integrations';
+import { getProviderCard, grantConsent, grantPro, openIntegrations } from './integrations';
 
 type OpenPhone = (account: Account) => Promise<Page>;
 
@@ -18,7 +18,7 @@ async function connectProvider(
   await grantPro(ana);
   const page = await openPhone(ana);
   await openIntegrations(page, project.id);
-  await giveConsent(page, `Connect ${providerName}`, ana.email);
+  await grantConsent(page, `Connect ${providerName}`, ana.email);
   await chooseTarget(page);
   await expect(getProviderCard(page, providerName)).toContainText('synced just now');
   await page.goto(getPreviewUrl());

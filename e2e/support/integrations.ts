@@ -37,7 +37,7 @@ export function getProviderCard(page: Page, providerName: string) {
 }
 
 /** Presses the button that begins OAuth, and allows access for `providerAccount` in the popup. */
-export async function giveConsent(page: Page, buttonName: string, providerAccount: string) {
+export async function grantConsent(page: Page, buttonName: string, providerAccount: string) {
   const popupOpening = page.waitForEvent('popup');
   await page.getByRole('button', { name: buttonName, exact: true }).first().click();
   const popup = await popupOpening;
@@ -47,7 +47,7 @@ export async function giveConsent(page: Page, buttonName: string, providerAccoun
 
 /** Connects a new dedicated calendar, from the Integrations screen. */
 export async function connectCalendar(page: Page, providerName: string, providerAccount: string) {
-  await giveConsent(page, `Connect ${providerName}`, providerAccount);
+  await grantConsent(page, `Connect ${providerName}`, providerAccount);
   await page.getByRole('button', { name: 'Start syncing' }).click();
   await expect(getProviderCard(page, providerName)).toContainText('synced just now');
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** Holds the requests that match `url`, and returns the function that answers them with a 500. */
-export async function holdRequests(page: Page, url: string | RegExp) {
+export async function stallRequests(page: Page, url: string | RegExp) {
   let failRequests = () => {};
   const failure = new Promise<void>((resolve) => (failRequests = resolve));
   await page.route(url, async (route) => {

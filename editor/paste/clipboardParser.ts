@@ -1,7 +1,7 @@
 import { DOMParser, type ParseOptions, type Schema, type Slice } from '@tiptap/pm/model';
 
 import { convertChecklists } from './checklists';
-import { removePictures } from './pictures';
+import { removeImages } from './images';
 import { createTableRules } from './tables';
 import { convertSuperscripts, separateBoxes } from './textLayout';
 
@@ -21,7 +21,7 @@ class ClipboardParser extends DOMParser {
       parseStyleAttributes(root);
       convertChecklists(root);
       convertSuperscripts(root);
-      removePictures(root);
+      removeImages(root);
       separateBoxes(root);
     }
     return super.parseSlice(root, options);

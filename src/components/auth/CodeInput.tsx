@@ -15,7 +15,7 @@ export function CodeInput({ hasError, onChange }: CodeInputProps) {
   const inputRef = useRef<OTPTextView>(null);
 
   // A paste or an autofill arrives in one cell, and has to be spread over all of them.
-  function spreadCellText(text: string, cellIndex: number) {
+  function distributeCellText(text: string, cellIndex: number) {
     if (text.length <= 1) return;
     const precedingText = inputRef.current?.state.otpText.slice(0, cellIndex).join('') ?? '';
     const code = text.length >= CODE_LENGTH ? text : precedingText + text;
@@ -40,7 +40,7 @@ export function CodeInput({ hasError, onChange }: CodeInputProps) {
       containerStyle={styles.cells}
       textInputStyle={styles.cell}
       handleTextChange={onChange}
-      handleCellTextChange={spreadCellText}
+      handleCellTextChange={distributeCellText}
     />
   );
 }

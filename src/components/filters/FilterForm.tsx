@@ -11,7 +11,7 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { Banner, EditorHeader, FormScroll, FormTextField, ListRow, SwitchRow } from '../ui';
 import { FilterRuleFields } from './FilterRuleFields';
 import { FilterScopeField } from './FilterScopeField';
-import { MatchCountBand } from './MatchCountBand';
+import { MatchCountBanner } from './MatchCountBanner';
 import { MissingFilterState } from './MissingFilterState';
 
 interface FilterFormProps {
@@ -29,9 +29,9 @@ export function FilterForm({ projectId, filter, isFilterMissing }: FilterFormPro
   const form = useFilterForm(projectId, filter, isFilterMissing);
   const { control, values, tagError, isSaving, changeValues, saveFilter, requestDeletion } = form;
   const isReadOnly = filter?.canEdit === false;
-  const isRemovedElsewhere = isFilterMissing && !form.isDeleting;
+  const isRemovedRemotely = isFilterMissing && !form.isDeleting;
 
-  if (isRemovedElsewhere && (!form.isDirty || isReadOnly)) return <MissingFilterState />;
+  if (isRemovedRemotely && (!form.isDirty || isReadOnly)) return <MissingFilterState />;
 
   return (
     <>
@@ -40,9 +40,12 @@ export function FilterForm({ projectId, filter, isFilterMissing }: FilterFormPro
         isSaving={isSaving}
         onSave={saveFilter}
       />
-      <MatchCountBand projectId={projectId} criteria={createFilterCriteria(values, userId, tags)} />
+      <MatchCountBanner
+        projectId={projectId}
+        criteria={createFilterCriteria(values, userId, tags)}
+      />
       <SyncBanner />
-      {isRemovedElsewhere && (
+      {isRemovedRemotely && (
         <Banner
           icon="alert-circle-outline"
           message="This filter is gone. Save keeps your version as a new filter."
@@ -92,7 +95,7 @@ export function FilterForm({ projectId, filter, isFilterMissing }: FilterFormPro
           disabled={isReadOnly}
           onChange={(scope) => changeValues({ scope })}
         />
-        {filter?.canEdit && !isRemovedElsewhere && (
+        {filter?.canEdit && !isRemovedRemotely && (
           <ListRow
             title="Delete filter"
             icon="trash-outline"

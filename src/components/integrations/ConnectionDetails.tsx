@@ -26,7 +26,7 @@ export function ConnectionDetails({ integration, isOwn, isAvailable }: Connectio
   const navigation = useNavigation();
   const nowMs = useNow();
   const isOnline = useIsOnline();
-  const { connect, isConnecting } = useConnectProvider(projectId, kind);
+  const { connectProvider, isConnecting } = useConnectProvider(projectId, kind);
   const sync = useIntegrationMutation(projectId, () =>
     api.post('/integrations/{id}/sync', { path: { id } }),
   );
@@ -64,7 +64,7 @@ export function ConnectionDetails({ integration, isOwn, isAvailable }: Connectio
             label="Reconnect"
             disabled={isDisabled}
             loading={isConnecting}
-            onPress={connect}
+            onPress={connectProvider}
           />
         )}
         {state === 'connected' && (

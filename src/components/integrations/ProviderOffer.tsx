@@ -31,7 +31,7 @@ export function ProviderOffer({ projectId, provider, hasEntitlement }: ProviderO
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { subscription } = useSubscription();
-  const { connect, isConnecting } = useConnectProvider(projectId, provider.kind);
+  const { connectProvider, isConnecting } = useConnectProvider(projectId, provider.kind);
   const { name, purpose } = providerDetails[provider.kind];
   const restriction = explainRestriction(provider);
   // A purchase shows in the subscription before the overview is fetched again.
@@ -56,7 +56,7 @@ export function ProviderOffer({ projectId, provider, hasEntitlement }: ProviderO
         disabled={!!restriction || !isOnline}
         loading={isConnecting}
         style={styles.button}
-        onPress={needsPro ? () => navigation.navigate('Paywall') : connect}
+        onPress={needsPro ? () => navigation.navigate('Paywall') : connectProvider}
       />
     </>
   );

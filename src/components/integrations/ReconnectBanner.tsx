@@ -17,14 +17,14 @@ export function ReconnectBanner({ projectId }: { projectId: string }) {
 }
 
 function RevokedBanner({ integration: { projectId, kind } }: { integration: Integration }) {
-  const { connect, isConnecting } = useConnectProvider(projectId, kind);
+  const { connectProvider, isConnecting } = useConnectProvider(projectId, kind);
 
   return (
     <Banner
       color="danger"
       icon="warning"
       message={`${providerDetails[kind].name} stopped syncing.`}
-      action={{ label: isConnecting ? 'Reconnecting…' : 'Reconnect', onPress: connect }}
+      action={{ label: isConnecting ? 'Reconnecting…' : 'Reconnect', onPress: connectProvider }}
     />
   );
 }

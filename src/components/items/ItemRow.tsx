@@ -30,7 +30,7 @@ export const ItemRow = memo(function ItemRow(props: ItemMetadataProps) {
   const viewerId = useCurrentUser().id;
   const isMarked = isMarkedBy(item, viewerId);
   // A list across projects is the viewer's own day, where their avatar would be on most rows.
-  const shownAssigneeIds = props.projectName
+  const visibleAssigneeIds = props.projectName
     ? item.assigneeIds.filter((id) => id !== viewerId)
     : item.assigneeIds;
   // Holds the item itself, since the list may recycle this row while the sheet is open.
@@ -93,8 +93,8 @@ export const ItemRow = memo(function ItemRow(props: ItemMetadataProps) {
             </Text>
             <ItemMetadata {...props} />
           </View>
-          {shownAssigneeIds.length > 0 && (
-            <Assignees projectId={item.projectId} userIds={shownAssigneeIds} />
+          {visibleAssigneeIds.length > 0 && (
+            <Assignees projectId={item.projectId} userIds={visibleAssigneeIds} />
           )}
         </Touchable>
         {hasCheckbox && (

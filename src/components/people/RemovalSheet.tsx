@@ -27,7 +27,7 @@ interface RemovalSheetProps {
   onClose: () => void;
 }
 
-function getWording(project: Project, person: UserSummary, isLeaving: boolean) {
+function getLabels(project: Project, person: UserSummary, isLeaving: boolean) {
   return isLeaving
     ? {
         title: `Leave “${project.name}”?`,
@@ -45,7 +45,7 @@ function getWording(project: Project, person: UserSummary, isLeaving: boolean) {
 
 export function RemovalSheet({ project, person, onRemoved, onClose }: RemovalSheetProps) {
   const isLeaving = useCurrentUser().id === person.id;
-  const wording = getWording(project, person, isLeaving);
+  const labels = getLabels(project, person, isLeaving);
   const {
     data: preview,
     error: previewError,
@@ -54,15 +54,15 @@ export function RemovalSheet({ project, person, onRemoved, onClose }: RemovalShe
   } = useRemovalPreview(project.id, person.id);
   const [resetsNoteLinks, setResetsNoteLinks] = useState(true);
   const removal = useRemoveMember(project.id, person.id, () => {
-    showSnackbar({ message: wording.result });
+    showSnackbar({ message: labels.result });
     onRemoved();
   });
   const effects = preview ? listRemovalEffects(preview) : [];
   const linkCount = isLeaving ? 0 : (preview?.noteLinkCount ?? 0);
 
   return (
-    <Sheet padded title={wording.title} onClose={onClose}>
-      <Text color="textSecondary">{wording.message}</Text>
+    <Sheet padded title={labels.title} onClose={onClose}>
+      <Text color="textSecondary">{labels.message}</Text>
       {isLoading && <Spinner />}
       {effects.length > 0 && (
         <Card style={styles.effects}>
@@ -87,7 +87,7 @@ export function RemovalSheet({ project, person, onRemoved, onClose }: RemovalShe
         <Button label="Retry" onPress={() => refetch()} />
       ) : (
         <Button
-          label={wording.action}
+          label={labels.action}
           variant="danger"
           disabled={!preview}
           loading={removal.isPending}

@@ -13,7 +13,7 @@ interface QuickAddButtonProps extends QuickAddDefaults {
   projectId?: string;
 }
 
-function rememberProject(projectId: string): void {
+function saveLastProject(projectId: string): void {
   useQuickAddProjectStore.setState({ projectId });
 }
 
@@ -31,7 +31,7 @@ export function QuickAddButton({ projectId, ...defaults }: QuickAddButtonProps) 
   function openSheet() {
     // A draft outlives the remembered project, and must not move to one that other people see.
     const draftProjectId = drafts.find(getQuickAddDraftKey())?.projectId;
-    if (!projectId && draftProjectId) rememberProject(draftProjectId);
+    if (!projectId && draftProjectId) saveLastProject(draftProjectId);
     setIsOpen(true);
   }
 
@@ -42,7 +42,7 @@ export function QuickAddButton({ projectId, ...defaults }: QuickAddButtonProps) 
         <QuickAddSheet
           project={project}
           defaults={defaults}
-          onChangeProject={projectId ? undefined : rememberProject}
+          onChangeProject={projectId ? undefined : saveLastProject}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -48,12 +48,12 @@ export function SharingSheet({ note, updateSharing, onClose }: SharingSheetProps
 
   function selectViewScope(viewScope: QuickNoteViewScope) {
     void runReportingErrors(
-      viewScope === 'link' ? link.turnOnLink() : updateSharing({ viewScope }),
+      viewScope === 'link' ? link.enableLink() : updateSharing({ viewScope }),
     );
   }
 
   function selectEditScope(editScope: QuickNoteEditScope) {
-    const applyPatch = editScope === 'link' ? link.turnOnLink : updateSharing;
+    const applyPatch = editScope === 'link' ? link.enableLink : updateSharing;
     void runReportingErrors(applyPatch({ editScope }));
   }
 

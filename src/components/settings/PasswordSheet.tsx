@@ -16,7 +16,7 @@ interface PasswordSheetProps {
 
 export function PasswordSheet({ asksCurrentPassword, onClose }: PasswordSheetProps) {
   const update = useUpdateProfile();
-  const [isCurrentPasswordShown, setIsCurrentPasswordShown] = useState(asksCurrentPassword);
+  const [isCurrentPasswordVisible, setIsCurrentPasswordVisible] = useState(asksCurrentPassword);
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(passwordFormSchema),
     defaultValues: { currentPassword: '', password: '' },
@@ -25,7 +25,7 @@ export function PasswordSheet({ asksCurrentPassword, onClose }: PasswordSheetPro
   function showCurrentPasswordError(error: Error) {
     const message = getFieldErrorMessages(error).currentPassword;
     if (!message) return;
-    setIsCurrentPasswordShown(true);
+    setIsCurrentPasswordVisible(true);
     setError('currentPassword', { message });
     update.reset();
   }
@@ -50,7 +50,7 @@ export function PasswordSheet({ asksCurrentPassword, onClose }: PasswordSheetPro
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
     >
-      {isCurrentPasswordShown && (
+      {isCurrentPasswordVisible && (
         <FormTextField
           control={control}
           name="currentPassword"

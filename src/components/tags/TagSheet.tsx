@@ -20,9 +20,9 @@ interface TagSheetProps {
 
 export function TagSheet({ projectId, projectTags, tag, onClose }: TagSheetProps) {
   const { createTag, updateTag, deleteTag } = useTagMutations(projectId);
-  const takenNames = projectTags.filter(({ id }) => id !== tag?.id).map(({ name }) => name);
+  const existingNames = projectTags.filter(({ id }) => id !== tag?.id).map(({ name }) => name);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createTagSchema(takenNames)),
+    resolver: zodResolver(createTagSchema(existingNames)),
     defaultValues: {
       name: tag?.name ?? '',
       color: tag?.color ?? getNextTagColor(projectTags.length),

@@ -24,9 +24,9 @@ export function AvatarStack({
   const { colors } = useTheme();
   if (users.length === 0) return null;
 
-  const shownUsers = users.slice(0, maxCount);
-  const hiddenCount = totalCount - shownUsers.length;
-  const names = shownUsers.map((user) => user.displayName).join(', ');
+  const visibleUsers = users.slice(0, maxCount);
+  const hiddenCount = totalCount - visibleUsers.length;
+  const names = visibleUsers.map((user) => user.displayName).join(', ');
 
   return (
     <View
@@ -35,7 +35,7 @@ export function AvatarStack({
       aria-label={hiddenCount > 0 ? `${names} and ${hiddenCount} more` : names}
       style={styles.stack}
     >
-      {shownUsers.map((user, index) => (
+      {visibleUsers.map((user, index) => (
         <View
           key={user.id}
           style={[styles.ring, { backgroundColor: colors[ringColor] }, index > 0 && styles.overlap]}

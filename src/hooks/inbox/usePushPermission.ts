@@ -10,8 +10,8 @@ export function usePushPermission() {
   const queryClient = useQueryClient();
   const { data: permission } = useQuery(getPushPermissionOptions(push));
   const requestPermission = useCallback(async () => {
-    const answer = await push.requestPermission();
-    queryClient.setQueryData(getPushPermissionOptions(push).queryKey, answer);
+    const result = await push.requestPermission();
+    queryClient.setQueryData(getPushPermissionOptions(push).queryKey, result);
   }, [push, queryClient]);
   return { permission, requestPermission };
 }

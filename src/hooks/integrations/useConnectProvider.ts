@@ -38,7 +38,7 @@ export function useConnectProvider(projectId: string, kind: IntegrationProvider)
   });
 
   // The overview's refetch can unmount the caller, and `mutate` would then skip its callbacks.
-  async function connect() {
+  async function connectProvider() {
     if (authorization.isPending) return;
     // The mutation shows its own failure.
     const integration = await authorization.mutateAsync().catch(() => undefined);
@@ -49,5 +49,5 @@ export function useConnectProvider(projectId: string, kind: IntegrationProvider)
     }
   }
 
-  return { connect, isConnecting: authorization.isPending };
+  return { connectProvider, isConnecting: authorization.isPending };
 }

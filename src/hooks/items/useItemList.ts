@@ -70,12 +70,12 @@ export function useItemList(projectId: string, requestedFilter: ItemFilter) {
 
   const isFullyFetched = isUnsynced || range?.end === null;
   const hasFetchFailed = range ? hasNextPageFailed : query.isError;
-  const isAnsweredFromCache = items.length > 0 || !isOnline;
+  const isServedFromCache = items.length > 0 || !isOnline;
   return {
     ...queryState,
     items,
-    isLoading: queryState.isLoading && !isAnsweredFromCache,
-    error: isAnsweredFromCache ? null : queryState.error,
+    isLoading: queryState.isLoading && !isServedFromCache,
+    error: isServedFromCache ? null : queryState.error,
     isIncomplete: !isFullyFetched && (!isOnline || hasFetchFailed),
     /** Unlike `isLoading`, also true while cached items are listed. */
     isFetchingFirstPage: queryState.isLoading && isOnline,

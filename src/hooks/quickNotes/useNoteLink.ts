@@ -26,7 +26,7 @@ export function useNoteLink(
   const currentToken = note.viewScope === 'link' ? note.shareToken : undefined;
 
   /** Applies `patch` with the link turned on, and resolves with the link's token. */
-  async function turnOnLink(patch: SharingPatch = {}): Promise<string> {
+  async function enableLink(patch: SharingPatch = {}): Promise<string> {
     const shareToken = currentToken ?? createShareToken();
     await updateSharing(currentToken ? patch : { ...patch, viewScope: 'link', shareToken });
     return shareToken;
@@ -41,11 +41,11 @@ export function useNoteLink(
         'Anyone who has the link, and everyone in the project, will be able to read this note. You can turn the link off at any time.',
       confirmLabel: 'Turn on link',
     });
-    return isConfirmed ? `${apiUrl}/n/${await turnOnLink()}` : undefined;
+    return isConfirmed ? `${apiUrl}/n/${await enableLink()}` : undefined;
   }
 
   return {
-    turnOnLink,
+    enableLink,
 
     async shareUrl(): Promise<void> {
       const url = await requestUrl();

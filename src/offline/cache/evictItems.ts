@@ -41,7 +41,7 @@ export function evictItems(account: Account): void {
     .slice(RETAINED_ITEM_COUNT)
     .filter(({ id }) => !queuedIds.has(id));
 
-  items.forgetItems(evicted.map(({ id }) => id));
+  items.evictItems(evicted.map(({ id }) => id));
   for (const projectId of new Set(evicted.map((item) => item.projectId))) {
     queryClient.removeQueries({ queryKey: queryKeys.itemList(projectId) });
   }

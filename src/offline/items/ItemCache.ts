@@ -64,7 +64,7 @@ export class ItemCache {
   }
 
   /** Drops items that still exist on the server, so that any later response may bring them back. */
-  forgetItems(itemIds: string[]): void {
+  evictItems(itemIds: string[]): void {
     this.write([], itemIds);
   }
 

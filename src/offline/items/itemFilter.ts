@@ -25,7 +25,7 @@ function includesAny<Value>(selected: Value[] | undefined, values: Value[]): boo
   return !selected?.length || values.some((value) => selected.includes(value));
 }
 
-function touchesDays(item: Item, { from, to }: ItemFilter, timeZone: string): boolean {
+function overlapsDays(item: Item, { from, to }: ItemFilter, timeZone: string): boolean {
   if (!from && !to) return true;
   const days = getItemDays(item, timeZone);
   return days !== null && (!from || days.lastDay >= from) && (!to || days.firstDay <= to);
@@ -39,7 +39,7 @@ export function matchesItemFilter(item: Item, filter: ItemFilter, viewer: Viewer
     (!filter.assigneeId || item.assigneeIds.includes(filter.assigneeId)) &&
     (filter.state !== 'done' || isDone(item)) &&
     (filter.state !== 'open' || isItemOpen(item, viewer)) &&
-    touchesDays(item, filter, viewer.timeZone)
+    overlapsDays(item, filter, viewer.timeZone)
   );
 }
 

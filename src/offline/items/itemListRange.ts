@@ -43,17 +43,17 @@ export function getItemListOptions(
   filter: ItemFilter,
   limit?: number,
 ) {
-  const isLoadedWhole = filter.from !== undefined;
+  const isFullyLoaded = filter.from !== undefined;
   // The server resolves `from` and `to` in the user's time zone.
-  const timeZone = isLoadedWhole ? account.user.timeZone : null;
+  const timeZone = isFullyLoaded ? account.user.timeZone : null;
   const queryKey = queryKeys.itemList(projectId, omitEmptyFields(filter), timeZone);
   return queryOptions({
     queryKey,
     staleTime: Infinity,
     async queryFn(): Promise<ItemListRange> {
-      const query = { ...filter, limit: isLoadedWhole ? BULK_PAGE_SIZE : limit };
+      const query = { ...filter, limit: isFullyLoaded ? BULK_PAGE_SIZE : limit };
       let range = await fetchRange(account, projectId, query);
-      while (isLoadedWhole && range.nextCursor) {
+      while (isFullyLoaded && range.nextCursor) {
         range = await fetchRange(account, projectId, { ...query, cursor: range.nextCursor });
       }
       const previous = account.queryClient.getQueryData<ItemListRange>(queryKey);

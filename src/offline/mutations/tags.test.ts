@@ -23,7 +23,7 @@ describe('a tag created offline whose name someone else has added', () => {
     return device;
   }
 
-  function reconnect({ backend, queue }) {
+  function reconnectQueue({ backend, queue }) {
     backend.setOnline(true);
     return queue.flush();
   }
@@ -31,7 +31,7 @@ describe('a tag created offline whose name someone else has added', () => {
   test('is not reported as a refusal', async () => {
     const device = await queueDuplicateTag();
 
-    await reconnect(device);
+    await reconnectQueue(device);
 
     expect(device.queue.entries).toEqual([]);
   });
@@ -41,7 +41,7 @@ describe('a tag created offline whose name someone else has added', () => {
     const task = { type: 'task', title: 'Book the hall', tagIds: [queuedTag.id] };
     const itemId = await device.createItem(projectId, task);
 
-    await reconnect(device);
+    await reconnectQueue(device);
 
     expect(device.backend.items.get(itemId).tagIds).toEqual([existingTag.id]);
   });
@@ -50,7 +50,7 @@ describe('a tag created offline whose name someone else has added', () => {
     const device = await queueDuplicateTag();
     await device.updateItem(item, { addTagIds: [queuedTag.id] });
 
-    await reconnect(device);
+    await reconnectQueue(device);
 
     expect(device.backend.items.get(item.id).tagIds).toEqual([existingTag.id]);
   });
@@ -66,7 +66,7 @@ describe('a tag created offline whose name someone else has added', () => {
       removeTagIds: [],
     });
 
-    await reconnect(device);
+    await reconnectQueue(device);
 
     const [request] = device.backend.getRequests('PATCH /quick-notes/{id}');
     expect(request.body.addTagIds).toEqual([existingTag.id]);
@@ -77,7 +77,7 @@ describe('a tag created offline whose name someone else has added', () => {
     device.backend.on('POST /filters', ({ body }) => body);
     await device.queue.enqueue(filterMutations.create, buildFilter({ tagIds: [queuedTag.id] }));
 
-    await reconnect(device);
+    await reconnectQueue(device);
 
     const [request] = device.backend.getRequests('POST /filters');
     expect(request.body.tagIds).toEqual([existingTag.id]);
@@ -87,7 +87,7 @@ describe('a tag created offline whose name someone else has added', () => {
     const device = await queueDuplicateTag();
     await device.queue.enqueue(tagMutations.remove, { id: queuedTag.id, projectId });
 
-    await reconnect(device);
+    await reconnectQueue(device);
 
     expect(device.backend.getRequests('DELETE /tags/{id}')).toEqual([]);
   });

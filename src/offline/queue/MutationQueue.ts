@@ -31,7 +31,7 @@ export class MutationQueue {
       onSend: (entry) => this.unsentSequences.delete(entry.sequence),
       onSuccess: (entry, response) => this.complete(entry, response),
       onFailure: (entry, error) =>
-        this.settle([{ ...entry, status: 'failed', reason: getErrorMessage(error) }]),
+        this.recordOutcome([{ ...entry, status: 'failed', reason: getErrorMessage(error) }]),
       onRefusal: (entry, error) => this.refuse(entry, getErrorMessage(error)),
     });
   }
@@ -58,7 +58,7 @@ export class MutationQueue {
     };
     const replaced = previous ? [previous] : [];
 
-    await this.sender.holdEntry(entry.sequence, async () => {
+    await this.sender.lockEntry(entry.sequence, async () => {
       this.store.updateMemory([entry], replaced);
       try {
         await this.store.updateStorage([entry], replaced);
@@ -101,7 +101,7 @@ export class MutationQueue {
   async retry(sequence: number): Promise<void> {
     const entry = this.store.findEntry(sequence);
     if (entry?.status === 'failed') {
-      await this.settle([{ ...entry, status: 'pending', reason: undefined }]);
+      await this.recordOutcome([{ ...entry, status: 'pending', reason: undefined }]);
     }
     await this.flush();
   }
@@ -117,7 +117,7 @@ export class MutationQueue {
     if (!entry) return;
     const removed = [entry, ...this.getOrphans(entry)];
     const { amended } = this.findDependents(entry);
-    await this.sender.holdEntry(sequence, async () => {
+    await this.sender.lockEntry(sequence, async () => {
       for (const { sequence: removedSequence } of removed) this.sender.abort(removedSequence);
       await this.store.updateStorage(amended, removed);
       this.store.updateMemory(amended, removed);
@@ -156,21 +156,21 @@ export class MutationQueue {
 
   private complete(entry: QueueEntry, response: unknown): Promise<void> {
     const savedId = this.store.getDefinition(entry).getSavedId?.(response) ?? entry.variables.id;
-    if (savedId === entry.variables.id) return this.settle([], [entry]);
+    if (savedId === entry.variables.id) return this.recordOutcome([], [entry]);
     // The existing entity is someone else's, so a queued rename or delete does not move to it.
     const { orphans, amended } = this.findDependents(entry, savedId);
     const refused = orphans.map((orphan) => markRefused(orphan, DUPLICATE_REASON));
-    return this.settle([...refused, ...amended], [entry]);
+    return this.recordOutcome([...refused, ...amended], [entry]);
   }
 
   private refuse(entry: QueueEntry, reason: string): Promise<void> {
     const { orphans, amended } = this.findDependents(entry);
     const refused = orphans.map((orphan) => markRefused(orphan, ORPHAN_REASON));
-    return this.settle([markRefused(entry, reason), ...refused, ...amended]);
+    return this.recordOutcome([markRefused(entry, reason), ...refused, ...amended]);
   }
 
   /** Records an outcome. If storage fails, the next start replays the entry, which is harmless. */
-  private async settle(changed: QueueEntry[], removed: QueueEntry[] = []): Promise<void> {
+  private async recordOutcome(changed: QueueEntry[], removed: QueueEntry[] = []): Promise<void> {
     this.store.updateMemory(changed, removed);
     try {
       await this.store.updateStorage(changed, removed);

@@ -111,7 +111,7 @@ describe('while an entry waits for a retry', () => {
     return { queue, first, second };
   }
 
-  test('discarding it sends the next entry of its lane at once', async () => {
+  test('discarding it sends the next entry of its partition at once', async () => {
     const { queue, second } = await enqueueBehindBackoff();
 
     await queue.discard(queue.entries[0].sequence);

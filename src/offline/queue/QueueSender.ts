@@ -35,12 +35,12 @@ interface FailureCounts {
   conflicts: number;
 }
 
-/** Sends entries in order within a lane. Each project has one lane for edits and one for uploads. */
+/** Sends entries in order within a partition. Each project has one partition for edits and one for uploads. */
 export class QueueSender {
-  private readonly deliveriesByLane = new Map<string, Delivery>();
-  private readonly backoffsByLane = new Map<string, Backoff>();
+  private readonly deliveriesByPartition = new Map<string, Delivery>();
+  private readonly backoffsByPartition = new Map<string, Backoff>();
   private readonly failureCountsBySequence = new Map<number, FailureCounts>();
-  private readonly heldSequences = new Set<number>();
+  private readonly lockedSequences = new Set<number>();
   private isStopped = false;
 
   constructor(
@@ -51,50 +51,59 @@ export class QueueSender {
   ) {}
 
   /** Keeps an entry from being sent while `write` changes it in storage. */
-  async holdEntry(sequence: number, write: () => Promise<void>): Promise<void> {
-    this.heldSequences.add(sequence);
+  async lockEntry(sequence: number, write: () => Promise<void>): Promise<void> {
+    this.lockedSequences.add(sequence);
     try {
       await write();
     } finally {
-      this.heldSequences.delete(sequence);
+      this.lockedSequences.delete(sequence);
       this.startDeliveries();
     }
   }
 
-  /** Ends the entry's running request or its backoff, so that its lane does not wait for it. */
+  /** Ends the entry's running request or its backoff, so that its partition does not wait for it. */
   abort(sequence: number): void {
-    for (const delivery of this.deliveriesByLane.values()) {
+    for (const delivery of this.deliveriesByPartition.values()) {
       if (delivery.sequence === sequence) delivery.controller.abort();
     }
-    for (const [lane, backoff] of this.backoffsByLane) {
-      if (backoff.sequence === sequence) this.endBackoff(lane);
+    for (const [partition, backoff] of this.backoffsByPartition) {
+      if (backoff.sequence === sequence) this.endBackoff(partition);
     }
   }
 
   async flush(): Promise<void> {
-    for (const lane of this.backoffsByLane.keys()) this.endBackoff(lane);
+    for (const partition of this.backoffsByPartition.keys()) this.endBackoff(partition);
     this.startDeliveries();
-    while (this.deliveriesByLane.size > 0) {
-      await Promise.all([...this.deliveriesByLane.values()].map(({ completion }) => completion));
+    while (this.deliveriesByPartition.size > 0) {
+      await Promise.all(
+        [...this.deliveriesByPartition.values()].map(({ completion }) => completion),
+      );
     }
   }
 
   stop(): Promise<void> {
     this.isStopped = true;
-    for (const { controller } of this.deliveriesByLane.values()) controller.abort();
+    for (const { controller } of this.deliveriesByPartition.values()) controller.abort();
     return this.flush();
   }
 
   private startDeliveries(): void {
     if (this.isStopped || !this.account.status.getState().isConnected) return;
     const earlier = new Prerequisites(this.store.getDefinition);
-    const busyLanes = new Set([...this.deliveriesByLane.keys(), ...this.backoffsByLane.keys()]);
+    const busyPartitions = new Set([
+      ...this.deliveriesByPartition.keys(),
+      ...this.backoffsByPartition.keys(),
+    ]);
     for (const entry of this.store.entries) {
       if (entry.status === 'refused') continue;
-      const lane = this.getLane(entry);
-      if (entry.status === 'pending' && !busyLanes.has(lane) && !earlier.areRequiredBy(entry)) {
-        busyLanes.add(lane);
-        if (!this.heldSequences.has(entry.sequence)) this.startDelivery(lane, entry);
+      const partition = this.getPartition(entry);
+      if (
+        entry.status === 'pending' &&
+        !busyPartitions.has(partition) &&
+        !earlier.areRequiredBy(entry)
+      ) {
+        busyPartitions.add(partition);
+        if (!this.lockedSequences.has(entry.sequence)) this.startDelivery(partition, entry);
       }
       earlier.add(entry);
     }
@@ -107,12 +116,12 @@ export class QueueSender {
     }
   }
 
-  private getLane(entry: QueueEntry): string {
-    const laneKind = this.store.getDefinition(entry).isUpload ? 'upload' : 'edit';
-    return `${laneKind}:${entry.variables.projectId}`;
+  private getPartition(entry: QueueEntry): string {
+    const partitionKind = this.store.getDefinition(entry).isUpload ? 'upload' : 'edit';
+    return `${partitionKind}:${entry.variables.projectId}`;
   }
 
-  private startDelivery(lane: string, entry: QueueEntry): void {
+  private startDelivery(partition: string, entry: QueueEntry): void {
     const controller = new AbortController();
     this.listener.onSend(entry);
     const completion = this.deliver(entry, controller.signal)
@@ -121,10 +130,10 @@ export class QueueSender {
       )
       .finally(() => {
         this.store.setUploadProgress(entry.variables.id, undefined);
-        this.deliveriesByLane.delete(lane);
+        this.deliveriesByPartition.delete(partition);
         this.startDeliveries();
       });
-    this.deliveriesByLane.set(lane, { sequence: entry.sequence, controller, completion });
+    this.deliveriesByPartition.set(partition, { sequence: entry.sequence, controller, completion });
   }
 
   private async deliver(entry: QueueEntry, signal: AbortSignal): Promise<void> {
@@ -197,20 +206,20 @@ export class QueueSender {
 
   private startBackoff(entry: QueueEntry, minimumDelayMs = 0): void {
     if (this.isStopped) return;
-    const lane = this.getLane(entry);
+    const partition = this.getPartition(entry);
     const failureCount = this.failureCountsBySequence.get(entry.sequence)?.total ?? 1;
     const timer = setTimeout(
       () => {
-        this.endBackoff(lane);
+        this.endBackoff(partition);
         this.startDeliveries();
       },
       Math.max(minimumDelayMs, getRetryDelayMs(failureCount)),
     );
-    this.backoffsByLane.set(lane, { sequence: entry.sequence, timer });
+    this.backoffsByPartition.set(partition, { sequence: entry.sequence, timer });
   }
 
-  private endBackoff(lane: string): void {
-    clearTimeout(this.backoffsByLane.get(lane)?.timer);
-    this.backoffsByLane.delete(lane);
+  private endBackoff(partition: string): void {
+    clearTimeout(this.backoffsByPartition.get(partition)?.timer);
+    this.backoffsByPartition.delete(partition);
   }
 }

@@ -36,7 +36,7 @@ export interface MutationDefinition<
 > {
   kind: string;
   operation: 'create' | 'update' | 'delete';
-  /** Sends in a separate lane, so that a large file never delays an edit. */
+  /** Sends in a separate partition, so that a large file never delays an edit. */
   isUpload?: boolean;
 
   describe(variables: Variables): MutationDescription;
@@ -61,7 +61,7 @@ export interface MutationDefinition<
   ): Promise<Variables>;
   /** Names a durable file copy, which is deleted when the entry leaves the queue. */
   getFileUri?(variables: Variables): string;
-  /** Entries that return the same key are sent in order, also across lanes and entities. */
+  /** Entries that return the same key are sent in order, also across partitions and entities. */
   getOrderingKey?(variables: Variables): string | undefined;
   /** Names tags whose queued creation must be sent first. */
   getTagIds?(variables: Variables): string[];

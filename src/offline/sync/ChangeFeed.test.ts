@@ -13,7 +13,7 @@ import { queryKeys } from '../queryKeys';
 
 const CHANGES = 'GET /projects/{id}/changes';
 
-function answerChangesOnce(backend, overrides) {
+function stubChangesOnce(backend, overrides) {
   const removeHandler = backend.on(CHANGES, (_, callDefault) => {
     removeHandler();
     return { ...callDefault(), ...overrides };
@@ -44,7 +44,7 @@ test('an unchanged project’s feed is not read', async () => {
 
 test('the feed is read until it has no more pages', async () => {
   const { account, backend } = await openTestAccount();
-  answerChangesOnce(backend, { hasMore: true });
+  stubChangesOnce(backend, { hasMore: true });
 
   await account.syncProject(projectId);
 
@@ -55,7 +55,7 @@ test('a named resource is invalidated', async () => {
   const { account, backend } = await openTestAccount();
   const tagsKey = queryKeys.projectResource(projectId, 'tags');
   account.queryClient.setQueryData(tagsKey, []);
-  answerChangesOnce(backend, { changedResources: ['tags'] });
+  stubChangesOnce(backend, { changedResources: ['tags'] });
 
   await account.syncProject(projectId);
 
@@ -66,7 +66,7 @@ test('losing an item removes it and its comments from storage', async () => {
   const item = buildItem();
   const { account, backend, services } = await openTestAccount({ items: [item] });
   account.queryClient.setQueryData(queryKeys.itemResource(projectId, item.id, 'comments'), ['Hi']);
-  answerChangesOnce(backend, { removedItemIds: [item.id] });
+  stubChangesOnce(backend, { removedItemIds: [item.id] });
 
   await account.syncProject(projectId);
   await account.cacheWriter.flush();
@@ -93,7 +93,7 @@ test('a reset discards the cached items and keeps the queue', async () => {
   const { account, backend, queue, updateItem } = await openTestAccount({ items: [item] });
   backend.refuse('PATCH /items/{id}', 503, 'unavailable');
   await updateItem(item, { title: 'Book the field' });
-  answerChangesOnce(backend, { reset: true });
+  stubChangesOnce(backend, { reset: true });
 
   await account.syncProject(projectId);
 
@@ -104,7 +104,7 @@ test('a reset discards the cached items and keeps the queue', async () => {
 test('items that were requested before a reset are not cached after it', async () => {
   const { account, backend } = await openTestAccount();
   const hiddenItem = buildItem();
-  answerChangesOnce(backend, { reset: true });
+  stubChangesOnce(backend, { reset: true });
   const request = jest
     .fn(async () => [])
     .mockImplementationOnce(() => account.syncProject(projectId).then(() => [hiddenItem]));
@@ -117,7 +117,7 @@ test('items that were requested before a reset are not cached after it', async (
 test('a write response that arrives after a reset is not cached', async () => {
   const item = buildItem();
   const { account, backend, queue, updateItem } = await openTestAccount({ items: [item] });
-  answerChangesOnce(backend, { reset: true });
+  stubChangesOnce(backend, { reset: true });
   backend.on('PATCH /items/{id}', async (_, callDefault) => {
     const response = callDefault();
     await account.syncProject(projectId);
@@ -184,7 +184,7 @@ test('a change of members refetches the open comment thread', async () => {
     initialData: 'old name',
   });
   const unsubscribe = observer.subscribe(() => undefined);
-  answerChangesOnce(backend, { changedResources: ['members'] });
+  stubChangesOnce(backend, { changedResources: ['members'] });
 
   await account.syncProject(projectId);
 
@@ -195,7 +195,7 @@ test('a change of members refetches the open comment thread', async () => {
 test('a response that was requested before a change does not count as current', async () => {
   const { account, backend } = await openTestAccount();
   const queryKey = queryKeys.projectResource(projectId, 'tags');
-  answerChangesOnce(backend, { changedResources: ['tags'] });
+  stubChangesOnce(backend, { changedResources: ['tags'] });
   const queryFn = () => account.syncProject(projectId).then(() => ['outdated']);
 
   await account.queryClient.prefetchQuery({ queryKey, queryFn });

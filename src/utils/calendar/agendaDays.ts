@@ -13,14 +13,14 @@ export function listAgendaDays(
   today: DayKey,
   includesEarlierDays: boolean,
 ): AgendaDays {
-  const occupiedDays = [...itemsByDay]
+  const nonEmptyDays = [...itemsByDay]
     .filter(([day, items]) => getMonthStart(day) === month && items.length > 0)
     .map(([day]) => day);
   const firstDay = getMonthStart(today) === month ? today : month;
-  const laterDays = occupiedDays.filter((day) => day >= firstDay);
+  const laterDays = nonEmptyDays.filter((day) => day >= firstDay);
 
   return {
-    days: includesEarlierDays ? occupiedDays : laterDays,
-    hasEarlierDays: laterDays.length < occupiedDays.length,
+    days: includesEarlierDays ? nonEmptyDays : laterDays,
+    hasEarlierDays: laterDays.length < nonEmptyDays.length,
   };
 }

@@ -7,7 +7,7 @@ function buildEvent(startAt, endAt, allDay = false) {
   return { type: 'event', dueAt: null, startAt, endAt, allDay };
 }
 
-function listOccupiedDays(item, timeZone, days = MARCH) {
+function listNonEmptyDays(item, timeZone, days = MARCH) {
   return [...groupItemsByDay([item], days, timeZone)]
     .filter(([, items]) => items.length > 0)
     .map(([day]) => day);
@@ -18,7 +18,7 @@ test.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati', 'Asia/Kolkata'])(
   (timeZone) => {
     const event = buildEvent('2027-03-10T00:00:00Z', '2027-03-11T00:00:00Z', true);
 
-    expect(listOccupiedDays(event, timeZone)).toEqual(['2027-03-10', '2027-03-11']);
+    expect(listNonEmptyDays(event, timeZone)).toEqual(['2027-03-10', '2027-03-11']);
   },
 );
 
@@ -28,7 +28,7 @@ test.each([
   ['Asia/Kolkata', '2027-03-10T18:29:00Z', '2027-03-10'],
   ['Asia/Kolkata', '2027-03-10T18:30:00Z', '2027-03-11'],
 ])('in %s an event at %s falls on %s', (timeZone, instant, expected) => {
-  expect(listOccupiedDays(buildEvent(instant, instant), timeZone)).toEqual([expected]);
+  expect(listNonEmptyDays(buildEvent(instant, instant), timeZone)).toEqual([expected]);
 });
 
 test.each([
@@ -37,13 +37,13 @@ test.each([
 ])('midnight to midnight on the DST change of %s is one day', (day, startAt, endAt) => {
   const days = listDays('2027-03-01', 300);
 
-  expect(listOccupiedDays(buildEvent(startAt, endAt), 'Europe/Berlin', days)).toEqual([day]);
+  expect(listNonEmptyDays(buildEvent(startAt, endAt), 'Europe/Berlin', days)).toEqual([day]);
 });
 
 test('an event longer than the range occupies every day of it', () => {
   const event = buildEvent('2020-01-01T09:00:00Z', '2090-01-01T09:00:00Z');
 
-  expect(listOccupiedDays(event, 'UTC')).toEqual(MARCH);
+  expect(listNonEmptyDays(event, 'UTC')).toEqual(MARCH);
 });
 
 test('a day lists all-day items first, then the others by time', () => {

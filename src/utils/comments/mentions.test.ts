@@ -17,7 +17,7 @@ test('a mention whose name was erased is not sent', () => {
 });
 
 test('of two people with one name, the first candidate is mentioned', () => {
-  const namesake = { ...luis, id: 'namesake' };
+  const sameNameMember = { ...luis, id: 'namesake' };
 
-  expect(findMentions('@Luis Ortega', [namesake, luis])).toEqual([namesake]);
+  expect(findMentions('@Luis Ortega', [sameNameMember, luis])).toEqual([sameNameMember]);
 });

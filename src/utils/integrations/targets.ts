@@ -2,9 +2,9 @@ import type { IntegrationTarget, Project } from '../../api/schema.gen';
 
 /** Returns `name`, numbered if a calendar already has it. Outlook refuses a repeated name. */
 export function getUnusedName(name: string, targets: IntegrationTarget[]): string {
-  const takenNames = new Set(targets.map((target) => target.name.toLowerCase()));
+  const existingNames = new Set(targets.map((target) => target.name.toLowerCase()));
   let candidate = name;
-  for (let suffix = 2; takenNames.has(candidate.toLowerCase()); suffix++) {
+  for (let suffix = 2; existingNames.has(candidate.toLowerCase()); suffix++) {
     candidate = `${name} ${suffix}`;
   }
   return candidate;

@@ -39,7 +39,7 @@ test.each([
   ['Ended', buildEvent('2027-03-10T17:00:00Z', '2027-03-10T18:00:00Z')],
   ['Unread', buildItem({ type: 'note' })],
   ['Completed', buildItem({ status: 'completed' })],
-])('the status band reads %s', (expectedLabel, item) => {
+])('the status banner reads %s', (expectedLabel, item) => {
   expect(describeStatus(item, context, nowMs).label).toBe(expectedLabel);
 });
 

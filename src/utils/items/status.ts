@@ -43,7 +43,7 @@ export function getDateTone(item: Item, { today, timeZone }: DateContext): Statu
   return isOnDay(item, today, timeZone) ? 'warning' : 'textSecondary';
 }
 
-/** Returns the text and color of the detail screen's status band. */
+/** Returns the text and color of the detail screen's status banner. */
 export function describeStatus(
   item: Item,
   context: DateContext,

@@ -38,8 +38,8 @@ function parseClockTime(text: string): ClockTime {
 /** `hour` is 0–11. A title decides only from 5 on: "Morning report review at 3" is at 15:00. */
 function isPmHour(hour: number, dayPart?: DayPart, titleDayPart?: DayPart): boolean {
   if (dayPart === 'night') return hour >= NIGHT_END_HOUR;
-  const decidingPart = dayPart ?? (hour >= NIGHT_END_HOUR ? titleDayPart : undefined);
-  return decidingPart ? decidingPart !== 'morning' : hour < FIRST_ASSUMED_AM_HOUR;
+  const effectiveDayPart = dayPart ?? (hour >= NIGHT_END_HOUR ? titleDayPart : undefined);
+  return effectiveDayPart ? effectiveDayPart !== 'morning' : hour < FIRST_ASSUMED_AM_HOUR;
 }
 
 /** Returns the minutes until a 12-hour clock that shows `from` next shows `to`. */

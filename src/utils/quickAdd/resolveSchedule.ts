@@ -29,8 +29,10 @@ function resolveFirstDay(
   const time = date?.from.time;
   const hasTimePassed = time && time <= getTimeOfDay(nowMs, timeZone);
   const nextPossibleDay = hasTimePassed ? addDaysToKey(today, 1) : today;
-  const chosenDay = date?.from.day ?? defaultDay;
-  const day = chosenDay ? addDaysToKey(chosenDay, date?.isAfterMidnight ? 1 : 0) : nextPossibleDay;
+  const selectedDay = date?.from.day ?? defaultDay;
+  const day = selectedDay
+    ? addDaysToKey(selectedDay, date?.isAfterMidnight ? 1 : 0)
+    : nextPossibleDay;
   // An event "every monday at 7pm" does not repeat, but it is on a Monday.
   const rule = recurrence ?? (date?.from.day ? null : unusedRecurrence);
   return rule ? getFirstOccurrenceDay(rule, day) : day;

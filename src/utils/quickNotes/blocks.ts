@@ -43,15 +43,15 @@ export function replaceLeaves(
 }
 
 /** Keeps the first of equal leaves with one ID, and drops the containers that this empties. */
-export function removeRepeatedLeaves(blocks: Block[], keptKeys = new Set<string>()): Block[] {
+export function removeRepeatedLeaves(blocks: Block[], retainedKeys = new Set<string>()): Block[] {
   return blocks.flatMap<Block>((block) => {
     if (isContainer(block)) {
-      const children = removeRepeatedLeaves(block.children, keptKeys);
+      const children = removeRepeatedLeaves(block.children, retainedKeys);
       return children.length > 0 ? { ...block, children } : [];
     }
     const key = `${block.id} ${block.tag} ${block.inlineHtml}`;
-    if (keptKeys.has(key)) return [];
-    keptKeys.add(key);
+    if (retainedKeys.has(key)) return [];
+    retainedKeys.add(key);
     return block;
   });
 }

@@ -81,9 +81,9 @@ describe('mergeNoteHtml on random concurrent edits', () => {
   it('never drops a word that both sides kept', () => {
     fc.assert(
       fc.property(concurrentEdits, ({ local, remote, merged }) => {
-        const keptWords = listWords(local).filter((word) => listWords(remote).includes(word));
+        const retainedWords = listWords(local).filter((word) => listWords(remote).includes(word));
 
-        expect(listWords(merged)).toEqual(expect.arrayContaining(keptWords));
+        expect(listWords(merged)).toEqual(expect.arrayContaining(retainedWords));
       }),
       runOptions,
     );

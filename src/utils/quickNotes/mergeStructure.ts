@@ -29,7 +29,7 @@ function mergeOrder({ base, local, remote }: MergeInput): string[] {
 }
 
 /** Returns what remains of `block` after the other side deleted it: the text that changed. */
-function keepChangedText(base: Block, block: Block): Block[] {
+function extractChangedText(base: Block, block: Block): Block[] {
   if (isContainer(block)) {
     const baseChildren = isContainer(base) ? base.children : [];
     const children = mergeStructure({ base: baseChildren, local: block.children, remote: [] });
@@ -67,6 +67,6 @@ export function mergeStructure(input: MergeInput): Block[] {
     const remote = remoteBlocks.get(id);
     if (local && remote) return mergeSharedBlock(base, local, remote);
     const block = local ?? remote;
-    return base && block ? keepChangedText(base, block) : (block ?? []);
+    return base && block ? extractChangedText(base, block) : (block ?? []);
   });
 }

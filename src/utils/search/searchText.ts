@@ -9,7 +9,7 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
-const EXCERPT_LEAD_LENGTH = 24;
+const EXCERPT_PREFIX_LENGTH = 24;
 const EXCERPT_LENGTH = 140;
 
 // Letters whose case fold or base letter is not given by their decomposition.
@@ -92,9 +92,9 @@ export function createExcerpt(text: string, terms: string[]): string {
   if (!firstMatch) return '';
 
   const leadingCharacters = Array.from(line.slice(0, firstMatch.start));
-  const isCut = leadingCharacters.length > EXCERPT_LEAD_LENGTH;
-  const lead = leadingCharacters.slice(-EXCERPT_LEAD_LENGTH).join('');
+  const isTruncated = leadingCharacters.length > EXCERPT_PREFIX_LENGTH;
+  const prefix = leadingCharacters.slice(-EXCERPT_PREFIX_LENGTH).join('');
   const rest = Array.from(line.slice(firstMatch.start)).slice(0, EXCERPT_LENGTH).join('');
   // A cut lead drops its partial first word.
-  return (isCut ? `…${lead.replace(/^\S*\s/, '')}` : lead) + rest;
+  return (isTruncated ? `…${prefix.replace(/^\S*\s/, '')}` : prefix) + rest;
 }

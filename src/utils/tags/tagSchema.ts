@@ -7,9 +7,9 @@ export const DUPLICATE_TAG_NAME_MESSAGE = 'This project already has a tag with t
 
 export const tagNameSchema = createRequiredTextSchema(30, 'Enter a name for the tag.');
 
-/** `takenNames` are the project's other tags; names are unique without letter case. */
-export function createTagSchema(takenNames: readonly string[]) {
-  const normalizedNames = new Set(takenNames.map(normalizeTagName));
+/** `existingNames` are the project's other tags; names are unique without letter case. */
+export function createTagSchema(existingNames: readonly string[]) {
+  const normalizedNames = new Set(existingNames.map(normalizeTagName));
 
   return z.object({
     name: tagNameSchema.refine(

@@ -183,7 +183,7 @@ describe('when the open filter is deleted elsewhere', () => {
     return backend;
   }
 
-  function deleteFilterElsewhere(backend) {
+  function deleteFilterRemotely(backend) {
     backend.on('GET /filters', () => buildPage());
     act(() => backend.sendLiveMessage({ type: 'resourceChanged', resource: 'filters' }));
   }
@@ -191,7 +191,7 @@ describe('when the open filter is deleted elsewhere', () => {
   test('an unchanged editor says that it is gone', async () => {
     const backend = await renderEditor();
 
-    deleteFilterElsewhere(backend);
+    deleteFilterRemotely(backend);
 
     expect(await screen.findByText('This filter is gone')).toBeOnTheScreen();
   });
@@ -199,7 +199,7 @@ describe('when the open filter is deleted elsewhere', () => {
   test('unsaved changes can be saved as a new filter', async () => {
     const backend = await renderEditor();
     fireEvent.changeText(screen.getByLabelText('Name'), 'Hall');
-    deleteFilterElsewhere(backend);
+    deleteFilterRemotely(backend);
     await screen.findByText(/Save keeps your version as a new filter/);
 
     await pressControl('Save');

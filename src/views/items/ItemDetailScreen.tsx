@@ -13,7 +13,7 @@ import { ItemChecklist } from '../../components/items/detail/ItemChecklist';
 import { ItemHeaderActions } from '../../components/items/detail/ItemHeaderActions';
 import { ItemHeading } from '../../components/items/detail/ItemHeading';
 import { ItemProperties } from '../../components/items/detail/ItemProperties';
-import { StatusBand } from '../../components/items/detail/StatusBand';
+import { StatusBanner } from '../../components/items/detail/StatusBanner';
 import { MissingItemState } from '../../components/items/MissingItemState';
 import { ItemReminders } from '../../components/reminders/ItemReminders';
 import { SyncBanner } from '../../components/sync/SyncBanner';
@@ -82,7 +82,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
       <SyncBanner />
       {item ? (
         <>
-          <StatusBand item={item} />
+          <StatusBanner item={item} />
           <KeyboardAwareScrollView
             ref={scrollRef}
             bottomOffset={COMPOSER_CLEARANCE}

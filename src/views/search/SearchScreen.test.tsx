@@ -139,17 +139,17 @@ describe('an item that is deleted from its result', () => {
     await screen.findByText('Hall keys');
     return backend;
   }
-  const holdDeletion = (backend) =>
+  const stallDeletion = (backend) =>
     backend.on('DELETE /items/{id}', () => new Promise(() => undefined));
 
   test('is not listed while its deletion is queued', async () => {
-    await deleteFoundItem(holdDeletion);
+    await deleteFoundItem(stallDeletion);
 
     expect(screen.queryByText('Book the hall')).toBeNull();
   });
 
   test('is listed again after Undo', async () => {
-    await deleteFoundItem(holdDeletion);
+    await deleteFoundItem(stallDeletion);
 
     await pressControl('Undo');
 
@@ -192,7 +192,7 @@ test('a comment is not listed while its deletion is queued', async () => {
 });
 
 describe('while the server has not answered the next search', () => {
-  async function renderAnsweredSearch() {
+  async function renderCompletedSearch() {
     const backend = createPlanningBackend();
     const items = buildPage([buildItem({ title: 'Book the hall' })]);
     backend.on('GET /search', () => buildResults({ items }));
@@ -204,7 +204,7 @@ describe('while the server has not answered the next search', () => {
   }
 
   test('the results stay as the user types on', async () => {
-    const waitForNextSearch = await renderAnsweredSearch();
+    const waitForNextSearch = await renderCompletedSearch();
 
     typeQuery('hall');
     await waitForNextSearch();
@@ -213,7 +213,7 @@ describe('while the server has not answered the next search', () => {
   });
 
   test('the results of another word are not shown', async () => {
-    const waitForNextSearch = await renderAnsweredSearch();
+    const waitForNextSearch = await renderCompletedSearch();
 
     typeQuery('van');
     await waitForNextSearch();
@@ -222,7 +222,7 @@ describe('while the server has not answered the next search', () => {
   });
 
   test('the results of another scope are not shown', async () => {
-    const waitForNextSearch = await renderAnsweredSearch();
+    const waitForNextSearch = await renderCompletedSearch();
 
     await pressControl('Spring Fair', 'radio');
     await waitForNextSearch();

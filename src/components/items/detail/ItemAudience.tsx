@@ -11,9 +11,9 @@ import { listCalendarNames } from '../../../utils/items/externalRefs';
 import { joinNames } from '../../../utils/joinNames';
 import { Icon, Text, type IconName } from '../../ui';
 
-function Remark({ icon, text }: { icon: IconName; text: string }) {
+function AudienceHint({ icon, text }: { icon: IconName; text: string }) {
   return (
-    <View style={styles.remark}>
+    <View style={styles.hint}>
       <Icon name={icon} size={16} style={styles.icon} />
       <Text variant="metadata" color="textSecondary" style={styles.text}>
         {text}
@@ -53,14 +53,14 @@ export function ItemAudience({ item }: { item: Item }) {
   return (
     <View style={styles.remarks}>
       {item.type === 'note' && (
-        <Remark icon="checkmark-done" text={describeReaders(item, formatReaderNames)} />
+        <AudienceHint icon="checkmark-done" text={describeReaders(item, formatReaderNames)} />
       )}
-      {!!calendarNames && <Remark icon="sync" text={`Synced with ${calendarNames}`} />}
+      {!!calendarNames && <AudienceHint icon="sync" text={`Synced with ${calendarNames}`} />}
       {project?.visibility === 'transparent' && (
-        <Remark icon="eye-outline" text={`Visible to everyone in ${project.name}`} />
+        <AudienceHint icon="eye-outline" text={`Visible to everyone in ${project.name}`} />
       )}
       {project?.visibility === 'private' && (
-        <Remark icon="lock-closed-outline" text={`Visible only to ${privateViewers}`} />
+        <AudienceHint icon="lock-closed-outline" text={`Visible only to ${privateViewers}`} />
       )}
     </View>
   );
@@ -68,7 +68,7 @@ export function ItemAudience({ item }: { item: Item }) {
 
 const styles = StyleSheet.create({
   remarks: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
-  remark: { flexDirection: 'row', gap: spacing.md },
+  hint: { flexDirection: 'row', gap: spacing.md },
   icon: { width: 22, marginTop: 1, textAlign: 'center' },
   text: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import { createThemedStyles, spacing } from '../../../theme';
 import { includeNewStep, type ItemFormValues } from '../../../utils/items/itemForm';
 import { runReportingErrors } from '../../../utils/runReportingErrors';
 import { EditorHeader, FormScroll, hideSnackbar, showSnackbar } from '../../ui';
-import { StatusBand } from '../detail/StatusBand';
+import { StatusBanner } from '../detail/StatusBanner';
 import { ChecklistField } from './ChecklistField';
 import { FilesField } from './FilesField';
 import { ItemPropertyFields } from './ItemPropertyFields';
@@ -93,7 +93,7 @@ export function ItemForm({
           void form.handleSubmit(saveAndClose, showInvalidFieldsMessage)();
         }}
       />
-      {item && <StatusBand item={item} />}
+      {item && <StatusBanner item={item} />}
       {/* A running save has already read the values, so later input would be dropped. */}
       <FormScroll padded={false} pointerEvents={formState.isSubmitting ? 'none' : 'auto'}>
         <View style={styles.heading}>

@@ -23,7 +23,7 @@ export function RemindersField({ control, projectId, savedReminders }: Reminders
   const removedIds = useItemField(control, 'removedReminderIds');
   const item = { type, ...schedule, assigneeIds, projectId };
 
-  const keptReminders = savedReminders
+  const retainedReminders = savedReminders
     .filter(({ id }) => !removedIds.value.includes(id))
     .map((reminder) => (reminder.sent ? reminder : followItemDate(reminder, item, timeZone)));
   const addedReminders = resolveReminders({ type, schedule, reminders: drafts.value }, timeZone);
@@ -39,7 +39,7 @@ export function RemindersField({ control, projectId, savedReminders }: Reminders
   return (
     <RemindersRow
       item={item}
-      reminders={[...keptReminders, ...addedReminders]}
+      reminders={[...retainedReminders, ...addedReminders]}
       error={drafts.error}
       onAdd={(reminder) => drafts.onChange([...drafts.value, reminder])}
       onRemove={removeReminder}

@@ -10,7 +10,7 @@ import { Avatar, ListRow, Text } from '../../ui';
 import { ChipGroup } from '../ChipGroup';
 import { AssigneeSheet } from '../pickers/AssigneeSheet';
 
-const MAX_SHOWN_ASSIGNEES = 6;
+const MAX_VISIBLE_ASSIGNEES = 6;
 
 export function AssigneesRow(props: Omit<SelectionProps, 'onClose'> & { projectId: string }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -18,7 +18,7 @@ export function AssigneesRow(props: Omit<SelectionProps, 'onClose'> & { projectI
   const { isLoaded, getUsers } = useMemberLookup(projectId);
   const users = getUsers(selectedIds);
   const names = joinNames(users.map(({ displayName }) => displayName));
-  const hiddenCount = users.length - MAX_SHOWN_ASSIGNEES;
+  const hiddenCount = users.length - MAX_VISIBLE_ASSIGNEES;
   const placeholder =
     !isLoaded && selectedIds.length > 0
       ? formatCount(selectedIds.length, 'assignee')
@@ -33,7 +33,7 @@ export function AssigneesRow(props: Omit<SelectionProps, 'onClose'> & { projectI
       >
         <ChipGroup style={styles.users}>
           {users.length === 0 && <Text color="textSecondary">{placeholder}</Text>}
-          {users.slice(0, MAX_SHOWN_ASSIGNEES).map((user) => (
+          {users.slice(0, MAX_VISIBLE_ASSIGNEES).map((user) => (
             <View key={user.id} style={styles.user}>
               <Avatar user={user} size={24} />
               <Text numberOfLines={1} style={styles.name}>

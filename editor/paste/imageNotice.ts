@@ -3,10 +3,10 @@ import type { Slice } from '@tiptap/pm/model';
 import { Plugin } from '@tiptap/pm/state';
 
 import { createButton, createElement } from '../dom';
-import { hasPictures } from './pictures';
+import { hasImages } from './images';
 
-/** Creates the warning that appears when a paste or a drop leaves a picture out. */
-export function createPictureNotice(editor: Editor): HTMLElement {
+/** Creates the warning that appears when a paste or a drop leaves an image out. */
+export function createImageNotice(editor: Editor): HTMLElement {
   const element = createElement('div', { className: 'notice', role: 'alert', hidden: true }, [
     createElement('p', {}, ['Pictures were left out of the note.']),
     createButton('OK', () => (element.hidden = true)),
@@ -14,7 +14,7 @@ export function createPictureNotice(editor: Editor): HTMLElement {
 
   /** Returns true, which cancels the insertion, if `slice` would only erase the selected text. */
   function handleInsertion(data: DataTransfer | null, slice: Slice): boolean {
-    if (!data || !hasPictures(data)) return false;
+    if (!data || !hasImages(data)) return false;
     element.hidden = false;
     return slice.content.textBetween(0, slice.content.size).trim() === '';
   }

@@ -7,12 +7,12 @@ import { spacing, useTheme } from '../../../theme';
 import { describeStatus } from '../../../utils/items/status';
 import { Text } from '../../ui';
 
-export function StatusBand({ item }: { item: Item }) {
+export function StatusBanner({ item }: { item: Item }) {
   const { colors } = useTheme();
   const { label, tone } = describeStatus(item, useDateContext(), useNow());
 
   return (
-    <View style={[styles.band, { backgroundColor: colors[tone] }]}>
+    <View style={[styles.banner, { backgroundColor: colors[tone] }]}>
       <Text variant="metadata" weight="semiBold" color="chrome" align="center">
         {label}
       </Text>
@@ -21,5 +21,5 @@ export function StatusBand({ item }: { item: Item }) {
 }
 
 const styles = StyleSheet.create({
-  band: { paddingHorizontal: spacing.gutter, paddingVertical: 5 },
+  banner: { paddingHorizontal: spacing.gutter, paddingVertical: 5 },
 });

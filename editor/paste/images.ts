@@ -10,16 +10,16 @@ function isCheckbox(image: HTMLImageElement): boolean {
   return image.parentElement?.role === 'checkbox';
 }
 
-export function removePictures(root: Element): void {
+export function removeImages(root: Element): void {
   for (const image of root.querySelectorAll('img')) {
     image.replaceWith(isEmoji(image) ? image.alt : ' ');
   }
 }
 
-/** Reports whether pasting or dropping `data` leaves a picture out. */
-export function hasPictures(data: DataTransfer): boolean {
+/** Reports whether pasting or dropping `data` leaves an image out. */
+export function hasImages(data: DataTransfer): boolean {
   const html = data.getData('text/html');
-  // Office also attaches a picture of any text that it copies, so files count only without HTML.
+  // Office also attaches an image of any text that it copies, so files count only without HTML.
   if (html === '') return [...data.files].some(({ type }) => type.startsWith('image/'));
   const images = [...parseInertHtml(html).content.querySelectorAll('img')];
   return images.some((image) => !isEmoji(image) && !isCheckbox(image));

@@ -6,19 +6,19 @@ import { createThemedStyles, spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { Text } from '../ui';
 
-interface MatchCountBandProps {
+interface MatchCountBannerProps {
   projectId: string | null;
   criteria: ItemFilter;
 }
 
-export function MatchCountBand({ projectId, criteria }: MatchCountBandProps) {
+export function MatchCountBanner({ projectId, criteria }: MatchCountBannerProps) {
   const styles = useStyles();
   const { count, isFromCache } = useMatchCount(projectId, criteria);
   const countLabel =
     count === undefined ? 'Counting…' : formatCount(count, 'Tak matches', 'Taks match');
 
   return (
-    <View role="status" aria-live="polite" style={styles.band}>
+    <View role="status" aria-live="polite" style={styles.banner}>
       <Text variant="metadata" weight="semiBold" color="chrome" align="center">
         {isFromCache ? `${countLabel} on this phone` : countLabel}
       </Text>
@@ -27,5 +27,5 @@ export function MatchCountBand({ projectId, criteria }: MatchCountBandProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  band: { paddingVertical: 6, paddingHorizontal: spacing.gutter, backgroundColor: colors.accent },
+  banner: { paddingVertical: 6, paddingHorizontal: spacing.gutter, backgroundColor: colors.accent },
 }));
