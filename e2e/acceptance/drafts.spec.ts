@@ -1,4 +1,4 @@
-import { withId } from '../../dev/demo/Account';
+import { createIdParams } from '../../dev/demo/Account';
 import { getPreviewUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { createSharedItem, getButton, getItemRow, openNewItemEditor } from '../support/items';
@@ -12,7 +12,7 @@ test('quick add’s text is offered after its project is deleted', async ({ open
   await openProject(page, 'Spring Fair');
   await typeInQuickAdd(page, 'Hire a van');
 
-  await ana.api.DELETE('/projects/{id}', withId(project));
+  await ana.api.DELETE('/projects/{id}', createIdParams(project));
 
   await getButton(page, 'Back to projects').click();
   await getButton(page, 'Review').click();

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { getData, withId } from '../../dev/demo/Account';
+import { getData, createIdParams } from '../../dev/demo/Account';
 import { getRelativeDate } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import {
@@ -121,7 +121,7 @@ test('a reminder for the assignees moves with the date', async ({ openPhone }) =
   await expect(page.getByText('Tomorrow, 16:00')).toBeVisible();
   await expect
     .poll(async () => {
-      const { data } = await getData(luis.api.GET('/items/{id}/reminders', withId(item)));
+      const { data } = await getData(luis.api.GET('/items/{id}/reminders', createIdParams(item)));
       return data.map(({ fireAt, recipientIds }) => [Date.parse(fireAt), recipientIds]);
     })
     .toEqual([[Date.parse(getRelativeDate(1, '16:00')), [luis.id]]]);

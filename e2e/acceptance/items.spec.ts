@@ -1,4 +1,4 @@
-import { withId } from '../../dev/demo/Account';
+import { createIdParams } from '../../dev/demo/Account';
 import { createAccount, getRelativeDate } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import {
@@ -96,7 +96,7 @@ test('Undo brings a deleted item back', async ({ openPhone }) => {
 
 test('a deleted item is restored from Recently deleted', async ({ openPhone }) => {
   const { ana, project, item } = await createSharedItem();
-  await ana.api.DELETE('/items/{id}', withId(item));
+  await ana.api.DELETE('/items/{id}', createIdParams(item));
   const page = await openPhone(ana);
   await openProject(page, 'Spring Fair');
   await chooseFromProjectMenu(page, 'Recently deleted');

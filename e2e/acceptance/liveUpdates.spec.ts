@@ -1,4 +1,4 @@
-import { withId } from '../../dev/demo/Account';
+import { createIdParams } from '../../dev/demo/Account';
 import { createAccount } from '../support/accounts';
 import { getPreviewUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -52,7 +52,10 @@ test('an edit appears on another phone without a list page being refetched', asy
 
 const accessChanges = {
   'the project becomes private': ({ ana, project }) =>
-    ana.api.PATCH('/projects/{id}', { ...withId(project), body: { visibility: 'private' } }),
+    ana.api.PATCH('/projects/{id}', {
+      ...createIdParams(project),
+      body: { visibility: 'private' },
+    }),
   'the member is removed': ({ ana, luis, project }) =>
     ana.api.DELETE('/projects/{id}/members/{userId}', {
       params: { path: { id: project.id, userId: luis.id } },
@@ -84,7 +87,7 @@ test('a reminder alerts once, and its Done button completes the task', async ({ 
   await openTab(page, 'Inbox');
 
   const body = { fireAt: new Date(Date.now() + 5000).toISOString() };
-  await ana.api.POST('/items/{id}/reminders', { ...withId(item), body });
+  await ana.api.POST('/items/{id}/reminders', { ...createIdParams(item), body });
   await expect(page.getByRole('button', { name: /^Unread, Reminder Book the hall/ })).toBeVisible();
   await getDeviceAlert(page).getByRole('button', { name: 'Done' }).click();
 

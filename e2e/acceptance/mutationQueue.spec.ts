@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
-import { getData, withId } from '../../dev/demo/Account';
+import { getData, createIdParams } from '../../dev/demo/Account';
 import { fetchAllPages } from '../../src/api/fetchAllPages';
 import { createAccount } from '../support/accounts';
 import { EditSimulation } from '../support/EditSimulation';
@@ -60,7 +60,9 @@ async function drainQueue(phone: SimulatedPhone) {
 
 const fetchList = (user, route, parent) =>
   fetchAllPages((cursor) =>
-    getData(user.api.GET(route, { params: { ...withId(parent).params, query: { cursor } } })),
+    getData(
+      user.api.GET(route, { params: { ...createIdParams(parent).params, query: { cursor } } }),
+    ),
   );
 
 const getTexts = (rows) => rows.map(({ text }) => text).sort();

@@ -1,4 +1,4 @@
-import { getData, withId } from '../../dev/demo/Account';
+import { getData, createIdParams } from '../../dev/demo/Account';
 import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import {
@@ -79,7 +79,7 @@ test('a project, tag, item, comment and file made offline all arrive', async ({ 
 
   await expect.poll(() => readStorage(page)).not.toContain('idempotencyKey');
   const [project] = (await getData(ana.api.GET('/projects'))).data;
-  const [tag] = (await getData(ana.api.GET('/projects/{id}/tags', withId(project)))).data;
+  const [tag] = (await getData(ana.api.GET('/projects/{id}/tags', createIdParams(project)))).data;
   expect(await ana.listItems(project)).toMatchObject([
     { title: 'Pack', tagIds: [tag.id], commentCount: 1, attachmentCount: 1 },
   ]);
@@ -90,7 +90,7 @@ test('a refused edit says why and keeps its text', async ({ openPhone }) => {
   await goOffline(page);
   await openProject(page, 'Spring Fair');
   await renameItem(page, 'Book the hall', 'Book the field');
-  await ana.api.DELETE('/items/{id}', withId(item));
+  await ana.api.DELETE('/items/{id}', createIdParams(item));
 
   await goOnline(page);
   await page.getByRole('button', { name: 'Review' }).click();

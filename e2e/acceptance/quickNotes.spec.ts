@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { withId } from '../../dev/demo/Account';
+import { createIdParams } from '../../dev/demo/Account';
 import { createAccount } from '../support/accounts';
 import { getPreviewUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -195,7 +195,7 @@ test.describe('a title that is too long to save', () => {
     const phone = await openPhone(ana);
     await typeLongTitle(phone);
 
-    await ana.api.DELETE('/projects/{id}', withId(project));
+    await ana.api.DELETE('/projects/{id}', createIdParams(project));
 
     await phone.getByRole('button', { name: 'Review' }).last().click();
     await expect(phone.getByText(longTitle, { exact: true })).toBeVisible();
@@ -211,7 +211,10 @@ test.describe('a title that is too long to save', () => {
       }),
     );
     // The change makes the app send a request.
-    await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { viewScope: 'project' } });
+    await ana.api.PATCH('/quick-notes/{id}', {
+      ...createIdParams(note),
+      body: { viewScope: 'project' },
+    });
     await expect(phone.getByRole('textbox', { name: 'Email' })).toBeVisible();
     await phone.unrouteAll();
     // Unlike a phone, the preview has a URL, which would reopen the note by itself.

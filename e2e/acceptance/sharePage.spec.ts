@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { withId } from '../../dev/demo/Account';
+import { createIdParams } from '../../dev/demo/Account';
 import { expect, test } from '../support/fixtures';
 import {
   createHandbook,
@@ -85,7 +85,7 @@ test('undo takes back one’s own typing, and not what arrived meanwhile', async
   await waitForSavedHtml();
   const { version, contentHtml } = await getNote(ana, note);
   const body = { version, contentHtml: `<p>Theirs</p>${contentHtml}` };
-  await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body });
+  await ana.api.PATCH('/quick-notes/{id}', { ...createIdParams(note), body });
   await expect(getNoteText(page)).toContainText('Theirs');
 
   await page.getByRole('button', { name: 'Undo' }).click();
@@ -124,7 +124,10 @@ test('a draft that an earlier version left in session storage is saved', async (
 test('an open page loses the note when its link is turned off', async ({ page }) => {
   const { ana, note } = await openEditableNote(page, '<p>Secret</p>');
 
-  await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { viewScope: 'project' } });
+  await ana.api.PATCH('/quick-notes/{id}', {
+    ...createIdParams(note),
+    body: { viewScope: 'project' },
+  });
 
   await expect(page.getByRole('heading', { name: 'This note isn’t available' })).toBeVisible();
 });
@@ -172,7 +175,7 @@ test('a save whose response never arrived is not repeated on the next visit', as
   await expect.poll(async () => (await getNote(ana, note)).version).toBe(2);
   await page.close();
   const body = { version: 2, contentHtml: '<p>Rewritten</p>' };
-  await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body });
+  await ana.api.PATCH('/quick-notes/{id}', { ...createIdParams(note), body });
 
   const newPage = await context.newPage();
   await newPage.goto(getShareUrl(note));
@@ -259,7 +262,10 @@ test.describe('a draft whose link was turned off', () => {
     await page.route('**/shared-notes/**', (route) => route.abort());
     await moveCaretAfter(page, 'Start');
     await page.keyboard.type(' and finish');
-    await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { viewScope: 'project' } });
+    await ana.api.PATCH('/quick-notes/{id}', {
+      ...createIdParams(note),
+      body: { viewScope: 'project' },
+    });
     await page.unrouteAll();
   });
 

@@ -2,7 +2,7 @@ import { createAccount, createDemo, createUniqueEmail } from '../support/account
 import { expect, test } from '../support/fixtures';
 import { enterMailedCode, pressButton } from '../support/projects';
 import { captureScreen, waitUntilSnackbarHides } from '../support/screenshots';
-import { withId } from '../../dev/demo/Account';
+import { createIdParams } from '../../dev/demo/Account';
 
 test('sign-in and sign-up', async ({ openPhone }) => {
   const page = await openPhone();
@@ -71,7 +71,7 @@ test('settings', async ({ openPhone }) => {
   await pressButton(page, 'Back');
   await ana.api.DELETE(
     '/projects/{id}',
-    withId(await ana.createProject({ name: 'Winter market' })),
+    createIdParams(await ana.createProject({ name: 'Winter market' })),
   );
   await pressButton(page, 'Deleted projects');
   await expect(page.getByRole('button', { name: 'Restore Winter market' })).toBeVisible();

@@ -1,4 +1,4 @@
-import { withId } from '../../dev/demo/Account';
+import { createIdParams } from '../../dev/demo/Account';
 import { createAccount, getRelativeDate } from '../support/accounts';
 import { getPreviewUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -29,7 +29,7 @@ test('inbox with alerts', async ({ openPhone }) => {
   await marta.createComment(layout, '@Ana Moreno the bakery needs a power point.', [ana.id]);
   await luis.createItem(project, { title: 'Pay the marquee deposit', assigneeIds: [ana.id] });
   const body = { fireAt: new Date(Date.now() + 5000).toISOString() };
-  await ana.api.POST('/items/{id}/reminders', { ...withId(layout), body });
+  await ana.api.POST('/items/{id}/reminders', { ...createIdParams(layout), body });
   const page = await openPhone(ana);
 
   await openTab(page, 'Inbox');
@@ -97,7 +97,7 @@ test('pending changes', async ({ openPhone }) => {
   await renameItem(page, 'Order tickets', 'Order 500 raffle tickets from the printer on Mill Lane');
   await page.getByRole('checkbox', { name: 'Complete Call the plumber' }).click();
   await captureScreen(page, 'sync/banner-offline');
-  await ana.api.DELETE('/items/{id}', withId(refused));
+  await ana.api.DELETE('/items/{id}', createIdParams(refused));
   await goOnline(page);
   await expect(page.getByText('A change wasn’t saved.')).toBeVisible();
   await captureScreen(page, 'sync/banner-refused');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { withId } from '../../dev/demo/Account';
+import { createIdParams } from '../../dev/demo/Account';
 import { createAccount, createDemo, getRelativeDate } from '../support/accounts';
 import { connectDropbox, openProviderPage } from '../support/connectors';
 import { expect, test } from '../support/fixtures';
@@ -85,7 +85,7 @@ test('list states', async ({ openPhone }) => {
   await getButton(page, 'Project menu').click();
   await page.getByRole('button', { name: 'Recently deleted' }).click();
   await captureItemScreen(page, 'deleted-empty');
-  await ana.api.DELETE('/items/{id}', withId(item));
+  await ana.api.DELETE('/items/{id}', createIdParams(item));
   await getButton(page, 'Restore Book the hall').waitFor();
   await captureItemScreen(page, 'deleted');
 });
@@ -209,7 +209,7 @@ test('photos, conflicts, offline and permissions', async ({ openPhone }) => {
   await page.context().setOffline(false);
   await expect(page.getByText('Pending', { exact: true })).toHaveCount(0);
 
-  await ana.api.DELETE('/items/{id}', withId(item));
+  await ana.api.DELETE('/items/{id}', createIdParams(item));
   await page.getByText('This Tak isn’t available').waitFor();
   await captureItemScreen(page, 'detail-gone');
 });
@@ -238,7 +238,7 @@ test('drafts', async ({ openPhone }) => {
   await page.getByRole('textbox', { name: 'New step' }).fill('Ask about the side room');
   await page.getByRole('textbox', { name: 'Write a comment' }).fill('The caretaker has the keys.');
 
-  await ana.api.DELETE('/items/{id}', withId(item));
+  await ana.api.DELETE('/items/{id}', createIdParams(item));
   await getButton(page, 'Review').waitFor();
   await captureItemScreen(page, 'drafts-banner');
   await getButton(page, 'Review').click();

@@ -1,4 +1,4 @@
-import { withId } from '../../dev/demo/Account';
+import { createIdParams } from '../../dev/demo/Account';
 import { getNextTagColor } from '../../src/theme/palettes';
 import { createAccount } from '../support/accounts';
 import { getServerUrl } from '../support/environment';
@@ -90,7 +90,10 @@ test('list, editor, sharing and history', async ({ openPhone }) => {
   await phone.keyboard.type(' or boots');
   await expect(phone.getByText('Saved on this phone')).toBeVisible();
   await captureScreen(phone, 'quickNotes/editor-offline');
-  await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { editScope: 'link' } });
+  await ana.api.PATCH('/quick-notes/{id}', {
+    ...createIdParams(note),
+    body: { editScope: 'link' },
+  });
   const contentHtml = note.contentHtml.replace('Closed shoes', 'Closed shoes, no sandals');
   await ana.api.PATCH('/shared-notes/{shareToken}', {
     params: { path: { shareToken: note.shareToken ?? '' } },
@@ -168,7 +171,10 @@ test('share page', async ({ page, browser }) => {
   await captureScreen(scriptlessPage, 'quickNotes/share-page-bad-link');
   await scriptlessPage.close();
 
-  await ana.api.PATCH('/quick-notes/{id}', { ...withId(note), body: { viewScope: 'project' } });
+  await ana.api.PATCH('/quick-notes/{id}', {
+    ...createIdParams(note),
+    body: { viewScope: 'project' },
+  });
   await page.unrouteAll();
   await expect(page.getByRole('button', { name: 'Copy text' })).toBeVisible();
   await captureScreen(page, 'quickNotes/share-page-link-off');

@@ -1,6 +1,6 @@
 import { expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
 
-import { getData, withId, type Account } from '../../dev/demo/Account';
+import { getData, createIdParams, type Account } from '../../dev/demo/Account';
 import type { CreateQuickNoteRequest, QuickNote } from '../../src/api/schema.gen';
 import { createAccount } from './accounts';
 import { getServerUrl } from './environment';
@@ -11,7 +11,9 @@ export function createNote(
   project: { id: string },
   body: CreateQuickNoteRequest,
 ): Promise<QuickNote> {
-  return getData(author.api.POST('/projects/{id}/quick-notes', { ...withId(project), body }));
+  return getData(
+    author.api.POST('/projects/{id}/quick-notes', { ...createIdParams(project), body }),
+  );
 }
 
 /** Creates Ana, her project "Spring Fair" and its note "Handbook". */
@@ -23,7 +25,7 @@ export async function createHandbook(fields: CreateQuickNoteRequest) {
 }
 
 export function getNote(account: Account, note: { id: string }): Promise<QuickNote> {
-  return getData(account.api.GET('/quick-notes/{id}', withId(note)));
+  return getData(account.api.GET('/quick-notes/{id}', createIdParams(note)));
 }
 
 export function getShareUrl(note: QuickNote): string {

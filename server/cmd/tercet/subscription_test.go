@@ -19,7 +19,7 @@ func newCustomer(t *testing.T) *testserver.Client {
 }
 
 func getSubscription(t *testing.T, user *testserver.Client) api.Subscription {
-	return testserver.Request[api.Subscription](t, user, http.MethodGet, "/subscription", nil)
+	return testserver.SendRequest[api.Subscription](t, user, http.MethodGet, "/subscription", nil)
 }
 
 func TestSubscriptionGrantGivesProWithoutExpiry(t *testing.T) {

@@ -43,7 +43,7 @@ func createCluster() (*postgresCluster, error) {
 			return nil, err
 		}
 	}
-	return created, created.run("initdb", "--pgdata=data", "--username=postgres", "--auth=trust", "--encoding=UTF8", "--locale=C", "--no-sync")
+	return created, created.runProgram("initdb", "--pgdata=data", "--username=postgres", "--auth=trust", "--encoding=UTF8", "--locale=C", "--no-sync")
 }
 
 func findPostgresPrograms() (string, error) {

@@ -86,7 +86,7 @@ func TestSyncOfKilledServerIsFinishedWithoutDuplicates(t *testing.T) {
 	var isRequestReceived atomic.Bool
 	killed, markKilled := context.WithCancel(t.Context())
 	defer markKilled()
-	server.Google.InjectFault(fakecalendar.Fault{Method: http.MethodPost, PathSuffix: "/events", Before: func() {
+	server.Google.InjectFault(fakecalendar.Fault{Method: http.MethodPost, PathSuffix: "/events", BeforeRequest: func() {
 		isRequestReceived.Store(true)
 		<-killed.Done()
 	}})
