@@ -80,7 +80,10 @@ test('people, as the owner', async ({ openPhone }) => {
   await captureScreen(page, 'people/invitees');
 
   await pressButton(page, 'Manage Diego Ruiz');
-  await page.getByRole('switch', { name: 'Install integrations' }).click();
+  const integrationsSwitch = page.getByRole('switch', { name: 'Install integrations' });
+  // A click on a control that is still off-screen makes Playwright scroll the sheet's container.
+  await expect(integrationsSwitch).toBeInViewport({ ratio: 1 });
+  await integrationsSwitch.click();
   await captureScreen(page, 'people/member-sheet');
   await pressButton(page, 'Remove from project');
   await captureScreen(page, 'people/removal-sheet');
