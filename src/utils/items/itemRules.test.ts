@@ -29,6 +29,12 @@ test('overdue items can follow a page that ends with a past event', () => {
   expect(canSectionGrow('overdue', [pastEvent], context)).toBe(true);
 });
 
+test('overdue items can follow a page that ends with a running event', () => {
+  const runningEvent = buildEvent('2027-03-08T18:00:00Z', '2027-03-12T18:00:00Z');
+
+  expect(canSectionGrow('overdue', [runningEvent], context)).toBe(true);
+});
+
 test('no overdue item follows a page that ends with an undated item', () => {
   expect(canSectionGrow('overdue', [buildItem()], context)).toBe(false);
 });

@@ -36,6 +36,8 @@ export function canSectionGrow(
   const lastItem = items.at(-1);
   if (!lastItem) return true;
   const lastKey = getSectionKey(lastItem, context);
-  // Overdue items and past events are interleaved in list order.
-  return lastKey === 'past' || SECTION_KEYS.indexOf(key) >= SECTION_KEYS.indexOf(lastKey);
+  const lastItemDays = getItemDays(lastItem, context.timeZone);
+  // Overdue items are interleaved with the past and running events that began before today.
+  if (lastKey !== 'done' && lastItemDays && lastItemDays.firstDay < context.today) return true;
+  return SECTION_KEYS.indexOf(key) >= SECTION_KEYS.indexOf(lastKey);
 }
