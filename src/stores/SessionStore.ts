@@ -78,7 +78,7 @@ export class SessionStore {
       await this.storeSession({ ...this.session, user });
     });
 
-  /** Works offline too: the token is then forgotten here and expires on the server. */
+  /** Works offline too: the token is then deleted here and expires on the server. */
   readonly signOut = (): Promise<void> =>
     this.runSerially(async () => {
       const { session, services } = this;

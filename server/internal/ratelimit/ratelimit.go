@@ -53,7 +53,7 @@ func (l Limit) Refund(db *gorm.DB, subject string) error {
 	return db.Exec("UPDATE rate_limits SET use_count = use_count - 1 WHERE name = ? AND subject = ? AND use_count > 0", l.Name, subject).Error
 }
 
-// Reset forgets the uses by subject.
+// Reset clears the uses by subject.
 func (l Limit) Reset(db *gorm.DB, subject string) error {
 	return db.Exec("DELETE FROM rate_limits WHERE name = ? AND subject = ?", l.Name, subject).Error
 }

@@ -30,7 +30,7 @@ interface SearchResultListProps extends SearchParameters {
   onSearchEverywhere: () => void;
 }
 
-/** Memoized, so that a keystroke renders no list until the query has settled. */
+/** Memoized, so that a keystroke renders no list until the debounced query changes. */
 export const SearchResultList = memo(function SearchResultList({
   onChangeSection,
   onSearchEverywhere,

@@ -29,7 +29,7 @@ export class AlertLog {
     return this.getLatestEntries().map(([alertId]) => alertId);
   }
 
-  /** Records the alert's time, or forgets the alert when `timeMs` is undefined. */
+  /** Records the alert's time, or removes the alert when `timeMs` is undefined. */
   async setTime(alertId: string, timeMs: number | undefined): Promise<void> {
     if (this.timesByAlertId.get(alertId) === timeMs) return;
     if (timeMs === undefined) this.timesByAlertId.delete(alertId);

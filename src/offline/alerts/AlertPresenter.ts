@@ -8,7 +8,7 @@ export interface ScheduledAlert {
 
 /** Shows each alert once, whether it comes from the socket, the gateway or the local schedule. */
 export class AlertPresenter {
-  /** What this run has given to the system. Android forgets its alarms on a forced stop. */
+  /** What this run has given to the system. Android cancels its alarms on a forced stop. */
   private readonly scheduledJsonById = new Map<string, string>();
 
   constructor(

@@ -35,7 +35,7 @@ interface FailureCounts {
   conflicts: number;
 }
 
-/** Sends entries in order within a partition. Each project has one partition for edits and one for uploads. */
+/** Sends entries in order within a partition. A project has one for edits and one for uploads. */
 export class QueueSender {
   private readonly deliveriesByPartition = new Map<string, Delivery>();
   private readonly backoffsByPartition = new Map<string, Backoff>();

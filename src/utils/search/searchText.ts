@@ -95,6 +95,6 @@ export function createExcerpt(text: string, terms: string[]): string {
   const isTruncated = leadingCharacters.length > EXCERPT_PREFIX_LENGTH;
   const prefix = leadingCharacters.slice(-EXCERPT_PREFIX_LENGTH).join('');
   const rest = Array.from(line.slice(firstMatch.start)).slice(0, EXCERPT_LENGTH).join('');
-  // A cut lead drops its partial first word.
+  // A truncated prefix drops its partial first word.
   return (isTruncated ? `…${prefix.replace(/^\S*\s/, '')}` : prefix) + rest;
 }
