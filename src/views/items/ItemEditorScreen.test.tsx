@@ -105,7 +105,7 @@ test('Cancel asks before discarding typed text', async () => {
   expect(navigation.getCurrentRoute().name).toBe('Subject');
 });
 
-test('an invitee cannot be assigned', async () => {
+test('an invitee is disabled, with the reason', async () => {
   await renderEditor({
     setUp: (server) =>
       server.on('GET /projects/{id}/invitations', () =>
@@ -116,6 +116,7 @@ test('an invitee cannot be assigned', async () => {
   await pressControl('Assign people');
 
   expect(await screen.findByRole('checkbox', { name: 'sam@example.com' })).toBeDisabled();
+  expect(screen.getByText('Can be chosen after accepting the invitation')).toBeOnTheScreen();
 });
 
 test('"Everyone" assigns every member', async () => {

@@ -78,6 +78,13 @@ describe('the project form', () => {
     return { backend, navigation };
   }
 
+  test('the form explains both visibility settings', async () => {
+    await renderForm();
+
+    expect(await screen.findByText(/^Contributors see only the Taks/)).toBeOnTheScreen();
+    expect(screen.getByText('Every contributor sees every Tak.')).toBeOnTheScreen();
+  });
+
   test('a new project is private, and saving opens it', async () => {
     const { backend, navigation } = await renderForm();
 
