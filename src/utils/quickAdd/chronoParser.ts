@@ -3,12 +3,15 @@
 
 import { casual, GB, type Chrono, type Parser } from 'chrono-node/en';
 import { addDays } from 'date-fns/addDays';
+import { daysInWeek } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { formatDayKey, parseDayKey, type DayKey } from '../dates';
 import { DAY_OF_MONTH, MONTH, RANGE_SEPARATOR, WEEKDAY } from './datePatterns';
 
 const MAX_DAYS_BETWEEN_SAME_DAY_OF_MONTH = 62;
 const NUMERIC_DATE = /\d[./-]\d+(?:[./-]|$| to )/;
+const NEXT_WEEK_RANGE = new RegExp(`^${WEEKDAY} to ${WEEKDAY} (?:of )?next week$`);
 
 /** Reads "15th" and "friday 19th" as the next day with that number. */
 const dayOfMonthParser: Parser = {
@@ -62,9 +65,14 @@ export function parseDays(text: string, referenceDay: DayKey, isMonthFirst: bool
   const parser = !isMonthFirst && NUMERIC_DATE.test(dayText) ? dayFirstParser : monthFirstParser;
   const [result] = parser.parse(dayText, parseDayKey(referenceDay), { forwardDate: true });
   if (!result) return null;
+  const start = result.start.date();
+  const end = result.end?.date();
+  // chrono applies the week of "wed to fri next week" to the end only.
+  const isWeekEarly =
+    end && NEXT_WEEK_RANGE.test(dayText) && differenceInCalendarDays(end, start) > daysInWeek;
   return {
-    firstDay: formatDayKey(result.start.date()),
-    lastDay: result.end ? formatDayKey(result.end.date()) : null,
+    firstDay: formatDayKey(isWeekEarly ? addDays(start, daysInWeek) : start),
+    lastDay: end ? formatDayKey(end) : null,
     isWeekday: result.start.isCertain('weekday') && !result.start.isCertain('day'),
   };
 }
