@@ -51,7 +51,7 @@ export function ItemAudience({ item }: { item: Item }) {
   }
 
   return (
-    <View style={styles.remarks}>
+    <View style={styles.container}>
       {item.type === 'note' && (
         <AudienceHint icon="checkmark-done" text={describeReaders(item, formatReaderNames)} />
       )}
@@ -67,7 +67,7 @@ export function ItemAudience({ item }: { item: Item }) {
 }
 
 const styles = StyleSheet.create({
-  remarks: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  container: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   hint: { flexDirection: 'row', gap: spacing.md },
   icon: { width: 22, marginTop: 1, textAlign: 'center' },
   text: { flex: 1 },
