@@ -31,6 +31,22 @@ func (t Timeouts) limitBodyDuration(c *gin.Context) {
 	}
 }
 
+// discardTimeout limits how long a refusal waits for the rest of the request body.
+const discardTimeout = 5 * time.Second
+
+// discardRefusedBody reads the rest of a refused request that has "Connection: close", as many
+// proxies send. net/http would close that socket with unread data, and the resulting TCP reset
+// can reach the client instead of the response.
+func discardRefusedBody(c *gin.Context) {
+	body := c.Request.Body
+	c.Next()
+	if c.Request.Close && c.Request.ContentLength != 0 && c.Writer.Status() >= http.StatusBadRequest {
+		// The connection closes next, so neither error changes the outcome.
+		_ = http.NewResponseController(c.Writer).SetReadDeadline(time.Now().Add(discardTimeout))
+		_, _ = io.Copy(io.Discard, body)
+	}
+}
+
 // transfer holds the deadlines of one upload or download.
 type transfer struct {
 	controller   *http.ResponseController

@@ -30,7 +30,8 @@ func NewRouter(server *Server) (*gin.Engine, error) {
 	if err := router.SetTrustedProxies(server.Platform.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(server.logRequest, server.measureRequest, recoverPanic, server.Timeouts.limitBodyDuration, server.setResponseHeaders)
+	router.Use(discardRefusedBody, server.logRequest, server.measureRequest, recoverPanic,
+		server.Timeouts.limitBodyDuration, server.setResponseHeaders)
 	router.NoRoute(func(c *gin.Context) { WriteError(c, apperror.NotFound("route")) })
 	router.NoMethod(func(c *gin.Context) {
 		WriteError(c, apperror.New(http.StatusMethodNotAllowed, "method_not_allowed", "the route does not accept this method"))

@@ -152,3 +152,14 @@ func TestInvisibleResourceAnswersLikeMissingOne(t *testing.T) {
 
 	assert.Equal(t, missing.RequireProblem(t, 404, "not_found"), invisible.RequireProblem(t, 404, "not_found"))
 }
+
+func TestRefusalReachesClientThatIsStillSending(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).CreateUser(t)
+	// The body exceeds the socket buffers, and the test client sends "Connection: close".
+	body := make([]byte, 16<<20)
+
+	for range 5 {
+		user.Send(t, "POST", "/projects", body).RequireProblem(t, 413, "body_too_large")
+	}
+}
